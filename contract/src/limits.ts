@@ -1,0 +1,17 @@
+export const FREE_CHECKS_PER_DAY = 3;
+export const PREMIUM_CHECKS_PER_DAY = 100;
+export const REFERRAL_BONUS_CHECKS = 5;
+export const REFERRAL_WINDOW_DAYS = 7;
+export const COLOR_SEASON_INTERVAL_DAYS = 7;
+export const CHALLENGE_PASS_SCORE = 60;
+
+export const PHOTO_LONG_EDGE = 1280;
+export const PHOTO_MAX_BYTES = 8 * 1024 * 1024;
+export const PHOTO_MAX_PIXELS = 64_000_000;
+export const DISPLAY_NAME_MAX_LENGTH = 40;
+
+/** How long the app waits for a check. The server gives up sooner, so a timeout is never charged. */
+export const CHECK_TIMEOUT_MS = 45_000;
+
+/** Carries the device's IANA zone, which decides the local day. UTC when absent. */
+export const TIME_ZONE_HEADER = "x-time-zone";

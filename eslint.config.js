@@ -1,0 +1,33 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+
+module.exports = defineConfig([
+  globalIgnores(["**/dist/", "**/.venv/", ".expo/", ".data/", "coverage/", "ios/", "android/", "training/cache/"]),
+  expo,
+  {
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": [
+        "error",
+        {
+          zones: [
+            { target: "src/services", from: ["src/contexts", "src/hooks", "src/components", "src/screens"] },
+            { target: "src/hooks", from: ["src/components", "src/screens"] },
+            { target: "src/components", from: "src/screens" },
+            { target: "src", from: "server" },
+            { target: "server", from: "src" },
+            { target: "contract", from: ["src", "server"] },
+          ],
+        },
+      ],
+      // tsc already checks these, and they parse every imported package again.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+    },
+  },
+  {
+    files: ["src/testing/setup.js"],
+    languageOptions: { globals: { jest: "readonly", beforeEach: "readonly" } },
+  },
+]);

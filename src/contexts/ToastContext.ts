@@ -1,0 +1,8 @@
+import { createContext, use } from "react";
+
+type ShowToast = (message: string) => void;
+
+export const ToastContext = createContext<ShowToast>(() => undefined);
+
+/** Shows one line for a few seconds. An open sheet or dialog covers it, so those show their own messages. */
+export const useToast = (): ShowToast => use(ToastContext);

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, type IconName } from "../components/common/Icon";
+import { HistoryScreen } from "../screens/HistoryScreen";
+import { HomeScreen } from "../screens/HomeScreen";
+import { StatsScreen } from "../screens/StatsScreen";
+import { color, radius, space, typeScale } from "../styles/tokens";
+import type { TabRoutes } from "./routes";
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const ICONS: Record<keyof TabRoutes, IconName> = { Home: "checkroom", History: "photo-library", Stats: "insights" };
+const BAR_HEIGHT = 62;
+
+export function Tabs(): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarActiveTintColor: color.ink,
+        tabBarInactiveTintColor: color.inkSoft,
+        tabBarAccessibilityLabel: route.name,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabelStyle: typeScale.caption,
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarIcon: ({ focused }) => (
+          <View style={[styles.icon, focused && styles.current]}>
+            <Icon name={ICONS[route.name]} size={22} tint={focused ? color.ink : color.inkSoft} />
+          </View>
+        ),
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Stats" component={StatsScreen} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: space.xs, elevation: 0 },
+  icon: { width: 56, height: 28, borderRadius: radius.pill, alignItems: "center", justifyContent: "center" },
+  current: { backgroundColor: color.accentTint },
+});

@@ -1,0 +1,24 @@
+/** A failure whose message is written for the user. `status` is set when the server answered. */
+export class AppError extends Error {
+  constructor(
+    readonly code: string,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+}
+
+export const messageOf = (error: unknown): string =>
+  error instanceof AppError ? error.message : "Something went wrong. Try again.";
+
+export const hasCode = (error: unknown, ...codes: string[]): boolean =>
+  error instanceof AppError && codes.includes(error.code);
+
+export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
+  error instanceof AppError && error.status !== undefined && statuses.includes(error.status);
+
+export const isUnreachable = (error: unknown): boolean => hasCode(error, "offline", "timeout");
+
+/** The server could not use the photo, so only another photo will help. */
+export const isPhotoRefusal = (error: unknown): boolean => hasStatus(error, 413, 415, 422);

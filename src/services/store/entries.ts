@@ -1,0 +1,18 @@
+import { challengeSchema, checkSchema, sessionSchema, statsSchema, userSchema } from "@outfit-rating/contract";
+import type { Check } from "@outfit-rating/contract";
+import type { z } from "zod";
+import type { Entry } from "./localStore";
+
+const tokensSchema = sessionSchema.omit({ user: true });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+/** What the device keeps besides checks. A released key keeps its meaning: see "The device's store" in docs/app.md. */
+export const entries = {
+  tokens: { key: "tokens", schema: tokensSchema },
+  me: { key: "me", schema: userSchema },
+  stats: { key: "stats", schema: statsSchema },
+  challenge: { key: "challenge", schema: challengeSchema },
+} satisfies Record<string, Entry<unknown>>;
+
+export const CHECK_KEY_PREFIX = "check/";
+export const checkEntry = (id: string): Entry<Check> => ({ key: CHECK_KEY_PREFIX + id, schema: checkSchema });

@@ -29,6 +29,7 @@ export const userChangesSchema = z.object({
     .string()
     .trim()
     .max(DISPLAY_NAME_MAX_LENGTH, `Keep the name to ${DISPLAY_NAME_MAX_LENGTH} characters.`)
+    .regex(/^\P{Cc}*$/u, "Keep the name to one line of text.")
     .nullish(),
   defaultVoice: typedChoice(voiceSchema).optional(),
   reminderTime: reminderTimeSchema.nullish(),

@@ -11,6 +11,7 @@ import { OccasionScreen } from "../screens/OccasionScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { ResultScreen } from "../screens/ResultScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
+import { ShareScreen } from "../screens/ShareScreen";
 import { containerProps } from "./containerProps";
 import type { AppRoutes } from "./routes";
 import { Tabs } from "./Tabs";
@@ -37,6 +38,7 @@ export function AppStack({ initialState }: Props): ReactNode {
           component={ResultScreen}
           options={({ route }) => ({ animation: route.params.fresh ? "none" : "default" })}
         />
+        <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="ColorSeason" component={ColorSeasonScreen} />
         <Stack.Screen name="Challenge" component={ChallengeScreen} />

@@ -37,6 +37,7 @@ export type AppRoutes = {
   Analyzing: CheckOrder;
   /** `fresh` marks a check that has just finished. */
   Result: { checkId: string; fresh?: boolean };
+  Share: { checkId: string };
   /** Capture hands its photo back in `captured`. */
   Compare: { captured: { slot: "a" | "b"; photo: LocalPhoto } } | undefined;
   ColorSeason: { selfie: LocalPhoto } | undefined;

@@ -13,16 +13,24 @@ type Props = {
   onPress(): void;
   /** When given, the row is one choice of several and shows whether it is the chosen one. */
   selected?: boolean;
+  /** With `selected`: `checkbox` for a row that switches by itself. */
+  role?: keyof typeof MARKS;
   /** Shows that the row opens another screen. */
   chevron?: boolean;
   disabled?: boolean;
 };
 
-export function OptionRow({ icon, title, subtitle, onPress, selected, chevron, disabled }: Props): ReactNode {
+const MARKS = {
+  radio: { on: "check-circle", off: "radio-button-unchecked" },
+  checkbox: { on: "check-box", off: "check-box-outline-blank" },
+} as const;
+
+export function OptionRow(props: Props): ReactNode {
+  const { icon, title, subtitle, onPress, selected, role = "radio", chevron, disabled } = props;
   const isChoice = selected !== undefined;
   return (
     <Touchable
-      role={isChoice ? "radio" : "button"}
+      role={isChoice ? role : "button"}
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
@@ -33,7 +41,7 @@ export function OptionRow({ icon, title, subtitle, onPress, selected, chevron, d
         <AppText variant="strong">{title}</AppText>
         {subtitle && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
-      {isChoice && <Icon name={selected ? "check-circle" : "radio-button-unchecked"} />}
+      {isChoice && <Icon name={MARKS[role][selected ? "on" : "off"]} />}
       {chevron && <Icon name="chevron-right" tint={color.inkSoft} />}
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { challengeSchema, checkSchema, sessionSchema, statsSchema, userSchema } from "@outfit-rating/contract";
 import type { Check } from "@outfit-rating/contract";
 import type { z } from "zod";
+import { shareChoicesSchema } from "../sharing/card";
 import type { Entry } from "./localStore";
 
 const tokensSchema = sessionSchema.omit({ user: true });
@@ -12,6 +13,7 @@ export const entries = {
   me: { key: "me", schema: userSchema },
   stats: { key: "stats", schema: statsSchema },
   challenge: { key: "challenge", schema: challengeSchema },
+  shareChoices: { key: "shareChoices", schema: shareChoicesSchema },
 } satisfies Record<string, Entry<unknown>>;
 
 export const CHECK_KEY_PREFIX = "check/";

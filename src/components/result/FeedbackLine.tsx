@@ -1,0 +1,54 @@
+import type { FeedbackItem, Piece } from "@outfit-rating/contract";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Highlight } from "../../hooks/useHighlight";
+import { color, size, space } from "../../styles/tokens";
+import { AppText } from "../common/AppText";
+import { Icon, type IconName } from "../common/Icon";
+import { Touchable } from "../common/Touchable";
+import { ColorDot } from "./ColorDot";
+
+export type Bullet = { icon: IconName; tint?: string };
+
+type Props = { item: FeedbackItem; bullet: Bullet; pieces: Piece[]; highlight: Highlight };
+
+/** A line about a piece that was located can be tapped to point that piece out. */
+export function FeedbackLine({ item, bullet, pieces, highlight }: Props): ReactNode {
+  const located = pieces.filter(({ id, box }) => box && item.pieceIds.includes(id));
+  const shown = highlight.source === item.text;
+  const words = (
+    <>
+      <View style={styles.mark}>
+        {item.hex ? <ColorDot hex={item.hex} /> : <Icon name={bullet.icon} size={20} tint={bullet.tint} />}
+      </View>
+      <AppText style={styles.text}>{item.text}</AppText>
+    </>
+  );
+  if (located.length === 0) return <View style={styles.line}>{words}</View>;
+  return (
+    <Touchable
+      aria-expanded={shown}
+      accessibilityHint="Points it out on the photo"
+      onPress={({ nativeEvent }) => highlight.toggle(item.text, located, nativeEvent.pageY)}
+      style={[styles.line, shown && styles.shown]}
+    >
+      {words}
+      <View style={styles.mark}>
+        <Icon name={shown ? "center-focus-strong" : "center-focus-weak"} size={20} tint={color.inkSoft} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: size.touch,
+    flexDirection: "row",
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+  },
+  shown: { backgroundColor: color.accentTint },
+  mark: { paddingTop: 2 },
+  text: { flex: 1 },
+});

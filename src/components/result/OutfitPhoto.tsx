@@ -1,0 +1,43 @@
+import type { Check, Piece } from "@outfit-rating/contract";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { usePhotoUri } from "../../hooks/usePhotoUri";
+import { placePhoto, type Size } from "../../services/photos/framing";
+import { radius } from "../../styles/tokens";
+import { Photo } from "../common/Photo";
+import { StoredPhoto } from "../common/StoredPhoto";
+import { PieceMarker } from "./PieceMarker";
+import { Spotlight } from "./Spotlight";
+
+type Props = {
+  check: Check;
+  frame: Size;
+  highlighted: Piece[];
+  /** When given, each piece gets a marker. */
+  onPressPiece?(piece: Piece): void;
+};
+
+/** The photo with the whole outfit in view. Where it cannot fill the frame, a blurred copy does. */
+export function OutfitPhoto({ check, frame, highlighted, onPressPiece }: Props): ReactNode {
+  const { uri } = usePhotoUri(check.imageUrl, check.thumbnailUrl);
+  const photo = placePhoto(check, frame);
+  return (
+    <StoredPhoto url={check.imageUrl} fallbackUrl={check.thumbnailUrl} blurRadius={28} style={[styles.frame, frame]}>
+      {uri && (
+        <>
+          <Photo uri={uri} label="Your outfit" style={[styles.photo, photo]} />
+          <Spotlight pieces={highlighted} photo={photo} frame={frame} />
+          {onPressPiece &&
+            check.pieces.map((piece) => (
+              <PieceMarker key={piece.id} piece={piece} photo={photo} onPress={() => onPressPiece(piece)} />
+            ))}
+        </>
+      )}
+    </StoredPhoto>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: radius.card },
+  photo: { position: "absolute" },
+});

@@ -1,0 +1,52 @@
+import type { Check } from "@outfit-rating/contract";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCheckSetting } from "../../hooks/useCheckSetting";
+import type { Highlight } from "../../hooks/useHighlight";
+import { space } from "../../styles/tokens";
+import { Notice } from "../common/Notice";
+import { Section } from "../common/Section";
+import { VoicePicker } from "../common/VoicePicker";
+import { Advice } from "./Advice";
+import { CategoryCard } from "./CategoryCard";
+import { OtherOccasions } from "./OtherOccasions";
+import { PaletteStrip } from "./PaletteStrip";
+import { PieceChips } from "./PieceChips";
+import { ScoringNote } from "./ScoringNote";
+
+type Props = { check: Check; highlight: Highlight };
+
+/** Everything under the verdict. */
+export function ReviewDetails({ check, highlight }: Props): ReactNode {
+  const [voice, setVoice] = useCheckSetting(check, "voice");
+
+  function reword(next: Check["voice"]): void {
+    highlight.clear();
+    if (next !== voice) setVoice(next);
+  }
+
+  return (
+    <View style={styles.details}>
+      <PieceChips pieces={check.pieces} highlight={highlight} />
+      {check.framingNote && <Notice icon="crop" message={check.framingNote} />}
+      <Section title="The breakdown">
+        <VoicePicker value={voice} onChange={reword} />
+        {check.categories.map((category) => (
+          <CategoryCard key={category.category} {...category} />
+        ))}
+      </Section>
+      <Advice check={check} highlight={highlight} />
+      {check.palette.length > 0 && (
+        <Section title="Your palette">
+          <PaletteStrip palette={check.palette} />
+        </Section>
+      )}
+      <OtherOccasions check={check} />
+      <ScoringNote check={check} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: space.lg, marginTop: space.md },
+});

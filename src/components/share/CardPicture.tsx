@@ -1,0 +1,37 @@
+import type { Check } from "@outfit-rating/contract";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { snugFrame, type Size } from "../../services/photos/framing";
+import { CardPalette } from "./CardPalette";
+import { CardPhoto, type PhotoOnCard } from "./CardPhoto";
+import { px } from "./cardUnits";
+
+type Props = { check: Check; photo: PhotoOnCard | undefined; room: Size };
+
+/** The least that the palette gets beside the photo, and under it. */
+const STRIP = { width: px(170), height: px(104) };
+
+/** The photo, with the palette in whatever room it leaves, so that no shape of photo needs bars. */
+export function CardPicture({ check, photo, room }: Props): ReactNode {
+  if (!photo) {
+    return (
+      <View style={room}>
+        <CardPalette featured palette={check.palette} direction="column" />
+      </View>
+    );
+  }
+  const beside = snugFrame(check, { ...room, width: room.width - STRIP.width });
+  const above = snugFrame(check, { ...room, height: room.height - STRIP.height });
+  const sideBySide = room.width > room.height * 0.6 && beside.height > room.height - 1;
+  return (
+    <View style={[styles.picture, room, sideBySide && styles.sideBySide]}>
+      <CardPhoto {...photo} check={check} frame={sideBySide ? beside : above} />
+      <CardPalette palette={check.palette} direction={sideBySide ? "column" : "row"} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { gap: px(10) },
+  sideBySide: { flexDirection: "row" },
+});

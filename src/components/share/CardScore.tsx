@@ -1,0 +1,32 @@
+import { CATEGORY_LABELS, type CategoryScore } from "@outfit-rating/contract";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { color } from "../../styles/tokens";
+import { CardText } from "./CardText";
+import { px } from "./cardUnits";
+
+type Props = CategoryScore & { /** The number above its label, not beside it. */ stacked?: boolean };
+
+export function CardScore({ category, score, stacked }: Props): ReactNode {
+  return (
+    <View style={stacked && styles.column}>
+      <View style={stacked ? styles.stacked : styles.inline}>
+        <CardText size={30} weight="semibold" tint={color.inkSoft}>
+          {CATEGORY_LABELS[category]}
+        </CardText>
+        <CardText size={stacked ? 60 : 38}>{score}</CardText>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${score}%` }]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  stacked: { gap: px(2) },
+  inline: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  track: { height: px(14), marginTop: px(8), borderRadius: px(7), backgroundColor: color.card },
+  fill: { height: px(14), borderRadius: px(7), backgroundColor: color.accent },
+});

@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AdInterstitial } from "../components/ads/AdInterstitial";
 import { Icon, type IconName } from "../components/common/Icon";
+import { useReminderSchedule } from "../hooks/useReminder";
 import { HistoryScreen } from "../screens/HistoryScreen";
 import { HomeScreen } from "../screens/HomeScreen";
 import { StatsScreen } from "../screens/StatsScreen";
@@ -15,27 +17,31 @@ const BAR_HEIGHT = 62;
 
 export function Tabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  useReminderSchedule();
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarActiveTintColor: color.ink,
-        tabBarInactiveTintColor: color.inkSoft,
-        tabBarAccessibilityLabel: route.name,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: typeScale.caption,
-        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
-        tabBarIcon: ({ focused }) => (
-          <View style={[styles.icon, focused && styles.current]}>
-            <Icon name={ICONS[route.name]} size={22} tint={focused ? color.ink : color.inkSoft} />
-          </View>
-        ),
-      })}
-    >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
-      <Tab.Screen name="Stats" component={StatsScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarActiveTintColor: color.ink,
+          tabBarInactiveTintColor: color.inkSoft,
+          tabBarAccessibilityLabel: route.name,
+          tabBarLabelPosition: "below-icon",
+          tabBarLabelStyle: typeScale.caption,
+          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+          tabBarIcon: ({ focused }) => (
+            <View style={[styles.icon, focused && styles.current]}>
+              <Icon name={ICONS[route.name]} size={22} tint={focused ? color.ink : color.inkSoft} />
+            </View>
+          ),
+        })}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="History" component={HistoryScreen} />
+        <Tab.Screen name="Stats" component={StatsScreen} />
+      </Tab.Navigator>
+      <AdInterstitial />
+    </>
   );
 }
 

@@ -1,1 +1,59 @@
-export const ColorSeasonScreen = (): null => null;
+import type { ReactNode } from "react";
+import { WaitingPhoto } from "../components/analyzing/WaitingPhoto";
+import { Button } from "../components/common/Button";
+import { MessageView } from "../components/common/MessageView";
+import { QueryView } from "../components/common/QueryView";
+import { Screen } from "../components/common/Screen";
+import { TipsCard } from "../components/common/TipsCard";
+import { TopBar } from "../components/common/TopBar";
+import { SeasonActions } from "../components/season/SeasonActions";
+import { SeasonReport } from "../components/season/SeasonReport";
+import { useColorSeason, useSelfieReading } from "../hooks/useColorSeason";
+import { usePaywallOnRefusal } from "../hooks/usePaywallOnRefusal";
+import type { ScreenProps } from "../navigation/routes";
+
+const TIPS = [
+  "Face a window in daylight, with lamps off.",
+  "Use no filter or beauty mode, and little makeup.",
+  "Stand by a white or gray wall.",
+  "Take off glasses. Hair helps, but need not show.",
+];
+
+export function ColorSeasonScreen({ navigation, route }: ScreenProps<"ColorSeason">): ReactNode {
+  const status = useColorSeason();
+  const reading = useSelfieReading(route.params?.selfie);
+  usePaywallOnRefusal(reading.error);
+  const header = <TopBar title="Color season" onBack={navigation.goBack} />;
+
+  if (reading.isPending) {
+    return (
+      <Screen header={header} footer={<Button label="Cancel" kind="secondary" onPress={reading.cancel} />}>
+        <WaitingPhoto uri={reading.variables.selfie.uri} message="Reading your colors…" />
+      </Screen>
+    );
+  }
+
+  const retry = (): void => reading.variables && reading.mutate(reading.variables);
+  const actions = status.data && <SeasonActions status={status.data} error={reading.error} onRetry={retry} />;
+
+  return (
+    <Screen header={header} footer={actions}>
+      <QueryView query={status}>
+        {({ latest }) => (
+          <>
+            {latest ? (
+              <SeasonReport analysis={latest} />
+            ) : (
+              <MessageView
+                icon="palette"
+                title="Find your colors"
+                body="One daylight selfie gives an estimate of your season and a palette to try. The selfie is deleted once read."
+              />
+            )}
+            <TipsCard title="Tips for a good selfie" tips={TIPS} startOpen={!latest} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

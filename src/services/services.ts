@@ -1,17 +1,23 @@
 import { QueryClient } from "@tanstack/react-query";
 import { createApi, type Api } from "./api/api";
 import { createHttp, type Connection } from "./api/http";
+import type { BillingService } from "./billing/billing";
+import { createLocalBilling } from "./billing/localBilling";
 import { hasStatus } from "./errors";
 import { createPhotoLibrary, type PhotoLibrary } from "./photos/photoLibrary";
+import { createDeviceReminders } from "./reminders/deviceReminders";
+import type { Reminders } from "./reminders/reminders";
 import { createSessionStore, type SessionStore } from "./session";
 import { createDataCache, type DataCache } from "./store/dataCache";
 import { openLocalStore, type LocalStore } from "./store/localStore";
 
 export type Services = {
   api: Api;
+  billing: BillingService;
   cache: DataCache;
   photos: PhotoLibrary;
   queryClient: QueryClient;
+  reminders: Reminders;
   session: SessionStore;
   store: LocalStore;
 };
@@ -36,5 +42,10 @@ export async function createServices(connection: Connection): Promise<Services> 
   const cache = createDataCache(queryClient, store);
   const session = createSessionStore(store, cache);
   const api = createApi(createHttp(connection, session));
-  return { api, cache, photos: createPhotoLibrary(api, queryClient), queryClient, session, store };
+  const photos = createPhotoLibrary(api, queryClient);
+  const reminders = createDeviceReminders();
+  session.subscribe(() => {
+    if (!session.tokens()) void reminders.cancel();
+  });
+  return { api, billing: createLocalBilling(store), cache, photos, queryClient, reminders, session, store };
 }

@@ -1,6 +1,14 @@
-import { challengeSchema, checkSchema, sessionSchema, statsSchema, userSchema } from "@outfit-rating/contract";
+import {
+  challengeSchema,
+  checkSchema,
+  colorSeasonStatusSchema,
+  receiptRequestSchema,
+  sessionSchema,
+  statsSchema,
+  userSchema,
+} from "@outfit-rating/contract";
 import type { Check } from "@outfit-rating/contract";
-import type { z } from "zod";
+import { z } from "zod";
 import { shareChoicesSchema } from "../sharing/card";
 import type { Entry } from "./localStore";
 
@@ -14,6 +22,9 @@ export const entries = {
   stats: { key: "stats", schema: statsSchema },
   challenge: { key: "challenge", schema: challengeSchema },
   shareChoices: { key: "shareChoices", schema: shareChoicesSchema },
+  colorSeason: { key: "color-season", schema: colorSeasonStatusSchema },
+  localPurchase: { key: "local-purchase", schema: receiptRequestSchema },
+  resultsSinceAd: { key: "results-since-ad", schema: z.array(z.string()) },
 } satisfies Record<string, Entry<unknown>>;
 
 export const CHECK_KEY_PREFIX = "check/";

@@ -1,0 +1,43 @@
+import type { ColorSeasonStatus } from "@outfit-rating/contract";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useQuotaGate } from "../../hooks/useQuotaGate";
+import { formatMoment } from "../../services/dates";
+import { hasStatus, isPhotoRefusal } from "../../services/errors";
+import { AppText } from "../common/AppText";
+import { Button } from "../common/Button";
+import { JobStatus } from "../common/JobStatus";
+
+type Props = { status: ColorSeasonStatus; error: Error | null; onRetry(): void };
+
+export function SeasonActions({ status: { latest, availableAt }, error, onRetry }: Props): ReactNode {
+  const navigation = useNavigation();
+  const gate = useQuotaGate();
+
+  if (availableAt) {
+    return (
+      <>
+        <AppText variant="secondary" centered>
+          Free once a week. Next: {formatMoment(availableAt)}
+        </AppText>
+        <Button label="Redo now with Premium" kind="secondary" onPress={() => navigation.navigate("Paywall")} />
+      </>
+    );
+  }
+
+  const sameSelfieMayWork = error && !isPhotoRefusal(error) && !hasStatus(error, 402);
+  return (
+    <>
+      <JobStatus error={error} />
+      {sameSelfieMayWork ? (
+        <Button label="Retry" icon="refresh" onPress={onRetry} />
+      ) : (
+        <Button
+          label={latest ? "Redo with a new selfie" : "Take a selfie"}
+          icon="photo-camera"
+          onPress={() => gate(() => navigation.navigate("Capture", { goal: "colorSeason" }))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { openSettings } from "expo-linking";
+import { useState, type ReactNode } from "react";
+import { useUser } from "../../contexts/UserContext";
+import { useReminderPermission } from "../../hooks/useReminder";
+import { formatClock, onClock } from "../../services/dates";
+import { Button } from "../common/Button";
+import { Notice } from "../common/Notice";
+import { OptionRow } from "../common/OptionRow";
+import { ReminderSheet } from "./ReminderSheet";
+
+export function ReminderSetting(): ReactNode {
+  const { reminderTime } = useUser();
+  const permitted = useReminderPermission();
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <>
+      <OptionRow
+        icon="notifications-none"
+        title="Daily reminder"
+        subtitle={reminderTime ? `Every day at ${formatClock(onClock(reminderTime))}` : "Off"}
+        chevron
+        onPress={() => setEditing(true)}
+      />
+      {permitted === false && (
+        <>
+          <Notice
+            icon="notifications-off"
+            message="Notifications are off for this app, so the reminder can't show. Allow them in your phone's settings."
+          />
+          <Button label="Open phone settings" kind="secondary" onPress={openSettings} />
+        </>
+      )}
+      {editing && <ReminderSheet current={reminderTime} onClose={() => setEditing(false)} />}
+    </>
+  );
+}

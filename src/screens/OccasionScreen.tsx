@@ -1,1 +1,67 @@
-export const OccasionScreen = (): null => null;
+import { useIsFocused } from "@react-navigation/native";
+import { useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { v4 as uuid } from "uuid";
+import { AppText } from "../components/common/AppText";
+import { Button } from "../components/common/Button";
+import { OccasionPicker } from "../components/common/OccasionPicker";
+import { Photo } from "../components/common/Photo";
+import { Screen } from "../components/common/Screen";
+import { Section } from "../components/common/Section";
+import { TopBar } from "../components/common/TopBar";
+import { VOICE_HINTS, VoicePicker } from "../components/common/VoicePicker";
+import { useUser } from "../contexts/UserContext";
+import { useQuotaGate } from "../hooks/useQuotaGate";
+import type { CheckOrder, ScreenProps } from "../navigation/routes";
+import { describeCost } from "../services/allowance";
+import { radius } from "../styles/tokens";
+
+type Choice = Pick<CheckOrder, "id" | "voice"> & Partial<Pick<CheckOrder, "occasion">>;
+
+export function OccasionScreen({ navigation, route: { params } }: ScreenProps<"Occasion">): ReactNode {
+  const { photo, challengeId } = params;
+  const user = useUser();
+  const submitted = !useIsFocused();
+  const ifCheckLeft = useQuotaGate();
+  // The id lasts as long as the choice, so that Submit after Cancel cannot pay twice for one review.
+  const [choice, setChoice] = useState<Choice>(() => ({
+    id: uuid(),
+    occasion: params.occasion,
+    voice: user.defaultVoice,
+  }));
+  const { occasion, voice } = choice;
+  const choose = (change: Partial<Choice>): void => setChoice({ ...choice, ...change, id: uuid() });
+  const cost = describeCost(user);
+
+  function submit(): void {
+    if (!occasion) return;
+    ifCheckLeft(() => navigation.navigate("Analyzing", { ...choice, occasion, challengeId, source: { photo } }));
+  }
+
+  return (
+    <Screen
+      header={<TopBar title="Where to?" onBack={navigation.goBack} />}
+      footer={
+        <>
+          <AppText variant="caption" centered>
+            {occasion ? cost : "Pick an occasion to continue"}
+          </AppText>
+          <Button label="Submit" disabled={!occasion} busy={submitted} onPress={submit} />
+        </>
+      }
+    >
+      <Photo uri={photo.uri} label="Your outfit" contentFit="contain" style={styles.photo} />
+      <Section title="Occasion">
+        <OccasionPicker value={occasion} onChange={(picked) => choose({ occasion: picked })} />
+      </Section>
+      <Section title="Voice">
+        <VoicePicker value={voice} onChange={(picked) => choose({ voice: picked })} />
+        <AppText variant="secondary">{VOICE_HINTS[voice]}</AppText>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { flexGrow: 1, minHeight: 160, borderRadius: radius.card },
+});

@@ -1,1 +1,72 @@
-export const OnboardingScreen = (): null => null;
+import { DISPLAY_NAME_MAX_LENGTH, VOICE_LABELS, VOICES, type Voice } from "@outfit-rating/contract";
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../components/common/AppText";
+import { Button } from "../components/common/Button";
+import { ErrorText } from "../components/common/ErrorText";
+import type { IconName } from "../components/common/Icon";
+import { OptionRow } from "../components/common/OptionRow";
+import { Screen } from "../components/common/Screen";
+import { TextField } from "../components/common/TextField";
+import { TopBar } from "../components/common/TopBar";
+import { VOICE_HINTS } from "../components/common/VoicePicker";
+import { useUser } from "../contexts/UserContext";
+import { useUpdateMe } from "../hooks/useMe";
+import { messageOf } from "../services/errors";
+import { color, space } from "../styles/tokens";
+
+const VOICE_ICONS: Record<Voice, IconName> = {
+  supportive: "favorite-border",
+  balanced: "balance",
+  brutal: "whatshot",
+};
+
+export function OnboardingScreen(): ReactNode {
+  const user = useUser();
+  const [defaultVoice, setDefaultVoice] = useState(user.defaultVoice);
+  const [name, setName] = useState(user.displayName ?? "");
+  const { mutate, isPending, error } = useUpdateMe();
+  const finish = (): void => mutate({ defaultVoice, displayName: name.trim() || null, onboarded: true });
+
+  return (
+    <Screen
+      header={<TopBar title="Meet your stylist" />}
+      footer={
+        <>
+          <ErrorText message={error && messageOf(error)} />
+          <Button label="Get started" busy={isPending} onPress={finish} />
+        </>
+      }
+    >
+      <AppText tint={color.inkSoft}>
+        How do you like your feedback? The voice changes the words, never the score, and you can switch any time.
+      </AppText>
+      <View role="radiogroup" aria-label="Voice" style={styles.voices}>
+        {VOICES.map((voice) => (
+          <OptionRow
+            key={voice}
+            icon={VOICE_ICONS[voice]}
+            title={VOICE_LABELS[voice]}
+            subtitle={VOICE_HINTS[voice]}
+            selected={voice === defaultVoice}
+            onPress={() => setDefaultVoice(voice)}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Your name (optional)"
+        value={name}
+        onChangeText={setName}
+        onSubmitEditing={finish}
+        maxLength={DISPLAY_NAME_MAX_LENGTH}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  voices: { gap: space.sm, marginBottom: space.sm },
+});

@@ -1,1 +1,61 @@
-export const WelcomeScreen = (): null => null;
+import { useState, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "../components/common/AppText";
+import { Button } from "../components/common/Button";
+import { OutfitArt } from "../components/common/OutfitArt";
+import { Screen } from "../components/common/Screen";
+import { TextField } from "../components/common/TextField";
+import { DemoHint } from "../components/welcome/DemoHint";
+import { ProviderButtons } from "../components/welcome/ProviderButtons";
+import { useSendCode } from "../hooks/useSignIn";
+import type { SignInScreenProps } from "../navigation/routes";
+import { messageOf } from "../services/errors";
+import { color, space } from "../styles/tokens";
+
+export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">): ReactNode {
+  const [typed, setTyped] = useState("");
+  const { mutate, isPending, error } = useSendCode();
+
+  function send(): void {
+    if (!isPending) mutate(typed, { onSuccess: (email) => navigation.navigate("EmailCode", { email }) });
+  }
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <OutfitArt style={styles.art} />
+      <View style={styles.pitch}>
+        <AppText variant="title" centered>
+          Outfit Rating
+        </AppText>
+        <AppText tint={color.inkSoft} centered>
+          One photo, an honest score, and what to change before you head out.
+        </AppText>
+      </View>
+      <TextField
+        label="E-mail"
+        placeholder="name@example.com"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={send}
+        error={error && messageOf(error)}
+        inputMode="email"
+        enterKeyHint="send"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <Button label="Send code" busy={isPending} onPress={send} />
+      <DemoHint />
+      <AppText variant="secondary" centered>
+        or
+      </AppText>
+      <ProviderButtons />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: "center", gap: space.md, paddingTop: space.lg },
+  art: { flexGrow: 1, minHeight: 96, maxHeight: 280 },
+  pitch: { gap: space.xs, marginBottom: space.sm },
+});

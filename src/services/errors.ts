@@ -1,3 +1,5 @@
+import type { z } from "zod";
+
 /** A failure whose message is written for the user. `status` is set when the server answered. */
 export class AppError extends Error {
   constructor(
@@ -22,3 +24,10 @@ export const isUnreachable = (error: unknown): boolean => hasCode(error, "offlin
 
 /** The server could not use the photo, so only another photo will help. */
 export const isPhotoRefusal = (error: unknown): boolean => hasStatus(error, 413, 415, 422);
+
+/** Checks typed input against the contract's rule, and throws that rule's own message. */
+export function validated<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new AppError("invalid_input", result.error.issues[0]?.message ?? "Check what you typed.");
+}

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 import { color, radius, size, space } from "../../styles/tokens";
 import { AppText } from "./AppText";
@@ -10,7 +10,7 @@ type Props = {
   onPress(): void;
   /** A screen has one `primary` button. */
   kind?: keyof typeof LOOKS;
-  icon?: IconName;
+  icon?: IconName | ReactElement;
   busy?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +26,7 @@ const LOOKS = {
 
 export function Button({ label, onPress, kind = "primary", icon, busy, disabled, style }: Props): ReactNode {
   const { fill, ink } = LOOKS[kind];
+  const mark = typeof icon === "string" ? <Icon name={icon} size={20} tint={ink} /> : icon;
   return (
     <Touchable
       aria-label={label}
@@ -34,7 +35,7 @@ export function Button({ label, onPress, kind = "primary", icon, busy, disabled,
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: fill }, style]}
     >
-      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} size={20} tint={ink} />}
+      {busy ? <ActivityIndicator color={ink} aria-hidden /> : mark}
       <AppText variant="strong" tint={ink} centered style={styles.label}>
         {label}
       </AppText>

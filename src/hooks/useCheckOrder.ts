@@ -1,0 +1,36 @@
+import type { Check } from "@outfit-rating/contract";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useServices } from "../contexts/ServicesContext";
+import type { CheckOrder } from "../navigation/routes";
+import { hasStatus } from "../services/errors";
+import { useStylistJob, type StylistJob } from "./useStylistJob";
+
+type CheckJob = StylistJob<void, Check> & { uploaded: boolean; photoUri: string | undefined };
+
+/** Uploads an order's photo and has it reviewed. Running it again repeats only the steps that are missing. */
+export function useCheckOrder({ source, ...request }: CheckOrder): CheckJob {
+  const { api, cache, photos } = useServices();
+  const [uploadedUrl, setUploadedUrl] = useState<string>();
+  const storedUrl = "imageUrl" in source ? source.imageUrl : "";
+  const storedPhoto = useQuery({ ...photos.query(storedUrl), enabled: storedUrl !== "" });
+
+  const job = useStylistJob<void, Check>(async (_, signal) => {
+    const imageUrl = "photo" in source ? (uploadedUrl ?? (await photos.upload(source.photo, signal))) : source.imageUrl;
+    setUploadedUrl(imageUrl);
+    const check = await api.createCheck({ ...request, imageUrl }, signal).catch((error: unknown) => {
+      // The server sweeps away uploads that wait too long for their check.
+      if (hasStatus(error, 404)) setUploadedUrl(undefined);
+      throw error;
+    });
+    cache.putChecks([check]);
+    if ("photo" in source) photos.keep(check.imageUrl, source.photo);
+    return check;
+  });
+
+  return {
+    ...job,
+    uploaded: uploadedUrl !== undefined,
+    photoUri: "photo" in source ? source.photo.uri : storedPhoto.data,
+  };
+}

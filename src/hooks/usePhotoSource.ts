@@ -1,0 +1,28 @@
+import { useMutation } from "@tanstack/react-query";
+import type { CameraView } from "expo-camera";
+import { AppError, hasCode } from "../services/errors";
+import { pickFromGallery, preparePhoto } from "../services/photos/preparePhoto";
+import type { LocalPhoto } from "../services/photos/types";
+
+export type PhotoSource = { shoot(camera: CameraView): void; openGallery(): void; busy: boolean; error: Error | null };
+
+const CAMERA_NOT_READY = "ERR_CAMERA_NOT_READY";
+
+async function takePhoto(camera: CameraView): Promise<LocalPhoto> {
+  const picture = await camera.takePictureAsync({ imageType: "jpg" }).catch((error: { code?: string }) => {
+    throw new AppError(error.code ?? "camera", "The camera didn't take the photo. Try again, or use the gallery.");
+  });
+  return preparePhoto(picture);
+}
+
+/** Gets one photo, from the camera or the gallery, and hands it over ready to upload. */
+export function usePhotoSource(onPhoto: (photo: LocalPhoto) => void): PhotoSource {
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: (camera: CameraView | undefined) => (camera ? takePhoto(camera) : pickFromGallery()),
+    // A camera can report that it is ready a moment before its first frame.
+    retry: (failures, failure) => failures < 25 && hasCode(failure, CAMERA_NOT_READY),
+    retryDelay: 200,
+  });
+  const run = (camera?: CameraView): void => mutate(camera, { onSuccess: (photo) => photo && onPhoto(photo) });
+  return { shoot: run, openGallery: () => run(), busy: isPending, error };
+}

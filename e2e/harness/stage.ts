@@ -1,0 +1,85 @@
+import { existsSync } from "node:fs";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { chromium, type BrowserContextOptions } from "playwright-core";
+import { startTestServer, type TestClient, type TestServer, type TestServerOptions } from "../../server/src/testing";
+import { chromiumPath, drawnPhoto, webDir } from "./environment";
+import { Visit } from "./visit";
+
+export type VisitOptions = BrowserContextOptions & {
+  /** Who is signed in when the app opens: a new user unless one is given, or nobody for null. */
+  user?: TestClient | null;
+  /** The JPEG that the camera sees, or false to deny the camera. */
+  camera?: Buffer | false;
+  /** Lets the test move the page's clock. */
+  fakeClock?: boolean;
+};
+
+/** The real backend serving the web build, and a browser to visit it with. */
+export type Stage = { server: TestServer; visit(options?: VisitOptions): Promise<Visit>; close(): Promise<void> };
+
+const FLAGS = [
+  "--disable-gpu",
+  "--disable-quic",
+  "--no-first-run",
+  "--disable-background-networking",
+  "--disable-component-update",
+  "--disable-sync",
+  "--use-fake-device-for-media-stream",
+];
+
+/** What the app's store holds after a sign-in. */
+async function signedInStorage(client: TestClient): Promise<{ name: string; value: string }[]> {
+  const me = await client.ok("PATCH /me", { onboarded: true });
+  const { accessToken, refreshToken } = client.session!;
+  return Object.entries({ me, tokens: { accessToken, refreshToken } }).map(([key, value]) => ({
+    name: `outfit-rating/${key}`,
+    value: JSON.stringify({ version: 1, value }),
+  }));
+}
+
+export async function startStage(options: TestServerOptions = {}): Promise<Stage> {
+  if (!existsSync(join(webDir, "index.html"))) throw new Error(`No web build in ${webDir}. Export it, or set WEB_DIR.`);
+  const scratch = await mkdtemp(join(tmpdir(), "outfit-rating-e2e-"));
+  // Chromium plays a JPEG as a camera only under this extension. It reads the file each time the camera starts.
+  const cameraFile = join(scratch, "camera.mjpeg");
+  await writeFile(cameraFile, await drawnPhoto());
+  const [server, browser] = await Promise.all([
+    startTestServer({ webDir, ...options }),
+    chromium.launch({
+      executablePath: chromiumPath,
+      args: [...FLAGS, `--use-file-for-fake-video-capture=${cameraFile}`],
+    }),
+  ]);
+
+  async function visit({ user, camera, fakeClock, ...contextOptions }: VisitOptions = {}): Promise<Visit> {
+    const client = user === undefined ? await server.signIn() : user;
+    await writeFile(cameraFile, camera || (await drawnPhoto()));
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      timezoneId: "UTC",
+      permissions: camera === false ? [] : ["camera"],
+      storageState: {
+        cookies: [],
+        origins: client ? [{ origin: server.url, localStorage: await signedInStorage(client) }] : [],
+      },
+      ...contextOptions,
+    });
+    context.setDefaultTimeout(60_000);
+    if (fakeClock) await context.clock.install();
+    const opened = new Visit(await context.newPage(), server, client);
+    await opened.page.goto(server.url);
+    return opened;
+  }
+
+  return {
+    server,
+    visit,
+    async close() {
+      await browser.close();
+      await server.close();
+      await rm(scratch, { recursive: true });
+    },
+  };
+}

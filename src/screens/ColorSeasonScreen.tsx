@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { WaitingPhoto } from "../components/analyzing/WaitingPhoto";
+import { SELFIE_TIPS } from "../components/capture/tips";
 import { Button } from "../components/common/Button";
 import { MessageView } from "../components/common/MessageView";
 import { QueryView } from "../components/common/QueryView";
@@ -11,13 +12,6 @@ import { SeasonReport } from "../components/season/SeasonReport";
 import { useColorSeason, useSelfieReading } from "../hooks/useColorSeason";
 import { usePaywallOnRefusal } from "../hooks/usePaywallOnRefusal";
 import type { ScreenProps } from "../navigation/routes";
-
-const TIPS = [
-  "Face a window in daylight, with lamps off.",
-  "Use no filter or beauty mode, and little makeup.",
-  "Stand by a white or gray wall.",
-  "Take off glasses. Hair helps, but need not show.",
-];
 
 export function ColorSeasonScreen({ navigation, route }: ScreenProps<"ColorSeason">): ReactNode {
   const status = useColorSeason();
@@ -50,7 +44,7 @@ export function ColorSeasonScreen({ navigation, route }: ScreenProps<"ColorSeaso
                 body="One daylight selfie gives an estimate of your season and a palette to try. The selfie is deleted once read."
               />
             )}
-            <TipsCard title="Tips for a good selfie" tips={TIPS} startOpen={!latest} />
+            <TipsCard title="Tips for a good selfie" tips={SELFIE_TIPS} startOpen={!latest} />
           </>
         )}
       </QueryView>

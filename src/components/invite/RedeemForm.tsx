@@ -1,4 +1,4 @@
-import { redeemRequestSchema, REFERRAL_BONUS_CHECKS, REFERRAL_WINDOW_DAYS } from "@outfit-rating/contract";
+import { REFERRAL_BONUS_CHECKS, REFERRAL_WINDOW_DAYS } from "@outfit-rating/contract";
 import { useState, type ReactNode } from "react";
 import { useUser } from "../../contexts/UserContext";
 import { useRedeemCode } from "../../hooks/useAccount";
@@ -14,14 +14,10 @@ export function RedeemForm(): ReactNode {
   const { referredBy } = useUser();
   const redeem = useRedeemCode();
   const [code, setCode] = useState("");
-  const [error, setError] = useState<string>();
   useAnnouncement(redeem.isSuccess ? "Code redeemed" : undefined);
 
   function submit(): void {
-    const request = redeemRequestSchema.safeParse({ code });
-    setError(request.error?.issues[0]?.message);
-    if (!request.success || redeem.isPending) return;
-    redeem.mutate(request.data.code, { onSuccess: () => setCode(""), onError: (cause) => setError(messageOf(cause)) });
+    if (!redeem.isPending) redeem.mutate(code, { onSuccess: () => setCode("") });
   }
 
   return (
@@ -37,7 +33,7 @@ export function RedeemForm(): ReactNode {
       <TextField
         label="Invite code"
         value={code}
-        error={error}
+        error={redeem.error && messageOf(redeem.error)}
         onChangeText={setCode}
         onSubmitEditing={submit}
         maxLength={64}

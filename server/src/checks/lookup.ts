@@ -1,0 +1,72 @@
+import type { Check, CheckPage, CheckQuery } from "@outfit-rating/contract";
+import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import { z } from "zod";
+import type { Db } from "../db/database";
+import { checks, photos, type CheckRow, type UserRow } from "../db/schema";
+import { ApiError } from "../http/errors";
+import { urlOf } from "../media/photos";
+
+type FoundCheck = { check: CheckRow; imageWidth: number; imageHeight: number };
+
+const selectChecks = (db: Db) =>
+  db
+    .select({ check: checks, imageWidth: photos.width, imageHeight: photos.height })
+    .from(checks)
+    .innerJoin(photos, eq(photos.id, checks.photoId));
+
+export const isCheck = (userId: string, id: string): SQL | undefined =>
+  and(eq(checks.userId, userId), eq(checks.id, id));
+
+/** Every check leaves the server through here, which is where free users' insights are left out. */
+export function presentCheck({ check, ...size }: FoundCheck, { isPremium }: UserRow): Check {
+  const { id, photoId, review, challengeId, favorite, createdAt } = check;
+  return {
+    ...review,
+    ...{ id, challengeId, favorite, ...size },
+    feedback: review.feedback.filter(({ kind }) => isPremium || kind !== "insight"),
+    status: "complete",
+    imageUrl: urlOf(photoId),
+    thumbnailUrl: urlOf(photoId, "thumbnail"),
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function findCheck(db: Db, userId: string, id: string): Promise<FoundCheck> {
+  const [found] = await selectChecks(db).where(isCheck(userId, id));
+  if (!found) throw new ApiError(404, "check_not_found", "That check isn't in your history. It may have been deleted.");
+  return found;
+}
+
+// A cursor is the last row's place in the order, so it stays right as checks are added and deleted.
+const cursorSchema = z.tuple([z.coerce.number().int().min(0).max(100), z.iso.datetime().startsWith("2"), z.uuid()]);
+
+const cursorOf = ({ totalScore, createdAt, id }: CheckRow): string => `${totalScore}_${createdAt.toISOString()}_${id}`;
+
+function after(cursor: string, sort: CheckQuery["sort"]): SQL {
+  const { data } = cursorSchema.safeParse(cursor.split("_"));
+  if (!data) throw new ApiError(400, "invalid_request", "cursor must be the nextCursor of an earlier page.");
+  const [score, createdAt, id] = data;
+  return sort === "score"
+    ? sql`(${checks.totalScore}, ${checks.createdAt}, ${checks.id}) < (${score}, ${createdAt}, ${id})`
+    : sql`(${checks.createdAt}, ${checks.id}) < (${createdAt}, ${id})`;
+}
+
+export async function listChecks(db: Db, user: UserRow, query: CheckQuery): Promise<CheckPage> {
+  const { occasion, favorite, sort, limit, cursor } = query;
+  const rows = await selectChecks(db)
+    .where(
+      and(
+        eq(checks.userId, user.id),
+        occasion && eq(checks.occasion, occasion),
+        favorite === undefined ? undefined : eq(checks.favorite, favorite),
+        cursor ? after(cursor, sort) : undefined,
+      ),
+    )
+    .orderBy(...(sort === "score" ? [desc(checks.totalScore)] : []), desc(checks.createdAt), desc(checks.id))
+    .limit(limit + 1);
+  const lastShown = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map((row) => presentCheck(row, user)),
+    nextCursor: lastShown ? cursorOf(lastShown.check) : null,
+  };
+}

@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { PREMIUM_CHECKS_PER_DAY } from "@outfit-rating/contract";
+import { and, eq, gt } from "drizzle-orm";
+import { updateUser, withUserLock } from "../account/users";
+import { later } from "../calendar";
+import { theRow, type Db } from "../db/database";
+import { charges, reservations, type UserRow } from "../db/schema";
+import { ApiError } from "../http/errors";
+import { countUse } from "../rate-limits/limits";
+import { referralStanding } from "../referrals/rewards";
+import type { Services } from "../services";
+import { countCheck, dailyChecksLeft } from "./day";
+import type { Order } from "./order";
+
+/** How long a dead server's reservation can hold a user up. One that lapses early costs only wasted work. */
+const RESERVATION_SECONDS = 10;
+const WAIT_MS = 200;
+
+type Purchase<Product> = {
+  /** Throws if this user may not have it now, quota aside. */
+  allow?(user: UserRow): void;
+  /** The slow part. It runs outside any transaction. */
+  make(): Promise<Product>;
+  /** Runs in the transaction that charges, so both happen or neither does. Returns its changes to the user. */
+  keep(tx: Db, user: UserRow, product: Product): Promise<Partial<UserRow>>;
+};
+
+const isPaid = async (tx: Db, { userId, requestId }: Order): Promise<boolean> =>
+  (await tx.$count(charges, and(eq(charges.userId, userId), eq(charges.requestId, requestId)))) > 0;
+
+/** How many checks the user could still spend. Throws when there is none. */
+async function requireChecks(tx: Db, user: UserRow, now: Date): Promise<number> {
+  const bonus = user.isPremium ? 0 : (await referralStanding(tx, user)).bonusChecks;
+  const available = dailyChecksLeft(user, now) + bonus;
+  if (available > 0) return available;
+  if (!user.isPremium) {
+    throw new ApiError(402, "quota_exhausted", "You've used today's checks. Go premium, or invite a friend for more.");
+  }
+  throw new ApiError(429, "fair_use_cap", `That's ${PREMIUM_CHECKS_PER_DAY} checks today. There are more tomorrow.`, {
+    retryAfterSeconds: Math.ceil((user.dayEndsAt.getTime() - now.getTime()) / 1000),
+  });
+}
+
+/**
+ * Returns the reservation's id, or null if the request is already paid for. While the same request or the user's
+ * last checks are in other hands it waits, since those may yet fail and leave the check unspent.
+ */
+async function reserve({ db, now }: Services, order: Order, { allow }: Purchase<unknown>): Promise<string | null> {
+  const { userId, requestId, signal } = order;
+  for (;;) {
+    signal.throwIfAborted();
+    const outcome = await withUserLock(db, userId, async (tx, user) => {
+      if (await isPaid(tx, order)) return { id: null };
+      allow?.(user);
+      const available = await requireChecks(tx, user, now());
+      const held = await tx
+        .select()
+        .from(reservations)
+        .where(and(eq(reservations.userId, userId), gt(reservations.expiresAt, now())));
+      if (held.length >= available || held.some((other) => other.requestId === requestId)) return "wait";
+      const expiresAt = later(now(), { seconds: RESERVATION_SECONDS });
+      return theRow(await tx.insert(reservations).values({ userId, requestId, expiresAt }).returning());
+    });
+    if (outcome !== "wait") return outcome.id;
+    await sleep(WAIT_MS);
+  }
+}
+
+/** Checks everything again under the lock, so the quota is exact even if the reservation has lapsed. */
+async function charge(tx: Db, user: UserRow, { userId, requestId, zone }: Order, now: Date): Promise<Partial<UserRow>> {
+  await requireChecks(tx, user, now);
+  await tx.insert(charges).values({ userId, requestId });
+  const bonusSpent = user.bonusSpent + (dailyChecksLeft(user, now) > 0 ? 0 : 1);
+  return { ...countCheck(user, now, zone), bonusSpent };
+}
+
+/** Reserves a check, makes the product, then charges for it and keeps it. Does nothing for a request already paid. */
+export async function spendCheck<Product>(
+  services: Services,
+  order: Order,
+  purchase: Purchase<Product>,
+): Promise<void> {
+  const { db, now } = services;
+  await countUse(services, "stylingByUser", order.userId);
+  const reservationId = await reserve(services, order, purchase);
+  if (reservationId === null) return;
+  const release = (from: Db): Promise<unknown> => from.delete(reservations).where(eq(reservations.id, reservationId));
+  try {
+    const product = await purchase.make();
+    await withUserLock(db, order.userId, async (tx, user) => {
+      await release(tx);
+      if (await isPaid(tx, order)) return;
+      purchase.allow?.(user);
+      const charged = await charge(tx, user, order, now());
+      await updateUser(tx, user.id, { ...charged, ...(await purchase.keep(tx, user, product)) });
+      order.signal.throwIfAborted();
+    });
+  } catch (error) {
+    // If the database is what failed, the reservation lapses by itself.
+    await release(db).catch(() => {});
+    throw error;
+  }
+}

@@ -1,0 +1,61 @@
+import { z } from "zod";
+
+const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()));
+const wholeNumber = (least: number): z.ZodCoercedNumber => z.coerce.number().int().min(least);
+
+const environmentSchema = z.object({
+  HOST: z.string().default("127.0.0.1"),
+  PORT: wholeNumber(0).max(65_535).default(8080),
+  TRUST_PROXY: listSchema.default([]),
+  LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).optional(),
+  DATA_DIR: z.string().default(".data"),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, hostname: /.*/, error: "Use a postgres:// address" }).optional(),
+  S3_URL: z.url({ protocol: /^https?$/, error: "Use the bucket's http(s):// address" }).optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  AUTH_SECRET: z.string().min(32, "Use 32 characters or more").optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Use an smtp:// or smtps:// address" }).optional(),
+  MAIL_FROM: z.string().optional(),
+  APPLE_CLIENT_IDS: listSchema.optional(),
+  GOOGLE_CLIENT_IDS: listSchema.optional(),
+  MODELS_DIR: z.string().optional(),
+  STYLIST_THREADS: wholeNumber(1).optional(),
+  STYLIST_CONCURRENCY: wholeNumber(1).default(2),
+  STYLIST_QUEUE: wholeNumber(1).default(24),
+  RATE_LIMIT_SCALE: z.coerce.number().min(1).default(1),
+});
+
+type Environment = z.infer<typeof environmentSchema>;
+export type Settings = Environment & { demo: boolean };
+
+export class SettingsError extends Error {
+  constructor(problems: string[]) {
+    super(["The server can't start with these settings:", ...problems].join("\n  "));
+  }
+}
+
+function missingSettings(settings: Settings): string[] {
+  const { demo, SMTP_URL, S3_URL } = settings;
+  const needs: [name: keyof Environment, needed: unknown, purpose: string][] = [
+    ["AUTH_SECRET", !demo, "a random secret that signs tokens, such as the output of `openssl rand -hex 32`"],
+    ["SMTP_URL", !demo, "the mail server that sends sign-in codes (or pass --demo to try it without one)"],
+    ["MAIL_FROM", !demo || SMTP_URL, "the sender of sign-in mail"],
+    ["S3_ACCESS_KEY_ID", S3_URL, "needed with S3_URL"],
+    ["S3_SECRET_ACCESS_KEY", S3_URL, "needed with S3_URL"],
+  ];
+  return needs
+    .filter(([name, needed]) => needed && settings[name] === undefined)
+    .map(([name, , purpose]) => `${name} is missing: ${purpose}`);
+}
+
+/** A blank variable counts as unset. Errors name variables but never their values, which may be secret. */
+export function readSettings(environment: Record<string, string | undefined>, demo: boolean): Settings {
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) throw new SettingsError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`));
+  const settings = { ...data, demo };
+  const missing = missingSettings(settings);
+  if (missing.length > 0) throw new SettingsError(missing);
+  return settings;
+}

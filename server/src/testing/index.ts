@@ -1,0 +1,4 @@
+export * from "./client";
+export * from "./photos";
+export * from "./scriptedStylist";
+export * from "./server";

@@ -1,0 +1,22 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const SLOW_TESTS = "server/src/**/*.slow.test.ts";
+
+export default defineConfig({
+  root: fileURLToPath(new URL("..", import.meta.url)),
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 30_000 } },
+    // Each test server holds an embedded database of several hundred megabytes.
+    maxWorkers: 2,
+    projects: [
+      {
+        extends: true,
+        test: { name: "quick", include: ["{contract,server}/src/**/*.test.ts"], exclude: [SLOW_TESTS] },
+      },
+      { extends: true, test: { name: "slow", include: [SLOW_TESTS], testTimeout: 900_000 } },
+    ],
+  },
+});

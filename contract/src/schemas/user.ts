@@ -42,7 +42,7 @@ export const redeemRequestSchema = z.object({
     .string()
     .max(64)
     .overwrite((code) => code.replace(/\s/g, "").toUpperCase())
-    .length(8, "An invite code has 8 characters."),
+    .regex(/^[A-Z\d]{8}$/, "An invite code has 8 characters."),
 });
 
 export const receiptRequestSchema = z.object({ receipt: z.string().min(1).max(20_000) });

@@ -1,0 +1,153 @@
+import { hueGap, isAccent, isDark, lightnessGap, matches } from "../../colors/harmony";
+import { fromCloset } from "../fixes/fix";
+import { addAccent, addContrast, quieten, repeatColor } from "../fixes/swaps";
+import { takeOff } from "../fixes/tweaks";
+import { isOffLimits, type PlainGarment } from "../look/garment";
+import { mainPieces, type Look } from "../look/look";
+import { accentPieces, allPlainClothes, isAllNeutral, patternedClothes, plainPieces } from "../look/palette";
+import { EXCELLENT, type WeaknessRule } from "./rule";
+
+/** Rich color is the point of much traditional dress, so its accents are never faulted. */
+const faultableAccents = (look: Look): PlainGarment[] =>
+  look.traditional ? [] : accentPieces(look).filter((piece) => !isOffLimits(piece));
+
+export const COLOR_WEAKNESSES: WeaknessRule[] = [
+  {
+    id: "color.tooMany",
+    topic: "palette",
+    weight: 1,
+    below: 62,
+    find(look) {
+      const accents = faultableAccents(look).slice(0, 3);
+      const smallest = accents[2];
+      return smallest && { cast: { a: accents }, fixes: [takeOff(look, smallest), quieten(look, smallest)] };
+    },
+  },
+  {
+    id: "color.clash",
+    topic: "palette",
+    weight: 0.95,
+    below: 60,
+    find(look) {
+      const [a, b] = faultableAccents(look);
+      return a && b && hueGap(a.color, b.color) > 30 && { cast: { a, b }, fixes: [quieten(look, b), quieten(look, a)] };
+    },
+  },
+  {
+    id: "color.rivalPatterns",
+    topic: "pattern",
+    weight: 1,
+    below: 64,
+    find(look) {
+      const [a, b] = patternedClothes(look);
+      return !look.traditional && a && b && { cast: { a, b }, fixes: [quieten(look, b), quieten(look, a)] };
+    },
+  },
+  {
+    id: "color.patternAndAccent",
+    topic: "pattern",
+    weight: 0.85,
+    below: 58,
+    find(look) {
+      const [a] = patternedClothes(look);
+      const b = faultableAccents(look).find(({ color }) => !a?.colors.some((other) => other.family === color.family));
+      return a && b && { cast: { a, b }, fixes: [quieten(look, b), quieten(look, a)] };
+    },
+  },
+  {
+    id: "color.busyPattern",
+    topic: "pattern",
+    weight: 0.6,
+    below: 54,
+    find(look) {
+      const [a] = patternedClothes(look);
+      return !look.traditional && a && { cast: { a }, fixes: [quieten(look, a), repeatColor(a)] };
+    },
+  },
+  {
+    id: "color.stray",
+    topic: "palette",
+    weight: 0.7,
+    below: 58,
+    find(look) {
+      const isRepeated = (a: PlainGarment): boolean =>
+        look.all.some((other) => other !== a && other.colors.some(({ family }) => family === a.color.family));
+      const a = faultableAccents(look).find((accent) => accent.share < 0.6 && !isRepeated(accent));
+      return a && { cast: { a }, fixes: [look.clothes.includes(a) ? repeatColor(a) : quieten(look, a)] };
+    },
+  },
+  {
+    id: "color.nearMiss",
+    topic: "palette",
+    weight: 0.7,
+    below: 58,
+    find(look) {
+      const clothes = allPlainClothes(look);
+      const a = clothes.find(({ color }) => color.family === "black");
+      const b = clothes.find(({ color }) => ["navy", "dark brown"].includes(color.name) && color.chroma > 13);
+      return !look.traditional && a && b && { cast: { a, b }, fixes: [addContrast(look), quieten(look, b)] };
+    },
+  },
+  {
+    id: "color.allDark",
+    topic: "palette",
+    weight: 0.65,
+    below: 64,
+    find(look) {
+      const clothes = allPlainClothes(look);
+      const isFlat = plainPieces(look).every(({ color }) => isDark(color) && !isAccent(color));
+      if (look.traditional || clothes.length < 2 || !isFlat || !look.clothes.every((c) => c.color && isDark(c.color)))
+        return;
+      return { cast: { a: clothes.slice(0, 2) }, fixes: [addContrast(look), addAccent(look)] };
+    },
+  },
+  {
+    id: "color.muddy",
+    topic: "palette",
+    weight: 0.6,
+    below: 58,
+    find(look) {
+      const clothes = allPlainClothes(look);
+      const [a, b] = clothes;
+      if (look.traditional || !a || !b || !isAllNeutral(look) || isDark(a.color) || matches(a.color, b.color)) return;
+      const isOneDepth = clothes.every(({ color }) => lightnessGap(color, a.color) < 18);
+      return isOneDepth && { cast: { a, b }, fixes: [addContrast(look), addAccent(look)] };
+    },
+  },
+  {
+    id: "color.drab",
+    topic: "palette",
+    weight: 0.45,
+    below: 58,
+    find: (look) => isAllNeutral(look) && { cast: { a: mainPieces(look) }, fixes: [addAccent(look)] },
+  },
+  {
+    id: "color.noThread",
+    topic: "palette",
+    weight: 0.25,
+    below: 58,
+    find: (look) => ({
+      cast: { a: look.lead },
+      fixes: [repeatColor(look.lead), fromCloset("swap.twoColors", { a: look.lead })],
+    }),
+  },
+  {
+    id: "color.safe",
+    topic: "accent",
+    weight: 0.6,
+    below: EXCELLENT,
+    mild: true,
+    find: (look) => isAllNeutral(look) && { cast: { a: mainPieces(look) }, fixes: [addAccent(look)] },
+  },
+  {
+    id: "color.couldLink",
+    topic: "echo",
+    weight: 0.2,
+    below: EXCELLENT,
+    mild: true,
+    find: (look) => ({
+      cast: { a: look.lead },
+      fixes: [repeatColor(look.lead), fromCloset("swap.twoColors", { a: look.lead })],
+    }),
+  },
+];

@@ -1,0 +1,134 @@
+import { isKind } from "../look/garment";
+import { SHORT_HEMS, SKIRTS } from "../look/kinds";
+import { extra, mainPieces } from "../look/look";
+import { isRoomy, outerLength, taper, topLength } from "../look/shape";
+import type { StrengthRule } from "./rule";
+
+export const FIT_STRENGTHS: StrengthRule[] = [
+  {
+    id: "fit.traditional",
+    topic: "shape",
+    weight: 1,
+    find: ({ traditional, lead }) => traditional && { a: lead },
+  },
+  {
+    id: "fit.suit",
+    topic: "shape",
+    weight: 1,
+    from: 64,
+    find: ({ outer }) => outer?.noun === "suit" && { a: outer },
+  },
+  {
+    id: "fit.volumeAbove",
+    topic: "volume",
+    weight: 0.9,
+    find(look) {
+      const { outer, top, bottom } = look;
+      const a = outer ?? top;
+      const hasVolume = isRoomy(look) || isKind(a, "coat", "fur", "puffer", "cape");
+      const isSlimBelow = isKind(bottom, "jeans", "pants", "leggings") && taper(look) === "narrow";
+      return a && bottom && hasVolume && isSlimBelow && { a, b: bottom };
+    },
+  },
+  {
+    id: "fit.volumeBelow",
+    topic: "volume",
+    weight: 0.9,
+    find(look) {
+      const { outer, top, bottom } = look;
+      return !outer && top && bottom && taper(look) === "wide" && { a: bottom, b: top };
+    },
+  },
+  {
+    id: "fit.sweep",
+    topic: "shape",
+    weight: 0.9,
+    find(look) {
+      const { top, outer } = look;
+      return isKind(top, "gown", "maxidress", "mididress", "dress") && !outer && taper(look) === "wide" && { a: top };
+    },
+  },
+  {
+    id: "fit.waistline",
+    topic: "waist",
+    weight: 0.8,
+    find: (look) => topLength(look) === "high" && !look.outer && { a: look.top!, b: look.bottom! },
+  },
+  {
+    id: "fit.belted",
+    topic: "waist",
+    weight: 0.85,
+    find(look) {
+      const belt = extra(look, "belt");
+      return belt && look.seen.onePiece && look.top && { a: belt, b: look.top };
+    },
+  },
+  {
+    id: "fit.longLayer",
+    topic: "lengths",
+    weight: 0.8,
+    find(look) {
+      const b = look.bottom ?? look.top;
+      return outerLength(look) === "long" && b && { a: look.outer!, b };
+    },
+  },
+  {
+    id: "fit.shortLayer",
+    topic: "lengths",
+    weight: 0.8,
+    find(look) {
+      const b = look.bottom ?? (look.seen.onePiece && look.top);
+      return outerLength(look) === "short" && b && !isKind(b, ...SHORT_HEMS) && { a: look.outer!, b };
+    },
+  },
+  {
+    id: "fit.shortAndCovered",
+    topic: "lengths",
+    weight: 0.65,
+    find({ outer, top, bottom }) {
+      const b = outer ?? top;
+      const isSubstantial = isKind(b, "sweater", "coat", "blazer", "trench", "hoodie");
+      return isSubstantial && isKind(bottom, ...SHORT_HEMS) && { a: bottom, b };
+    },
+  },
+  {
+    id: "fit.structure",
+    topic: "shape",
+    weight: 0.7,
+    from: 62,
+    find({ outer, top, seen }) {
+      const isTailored = isKind(outer, "blazer", "trench", "leather", "denim") && seen.cut !== "oversized";
+      return isTailored && top && { a: outer, b: top };
+    },
+  },
+  {
+    id: "fit.oneLine",
+    topic: "shape",
+    weight: 0.6,
+    find: ({ top, outer, seen }) => seen.onePiece && !outer && top && { a: top },
+  },
+  {
+    id: "fit.close",
+    topic: "cut",
+    weight: 0.7,
+    from: 62,
+    find: (look) => look.seen.cut === "slim" && { a: mainPieces(look) },
+  },
+  {
+    id: "fit.easy",
+    topic: "cut",
+    weight: 0.7,
+    from: 64,
+    find: (look) => isRoomy(look) && { a: look.lead },
+  },
+  {
+    id: "fit.skirtLine",
+    topic: "shape",
+    weight: 0.4,
+    find({ top, outer, bottom }) {
+      const b = outer ?? top;
+      return b && isKind(bottom, ...SKIRTS) && { a: bottom, b };
+    },
+  },
+  { id: "fit.inProportion", topic: "shape", weight: 0.3, find: (look) => ({ a: mainPieces(look) }) },
+];

@@ -1,0 +1,148 @@
+import type { Occasion } from "@outfit-rating/contract";
+import { fromCloset, type Fix } from "../fixes/fix";
+import { addAccent, addLayer, quieten, replace } from "../fixes/swaps";
+import { takeOff } from "../fixes/tweaks";
+import { dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
+import { isKind, type Garment } from "../look/garment";
+import { mainPieces, type Look } from "../look/look";
+import { accentPieces, isAllNeutral } from "../look/palette";
+import type { FindingId } from "../words/phrasebook";
+import { EXCELLENT, type WeaknessRule } from "./rule";
+
+/** Under this mark, one swap will not do. */
+const FAR_OFF = 25;
+
+const rethink = (look: Look): Fix =>
+  fromCloset(
+    look.traditional
+      ? `swap.traditional.${dressGap(look) === "over" ? "simpler" : "finer"}`
+      : `swap.rethink.${look.occasion}`,
+    {
+      a: look.lead,
+    },
+  );
+
+function answers(look: Look, culprits: Garment[]): (Fix | false | undefined)[] {
+  const [worst, second] = culprits;
+  return [
+    look.occasion === "formal" && look.scores.occasion < FAR_OFF && { ...rethink(look), removes: culprits },
+    !second && worst?.slot === "extra" && takeOff(look, worst),
+    replace(look, culprits),
+    rethink(look),
+  ];
+}
+
+const OBJECTIONS: [FindingId, Occasion, Objection][] = [
+  ["occasion.dressy", "everyday", "dressy"],
+  ["occasion.casual.date", "date", "casual"],
+  ["occasion.dressy", "date", "dressy"],
+  ["occasion.office", "date", "office"],
+  ["occasion.casual.work", "work", "casual"],
+  ["occasion.short", "work", "short"],
+  ["occasion.nightOut", "work", "nightOut"],
+  ["occasion.dressy", "work", "dressy"],
+  ["occasion.footwear", "travel", "footwear"],
+  ["occasion.trailing", "travel", "trailing"],
+  ["occasion.shortInTransit", "travel", "short"],
+  ["occasion.fussy", "travel", "fussy"],
+  ["occasion.casual.party", "party", "casual"],
+  ["occasion.casual.formal", "formal", "casual"],
+  ["occasion.short", "formal", "short"],
+];
+
+/** The worn pieces that do least for the occasion. */
+function weakLinks(look: Look): Garment[] {
+  const welcome = welcomePieces(look);
+  const others = look.clothes.filter((garment) => !welcome.includes(garment));
+  return others.length > 0 ? others.slice(0, 2) : mainPieces(look);
+}
+
+export const OCCASION_WEAKNESSES: WeaknessRule[] = [
+  ...OBJECTIONS.map(([id, occasion, objection]): WeaknessRule => ({
+    id,
+    topic: objection === "footwear" ? "shoes" : objection,
+    weight: 1,
+    below: EXCELLENT,
+    find(look) {
+      const a = look.occasion === occasion ? offenders(look, objection).slice(0, 2) : [];
+      return a.length > 0 && { cast: { a }, fixes: answers(look, a) };
+    },
+  })),
+  {
+    id: "occasion.loud",
+    topic: "pattern",
+    weight: 0.7,
+    below: 50,
+    find(look) {
+      if (look.traditional || (look.occasion !== "work" && look.occasion !== "formal")) return;
+      const atWork = look.occasion === "work";
+      const a =
+        look.clothes.find(
+          ({ pattern }) => pattern === "animal" || pattern === "graphic" || (atWork && pattern === "shine"),
+        ) ?? accentPieces(look).find(({ color, share }) => atWork && color.chroma > 60 && share > 0.3);
+      return a && { cast: { a }, fixes: [quieten(look, a)] };
+    },
+  },
+  {
+    id: "occasion.noLayer",
+    topic: "layers",
+    weight: 0.55,
+    below: 66,
+    find(look) {
+      const { occasion, top } = look;
+      const isLight = isKind(top, "tank", "tee", "minidress");
+      return occasion === "travel" && isLight && { cast: { a: top }, fixes: [addLayer(look)] };
+    },
+  },
+  {
+    id: "occasion.subdued",
+    topic: "accent",
+    weight: 0.6,
+    below: 60,
+    find(look) {
+      const isQuiet = isAllNeutral(look) && look.clothes.every(({ pattern }) => !pattern) && look.level < 3.4;
+      return look.occasion === "party" && isQuiet && { cast: { a: mainPieces(look) }, fixes: [addAccent(look)] };
+    },
+  },
+  {
+    id: "occasion.underdressed",
+    topic: "casual",
+    weight: 0.5,
+    below: 58,
+    find(look) {
+      if (dressGap(look) !== "under") return;
+      const a = weakLinks(look);
+      const isClose = look.scores.occasion >= 35 && ["work", "date"].includes(look.occasion);
+      return { cast: { a }, fixes: [isClose && addLayer(look), rethink(look)] };
+    },
+  },
+  {
+    id: "occasion.overdressed",
+    topic: "dressy",
+    weight: 0.5,
+    below: 58,
+    find(look) {
+      if (dressGap(look) !== "over") return;
+      const layer = look.occasion !== "work" && look.level < 4.2 && addLayer(look);
+      return { cast: { a: mainPieces(look) }, fixes: [layer, rethink(look)] };
+    },
+  },
+  {
+    id: "occasion.offKey",
+    topic: "dress code",
+    weight: 0.3,
+    below: 58,
+    find: (look) => !dressGap(look) && { cast: { a: weakLinks(look) }, fixes: [rethink(look)] },
+  },
+  {
+    id: "occasion.couldCommit",
+    topic: "commitment",
+    weight: 0.3,
+    below: EXCELLENT,
+    mild: true,
+    find(look) {
+      const a = weakLinks(look).at(-1)!;
+      return { cast: { a }, fixes: [!look.traditional && replace(look, [a]), rethink(look)] };
+    },
+  },
+];

@@ -1,0 +1,53 @@
+import { isAccent } from "../../colors/harmony";
+import { nameColor } from "../../colors/names";
+import { PARTNERS, SWATCHES, type SwatchName } from "../../colors/swatches";
+import { isKind, type Garment } from "../look/garment";
+import { DRESSES, SKIRTS } from "../look/kinds";
+import type { Look } from "../look/look";
+import { accentPieces } from "../look/palette";
+import { withArticle } from "../words/grammar";
+import { WARDROBE, type Item, type Rail } from "./wardrobe";
+
+export const isNeutralSwatch = (name: SwatchName): boolean => !isAccent(nameColor(SWATCHES[name]));
+
+/** The garment that a new piece has to go with: the strongest color that stays, or else the largest piece. */
+export function partnerOf(look: Look, leaving: Garment[]): Garment | undefined {
+  const stays = (garment: Garment): boolean => !leaving.includes(garment) && garment.colors.length > 0;
+  return (
+    accentPieces(look).find((garment) => stays(garment) && look.clothes.includes(garment)) ?? look.clothes.find(stays)
+  );
+}
+
+/** The colors on offer, best beside the partner first. */
+export function rankColors(offered: readonly SwatchName[], partner: Garment | undefined): SwatchName[] {
+  const partners = PARTNERS[partner?.colors[0]?.family ?? "white"];
+  return [...new Set([...partners.filter((name) => offered.includes(name)), ...offered])];
+}
+
+/** A safe color for a piece that replaces others. Beside black, that is more black. */
+export function safeColor(look: Look, item: Item, leaving: Garment[]): SwatchName {
+  const partner = partnerOf(look, leaving);
+  if (partner?.color?.family === "black" && item.colors.includes("black")) return "black";
+  const ranked = rankColors(item.colors, partner);
+  return ranked.find(isNeutralSwatch) ?? ranked[0]!;
+}
+
+export const describeItem = ({ noun, plural }: Item, color: SwatchName): string =>
+  withArticle(`${color} ${noun}`, plural);
+
+function railOf({ seen }: Look, garment: Garment): Rail | undefined {
+  if (isKind(garment, "bag", "backpack")) return "bag";
+  if (isKind(garment, ...DRESSES)) return "dress";
+  if (isKind(garment, ...SKIRTS)) return "skirt";
+  if (garment.slot === "extra" || garment.pieceIds.length !== 1) return undefined;
+  if (garment.slot === "top" && seen.onePiece) return undefined;
+  return garment.slot === "bottom" ? "pants" : garment.slot;
+}
+
+/** What could be worn in a garment's place, leaving out its own kind where there is a choice. */
+export function standIns(look: Look, garment: Garment): readonly Item[] {
+  const rail = railOf(look, garment);
+  const items = rail ? WARDROBE[look.occasion][rail] : [];
+  const others = items.filter(({ kind }) => kind !== garment.kind);
+  return others.length > 0 ? others : items;
+}

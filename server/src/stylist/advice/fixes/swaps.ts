@@ -1,0 +1,94 @@
+import { isDark, matches } from "../../colors/harmony";
+import { nameColor } from "../../colors/names";
+import { SWATCHES, type SwatchName } from "../../colors/swatches";
+import { isKind, isOffLimits, type Garment } from "../look/garment";
+import { extra, surelyLacks, type Look } from "../look/look";
+import { listOf } from "../words/grammar";
+import { seedOf } from "../words/speaker";
+import { fromCloset, type Fix } from "./fix";
+import { describeItem, isNeutralSwatch, partnerOf, rankColors, safeColor, standIns } from "./shopping";
+import { BELT, SCARF, WARDROBE } from "./wardrobe";
+
+/** Trades garments for ones that suit the occasion. */
+export function replace(look: Look, garments: Garment[]): Fix | undefined {
+  const leaving = garments.filter((garment) => standIns(look, garment).length > 0);
+  if (leaving.length === 0) return undefined;
+  const items = leaving.map((garment) => {
+    const item = standIns(look, garment)[0]!;
+    return describeItem(item, safeColor(look, item, leaving));
+  });
+  return fromCloset("swap.replace", { a: leaving, items: listOf(items) }, leaving);
+}
+
+const QUIET_CLOTH: SwatchName[] = ["navy", "cream", "gray", "charcoal", "white", "black"];
+const QUIET_LEATHER: SwatchName[] = ["black", "dark brown", "tan"];
+
+function inColor(look: Look, garment: Garment, offered: SwatchName[]): Fix | undefined {
+  const isNew = (name: SwatchName): boolean => !garment.color || !matches(nameColor(SWATCHES[name]), garment.color);
+  const color = rankColors(offered.filter(isNew), partnerOf(look, [garment]))[0];
+  if (!color || isOffLimits(garment)) return undefined;
+  return fromCloset(garment.pattern ? "swap.plain" : "swap.recolor", { a: garment, color }, [garment]);
+}
+
+export const quieten = (look: Look, garment: Garment): Fix | undefined =>
+  inColor(look, garment, look.clothes.includes(garment) ? QUIET_CLOTH : QUIET_LEATHER);
+
+/** Gives an outfit of one depth a lighter or a darker piece. */
+export function addContrast(look: Look): Fix | undefined {
+  const { top, bottom, lead, seen } = look;
+  if (lead.color && isDark(lead.color)) {
+    return top && !seen.onePiece ? inColor(look, top, ["cream", "white"]) : undefined;
+  }
+  return bottom && inColor(look, bottom, ["navy", "charcoal", "dark brown"]);
+}
+
+export function addAccent(look: Look): Fix {
+  const accents = rankColors(["burgundy", "dark green", "rust"], partnerOf(look, []));
+  const color = accents.find((name) => !isNeutralSwatch(name)) ?? "burgundy";
+  const carrier = extra(look, "bag", "tie");
+  return carrier
+    ? fromCloset("swap.recolor", { a: carrier, color }, [carrier])
+    : fromCloset("swap.accent", { a: look.lead, color });
+}
+
+export const repeatColor = (garment: Garment): Fix | undefined =>
+  garment.colors.length > 0 ? fromCloset("swap.repeat", { a: garment }) : undefined;
+
+export function addBelt(look: Look): Fix | undefined {
+  const { top, bottom, shoes, seen } = look;
+  const a = bottom ?? top;
+  const takesBelt = isKind(a, "jeans", "pants", "dress", "mididress", "maxidress", "jumpsuit");
+  if (!takesBelt || look.traditional || seen.framing === "upper" || !surelyLacks(look, "belt")) return undefined;
+  // A belt under a long top or a coat would not show.
+  if (look.outer || isKind(top, "hoodie", "sweater")) return undefined;
+  const color = BELT.colors.find((name) => name === shoes?.color?.name) ?? safeColor(look, BELT, []);
+  return fromCloset("swap.belt", { a, item: describeItem(BELT, color) });
+}
+
+export function addLayer(look: Look): Fix | undefined {
+  if (!surelyLacks(look, "outer") || look.traditional) return undefined;
+  const item = WARDROBE[look.occasion].outer[0]!;
+  return fromCloset("swap.layer", { a: look.top ?? look.lead, item: describeItem(item, safeColor(look, item, [])) });
+}
+
+/** One accessory that is surely not worn yet. */
+export function addAccessory(look: Look): Fix | undefined {
+  const { top, lead, occasion, seen } = look;
+  const inView = seen.framing !== "upper";
+  const isDaytime = occasion === "everyday" || occasion === "travel";
+  const openNeckline = !isKind(top, "hoodie", "shirt", "polo") && surelyLacks(look, "scarf") && !extra(look, "tie");
+  const options = [
+    addBelt(look),
+    inView && surelyLacks(look, "wrist") && fromCloset("swap.watch", { a: lead }),
+    top && openNeckline && surelyLacks(look, "necklace") && fromCloset("swap.chain", { a: top }),
+    isDaytime &&
+      look.outer &&
+      surelyLacks(look, "scarf") &&
+      fromCloset("swap.add", { a: look.outer, item: describeItem(SCARF, rankColors(SCARF.colors, look.outer)[0]!) }),
+    isDaytime &&
+      surelyLacks(look, "sunglasses") &&
+      surelyLacks(look, "glasses") &&
+      fromCloset("swap.add", { a: lead, item: "sunglasses" }),
+  ].flatMap((fix) => fix || []);
+  return options[seedOf(look, "accessory") % options.length];
+}

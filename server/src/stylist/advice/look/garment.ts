@@ -1,0 +1,69 @@
+import type { Slot } from "@outfit-rating/contract";
+import { nameColor, type NamedColor } from "../../colors/names";
+import type { Pattern, PieceKind } from "../../labels";
+import type { SeenPiece } from "../../observation";
+import { KINDS, PATTERN_WORDS, UNSURE_KINDS } from "./kinds";
+
+/** A piece as advice speaks of it. A suit is one garment made of two pieces. */
+export type Garment = {
+  pieceIds: string[];
+  slot: Slot;
+  kind: PieceKind | null;
+  noun: string;
+  short: string;
+  plural: boolean;
+  level: number | undefined;
+  /** Largest first. */
+  colors: NamedColor[];
+  /** Set only when the whole garment is this one color. */
+  color: NamedColor | undefined;
+  pattern: Pattern | null;
+  share: number;
+};
+
+export type PlainGarment = Garment & { color: NamedColor };
+
+export function toGarment(piece: SeenPiece, onePiece: boolean): Garment {
+  const { id, slot, kind, pattern, share } = piece;
+  const facts = kind ? KINDS[kind] : UNSURE_KINDS[onePiece && slot === "top" ? "onePiece" : slot];
+  const colors = piece.colors.map(({ daylightHex }) => nameColor(daylightHex, facts.material));
+  return {
+    pieceIds: [id],
+    slot,
+    kind,
+    noun: facts.noun,
+    short: facts.short ?? facts.noun,
+    plural: facts.plural ?? false,
+    level: facts.level,
+    colors,
+    color: pattern === null || pattern === "shine" ? colors[0] : undefined,
+    pattern,
+    share,
+  };
+}
+
+/** Stands in when no main garment could be made out. */
+export const WHOLE_OUTFIT: Garment = {
+  ...toGarment({ id: "", slot: "top", kind: null, colors: [], pattern: null, share: 0, box: null, anchor: null }, true),
+  pieceIds: [],
+};
+
+/** "navy blazer", or "striped sweater", since a pattern identifies a piece better than one of its colors. */
+export const nameOf = ({ pattern, color, noun }: Garment): string =>
+  [pattern && PATTERN_WORDS[pattern], color?.name, noun].filter(Boolean).join(" ");
+
+export const isKind = (
+  garment: Garment | undefined,
+  ...kinds: readonly PieceKind[]
+): garment is Garment & {
+  kind: PieceKind;
+} => garment?.kind != null && kinds.includes(garment.kind);
+
+export const isPlain = (garment: Garment | undefined): garment is PlainGarment => garment?.color !== undefined;
+
+export const isPatterned = ({ pattern }: Garment): boolean => pattern !== null && pattern !== "shine";
+
+/** A hat or scarf may be a head covering and glasses may be needed, so no line faults or replaces them. */
+export const isOffLimits = (garment: Garment): boolean => isKind(garment, "hat", "scarf", "glasses");
+
+export const overlaps = (a: Garment, b: Garment): boolean => a.pieceIds.some((id) => b.pieceIds.includes(id));

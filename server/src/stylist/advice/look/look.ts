@@ -1,0 +1,100 @@
+import type { CategoryScores, Occasion } from "@outfit-rating/contract";
+import { DRESS_CODES, type DressCode, type ExtraKind } from "../../labels";
+import type { Observation } from "../../observation";
+import { isKind, toGarment, WHOLE_OUTFIT, type Garment } from "./garment";
+
+/** One Observation read for one occasion: what every rule is given. */
+export type Look = {
+  seen: Observation;
+  occasion: Occasion;
+  scores: CategoryScores;
+  outer: Garment | undefined;
+  top: Garment | undefined;
+  bottom: Garment | undefined;
+  shoes: Garment | undefined;
+  extras: Garment[];
+  /** The outer layer, top and bottom, largest first. */
+  clothes: Garment[];
+  /** The clothes, then the shoes and extras. */
+  all: Garment[];
+  /** The garment that the eye meets first. */
+  lead: Garment;
+  dressCode: DressCode;
+  /** How dressed up the whole outfit is, on the scale of a garment's `level`. */
+  level: number;
+  traditional: boolean;
+};
+
+const DRESS_CODE_LEVELS: Record<DressCode, number> = {
+  lounge: 1,
+  athletic: 1,
+  casual: 2,
+  "smart-casual": 3,
+  party: 3.7,
+  business: 4,
+  "cultural-formal": 4.7,
+  "black-tie": 5,
+};
+
+/** Above this, something may be worn already. */
+const MAY_BE_WORN = 0.2;
+
+export const scoresFor = ({ marks }: Observation, occasion: Occasion): CategoryScores => ({
+  color: marks.color,
+  fit: marks.fit,
+  occasion: marks.suits[occasion],
+  accessories: marks.accessories,
+});
+
+function joinSuit(garments: Garment[]): Garment[] {
+  const jacket = garments.find((garment) => isKind(garment, "suit"));
+  const pants = garments.find((garment) => isKind(garment, "pants"));
+  if (!jacket || !pants) return garments;
+  const suit: Garment = {
+    ...jacket,
+    pieceIds: [...jacket.pieceIds, ...pants.pieceIds],
+    noun: "suit",
+    short: "suit",
+    share: jacket.share + pants.share,
+  };
+  return [suit, ...garments.filter((garment) => garment !== jacket && garment !== pants)];
+}
+
+export function readLook(seen: Observation, occasion: Occasion): Look {
+  const garments = joinSuit(seen.pieces.map((piece) => toGarment(piece, seen.onePiece)));
+  const [outer, top, bottom, shoes] = (["outer", "top", "bottom", "shoes"] as const).map((slot) =>
+    garments.find((garment) => garment.slot === slot),
+  );
+  const extras = garments.filter(({ slot }) => slot === "extra");
+  // Upper garments get a head start, so that two of about one size keep their order in a recompressed photo.
+  const prominence = ({ slot, share }: Garment): number => share * (slot === "bottom" ? 1 : 2);
+  const clothes = [outer, top, bottom]
+    .filter((garment) => garment !== undefined)
+    .sort((a, b) => prominence(b) - prominence(a));
+  const dressCode = DRESS_CODES.reduce((best, code) => (seen.dressCode[code] > seen.dressCode[best] ? code : best));
+  return {
+    seen,
+    occasion,
+    scores: scoresFor(seen, occasion),
+    outer,
+    top,
+    bottom,
+    shoes,
+    extras,
+    clothes,
+    all: [...clothes, ...(shoes ? [shoes] : []), ...extras],
+    lead: clothes[0] ?? WHOLE_OUTFIT,
+    dressCode,
+    level: DRESS_CODES.reduce((sum, code) => sum + seen.dressCode[code] * DRESS_CODE_LEVELS[code], 0),
+    traditional: isKind(top, "traditional") || dressCode === "cultural-formal",
+  };
+}
+
+export const extra = ({ extras }: Look, ...kinds: ExtraKind[]): Garment | undefined =>
+  extras.find((garment) => isKind(garment, ...kinds));
+
+export const surelyLacks = ({ seen }: Look, thing: ExtraKind | "outer"): boolean =>
+  seen.mayWear[thing] <= MAY_BE_WORN && !seen.pieces.some(({ id }) => id === thing);
+
+/** The one or two garments that stand for the outfit. */
+export const mainPieces = ({ clothes, lead }: Look): Garment[] => (clothes.length > 1 ? clothes.slice(0, 2) : [lead]);

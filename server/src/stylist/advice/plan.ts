@@ -1,0 +1,102 @@
+import { totalScore } from "@outfit-rating/contract";
+import { consolations } from "./findings/consolations";
+import { findStrengths, findWeaknesses } from "./findings/find";
+import { EXCELLENT, type Finding, type Weakness } from "./findings/rule";
+import type { Fix } from "./fixes/fix";
+import { addAccessory } from "./fixes/swaps";
+import { tweaksFor } from "./fixes/tweaks";
+import { overlaps, type Garment } from "./look/garment";
+import type { Look } from "./look/look";
+import { garmentsIn, type Line } from "./words/line";
+
+export type AnsweredWeakness = Weakness & { fix: Fix };
+
+/** What a review will say, before it has a voice. */
+export type Plan = {
+  /** Every strength that no listed weakness contradicts, most important first. */
+  merits: Finding[];
+  strengths: Line[];
+  weaknesses: AnsweredWeakness[];
+  /** The weaknesses' answers in their order, then the rest. */
+  suggestions: Fix[];
+};
+
+const POOR = 50;
+const GOOD = 72;
+/** A finding lighter than this could be said of many outfits, so it is listed only for want of a better. */
+const TELLING = 0.5;
+
+const shareAny = (some: Garment[], others: Garment[]): boolean => some.some((a) => others.some((b) => overlaps(a, b)));
+
+const clashes = (fix: Fix, other: Fix): boolean =>
+  shareAny(fix.removes, garmentsIn(other.cast)) || shareAny(other.removes, fix.removes) || fix.id === other.id;
+
+function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
+  const found = findWeaknesses(look);
+  const chosen: AnsweredWeakness[] = [];
+  const limit = total >= EXCELLENT ? 1 : total >= GOOD ? 2 : 3;
+  for (const weakness of found.filter(({ mild }) => !mild)) {
+    const siblings = chosen.filter(({ category }) => category === weakness.category);
+    const isRepeat = chosen.some(({ topic }) => topic === weakness.topic);
+    if (isRepeat || siblings.length >= (weakness.weight > TELLING + 0.1 ? 2 : 1)) continue;
+    const fix = weakness.fixes.find((candidate) => !chosen.some((other) => clashes(candidate, other.fix)));
+    if (fix && chosen.length < limit) chosen.push({ ...weakness, fix });
+  }
+  if (chosen.length > 0 || total >= EXCELLENT) return chosen;
+  return found.slice(0, 1).map((weakness) => ({ ...weakness, fix: weakness.fixes[0]! }));
+}
+
+function contradicts(strength: Finding, weakness: AnsweredWeakness): boolean {
+  if (strength.topic === weakness.topic) return true;
+  const [subject] = Object.values(strength.cast);
+  const praised = garmentsIn({ subject: subject! });
+  const faulted = strength.category === weakness.category && !weakness.mild ? garmentsIn(weakness.cast) : [];
+  // Praise for an accessory is hollow beside advice to replace it.
+  return shareAny(praised, strength.category === "accessories" ? [...faulted, ...weakness.fix.removes] : faulted);
+}
+
+function chooseStrengths(look: Look, total: number, merits: Finding[], weaknesses: AnsweredWeakness[]): Line[] {
+  const distinct = merits.filter(({ topic }, index) => merits.findIndex((other) => other.topic === topic) === index);
+  const isFirst = (finding: Finding): boolean =>
+    distinct.find(({ category }) => category === finding.category) === finding;
+  const telling = distinct.filter(({ weight }) => weight >= TELLING);
+  const chosen = [...telling.filter(isFirst), ...telling.filter((finding) => !isFirst(finding))].slice(
+    0,
+    total >= 80 ? 4 : total >= POOR ? 3 : 2,
+  );
+  const reserves = [
+    ...distinct.filter((finding) => finding.weight < TELLING && isFirst(finding)),
+    ...consolations(
+      look,
+      weaknesses.flatMap(({ cast }) => garmentsIn(cast)),
+    ),
+  ];
+  const needed = (total < POOR ? 1 : 2) - chosen.length;
+  return [...distinct.filter((finding) => chosen.includes(finding)), ...reserves.slice(0, Math.max(needed, 0))];
+}
+
+function chooseSuggestions(look: Look, weaknesses: AnsweredWeakness[]): Fix[] {
+  const chosen = weaknesses.map(({ fix }) => fix);
+  const leaving = chosen.flatMap(({ removes }) => removes);
+  const isNew = (fix: Fix): boolean => !chosen.some(({ id }) => id === fix.id);
+  const stays = ({ cast }: Fix): boolean => !shareAny(garmentsIn(cast), leaving);
+  const nextTweak = (): Fix => {
+    const tweaks = tweaksFor(look).filter(isNew);
+    return tweaks.find(stays) ?? tweaks[0]!;
+  };
+  if (!chosen.some(({ effort }) => effort === "now")) chosen.push(nextTweak());
+  if (chosen.length < 2) chosen.push((look.extras.length < 2 && addAccessory(look)) || nextTweak());
+  return chosen;
+}
+
+export function planReview(look: Look): Plan {
+  const total = totalScore(look.scores);
+  const weaknesses = chooseWeaknesses(look, total);
+  const merits = findStrengths(look).filter((merit) => !weaknesses.some((weakness) => contradicts(merit, weakness)));
+  return {
+    merits,
+    strengths: chooseStrengths(look, total, merits, weaknesses),
+    weaknesses,
+    suggestions: chooseSuggestions(look, weaknesses),
+  };
+}

@@ -1,0 +1,68 @@
+import {
+  CATEGORIES,
+  OCCASIONS,
+  totalScore,
+  type FeedbackItem,
+  type Occasion,
+  type Piece,
+  type Review,
+  type Voice,
+} from "@outfit-rating/contract";
+import type { Observation } from "../observation";
+import { commentOn } from "./comments";
+import { alternatives, silhouetteNotes } from "./insights";
+import { nameOf, toGarment } from "./look/garment";
+import { readLook, scoresFor } from "./look/look";
+import { paletteOf } from "./look/palette";
+import { planReview } from "./plan";
+import { verdictOn } from "./verdict";
+import type { Worded } from "./words/fill";
+import type { Line } from "./words/line";
+import { say } from "./words/speaker";
+import { FRAMING_NOTES } from "./words/terms";
+
+const piecesOf = ({ pieces, onePiece }: Observation): Piece[] =>
+  pieces.map((piece) => {
+    const { id, slot, kind, colors, box, anchor } = piece;
+    return { id, slot, kind, name: nameOf(toGarment(piece, onePiece)), hex: colors[0]?.hex ?? null, box, anchor };
+  });
+
+const ranked = (kind: FeedbackItem["kind"], items: Omit<FeedbackItem, "kind" | "order">[]): FeedbackItem[] =>
+  items.map((item, order) => ({ kind, order, ...item }));
+
+/** The whole review, premium insights included. The same arguments always give the same review. */
+export function reviewOutfit(observation: Observation, occasion: Occasion, voice: Voice): Review {
+  const look = readLook(observation, occasion);
+  const plan = planReview(look);
+  const word = (line: Line): Worded => say(line, look, voice);
+  return {
+    occasion,
+    voice,
+    totalScore: totalScore(look.scores),
+    verdict: word(verdictOn(look, plan)).text,
+    categories: CATEGORIES.map((category) => ({
+      category,
+      score: look.scores[category],
+      comment: word(commentOn(look, plan, category)).text,
+    })),
+    feedback: [
+      ...ranked("strength", plan.strengths.map(word)),
+      ...ranked("weakness", plan.weaknesses.map(word)),
+      ...ranked(
+        "suggestion",
+        plan.suggestions.map((fix) => ({ ...word(fix), effort: fix.effort })),
+      ),
+      ...ranked("insight", [
+        ...silhouetteNotes(look).map((note) => ({ ...word(note), topic: "silhouette" as const })),
+        ...alternatives(look).map((piece) => ({ ...word(piece), topic: "alternative" as const, hex: piece.hex })),
+      ]),
+    ],
+    pieces: piecesOf(observation),
+    palette: paletteOf(observation),
+    occasionTotals: Object.fromEntries(
+      OCCASIONS.map((other) => [other, totalScore(scoresFor(observation, other))]),
+    ) as Review["occasionTotals"],
+    headBox: observation.headBox,
+    framingNote: FRAMING_NOTES[observation.framing],
+  };
+}

@@ -1,0 +1,55 @@
+import { CATEGORIES, totalScore, type Category } from "@outfit-rating/contract";
+import { findWeaknesses } from "./findings/find";
+import { EXCELLENT, SOUND_MARK, type Finding } from "./findings/rule";
+import { dressGap, welcomePieces } from "./look/dressCodes";
+import { overlaps, type Garment } from "./look/garment";
+import { mainPieces, type Look } from "./look/look";
+import type { Plan } from "./plan";
+import { garmentsIn, type Line } from "./words/line";
+import type { PhraseId } from "./words/phrasebook";
+
+/** Under this occasion mark, the verdict leads with the mismatch. */
+const MISMATCH = 40;
+
+/** At most two, and one where two names would not fit on a line. */
+function subjectOf({ cast }: Finding): Garment[] {
+  return garmentsIn({ a: cast.a! }).slice(0, 2);
+}
+
+function mismatch(look: Look): Line {
+  const fault = findWeaknesses(look).find(({ category, mild }) => category === "occasion" && !mild)!;
+  const cast = { a: subjectOf(fault) };
+  const { occasion } = look;
+  if (look.traditional) return { id: "verdict.mismatch.traditional", cast };
+  if (occasion === "travel") return { id: "verdict.mismatch.travel", cast };
+  if (fault.topic === "dressy") return { id: "verdict.mismatch.over", cast };
+  const isUnder = fault.topic === "casual" || (occasion === "formal" && dressGap(look) === "under");
+  const id: PhraseId = isUnder && occasion !== "everyday" ? `verdict.mismatch.${occasion}` : "verdict.mismatch.other";
+  return { id, cast };
+}
+
+export function verdictOn(look: Look, { weaknesses }: Plan): Line {
+  const { scores, occasion, clothes } = look;
+  if (scores.occasion < MISMATCH) return mismatch(look);
+
+  const total = totalScore(scores);
+  const lowest: Category = CATEGORIES.reduce((a, b) => (scores[b] < scores[a] ? b : a));
+  const cast = { a: mainPieces(look) };
+  if (total >= EXCELLENT && scores[lowest] >= SOUND_MARK) return { id: "verdict.excellent", cast };
+  if (total >= 70 && scores[lowest] >= 50 && scores.occasion >= 64) return { id: `verdict.good.${occasion}`, cast };
+
+  const fault = weaknesses.find(({ mild }) => !mild);
+  if (!fault) return { id: "verdict.sound", cast };
+  if (total < 50) return { id: `verdict.poor.${fault.category}`, cast };
+  if (fault.category !== "occasion") return { id: `verdict.but.${fault.category}`, cast };
+
+  const culprits = subjectOf(fault);
+  const isClear = (garment: Garment): boolean =>
+    !weaknesses.some(
+      ({ category, cast }) => category === "occasion" && garmentsIn(cast).some((g) => overlaps(g, garment)),
+    );
+  const hero = welcomePieces(look).find((garment) => clothes.includes(garment) && isClear(garment));
+  return hero && fault.weight === 1
+    ? { id: "verdict.split", cast: { a: hero, b: culprits[0]! } }
+    : { id: "verdict.but.occasion", cast: { a: culprits } };
+}

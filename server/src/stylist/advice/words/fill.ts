@@ -1,0 +1,32 @@
+import { nameOf, type Garment } from "../look/garment";
+import { agree, listOf } from "./grammar";
+import type { Cast } from "./line";
+
+export type Worded = { text: string; pieceIds: string[] };
+
+const PLACEHOLDER = /\{(\w+)(?:\.(\w+)|:([\w']+))?\}/g;
+
+/** "your" owns up to a guess: "your shoes", where a known kind gets "the sneakers". */
+const determiner = ([first]: Garment[]): string => (first?.kind ? "the" : "your");
+
+const FORMS: Record<string, (garments: Garment[]) => string> = {
+  full: (garments) => `${determiner(garments)} ${listOf(garments.map(nameOf))}`,
+  short: (garments) => `${determiner(garments)} ${listOf(garments.map(({ short }) => short))}`,
+  name: (garments) => listOf(garments.map(nameOf)),
+  color: (garments) => listOf([...new Set(garments.flatMap(({ colors }) => colors[0]?.name ?? []))]),
+};
+
+/** Fills a template, and notes the pieces that it ended up naming. */
+export function fill(template: string, cast: Cast): Worded {
+  const pieceIds = new Set<string>();
+  const text = template.replace(PLACEHOLDER, (placeholder, name: string, form = "full", word?: string) => {
+    const role = cast[name];
+    if (typeof role === "string") return role;
+    const garments = [role ?? []].flat();
+    const words = word ? agree(word, garments.length > 1 || garments.some((g) => g.plural)) : FORMS[form]?.(garments);
+    if (!words || garments.length === 0) throw new Error(`Nothing fills ${placeholder} in "${template}"`);
+    for (const id of garments.flatMap((garment) => garment.pieceIds)) pieceIds.add(id);
+    return words;
+  });
+  return { text, pieceIds: [...pieceIds] };
+}

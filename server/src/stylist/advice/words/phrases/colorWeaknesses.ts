@@ -1,0 +1,139 @@
+import type { FindingPhrase } from "../phrase";
+
+export const COLOR_WEAKNESS_PHRASES = {
+  "color.tooMany": {
+    gist: "three strong colors are competing",
+    supportive: [
+      "{a} are each fun, but together it's hard to know where to look.",
+      "With {a}, you've got three stars sharing one stage.",
+    ],
+    balanced: ["{a} make three strong colors, and none of them leads.", "Three accents compete: {a}."],
+    brutal: ["{a}. Somewhere a box of crayons is missing its top row.", "{a} all grabbed the microphone at once."],
+  },
+  "color.clash": {
+    gist: "the {a.color} and the {b.color} pull against each other",
+    supportive: [
+      "{a} and {b} are both strong, and they're tugging in different directions.",
+      "{a} and {b} would each be happier with a quieter partner.",
+    ],
+    balanced: ["{a} and {b} compete, with nothing to link them.", "{a} and {b} are two strong colors that don't meet."],
+    brutal: ["{a} and {b} are having a loud argument in public.", "{a} and {b} need separate lawyers."],
+  },
+  "color.rivalPatterns": {
+    gist: "two patterns are competing",
+    supportive: [
+      "{a} and {b} are both asking for attention, so neither quite gets it.",
+      "Two patterns is a lot to ask of {a} and {b}.",
+    ],
+    balanced: ["{a} and {b} compete, so neither pattern reads.", "With {a} next to {b}, the eye has nowhere to rest."],
+    brutal: ["{a} plus {b} is an eye test nobody booked.", "{a} and {b} are two radios playing different stations."],
+  },
+  "color.patternAndAccent": {
+    gist: "the {b.color} competes with the pattern",
+    supportive: ["{a} {a:is} already lively, so {b} {b:tips} it into busy.", "{b} {b:steals} a little focus from {a}."],
+    balanced: [
+      "{b} {b:adds} a strong color beside {a}, and the two compete.",
+      "{a} and {b} are both focal points, and one is enough.",
+    ],
+    brutal: [
+      "{a} {a:was} already shouting. Then {b} turned up with a drum.",
+      "{a} and {b} both think they're the headliner.",
+    ],
+  },
+  "color.busyPattern": {
+    gist: "the pattern isn't tied to anything else",
+    supportive: [
+      "{a} {a:is} doing a lot, and the rest hasn't quite caught up.",
+      "{a} {a:feels} a little separate from everything else.",
+    ],
+    balanced: [
+      "{a} {a:pulls} focus without connecting to the rest.",
+      "The pattern on {a.short} takes over the palette.",
+    ],
+    brutal: ["{a} {a:is} doing a solo nobody requested.", "{a} {a:has} taken the rest of the outfit hostage."],
+  },
+  "color.stray": {
+    gist: "the {a.color} has nothing to connect to",
+    supportive: [
+      "{a} {a:is} a bit on {a:its} own, with nothing else picking up the color.",
+      "The color of {a} could use a friend somewhere else in the look.",
+    ],
+    balanced: [
+      "Nothing repeats the color of {a}, so {a:it} {a:looks} added on.",
+      "{a} {a:stands} apart from the rest of the palette.",
+    ],
+    brutal: ["{a} wandered in from a different outfit.", "{a} {a:knows} nobody else at this party."],
+  },
+  "color.nearMiss": {
+    gist: "black and {b.color} are close without matching",
+    supportive: ["{a} and {b} are so close that they look like a near match.", "{a} and {b} blur together a little."],
+    balanced: [
+      "{a} and {b} are too close to contrast and too far apart to match.",
+      "{a} next to {b} reads as a missed match.",
+    ],
+    brutal: ["{a} with {b} says you got dressed with the lights off.", "{a} and {b} almost match, like a bad forgery."],
+  },
+  "color.allDark": {
+    gist: "everything is dark, so the pieces merge",
+    supportive: [
+      "{a} are both so dark that their details get a bit lost.",
+      "With {a} this dark, the look could use a little light.",
+    ],
+    balanced: ["{a} merge into one dark block.", "Nothing lifts {a}, so the outfit reads flat."],
+    brutal: ["{a}. The outfit has the tonal range of a cave.", "{a} have absorbed all available light."],
+  },
+  "color.muddy": {
+    gist: "the neutrals are too alike in depth",
+    supportive: [
+      "{a} and {b} are so alike in depth that they fade into each other.",
+      "{a} and {b} are both soft, and they'd love some contrast.",
+    ],
+    balanced: [
+      "{a} and {b} sit at the same depth, so neither stands out.",
+      "There's too little contrast between {a} and {b}.",
+    ],
+    brutal: ["{a} and {b} together make the color of a waiting room.", "{a} and {b}: all the contrast of porridge."],
+  },
+  "color.drab": {
+    gist: "the neutrals have no focal point",
+    supportive: [
+      "{a} {a:is} easy on the eye, but nothing sparks yet.",
+      "With {a} so neutral, the look is a bit quieter than it could be.",
+    ],
+    balanced: [
+      "{a} {a:leaves} the palette with no focal point.",
+      "Everything around {a} is neutral, and it reads flat.",
+    ],
+    brutal: ["{a} could put a spreadsheet to sleep.", "{a}, and not one color was consulted."],
+  },
+  "color.noThread": {
+    gist: "no color runs through the outfit",
+    supportive: [
+      "The colors around {a} haven't found a common thread yet.",
+      "{a} could use more backup from the other colors.",
+    ],
+    balanced: ["No color links {a} to the rest.", "The palette around {a} looks unplanned."],
+    brutal: ["The colors around {a} were drawn from a hat.", "{a} and the other colors have never been introduced."],
+  },
+  "color.safe": {
+    gist: "it plays it safe",
+    supportive: [
+      "{a} {a:is} such a good base that {a:it} could carry a little color.",
+      "There's room for one spark of color next to {a}.",
+    ],
+    balanced: ["{a} {a:plays} it safe: there's no accent to catch the eye.", "All neutral, {a} could take one accent."],
+    brutal: ["{a}: competent, and allergic to color.", "{a} took no color risks, so no medals for bravery."],
+  },
+  "color.couldLink": {
+    gist: "the colors could be linked more closely",
+    supportive: ["The colors of {a} could be echoed a touch more.", "There's room to tie {a} in a little more."],
+    balanced: [
+      "The colors of {a} could carry further through the look.",
+      "{a} could be linked more closely to the rest.",
+    ],
+    brutal: [
+      "{a} could use one more ally in the color department.",
+      "The colors around {a} coexist. They could try collaborating.",
+    ],
+  },
+} satisfies Record<string, FindingPhrase>;

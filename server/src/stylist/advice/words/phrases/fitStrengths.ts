@@ -1,0 +1,199 @@
+import type { FindingPhrase } from "../phrase";
+
+export const FIT_STRENGTH_PHRASES = {
+  "fit.traditional": {
+    gist: "{a.short} {a:hangs} the way {a:it} {a:is} meant to",
+    supportive: ["{a} {a:falls} beautifully, just as {a:it} should.", "There's real grace in the way {a} {a:hangs}."],
+    balanced: [
+      "{a} {a:hangs} cleanly, with the ease the style calls for.",
+      "The lines of {a} are clean and well judged.",
+    ],
+    brutal: [
+      "{a} {a:hangs} exactly right. I had notes ready, too.",
+      "The drape of {a} leaves me with nothing to complain about. Rude.",
+    ],
+  },
+  "fit.suit": {
+    gist: "jacket and pants make one tailored line",
+    supportive: [
+      "{a} {a:gives} you one sharp line from collar to hem.",
+      "{a} {a:sits} so well that everything else falls into place.",
+    ],
+    balanced: [
+      "{a} {a:holds} a clean line from jacket to pants.",
+      "The jacket and pants of {a} are in good proportion.",
+    ],
+    brutal: [
+      "{a} actually {a:fits}, which puts you ahead of most weddings.",
+      "{a} {a:looks} owned, not borrowed. Rarer than you'd think.",
+    ],
+  },
+  "fit.volumeAbove": {
+    gist: "volume on top is balanced by a narrow line below",
+    supportive: [
+      "The roominess of {a} over {b} is a really nice balance.",
+      "You balanced {a} with the slimmer line of {b}, and it works.",
+    ],
+    balanced: [
+      "{a} {a:has} the volume and {b} {b:stays} narrow, so the shape balances.",
+      "Roomy over narrow: {a} and {b} offset each other.",
+    ],
+    brutal: [
+      "{a} {a:takes} up space and {b} {b:doesn't}. Someone understands physics.",
+      "Big on top with {a}, narrow below with {b}. Textbook, and you read it.",
+    ],
+  },
+  "fit.volumeBelow": {
+    gist: "the volume sits below, with a neater top",
+    supportive: [
+      "The sweep of {a} is lovely under the neater line of {b}.",
+      "You let {a} have the volume and kept {b} simple. It's a great shape.",
+    ],
+    balanced: ["{a} {a:carries} the volume while {b} {b:stays} neat.", "The width of {a} is balanced by {b}."],
+    brutal: [
+      "{a} got all the fabric, and {b} had the sense not to compete.",
+      "Volume in {a}, restraint in {b}. One of each, as the law requires.",
+    ],
+  },
+  "fit.sweep": {
+    gist: "{a.short} {a:opens} into a clean sweep",
+    supportive: ["{a} {a:flows} out to the hem so gracefully.", "The fullness of {a} gives you wonderful movement."],
+    balanced: ["{a} {a:widens} toward the hem in one clean line.", "The volume of {a} sits low, where it moves well."],
+    brutal: ["{a} {a:has} a proper sweep. Doorways have been warned.", "{a} {a:flares} like {a:it} {a:means} it."],
+  },
+  "fit.waistline": {
+    gist: "the outfit has a clear, high waistline",
+    supportive: [
+      "{a} {a:meets} {b} nice and high, which gives the outfit a lovely shape.",
+      "You've got the break between {a} and {b} in just the right place.",
+    ],
+    balanced: [
+      "{a} {a:meets} {b} high up, which sets a clear waistline.",
+      "A short top half and a long lower half: {a} and {b} divide well.",
+    ],
+    brutal: [
+      "{a} {a:knows} where to stop and {b} {b:takes} it from there. Teamwork.",
+      "There's an actual waistline between {a} and {b}. Civilization.",
+    ],
+  },
+  "fit.belted": {
+    gist: "the belt gives {b.short} a clear shape",
+    supportive: ["{a} {a:gives} {b} such a nice shape.", "Adding {a} to {b} was exactly right."],
+    balanced: ["{a} {a:marks} a waistline on {b}.", "{a} {a:breaks} {b} at the right point."],
+    brutal: ["{a} {a:is} all that stands between {b} and a curtain. Good hire.", "{a} gave {b} a shape and a purpose."],
+  },
+  "fit.longLayer": {
+    gist: "the long layer draws one clean line",
+    supportive: [
+      "The length of {a} over {b} gives you a lovely long line.",
+      "{a} {a:sweeps} over {b} and {a:pulls} it all together.",
+    ],
+    balanced: ["{a} {a:runs} long over {b}, which draws one vertical line.", "The length of {a} frames {b} cleanly."],
+    brutal: [
+      "{a} {a:is} long enough to make an entrance, and {b} {b:keeps} up.",
+      "{a} over {b}: good length, free drama.",
+    ],
+  },
+  "fit.shortLayer": {
+    gist: "the short layer keeps the proportions crisp",
+    supportive: [
+      "{a} {a:stops} at just the right point above {b}.",
+      "The shorter cut of {a} lets {b} have {b:its} moment.",
+    ],
+    balanced: [
+      "{a} {a:ends} high, which leaves {b} a long line.",
+      "Short over long: {a} and {b} are well proportioned.",
+    ],
+    brutal: ["{a} {a:quits} early and {b} {b:looks} better for it.", "{a} {a:knows} when to stop. Few things do."],
+  },
+  "fit.shortAndCovered": {
+    gist: "a short hem is balanced by more cover on top",
+    supportive: [
+      "{b} {b:balances} the short hem of {a} really nicely.",
+      "Pairing {a} with {b} keeps the proportions fun and easy.",
+    ],
+    balanced: ["The short hem of {a} offsets the weight of {b}.", "{b} {b:adds} weight on top, which balances {a}."],
+    brutal: [
+      "{a} saved on fabric and {b} spent it. The books balance.",
+      "{b} and {a} disagree about the weather, but the proportions work.",
+    ],
+  },
+  "fit.structure": {
+    gist: "{a.short} {a:gives} the outfit structure",
+    supportive: [
+      "{a} {a:gives} everything a lovely, crisp frame.",
+      "Layering {a} over {b} adds just enough structure.",
+      "{a} {a:sits} really well over {b}.",
+    ],
+    balanced: [
+      "{a} {a:puts} a firm frame around {b}.",
+      "{a} {a:adds} structure and {a:sits} cleanly over {b}.",
+      "The layering is clean: {a} over {b}, with no bulk.",
+    ],
+    brutal: [
+      "{a} {a:is} load-bearing, and {a:it} {a:holds}.",
+      "{a} {a:makes} {b} look like a decision.",
+      "{a} {a:is} doing the structural engineering here, and passing inspection.",
+    ],
+  },
+  "fit.oneLine": {
+    gist: "{a.short} {a:makes} one unbroken line",
+    supportive: [
+      "{a} {a:gives} you one easy, graceful line.",
+      "{a} {a:hangs} so well that {a:it} {a:needs} no help.",
+      "The cut of {a} does all the work for you.",
+    ],
+    balanced: [
+      "{a} {a:falls} in one clean line.",
+      "The cut and length of {a} are well judged.",
+      "{a} {a:holds} {a:its} shape from neckline to hem.",
+    ],
+    brutal: [
+      "{a} {a:hangs} properly. One garment, one job, done.",
+      "{a} {a:is} cut well enough to make this look like skill.",
+      "With {a} there was one thing to get right, and you did.",
+    ],
+  },
+  "fit.close": {
+    gist: "the close cut keeps the lines clean",
+    supportive: [
+      "The close cut of {a} looks so neat and polished.",
+      "{a} {a:has} a sleek cut that looks made for you.",
+    ],
+    balanced: [
+      "The close cut of {a} keeps the outline sharp.",
+      "There's no spare fabric in {a}, so the lines stay clean.",
+    ],
+    brutal: [
+      "No fabric was wasted on {a}. Efficient.",
+      "{a} {a:is} cut close and sharp. I checked twice for a reason to object.",
+    ],
+  },
+  "fit.easy": {
+    gist: "the roomy cut looks intended",
+    supportive: [
+      "The easy cut of {a} looks relaxed in the best way.",
+      "{a} {a:has} room to move and still {a:looks} put together.",
+    ],
+    balanced: ["{a} {a:is} roomy but still {a:holds} a shape.", "The relaxed cut of {a} reads as a choice."],
+    brutal: ["{a} {a:is} loose on purpose, and it even looks on purpose.", "{a} {a:slouches} like a professional."],
+  },
+  "fit.skirtLine": {
+    gist: "the lengths work together",
+    supportive: ["The length of {a} works really nicely with {b}.", "{a} and {b} make a lovely shape together."],
+    balanced: ["The length of {a} is in proportion with {b}.", "{a} {a:ends} at a good point for {b}."],
+    brutal: [
+      "{a} and {b} agreed on lengths without a mediator.",
+      "The hem of {a} landed in the right place. No notes.",
+    ],
+  },
+  "fit.inProportion": {
+    gist: "{a.short} {a:sits} in good proportion",
+    supportive: ["{a} {a:sits} nicely, with easy proportions.", "You've got the proportions of {a} working for you."],
+    balanced: ["{a} {a:is} in proportion, with a clean outline.", "The lengths and widths of {a} are well matched."],
+    brutal: [
+      "{a} {a:is} the right size. A low bar, often missed.",
+      "{a} {a:fits}. Don't let it go to your closet's head.",
+    ],
+  },
+} satisfies Record<string, FindingPhrase>;

@@ -1,0 +1,190 @@
+import type { FindingPhrase } from "../phrase";
+
+export const FIT_WEAKNESS_PHRASES = {
+  "fit.long": {
+    gist: "the lengths run too long",
+    supportive: ["The lengths on {a} run a little long."],
+    balanced: ["The lengths on {a} run long, which drags the line down."],
+    brutal: ["{a} came with bonus length, and you kept all of it."],
+  },
+  "fit.baggy": {
+    gist: "there is more fabric than the shape needs",
+    supportive: ["There's a bit more fabric in {a} than the look needs."],
+    balanced: ["The spare fabric in {a} blurs the outline."],
+    brutal: ["There's enough spare fabric in {a} to sublet."],
+  },
+  "fit.tight": {
+    gist: "the fabric has too little room to hang",
+    supportive: ["A little more ease would let {a} hang more smoothly."],
+    balanced: ["The cut of {a} leaves the fabric no room to hang."],
+    brutal: ["The cut of {a} left no room for the fabric to do its job."],
+  },
+  "fit.rumpled": {
+    gist: "creases blur the lines",
+    supportive: ["A few creases are hiding how nice {a} can look."],
+    balanced: ["Creases take the edge off {a}."],
+    brutal: ["{a} {a:looks} freshly retrieved from under the bed."],
+  },
+  "fit.bulky": {
+    gist: "the layers add bulk",
+    supportive: ["The layers around {a} are stacking up a little."],
+    balanced: ["The layers around {a} add bulk and hide the lines."],
+    brutal: ["{a} and company are a laundry pile with ambitions."],
+  },
+  "fit.choppy": {
+    gist: "the lengths break up the line",
+    supportive: ["The lengths of {a} break the look up a little."],
+    balanced: ["The lengths of {a} cut the outfit into pieces."],
+    brutal: ["The lengths of {a} were chosen by a committee that never met."],
+  },
+  "fit.volumeTwice": {
+    gist: "there is volume both above and below",
+    supportive: [
+      "{a} and {b} are both roomy, so the shape gets a little lost.",
+      "There's lovely ease in {a} and {b}, just a bit much at once.",
+    ],
+    balanced: [
+      "{a} and {b} both carry volume, so nothing defines the shape.",
+      "Loose over wide: {a} and {b} cancel each other out.",
+    ],
+    brutal: [
+      "{a} over {b}: a tent, pitched on another tent.",
+      "{a} and {b} have enough fabric between them to sail home.",
+    ],
+  },
+  "fit.oversized": {
+    gist: "the oversized cut loses its shape",
+    supportive: [
+      "{a} {a:is} so roomy that the outfit loses a bit of shape.",
+      "The big cut of {a} is taking over a little.",
+    ],
+    balanced: [
+      "{a} {a:is} oversized, with nothing to rein {a:them} in.",
+      "The volume of {a} swamps the rest of the outfit.",
+    ],
+    brutal: ["{a} could sleep four.", "{a} {a:has} {a:its} own postal code."],
+  },
+  "fit.longTop": {
+    gist: "the top runs long and hides the waistline",
+    supportive: [
+      "{a} {a:runs} a little long over {b}, so the shape gets hidden.",
+      "{a} {a:covers} the top of {b}, which softens the proportions.",
+    ],
+    balanced: [
+      "{a} {a:ends} low over {b}, which cuts the outfit in half.",
+      "{a} {a:hangs} past the top of {b}, so there's no waistline.",
+    ],
+    brutal: ["{a} {a:is} slowly annexing {b}.", "{a} missed {a:its} stop and kept going over {b}."],
+  },
+  "fit.longOnLong": {
+    gist: "long over long weighs it down",
+    supportive: [
+      "{a} over {b} is a lot of length all at once.",
+      "With {a} and {b} both long, the look feels a little heavy.",
+    ],
+    balanced: ["{a} and {b} are both long, which weighs the outfit down.", "Two long hems, {a} and {b}, compete."],
+    brutal: ["{a} over {b}: curtains, with matching drapes.", "{a} and {b} are racing each other to the floor."],
+  },
+  "fit.topHeavy": {
+    gist: "the volume all sits on top",
+    supportive: [
+      "{a} {a:has} so much volume that {b} {b:gets} a bit lost.",
+      "{a} {a:is} cozy, but {a:it} {a:overpowers} {b} a little.",
+    ],
+    balanced: ["The bulk of {a} outweighs {b}.", "{a} {a:puts} all the volume on top, and {b} can't balance it."],
+    brutal: ["{a} {a:has} eaten the outfit and {a:is} eyeing {b}.", "{a} over {b}: a duvet on a stand."],
+  },
+  "fit.noWaistline": {
+    gist: "{a.short} {a:hangs} loose, with nothing to shape {a:them}",
+    supportive: [
+      "{a} {a:is} lovely and easy, but could use a little more shape.",
+      "{a} {a:hangs} loose, so the cut doesn't get to show.",
+    ],
+    balanced: ["{a} {a:hangs} loose, with no point of definition.", "Nothing shapes the volume of {a}."],
+    brutal: [
+      "{a} {a:has} the architecture of a pillowcase.",
+      "{a} gave up on having a shape and seems at peace with it.",
+    ],
+  },
+  "fit.slack": {
+    gist: "everything is loose at once",
+    supportive: [
+      "{a} are both easygoing, so the look could use one crisp edge.",
+      "With {a} both relaxed, the shape goes a little soft.",
+    ],
+    balanced: ["{a} are both relaxed, and nothing sharpens the outline.", "The loose cut of {a} reads as slack."],
+    brutal: [
+      "{a} are so relaxed they've stopped showing up for work.",
+      "{a} have all the structure of cooked spaghetti.",
+    ],
+  },
+  "fit.layersApart": {
+    gist: "the layers don't add up to one shape",
+    supportive: [
+      "{a} and {b} haven't quite settled into one shape.",
+      "The proportions of {a} over {b} are a little off.",
+      "{a} {a:isn't} quite the right partner in shape for {b}.",
+    ],
+    balanced: [
+      "The proportions of {a} and {b} don't line up.",
+      "{a} over {b} leaves the outline unclear.",
+      "{a} {a:sits} on top of {b} without making a shape.",
+    ],
+    brutal: [
+      "{a} and {b} were cut for two different outfits.",
+      "{a} landed on {b} and nobody checked the result.",
+      "{a} and {b} are sharing a ride, not a silhouette.",
+    ],
+  },
+  "fit.halvesApart": {
+    gist: "the top and bottom don't make one shape",
+    supportive: [
+      "{a} and {b} could use a little more shape between them.",
+      "The proportions of {a} and {b} aren't quite clicking yet.",
+      "{a} and {b} feel like two separate ideas right now.",
+    ],
+    balanced: [
+      "{a} and {b} don't make a clear shape together.",
+      "The proportions of {a} against {b} are unresolved.",
+      "Nothing gives {a} and {b} a defined outline.",
+    ],
+    brutal: [
+      "{a} and {b} are technically being worn together.",
+      "{a} and {b} have the combined shape of a shrug.",
+      "{a} and {b} met this morning and it shows.",
+    ],
+  },
+  "fit.couldDefine": {
+    gist: "the waistline could be clearer",
+    supportive: [
+      "{a} could show a little more of {b}.",
+      "There's an even better shape hiding where {a} {a:meets} {b}.",
+    ],
+    balanced: ["{a} {a:ends} a little low over {b}.", "The break between {a} and {b} could sit higher."],
+    brutal: ["{a} {a:overstays} {a:its} welcome on {b} by an inch or two.", "{a} could give {b} a bit more airtime."],
+  },
+  "fit.couldLayer": {
+    gist: "it could take another layer",
+    supportive: [
+      "{a} would happily take one more layer for depth.",
+      "There's room for a little more structure around {a}.",
+    ],
+    balanced: ["With no outer layer, {a} {a:has} little to frame {a:them}.", "{a} could use a layer for structure."],
+    brutal: [
+      "{a}: a solid first draft, one layer short of an outfit.",
+      "{a} {a:is} waiting for a jacket that never came.",
+    ],
+  },
+  "fit.unsettled": {
+    gist: "{a.short} {a:doesn't} hang in a clear line",
+    supportive: ["{a} {a:isn't} quite hanging at {a:its} best.", "The line of {a} could be a little cleaner."],
+    balanced: ["{a} {a:doesn't} hold a clear line.", "The cut of {a} leaves the outline vague."],
+    brutal: ["{a} {a:is} being worn, but not convincingly.", "{a} {a:has} a shape in mind and {a:isn't} sharing it."],
+  },
+  "fit.couldSharpen": {
+    gist: "the line could be crisper",
+    supportive: ["The line of {a} could be just a touch crisper.", "{a} {a:is} one small adjustment from perfect."],
+    balanced: ["The line of {a} could be a little sharper.", "{a} {a:is} close, but not quite precise."],
+    brutal: ["{a} {a:is} one adjustment short of smug.", "{a} {a:is} good. A tailor would still have opinions."],
+  },
+} satisfies Record<string, FindingPhrase>;

@@ -1,0 +1,24 @@
+import { createHash } from "node:crypto";
+import type { Voice } from "@outfit-rating/contract";
+import type { Look } from "../look/look";
+import { fill, type Worded } from "./fill";
+import { capitalizeSentences } from "./grammar";
+import type { Line } from "./line";
+import { PHRASEBOOK } from "./phrasebook";
+import { EVENTS } from "./terms";
+
+/** A number that is fixed for one outfit and purpose. It rests only on what survives recompressing the photo. */
+export function seedOf({ outer, top, bottom, occasion }: Look, purpose: string): number {
+  const clothes = [outer, top, bottom].map((garment) => [garment?.short, garment?.color?.family]);
+  return createHash("sha256")
+    .update(JSON.stringify([clothes, occasion, purpose]))
+    .digest()
+    .readUInt32BE();
+}
+
+export function say({ id, cast }: Line, look: Look, voice: Voice): Worded {
+  const variants = PHRASEBOOK[id][voice];
+  const template = variants[seedOf(look, id) % variants.length]!;
+  const { text, pieceIds } = fill(template, { event: EVENTS[look.occasion], ...cast });
+  return { text: capitalizeSentences(text), pieceIds };
+}

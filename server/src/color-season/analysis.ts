@@ -1,7 +1,9 @@
 import { COLOR_SEASON_INTERVAL_DAYS, seasonEstimateSchema, type ColorAnalysis } from "@outfit-rating/contract";
+import { eq } from "drizzle-orm";
 import { withUserLock } from "../account/users";
 import { later } from "../calendar";
-import type { UserRow } from "../db/schema";
+import type { Db } from "../db/database";
+import { users, type UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { discardIfUnused, eraseSoon } from "../media/erasure";
 import { findPhoto, readPhoto } from "../media/photos";
@@ -16,7 +18,7 @@ export function nextAnalysisAt({ isPremium, lastSeasonAt }: UserRow, now: Date):
   return at > now ? at : null;
 }
 
-function buyAnalysis(services: Services, order: Order, selfieId: string): Promise<void> {
+function buyAnalysis(services: Services, order: Order, selfieId: string): Promise<ColorAnalysis | null> {
   const { db, now, enqueue, stylist } = services;
   return spendCheck(services, order, {
     allow(user) {
@@ -29,27 +31,28 @@ function buyAnalysis(services: Services, order: Order, selfieId: string): Promis
     },
     async make() {
       const selfie = await readPhoto(services, (await findPhoto(db, order.userId, selfieId)).id);
-      return withOneRetry(async () =>
+      const estimate = await withOneRetry(async () =>
         seasonEstimateSchema.parse(await enqueue(() => stylist.estimateSeason(selfie), order.signal)),
       );
+      return { ...estimate, id: order.requestId, createdAt: now().toISOString() };
     },
-    keep: async (_tx, _user, estimate) => ({
-      colorAnalysis: { ...estimate, id: order.requestId, createdAt: now().toISOString() },
-      lastSeasonAt: now(),
-    }),
+    keep: async (_tx, _user, colorAnalysis) => ({ colorAnalysis, lastSeasonAt: now() }),
   });
+}
+
+async function paidAnalysis(db: Db, { userId, requestId }: Order): Promise<ColorAnalysis> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (user?.colorAnalysis?.id !== requestId) throw idAlreadyUsed();
+  return user.colorAnalysis;
 }
 
 /** The selfie is erased whatever the outcome. */
 export async function analyzeSelfie(services: Services, order: Order, selfieId: string): Promise<ColorAnalysis> {
   const { db, now } = services;
   try {
-    await buyAnalysis(services, order, selfieId);
+    return (await buyAnalysis(services, order, selfieId)) ?? (await paidAnalysis(db, order));
   } finally {
     await withUserLock(db, order.userId, (tx) => discardIfUnused(tx, order.userId, selfieId, now()));
     await eraseSoon(services);
   }
-  const { colorAnalysis } = await withUserLock(db, order.userId, async (_tx, user) => user);
-  if (colorAnalysis?.id !== order.requestId) throw idAlreadyUsed();
-  return colorAnalysis;
 }

@@ -18,7 +18,10 @@ async function receiveFile(request: FastifyRequest): Promise<Buffer> {
   const badForm = new ApiError(400, "invalid_request", "Send the photo as multipart form data, in the field `file`.");
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== "file") throw badForm;
-  return part.toBuffer().catch(() => Promise.reject(part.file.truncated ? fileTooLarge() : badForm));
+  const bytes = await part.toBuffer().catch(() => undefined);
+  if (part.file.truncated) throw fileTooLarge();
+  if (!bytes) throw badForm;
+  return bytes;
 }
 
 export function mediaRoutes(api: Api, services: Services): void {

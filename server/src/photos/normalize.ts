@@ -1,6 +1,6 @@
 import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES, PHOTO_MAX_PIXELS } from "@outfit-rating/contract";
 import { fileTypeFromBuffer } from "file-type";
-import sharp from "sharp";
+import sharp, { type Sharp } from "sharp";
 import { PhotoRefusal } from "./refusal";
 
 export type NormalizedPhoto = { jpeg: Buffer; width: number; height: number };
@@ -20,6 +20,9 @@ const unsupported = (format: string): PhotoRefusal =>
 const corrupt = (): PhotoRefusal =>
   new PhotoRefusal("corrupt_image", "That file is damaged, cut short or not a photo. Choose another one.");
 
+const shrink = (photo: Sharp, longEdge: number): Sharp =>
+  photo.resize(longEdge, longEdge, { fit: "inside", withoutEnlargement: true });
+
 /** Keeps every other format from the decoder, above all SVG, which is a program that draws. */
 async function checkFormat(bytes: Buffer): Promise<void> {
   const type = await fileTypeFromBuffer(bytes).catch(() => undefined);
@@ -28,13 +31,28 @@ async function checkFormat(bytes: Buffer): Promise<void> {
   throw type ? unsupported(type.ext.toUpperCase()) : corrupt();
 }
 
-/** Reads the header alone, so a decompression bomb is refused before any pixel is unpacked. */
-async function checkSize(bytes: Buffer): Promise<void> {
-  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
+/** With no profile, inks mean what browsers take them to mean. sharp would assume a printing press, and shift colors. */
+async function fromPlainInks(photo: Sharp): Promise<Sharp> {
+  const inks = photo.pipelineColourspace("cmyk").toColourspace("cmyk").raw();
+  const { data, info } = await inks.toBuffer({ resolveWithObject: true });
+  const { width, height, channels } = info;
+  const rgb = Buffer.alloc(width * height * 3).map((_, index) => {
+    const pixel = Math.floor(index / 3) * channels;
+    return Math.round(((255 - data.readUInt8(pixel + (index % 3))) * (255 - data.readUInt8(pixel + 3))) / 255);
+  });
+  return sharp(rgb, { raw: { width, height, channels: 3 } });
+}
+
+async function decode(bytes: Buffer): Promise<Sharp> {
+  // The header alone, so that a decompression bomb is refused before any pixel is unpacked.
+  const { width, height, space, hasProfile } = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (width * height > PHOTO_MAX_PIXELS) {
     const limit = `${PHOTO_MAX_PIXELS / 1e6} megapixels`;
     throw new PhotoRefusal("too_many_pixels", `That photo is over ${limit}. Choose a smaller one.`);
   }
+  // Phones write JPEGs that raise harmless decoder warnings, so only real errors and truncation count.
+  const photo = shrink(sharp(bytes, { autoOrient: true, failOn: "error" }), PHOTO_LONG_EDGE);
+  return space === "cmyk" && !hasProfile ? fromPlainInks(photo) : photo.flatten({ background: "#ffffff" });
 }
 
 /** Makes any readable photo an upright sRGB JPEG with no metadata, at most 1280 pixels on its long edge. */
@@ -43,13 +61,8 @@ export async function normalizePhoto(bytes: Buffer): Promise<NormalizedPhoto> {
   if (bytes.length > PHOTO_MAX_BYTES) throw fileTooLarge();
   await checkFormat(bytes);
   try {
-    await checkSize(bytes);
-    // Phones write JPEGs that raise harmless decoder warnings, so only real errors and truncation count.
-    const { data, info } = await sharp(bytes, { autoOrient: true, failOn: "error" })
-      .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: "inside", withoutEnlargement: true })
-      .flatten({ background: "#ffffff" })
-      .jpeg({ quality: 92, chromaSubsampling: "4:4:4", optimiseCoding: false })
-      .toBuffer({ resolveWithObject: true });
+    const photo = (await decode(bytes)).jpeg({ quality: 92, chromaSubsampling: "4:4:4", optimiseCoding: false });
+    const { data, info } = await photo.toBuffer({ resolveWithObject: true });
     return { jpeg: data, width: info.width, height: info.height };
   } catch (error) {
     throw error instanceof PhotoRefusal ? error : corrupt();
@@ -57,7 +70,4 @@ export async function normalizePhoto(bytes: Buffer): Promise<NormalizedPhoto> {
 }
 
 export const makeThumbnail = (jpeg: Buffer): Promise<Buffer> =>
-  sharp(jpeg)
-    .resize(THUMBNAIL_LONG_EDGE, THUMBNAIL_LONG_EDGE, { fit: "inside", withoutEnlargement: true })
-    .jpeg({ quality: 78 })
-    .toBuffer();
+  shrink(sharp(jpeg), THUMBNAIL_LONG_EDGE).jpeg({ quality: 78 }).toBuffer();

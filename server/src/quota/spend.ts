@@ -74,26 +74,27 @@ async function charge(tx: Db, user: UserRow, { userId, requestId, zone }: Order,
   return { ...countCheck(user, now, zone), bonusSpent };
 }
 
-/** Reserves a check, makes the product, then charges for it and keeps it. Does nothing for a request already paid. */
+/** Reserves a check, makes the product, then charges for it and keeps it. Gives null for a request already paid for. */
 export async function spendCheck<Product>(
   services: Services,
   order: Order,
   purchase: Purchase<Product>,
-): Promise<void> {
+): Promise<Product | null> {
   const { db, now } = services;
   await countUse(services, "stylingByUser", order.userId);
   const reservationId = await reserve(services, order, purchase);
-  if (reservationId === null) return;
+  if (reservationId === null) return null;
   const release = (from: Db): Promise<unknown> => from.delete(reservations).where(eq(reservations.id, reservationId));
   try {
     const product = await purchase.make();
-    await withUserLock(db, order.userId, async (tx, user) => {
+    return await withUserLock(db, order.userId, async (tx, user) => {
       await release(tx);
-      if (await isPaid(tx, order)) return;
+      if (await isPaid(tx, order)) return null;
       purchase.allow?.(user);
       const charged = await charge(tx, user, order, now());
       await updateUser(tx, user.id, { ...charged, ...(await purchase.keep(tx, user, product)) });
       order.signal.throwIfAborted();
+      return product;
     });
   } catch (error) {
     // If the database is what failed, the reservation lapses by itself.

@@ -1,0 +1,80 @@
+import { execFile } from "node:child_process";
+import { readdir, readFile } from "node:fs/promises";
+import { join } from "node:path";
+import { promisify } from "node:util";
+import sharp from "sharp";
+import { expect, test } from "vitest";
+import { uniquePhoto } from "../testing/photos";
+import { normalizePhoto } from "./normalize";
+
+const { TEST_PHOTOS_DIR } = process.env;
+const clean = await uniquePhoto();
+
+/** The mean difference of two pictures, in levels out of 255. */
+async function distance(first, second) {
+  const [a, b] = await Promise.all([first, second].map((photo) => sharp(photo).resize(24, 32).raw().toBuffer()));
+  return a.reduce((sum, level, index) => sum + Math.abs(level - b[index]), 0) / a.length;
+}
+
+test.each([
+  ["a rotated JPEG", sharp(clean).rotate(270).withMetadata({ orientation: 6 })],
+  ["a mirrored JPEG", sharp(clean).flop().withMetadata({ orientation: 2 })],
+  ["Display P3", sharp(clean).withIccProfile("p3")],
+  ["a 16-bit PNG", sharp(clean).toColourspace("rgb16").png()],
+  ["WebP", sharp(clean).webp({ lossless: true })],
+  ["AVIF", sharp(clean).avif({ quality: 90, effort: 0 })],
+])("%s gives the clean picture with no metadata", async (_, form) => {
+  const { jpeg, width, height } = await normalizePhoto(await form.toBuffer());
+  expect([width, height]).toEqual([96, 128]);
+  expect(await distance(jpeg, clean)).toBeLessThan(3);
+  const { exif, icc, orientation } = await sharp(jpeg).metadata();
+  expect([exif, icc, orientation]).toEqual([undefined, undefined, undefined]);
+});
+
+test("transparency becomes white, and gray gets three channels", async () => {
+  const clear = await sharp(clean).greyscale().toColourspace("b-w").ensureAlpha(0).png().toBuffer();
+  const { channels } = await sharp((await normalizePhoto(clear)).jpeg).stats();
+  expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+});
+
+test.each([
+  ["HEIC", Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic")],
+  ["SVG", Buffer.from('<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
+])("%s is refused by name", async (format, bytes) => {
+  await expect(normalizePhoto(bytes)).rejects.toMatchObject({
+    code: "unsupported_format",
+    message: expect.stringContaining(format),
+  });
+});
+
+test("a file cut short is refused", async () => {
+  await expect(normalizePhoto(clean.subarray(0, -300))).rejects.toMatchObject({ code: "corrupt_image" });
+});
+
+test.runIf(process.platform === "linux")("a decompression bomb is refused under a memory cap", async () => {
+  // A progressive JPEG is unpacked whole. This one's header claims 256 megapixels, which would take 1.5 GB.
+  const bomb = await sharp(clean).jpeg({ progressive: true, chromaSubsampling: "4:4:4" }).toBuffer();
+  const frame = bomb.indexOf(Buffer.from([0xff, 0xc2]));
+  for (const offset of [5, 7]) bomb.writeUInt16BE(16_000, frame + offset);
+  const script = `
+    const { normalizePhoto } = await import(${JSON.stringify(join(import.meta.dirname, "normalize.ts"))});
+    await normalizePhoto(Buffer.from(process.argv[1], "base64")).catch(({ code }) => console.log(code));`;
+  const node = [process.execPath, "--import", "tsx", "--input-type=module", "-e", script, bomb.toString("base64")];
+  const { stdout } = await promisify(execFile)("sh", ["-c", 'ulimit -d 700000 && exec "$@"', "sh", ...node]);
+  expect(stdout.trim()).toBe("too_many_pixels");
+});
+
+test("every real form of one photo gives the same picture, or names its problem", async ({ skip }) => {
+  skip(!TEST_PHOTOS_DIR, "TEST_PHOTOS_DIR is not set");
+  const folder = join(TEST_PHOTOS_DIR, "files");
+  const normalize = async (name) => normalizePhoto(await readFile(join(folder, name)));
+  const refusals = { "photo.heic": "HEIC", "truncated.jpg": "cut short", "zero-bytes.jpg": "empty" };
+  // These three differ by design: no color, no background, and another shape.
+  const altered = ["greyscale.jpg", "alpha.png", "48-megapixel.jpg"];
+  const reference = await normalize("orientation-1.jpg");
+  for (const name of await readdir(folder)) {
+    if (name in refusals) await expect(normalize(name)).rejects.toThrow(refusals[name]);
+    else if (altered.includes(name)) expect((await normalize(name)).height).toBeLessThanOrEqual(1280);
+    else expect(await distance((await normalize(name)).jpeg, reference.jpeg), name).toBeLessThan(5);
+  }
+});

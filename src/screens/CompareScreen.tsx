@@ -22,10 +22,10 @@ export function CompareScreen({ navigation, route }: ScreenProps<"Compare">): Re
   const header = <TopBar title="Compare" onBack={navigation.goBack} />;
 
   if (job.data) {
-    const again = <Button label="Compare others" onPress={() => change({ a: undefined, b: undefined })} />;
     return (
-      <Screen key="outcome" header={header} footer={again}>
+      <Screen key="outcome" header={header}>
         <ComparisonOutcome comparison={job.data} outfits={draft} />
+        <Button label="Compare others" onPress={() => change({ a: undefined, b: undefined })} />
       </Screen>
     );
   }

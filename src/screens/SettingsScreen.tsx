@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
               <OptionRow
                 icon="workspace-premium"
                 title={isPremium ? "Premium" : "Get Premium"}
-                subtitle={isPremium ? "Active" : `You have ${FREE_CHECKS_PER_DAY} free checks a day`}
+                subtitle={isPremium ? "Active" : `Free plan: ${FREE_CHECKS_PER_DAY} checks a day`}
                 chevron
                 onPress={() => navigation.navigate("Paywall")}
               />

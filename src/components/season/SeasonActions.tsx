@@ -17,8 +17,8 @@ export function SeasonActions({ status: { latest, availableAt }, error, onRetry 
   if (availableAt) {
     return (
       <>
-        <AppText variant="secondary" centered>
-          Free once a week. Next: {formatMoment(availableAt)}
+        <AppText variant="caption" centered>
+          Once a week. Next on {formatMoment(availableAt)}
         </AppText>
         <Button label="Redo now with Premium" kind="secondary" onPress={() => navigation.navigate("Paywall")} />
       </>

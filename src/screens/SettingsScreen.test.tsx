@@ -18,7 +18,7 @@ async function openSettings(server = new FakeServer()) {
 async function pickTime(hour: number, minute: number) {
   const moment = new Date(2020, 1, 5, hour, minute);
   if (Platform.OS === "ios") return fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, moment);
-  const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
+  const open = jest.mocked(DateTimePickerAndroid.open);
   await press(/Change the time/);
   act(() => open.mock.lastCall[0].onValueChange({}, moment));
 }

@@ -10,6 +10,11 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: ()
 jest.mock("expo-camera", () => require("./fakeDevice").cameraModule);
 jest.mock("expo-image-picker", () => require("./fakeDevice").pickerModule);
 jest.mock("expo-image-manipulator", () => require("./fakeDevice").manipulatorModule);
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("../services/reminders/deviceReminders", () => require("../services/reminders/deviceReminders.web"));
 
 require("@testing-library/react-native").configure({ asyncUtilTimeout: 20_000 });

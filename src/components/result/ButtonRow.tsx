@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../styles/tokens";
+import { size, space } from "../../styles/tokens";
 import { Button } from "../common/Button";
 
 type Action = Omit<ComponentProps<typeof Button>, "kind" | "style">;
@@ -17,7 +17,14 @@ export function ButtonRow({ secondary, primary }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  row: {
+    width: "100%",
+    maxWidth: size.column,
+    alignSelf: "flex-end",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: space.sm,
+  },
   secondary: { flexGrow: 1, maxWidth: "100%" },
   primary: { flexGrow: 5, maxWidth: "100%" },
 });

@@ -37,7 +37,7 @@ export function CategoryCard({ category, score, comment }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.md },
-  top: { flexDirection: "row", alignItems: "center", gap: space.sm },
-  label: { flex: 1 },
+  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
+  label: { flexGrow: 1 },
   comment: { marginTop: space.xs },
 });

@@ -1,6 +1,7 @@
 import { OCCASION_LABELS, type Check } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatDay } from "../../services/dates";
 import { color, radius, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -13,21 +14,20 @@ type Props = {
   overlap?: "left" | "right";
 };
 
-const OVERLAP = 78;
+const OVERLAP = 76;
 const LONG_VERDICT = 64;
 
 /** The score, the occasion and the verdict. */
 export function Headline({ check, overlap }: Props): ReactNode {
-  const day = new Date(check.createdAt).toLocaleDateString("en-US", { month: "short", day: "numeric" });
   return (
     <View style={styles.headline}>
-      <View style={[styles.row, overlap === "left" && styles.mirrored]}>
+      <View style={[styles.row, overlap === "left" && styles.mirrored, !overlap && styles.standalone]}>
         <View style={styles.facts}>
           <View style={styles.occasion}>
             <Icon name={OCCASION_ICONS[check.occasion]} size={16} />
             <AppText variant="label">{OCCASION_LABELS[check.occasion]}</AppText>
           </View>
-          <AppText variant="secondary">{day}</AppText>
+          <AppText variant="secondary">{formatDay(check.createdAt)}</AppText>
         </View>
         <View style={overlap && styles.lifted}>
           <CountingRing score={check.totalScore} />
@@ -44,6 +44,13 @@ const styles = StyleSheet.create({
   headline: { gap: space.xs },
   row: { flexDirection: "row", alignItems: "flex-start", justifyContent: "space-between", columnGap: space.sm },
   mirrored: { flexDirection: "row-reverse" },
+  standalone: {
+    flexDirection: "row-reverse",
+    justifyContent: "flex-end",
+    alignItems: "center",
+    columnGap: space.gutter,
+    marginBottom: space.sm,
+  },
   facts: {
     flexShrink: 1,
     minHeight: COUNTING_RING_SIZE - OVERLAP,
@@ -63,6 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: color.accentTint,
   },
-  lifted: { marginTop: -OVERLAP, marginHorizontal: space.sm },
+  lifted: { marginTop: -OVERLAP, marginHorizontal: -5 },
   longVerdict: { fontSize: 20, lineHeight: 26 },
 });

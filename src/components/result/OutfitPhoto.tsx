@@ -1,9 +1,11 @@
 import type { Check, Piece } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { placePhoto, type Size } from "../../services/photos/framing";
-import { radius } from "../../styles/tokens";
+import { namesOf } from "../../services/wording";
+import { color, radius, space } from "../../styles/tokens";
+import { AppText } from "../common/AppText";
 import { Photo } from "../common/Photo";
 import { StoredPhoto } from "../common/StoredPhoto";
 import { PieceMarker } from "./PieceMarker";
@@ -13,7 +15,7 @@ type Props = {
   check: Check;
   frame: Size;
   highlighted: Piece[];
-  /** When given, each piece gets a marker. */
+  /** When given, each piece gets a marker, and the highlighted ones are named. */
   onPressPiece?(piece: Piece): void;
 };
 
@@ -31,6 +33,11 @@ export function OutfitPhoto({ check, frame, highlighted, onPressPiece }: Props):
             check.pieces.map((piece) => (
               <PieceMarker key={piece.id} piece={piece} photo={photo} onPress={() => onPressPiece(piece)} />
             ))}
+          {onPressPiece && highlighted.length > 0 && (
+            <View style={styles.tag}>
+              <AppText variant="label">{namesOf(highlighted)}</AppText>
+            </View>
+          )}
         </>
       )}
     </StoredPhoto>
@@ -40,4 +47,14 @@ export function OutfitPhoto({ check, frame, highlighted, onPressPiece }: Props):
 const styles = StyleSheet.create({
   frame: { borderRadius: radius.card },
   photo: { position: "absolute" },
+  tag: {
+    alignSelf: "flex-start",
+    maxWidth: "40%",
+    margin: space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: space.sm,
+    backgroundColor: color.accent,
+    pointerEvents: "none",
+  },
 });

@@ -18,7 +18,8 @@ export function PieceChips({ pieces, highlight }: Props): ReactNode {
           role="checkbox"
           look="dark"
           label={capitalized(piece.name)}
-          leading={piece.hex && <ColorDot hex={piece.hex} />}
+          // The tick takes the dot's place, so that the chips do not move under the finger.
+          leading={piece.hex && highlight.source !== piece.id && <ColorDot hex={piece.hex} diameter={18} />}
           selected={highlight.source === piece.id}
           onPress={() => highlight.toggle(piece.id, [piece])}
         />

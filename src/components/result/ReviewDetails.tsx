@@ -29,8 +29,10 @@ export function ReviewDetails({ check, highlight }: Props): ReactNode {
     <View style={styles.details}>
       <PieceChips pieces={check.pieces} highlight={highlight} />
       {check.framingNote && <Notice icon="crop" message={check.framingNote} />}
-      <Section title="The breakdown">
+      <Section title="Stylist’s voice">
         <VoicePicker value={voice} onChange={reword} />
+      </Section>
+      <Section title="The breakdown">
         {check.categories.map((category) => (
           <CategoryCard key={category.category} {...category} />
         ))}

@@ -26,7 +26,7 @@ export function ScoreRing({ score, diameter }: Props): ReactNode {
         />
       </Svg>
       <View style={styles.words}>
-        <Text allowFontScaling={false} style={[styles.score, sized(0.35)]}>
+        <Text allowFontScaling={false} style={[styles.score, sized(Math.round(score) < 100 ? 0.35 : 0.3)]}>
           {Math.round(score)}
         </Text>
         <Text allowFontScaling={false} style={[styles.scale, sized(0.095)]}>

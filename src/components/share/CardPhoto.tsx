@@ -6,16 +6,21 @@ import { Photo } from "../common/Photo";
 import { px } from "./cardUnits";
 import { FaceSticker } from "./FaceSticker";
 
-export type PhotoOnCard = { uri: string | undefined; hideFace: boolean; onDrawn(drawn: boolean): void };
+export type PhotoOnCard = {
+  uri: string | undefined;
+  hideFace: boolean;
+  onDrawn(drawn: boolean): void;
+  onError(): void;
+};
 
 type Props = PhotoOnCard & { check: Check; frame: Size };
 
-export function CardPhoto({ check, frame, uri, hideFace, onDrawn }: Props): ReactNode {
+export function CardPhoto({ check, frame, uri, hideFace, onDrawn, onError }: Props): ReactNode {
   const photo = placePhoto(check, frame);
   useEffect(() => () => onDrawn(false), [onDrawn, uri]);
   return (
     <View testID="card-photo" style={[styles.frame, frame]}>
-      <Photo uri={uri} onDisplay={() => onDrawn(true)} style={[styles.photo, photo]} />
+      <Photo uri={uri} onDisplay={() => onDrawn(true)} onError={onError} style={[styles.photo, photo]} />
       {hideFace && check.headBox && <FaceSticker headBox={check.headBox} photo={photo} />}
     </View>
   );

@@ -9,14 +9,14 @@ import { px } from "./cardUnits";
 type Props = { check: Check; photo: PhotoOnCard | undefined; room: Size };
 
 /** The least that the palette gets beside the photo, and under it. */
-const STRIP = { width: px(170), height: px(104) };
+const STRIP = { width: px(180), height: px(104) };
 
 /** The photo, with the palette in whatever room it leaves, so that no shape of photo needs bars. */
 export function CardPicture({ check, photo, room }: Props): ReactNode {
   if (!photo) {
     return (
       <View style={room}>
-        <CardPalette featured palette={check.palette} direction="column" />
+        <CardPalette featured check={check} direction="column" />
       </View>
     );
   }
@@ -26,7 +26,7 @@ export function CardPicture({ check, photo, room }: Props): ReactNode {
   return (
     <View style={[styles.picture, room, sideBySide && styles.sideBySide]}>
       <CardPhoto {...photo} check={check} frame={sideBySide ? beside : above} />
-      <CardPalette palette={check.palette} direction={sideBySide ? "column" : "row"} />
+      <CardPalette check={check} direction={sideBySide ? "column" : "row"} />
     </View>
   );
 }

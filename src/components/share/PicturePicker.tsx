@@ -13,7 +13,7 @@ const OPTIONS: Record<CardPicture, { icon: IconName; title: string; subtitle: st
   hiddenFace: {
     icon: "face-retouching-off",
     title: "Hide my face",
-    subtitle: "A sticker covers yours, and no one else's",
+    subtitle: "A sticker covers your face only",
   },
   palette: { icon: "palette", title: "No photo", subtitle: "A card made of your outfit's colors" },
 };

@@ -33,10 +33,14 @@ export function ShareView({ check }: Props): ReactNode {
   const { cardRef, send, sending } = useSendCard(check, choices.format);
   const { uri, missing } = usePhotoUri(check.imageUrl, check.thumbnailUrl);
   const [photoDrawn, setPhotoDrawn] = useState(false);
+  const [photoBroken, setPhotoBroken] = useState(false);
 
   const faceFound = check.headBox !== null;
-  const { picture, reason } = pictureToShow(choices.picture, { photo: !missing, face: faceFound });
-  const photo = picture === "palette" ? undefined : { uri, hideFace: picture === "hiddenFace", onDrawn: setPhotoDrawn };
+  const { picture, reason } = pictureToShow(choices.picture, { photo: !missing && !photoBroken, face: faceFound });
+  const photo =
+    picture === "palette"
+      ? undefined
+      : { uri, hideFace: picture === "hiddenFace", onDrawn: setPhotoDrawn, onError: () => setPhotoBroken(true) };
   const inviteCode = choices.inviteCode ? referralCode : undefined;
   const room = {
     width: Math.min(window.width, size.column) - 2 * (space.gutter + space.md),

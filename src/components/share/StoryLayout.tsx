@@ -15,7 +15,7 @@ export function StoryLayout({ check, photo, inviteCode }: Props): ReactNode {
   return (
     <View style={styles.story}>
       <CardBrand inviteCode={inviteCode} />
-      <CardPicture check={check} photo={photo} room={{ width: px(960), height: px(1110) }} />
+      <CardPicture check={check} photo={photo} room={{ width: px(960), height: px(1090) }} />
       <View style={styles.headline}>
         <ScoreRing score={check.totalScore} diameter={px(310)} />
         <View style={styles.words}>
@@ -33,7 +33,7 @@ export function StoryLayout({ check, photo, inviteCode }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  story: { flex: 1, justifyContent: "space-between", paddingHorizontal: px(60), paddingVertical: px(92) },
+  story: { flex: 1, justifyContent: "space-between", paddingHorizontal: px(60), paddingVertical: px(84) },
   headline: { flexDirection: "row", gap: px(36) },
   words: { flex: 1, alignItems: "flex-start", gap: px(12) },
   scores: { flexDirection: "row", gap: px(36) },

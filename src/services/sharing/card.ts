@@ -26,7 +26,7 @@ export function pictureToShow(
   has: { photo: boolean; face: boolean },
 ): { picture: CardPicture; reason?: string } {
   if (chosen !== "palette" && !has.photo) {
-    return { picture: "palette", reason: "The photo isn't on this device, so the card leaves it out." };
+    return { picture: "palette", reason: "The photo isn't available, so the card leaves it out." };
   }
   if (chosen === "hiddenFace" && !has.face) {
     return { picture: "palette", reason: "We couldn't find a face to hide, so the card leaves the photo out." };

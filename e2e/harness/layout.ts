@@ -1,0 +1,38 @@
+import type { Page } from "playwright-core";
+
+/** The controls on the screen that are under 44 points either way. */
+export const smallTargets = (page: Page): Promise<string[]> =>
+  page
+    .locator("button, [role=button], [role=radio], [role=checkbox]")
+    .filter({ visible: true })
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls.filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44).map((c) => c.outerHTML),
+    );
+
+/** Doubles the text as a phone's setting would. Text inside a picture, such as the score ring, keeps its size. */
+export const doubleText = (page: Page): Promise<void> =>
+  page.locator("[dir=auto]:not([role=img] *)").evaluateAll((texts: HTMLElement[]) => {
+    for (const text of texts) {
+      const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
+      if (!fontFamily.includes("Jakarta")) continue;
+      text.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+      text.style.lineHeight = `${parseFloat(lineHeight) * 2}px`;
+    }
+  });
+
+/** The texts that stick out of their parent or past the side of the window. */
+export const spilledTexts = (page: Page): Promise<string[]> =>
+  page
+    .locator("[dir=auto]")
+    .filter({ visible: true })
+    .evaluateAll((texts: HTMLElement[]) =>
+      texts
+        .filter((text) => {
+          const own = text.getBoundingClientRect();
+          const parent = text.parentElement!.getBoundingClientRect();
+          const sideways =
+            own.left < Math.max(0, parent.left) - 1 || own.right > Math.min(innerWidth, parent.right) + 1;
+          return sideways || own.top < parent.top - 1 || own.bottom > parent.bottom + 1;
+        })
+        .map((text) => text.innerText),
+    );

@@ -1,0 +1,149 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { cannedCheck } from "../testing/canned";
+import { FakeServer, refuse } from "../testing/fakeServer";
+import { press } from "../testing/press";
+import { renderApp } from "../testing/renderApp";
+
+const INSIGHTS = [
+  { kind: "insight", topic: "silhouette", text: "The blazer ends at the hip.", order: 0, pieceIds: [] },
+  { kind: "insight", topic: "alternative", text: "Try tan loafers.", order: 1, pieceIds: [], hex: "#b5835a" },
+];
+
+const open = (server, { id }, options) =>
+  renderApp({ server, route: { name: "Result", params: { checkId: id } }, ...options });
+const score = () => screen.findByLabelText("Score 78 out of 100");
+const hidden = { includeHiddenElements: true };
+
+async function openResult({ user, ...changes } = {}) {
+  const check = cannedCheck(changes);
+  const server = new FakeServer({ user, checks: [check] });
+  const { services } = await open(server, check);
+  await score();
+  return { server, check, services };
+}
+
+test("shows the whole review, and how its total was reached", async () => {
+  const { check } = await openResult({ framingNote: "Your shoes were out of frame." });
+  for (const text of [check.verdict, check.framingNote, ...check.feedback.map(({ text }) => text)]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByLabelText(/^Fit: 80 out of 100\. The blazer/)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "Formal: 58 out of 100" })).toBeOnTheScreen();
+  expect(screen.getByText("77.5, rounded to 78")).toBeOnTheScreen();
+});
+
+test("a chip highlights its piece, and a line far below brings a small photo along", async () => {
+  await openResult();
+  await screen.findByLabelText("Your outfit");
+  await press("Navy blazer", "checkbox");
+  expect(screen.getByTestId("spotlight-outer", hidden)).toBeTruthy();
+
+  fireEvent.scroll(screen.getByTestId("review"), { nativeEvent: { contentOffset: { y: 1200 } } });
+  fireEvent.press(screen.getByText("The white sneakers read as weekend."), { nativeEvent: { pageY: 500 } });
+  expect(screen.queryByTestId("spotlight-outer", hidden)).toBeNull();
+  expect(screen.getAllByTestId("spotlight-shoes", hidden)).toHaveLength(2);
+
+  await press("Close the photo of: White sneakers");
+  expect(screen.queryByTestId("spotlight-shoes", hidden)).toBeNull();
+});
+
+test("favorite answers before the server does, and goes back with a message when it refuses", async () => {
+  const { server } = await openResult();
+  let answer;
+  server.routes["PATCH /checks/:id"] = () => new Promise((resolve) => (answer = resolve));
+  await press("Save to favorites");
+  await screen.findByRole("button", { name: "Remove from favorites" });
+
+  await waitFor(() => expect(answer).toBeDefined());
+  await act(async () => answer(refuse(500, "internal", "The server is having trouble.")));
+  await screen.findByText("Your favorites didn't change. The server is having trouble.");
+  await screen.findByRole("button", { name: "Save to favorites" });
+});
+
+test("another voice rewords the check without making a new one, and the device keeps it", async () => {
+  const { server, check, services } = await openResult();
+  server.routes["PATCH /checks/:id"] = ({ body }) => ({ ...check, ...body, verdict: "The sneakers called in sick." });
+  await press("Brutally honest", "radio");
+  await screen.findByText("The sneakers called in sick.");
+  expect(server.calls("POST /checks")).toHaveLength(0);
+  expect(services.cache.savedChecks()).toMatchObject([{ voice: "brutal" }]);
+});
+
+test("advice for another occasion names its cost first, and reuses the upload", async () => {
+  const { server, check } = await openResult();
+  await press("Date: 74 out of 100", "radio");
+  expect(server.calls("POST /checks")).toHaveLength(0);
+  await press("Get advice for Date · 1 check");
+  await waitFor(() => expect(server.checks).toHaveLength(2));
+  await screen.findByRole("radio", { name: "Date: 74 out of 100", checked: true });
+  expect(server.calls("POST /checks")[0].body).toMatchObject({ imageUrl: check.imageUrl, occasion: "date" });
+  expect(server.calls("POST /media")).toHaveLength(0);
+});
+
+test("delete asks first, and keeps the check when it fails", async () => {
+  const { server, services } = await openResult();
+  await press("Delete");
+  server.mode = "offline";
+  await press("Delete check");
+  await screen.findByRole("alert");
+  expect(services.cache.savedChecks()).toHaveLength(1);
+
+  server.mode = "normal";
+  await press("Delete check");
+  await screen.findByText("Check deleted.");
+  expect([server.checks, services.cache.savedChecks()]).toEqual([[], []]);
+  expect(screen.queryByLabelText("Score 78 out of 100")).toBeNull();
+});
+
+test("a free user gets one line about insights, and the insights on turning premium", async () => {
+  const { server, check, services } = await openResult();
+  expect(screen.getByText(/^Premium adds/)).toBeOnTheScreen();
+
+  server.user = { ...server.user, isPremium: true, checksLeft: null };
+  server.checks = [{ ...check, feedback: [...check.feedback, ...INSIGHTS] }];
+  act(() => services.cache.refreshProgress());
+  for (const { text } of INSIGHTS) await screen.findByText(text);
+  expect(screen.queryByText(/^Premium adds|costs 1 check/)).toBeNull();
+});
+
+test("a saved check opens offline with its photo", async () => {
+  const { server, check } = await openResult();
+  await screen.findByLabelText("Your outfit");
+  screen.unmount();
+
+  server.mode = "offline";
+  await open(server, check, { signIn: false });
+  await score();
+  expect(await screen.findByLabelText("Your outfit")).toBeOnTheScreen();
+});
+
+test("a missing photo leaves the review readable", async () => {
+  const check = cannedCheck();
+  const server = new FakeServer({ checks: [check] });
+  server.routes["GET /media/:id"] = server.routes["GET /media/:id/thumbnail"] = () => undefined;
+  await open(server, check);
+  await screen.findByText("Photo unavailable");
+  expect(screen.getByText(check.verdict)).toBeOnTheScreen();
+});
+
+test("a missing photo is not asked for again and again by Result and the History tile under it", async () => {
+  const server = new FakeServer({ checks: [cannedCheck()] });
+  const missing = () => new Promise((resolve) => setTimeout(resolve, 10));
+  server.routes["GET /media/:id"] = server.routes["GET /media/:id/thumbnail"] = missing;
+  await renderApp({ server, route: { name: "Tabs", params: { screen: "History" } } });
+  await screen.findByText("Photo unavailable");
+  await press(/\b78\b/);
+  await score();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  expect(server.calls("GET /media/:id").length).toBeLessThan(4);
+});
+
+test("a check that fails to load can be retried, and one that was deleted says so", async () => {
+  const server = new FakeServer();
+  server.mode = "offline";
+  await open(server, cannedCheck());
+  await screen.findByText("You're offline");
+  server.mode = "normal";
+  await press("Retry");
+  expect(await screen.findByText("This check was deleted")).toBeOnTheScreen();
+});

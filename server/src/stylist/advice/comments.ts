@@ -8,7 +8,7 @@ import { fill } from "./words/fill";
 import { listOf } from "./words/grammar";
 import type { Line } from "./words/line";
 import { FINDING_PHRASES } from "./words/phrasebook";
-import { DRESS_CODE_WORDS, EVENTS } from "./words/terms";
+import { EVENTS } from "./words/terms";
 
 /** Under this mark, a comment has no praise in it. */
 const LOW_MARK = 45;
@@ -34,10 +34,10 @@ export function commentOn(look: Look, plan: Plan, category: Category): Line {
     cast: {
       why: fill(FINDING_PHRASES[id].gist, {
         event: EVENTS[look.occasion],
-        code: DRESS_CODE_WORDS[look.dressCode],
+
         ...cast,
       }).text,
-      palette: colors.length > 0 ? `the ${listOf(colors.slice(0, 3))} palette` : "the palette",
+      palette: ["the", listOf(colors.slice(0, 3)), "palette"].filter(Boolean).join(" "),
     },
   };
 }

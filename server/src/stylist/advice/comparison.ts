@@ -9,7 +9,7 @@ import {
 } from "@outfit-rating/contract";
 import type { Observation } from "../observation";
 import { findStrengths, findWeaknesses } from "./findings/find";
-import type { Finding } from "./findings/rule";
+import { MISMATCH, TELLING, type Finding } from "./findings/rule";
 import type { Garment } from "./look/garment";
 import { mainPieces, readLook, type Look } from "./look/look";
 import { garmentsIn, type Line } from "./words/line";
@@ -20,8 +20,6 @@ type Side = { letter: string; look: Look };
 
 /** A smaller lead in a category is not worth a mention. */
 const CLEAR_LEAD = 4;
-/** Under this occasion mark, an outfit is wrong for the occasion even if it wins. */
-const MISMATCH = 40;
 
 /** The category in which one side's lead adds most to its total. */
 function bestLead(side: Side, other: Side, atLeast: number): Category | undefined {
@@ -32,7 +30,7 @@ function bestLead(side: Side, other: Side, atLeast: number): Category | undefine
 }
 
 function piecesBehind(look: Look, category: Category, findings: Finding[]): Garment[] {
-  const finding = findings.find((candidate) => candidate.category === category && candidate.weight >= 0.5);
+  const finding = findings.find((candidate) => candidate.category === category && candidate.weight >= TELLING);
   if (category === "accessories") {
     const worn = [look.shoes ?? [], look.extras].flat().filter(({ kind }) => kind !== "hat" && kind !== "scarf");
     if (worn.length > 0) return worn.slice(0, 2);

@@ -8,6 +8,7 @@ import { mainPieces, surelyLacks, type Look } from "./look/look";
 import { accentPieces, patternedClothes } from "./look/palette";
 import { outerLength, taper, topLength } from "./look/shape";
 import type { Line } from "./words/line";
+import { seedOf } from "./words/speaker";
 
 export type Alternative = Line & { hex: string };
 
@@ -30,25 +31,31 @@ export function silhouetteNotes(look: Look): Line[] {
 
 type Option = { item: Item; replaces?: Garment };
 
-function optionsFor(look: Look): Option[] {
+function optionsFor(look: Look, leaving: Garment[]): Option[] {
   const { outer, top, bottom, shoes, occasion, traditional } = look;
   if (traditional) return TRADITIONAL_ADDITIONS.map((item) => ({ item }));
+  // A suggestion names the first item of a rail, so an alternative takes another.
+  const pick = (items: readonly Item[]): Item | undefined => items[1 + (seedOf(look, "item") % (items.length - 1))];
   const swaps = [top, outer, shoes, bottom].flatMap((garment) => {
-    const item = garment && standIns(look, garment).at(-1);
+    const items = garment ? standIns(look, garment) : [];
+    const item = garment && (pick(items) ?? (leaving.includes(garment) ? undefined : items[0]));
     return item ? { item, replaces: garment } : [];
   });
-  const layer = surelyLacks(look, "outer") ? [{ item: WARDROBE[occasion].outer.at(-1)! }] : [];
+  const layer = surelyLacks(look, "outer") ? [{ item: pick(WARDROBE[occasion].outer)! }] : [];
   const options: Option[] = [...layer, ...swaps].slice(0, 3);
-  const spares = [{ item: WARDROBE[occasion].bag[0]! }, { item: SCARF }];
+  const spares = [{ item: WARDROBE[occasion].bag[0]! }, { item: { ...SCARF, noun: "silk scarf" } }];
   return [...options, ...spares.slice(0, Math.max(2 - options.length, 0))];
 }
 
-/** Two or three pieces to try another time, each in its own color, with at most one strong color in the outfit. */
-export function alternatives(look: Look): Alternative[] {
+/**
+ * Two or three pieces to try another time, each in its own color, with at most one strong color in the outfit.
+ * None is matched to a garment that the suggestions remove.
+ */
+export function alternatives(look: Look, leaving: Garment[]): Alternative[] {
   const used: SwatchName[] = [];
   const hasColor = accentPieces(look).length > 0 || patternedClothes(look).length > 0;
-  return optionsFor(look).map(({ item, replaces }, index) => {
-    const partner = partnerOf(look, replaces ? [replaces] : []);
+  return optionsFor(look, leaving).map(({ item, replaces }, index) => {
+    const partner = partnerOf(look, replaces ? [replaces, ...leaving] : leaving);
     const isFresh = (name: SwatchName): boolean =>
       !used.includes(name) &&
       !(replaces?.color && matches(nameColor(SWATCHES[name]), replaces.color)) &&
@@ -56,15 +63,13 @@ export function alternatives(look: Look): Alternative[] {
     const ranked = rankColors(item.colors, partner);
     const color = ranked.find(isFresh) ?? ranked[0]!;
     used.push(color);
-    const cast = { item: describeItem(item, color), color };
-    const line: Line = !replaces
-      ? { id: "alternative.add", cast: { ...cast, b: partner ?? look.lead } }
-      : partner
-        ? {
-            id: index % 2 === 0 ? "alternative.swap" : "alternative.another",
-            cast: { ...cast, a: replaces, b: partner },
-          }
-        : { id: "alternative.instead", cast: { ...cast, a: replaces } };
-    return { ...line, hex: SWATCHES[color] };
+    const withPartner = replaces ? "alternative.swap" : "alternative.add";
+    const alone = replaces ? "alternative.instead" : "alternative.own";
+    return {
+      id: partner ? withPartner : alone,
+      cast: { item: describeItem(item, color), color, a: replaces ?? [], b: partner ?? [] },
+      hex: SWATCHES[color],
+      turn: index,
+    };
   });
 }

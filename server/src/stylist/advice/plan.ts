@@ -1,13 +1,13 @@
 import { totalScore } from "@outfit-rating/contract";
 import { consolations } from "./findings/consolations";
 import { findStrengths, findWeaknesses } from "./findings/find";
-import { EXCELLENT, type Finding, type Weakness } from "./findings/rule";
+import { EXCELLENT, TELLING, type Finding, type Weakness } from "./findings/rule";
 import type { Fix } from "./fixes/fix";
 import { addAccessory } from "./fixes/swaps";
 import { tweaksFor } from "./fixes/tweaks";
 import { overlaps, type Garment } from "./look/garment";
 import type { Look } from "./look/look";
-import { garmentsIn, type Line } from "./words/line";
+import { garmentsIn, subjectOf, type Line } from "./words/line";
 
 export type AnsweredWeakness = Weakness & { fix: Fix };
 
@@ -23,8 +23,6 @@ export type Plan = {
 
 const POOR = 50;
 const GOOD = 72;
-/** A finding lighter than this could be said of many outfits, so it is listed only for want of a better. */
-const TELLING = 0.5;
 
 const shareAny = (some: Garment[], others: Garment[]): boolean => some.some((a) => others.some((b) => overlaps(a, b)));
 
@@ -43,13 +41,14 @@ function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
     if (fix && chosen.length < limit) chosen.push({ ...weakness, fix });
   }
   if (chosen.length > 0 || total >= EXCELLENT) return chosen;
-  return found.slice(0, 1).map((weakness) => ({ ...weakness, fix: weakness.fixes[0]! }));
+  // A total under EXCELLENT has a category under it, and each category has a mild finding for any outfit.
+  const mild = found.find(({ weight }) => weight >= TELLING) ?? found[0]!;
+  return [{ ...mild, fix: mild.fixes[0]! }];
 }
 
 function contradicts(strength: Finding, weakness: AnsweredWeakness): boolean {
   if (strength.topic === weakness.topic) return true;
-  const [subject] = Object.values(strength.cast);
-  const praised = garmentsIn({ subject: subject! });
+  const praised = subjectOf(strength.cast);
   const faulted = strength.category === weakness.category && !weakness.mild ? garmentsIn(weakness.cast) : [];
   // Praise for an accessory is hollow beside advice to replace it.
   return shareAny(praised, strength.category === "accessories" ? [...faulted, ...weakness.fix.removes] : faulted);

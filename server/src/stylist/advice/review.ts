@@ -34,6 +34,7 @@ const ranked = (kind: FeedbackItem["kind"], items: Omit<FeedbackItem, "kind" | "
 export function reviewOutfit(observation: Observation, occasion: Occasion, voice: Voice): Review {
   const look = readLook(observation, occasion);
   const plan = planReview(look);
+  const leaving = plan.suggestions.flatMap(({ removes }) => removes);
   const word = (line: Line): Worded => say(line, look, voice);
   return {
     occasion,
@@ -54,7 +55,11 @@ export function reviewOutfit(observation: Observation, occasion: Occasion, voice
       ),
       ...ranked("insight", [
         ...silhouetteNotes(look).map((note) => ({ ...word(note), topic: "silhouette" as const })),
-        ...alternatives(look).map((piece) => ({ ...word(piece), topic: "alternative" as const, hex: piece.hex })),
+        ...alternatives(look, leaving).map((piece) => ({
+          ...word(piece),
+          topic: "alternative" as const,
+          hex: piece.hex,
+        })),
       ]),
     ],
     pieces: piecesOf(observation),

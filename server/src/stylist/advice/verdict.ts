@@ -1,24 +1,16 @@
 import { CATEGORIES, totalScore, type Category } from "@outfit-rating/contract";
 import { findWeaknesses } from "./findings/find";
-import { EXCELLENT, SOUND_MARK, type Finding } from "./findings/rule";
+import { EXCELLENT, MISMATCH, SOUND_MARK } from "./findings/rule";
 import { dressGap, welcomePieces } from "./look/dressCodes";
 import { overlaps, type Garment } from "./look/garment";
 import { mainPieces, type Look } from "./look/look";
 import type { Plan } from "./plan";
-import { garmentsIn, type Line } from "./words/line";
+import { garmentsIn, subjectOf, type Line } from "./words/line";
 import type { PhraseId } from "./words/phrasebook";
-
-/** Under this occasion mark, the verdict leads with the mismatch. */
-const MISMATCH = 40;
-
-/** At most two, and one where two names would not fit on a line. */
-function subjectOf({ cast }: Finding): Garment[] {
-  return garmentsIn({ a: cast.a! }).slice(0, 2);
-}
 
 function mismatch(look: Look): Line {
   const fault = findWeaknesses(look).find(({ category, mild }) => category === "occasion" && !mild)!;
-  const cast = { a: subjectOf(fault) };
+  const cast = { a: subjectOf(fault.cast) };
   const { occasion } = look;
   if (look.traditional) return { id: "verdict.mismatch.traditional", cast };
   if (occasion === "travel") return { id: "verdict.mismatch.travel", cast };
@@ -43,7 +35,7 @@ export function verdictOn(look: Look, { weaknesses }: Plan): Line {
   if (total < 50) return { id: `verdict.poor.${fault.category}`, cast };
   if (fault.category !== "occasion") return { id: `verdict.but.${fault.category}`, cast };
 
-  const culprits = subjectOf(fault);
+  const culprits = subjectOf(fault.cast);
   const isClear = (garment: Garment): boolean =>
     !weaknesses.some(
       ({ category, cast }) => category === "occasion" && garmentsIn(cast).some((g) => overlaps(g, garment)),

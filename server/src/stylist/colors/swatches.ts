@@ -8,7 +8,7 @@ export const SWATCHES = {
   white: "#f5f5f2",
   cream: "#efe5cd",
   camel: "#bd9560",
-  tan: "#a9825c",
+  tan: "#a18262",
   "dark brown": "#46301f",
   navy: "#1e2b4d",
   "light blue": "#a9c6e4",

@@ -1,15 +1,15 @@
-import { isAccent } from "../../colors/harmony";
+import { isAccent, isDark, matches } from "../../colors/harmony";
+import type { ExtraKind } from "../../labels";
 import { isKind } from "../look/garment";
-import { extra, type Look } from "../look/look";
+import { extra, lowerPiece, type Look } from "../look/look";
 import type { Cast } from "../words/line";
 import type { StrengthRule } from "./rule";
-import type { ExtraKind } from "../../labels";
 
-const wornWithLead =
+const worn =
   (...kinds: ExtraKind[]) =>
   (look: Look): Cast | undefined => {
     const a = extra(look, ...kinds);
-    return a && { a, b: look.lead };
+    return a && { a, b: look.outer ?? look.top ?? look.lead };
   };
 
 export const ACCESSORY_STRENGTHS: StrengthRule[] = [
@@ -43,23 +43,66 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     },
   },
   {
+    id: "accessories.brightShoes",
+    topic: "shoes",
+    weight: 0.9,
+    from: 62,
+    find: ({ shoes, lead }) =>
+      shoes?.color && shoes.color.chroma > 40 && isAccent(shoes.color) && lead.color?.neutral && { a: shoes, b: lead },
+  },
+  {
+    id: "accessories.shoesContinue",
+    topic: "shoes",
+    weight: 0.7,
+    find: ({ shoes, bottom }) =>
+      shoes?.color &&
+      isKind(bottom, "pants", "jeans", "leggings") &&
+      bottom.color &&
+      matches(shoes.color, bottom.color) && { a: shoes, b: bottom },
+  },
+  {
+    id: "accessories.shoesAnchor",
+    topic: "shoes",
+    weight: 0.68,
+    find(look) {
+      const b = lowerPiece(look);
+      return (
+        look.shoes?.color && isDark(look.shoes.color) && b?.color && b.color.lightness > 58 && { a: look.shoes, b }
+      );
+    },
+  },
+  {
+    id: "accessories.shoesLighten",
+    topic: "shoes",
+    weight: 0.68,
+    find(look) {
+      const b = lowerPiece(look);
+      return (
+        look.shoes?.color && look.shoes.color.lightness > 68 && b?.color && isDark(b.color) && { a: look.shoes, b }
+      );
+    },
+  },
+  {
     id: "accessories.rightShoes",
     topic: "shoes",
-    weight: 0.65,
-    find: ({ shoes, level, lead, bottom }) =>
-      shoes && Math.abs((shoes.level ?? level) - level) <= 1.2 && { a: shoes, b: bottom ?? lead },
+    weight: 0.6,
+    find(look) {
+      const { shoes, level } = look;
+      return shoes && Math.abs((shoes.level ?? level) - level) <= 1.2 && { a: shoes, b: lowerPiece(look) ?? look.lead };
+    },
   },
-  { id: "accessories.tie", topic: "neck", weight: 0.85, find: wornWithLead("tie") },
-  { id: "accessories.scarf", topic: "neck", weight: 0.75, find: wornWithLead("scarf") },
-  { id: "accessories.hat", topic: "hat", weight: 0.7, find: wornWithLead("hat") },
-  { id: "accessories.jewelry", topic: "details", weight: 0.65, find: wornWithLead("necklace", "wrist") },
-  { id: "accessories.bag", topic: "bag", weight: 0.6, find: wornWithLead("bag") },
-  { id: "accessories.belt", topic: "waist", weight: 0.6, find: wornWithLead("belt") },
+  { id: "accessories.tie", topic: "neck", weight: 0.85, find: worn("tie") },
+  { id: "accessories.scarf", topic: "neck", weight: 0.75, find: worn("scarf") },
+  { id: "accessories.hat", topic: "hat", weight: 0.7, find: worn("hat") },
+  { id: "accessories.necklace", topic: "details", weight: 0.66, find: worn("necklace") },
+  { id: "accessories.wrist", topic: "details", weight: 0.45, find: worn("wrist") },
+  { id: "accessories.bag", topic: "bag", weight: 0.6, find: worn("bag") },
+  { id: "accessories.belt", topic: "waist", weight: 0.6, find: worn("belt") },
   {
     id: "accessories.shades",
     topic: "details",
     weight: 0.5,
-    find: (look) => look.occasion !== "formal" && look.occasion !== "work" && wornWithLead("sunglasses")(look),
+    find: (look) => look.occasion !== "formal" && look.occasion !== "work" && worn("sunglasses")(look),
   },
   { id: "accessories.inSupport", topic: "details", weight: 0.2, find: ({ lead }) => ({ a: lead }) },
 ];

@@ -1,11 +1,25 @@
 import { fromCloset, type Fix } from "../fixes/fix";
-import { addAccessory, quieten, replace } from "../fixes/swaps";
+import { addAccessory, addBelt, addChain, addScarf, quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { isKind, isOffLimits } from "../look/garment";
 import { extra, mainPieces, type Look } from "../look/look";
-import { EXCELLENT, type WeaknessRule } from "./rule";
+import type { FindingId } from "../words/phrasebook";
+import { EXCELLENT, SOUND_MARK, type WeaknessRule } from "./rule";
 
 const oneFocus = ({ lead }: Look): Fix => fromCloset("swap.oneFocus", { a: lead });
+
+/** A place on the outfit where an accessory would tell, and surely none is worn. */
+const vacancy = (id: FindingId, add: (look: Look) => Fix | undefined): WeaknessRule => ({
+  id,
+  topic: "count",
+  weight: 0.55,
+  below: EXCELLENT,
+  mildFrom: SOUND_MARK,
+  find(look) {
+    const fix = look.extras.length < 3 && add(look);
+    return fix && { cast: fix.cast, fixes: [fix] };
+  },
+});
 
 export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
   {
@@ -94,6 +108,9 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
       return { cast: { a: bag, b: shoes }, fixes: [shoes.color.neutral ? match : quieten(look, shoes)] };
     },
   },
+  vacancy("accessories.plainNeckline", addChain),
+  vacancy("accessories.noBelt", addBelt),
+  vacancy("accessories.plainCollar", addScarf),
   {
     id: "accessories.idleShoes",
     topic: "shoes",
@@ -116,7 +133,7 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     topic: "count",
     weight: 0.35,
     below: EXCELLENT,
-    mild: true,
+    mildFrom: 0,
     find: (look) => ({ cast: { a: look.lead }, fixes: [look.extras.length < 3 && addAccessory(look), oneFocus(look)] }),
   },
 ];

@@ -2,14 +2,36 @@ import { hueGap, isAccent, isDark, lightnessGap, matches } from "../../colors/ha
 import { fromCloset } from "../fixes/fix";
 import { addAccent, addContrast, quieten, repeatColor } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
-import { isOffLimits, type PlainGarment } from "../look/garment";
-import { mainPieces, type Look } from "../look/look";
+import { isOffLimits, type Garment, type PlainGarment } from "../look/garment";
+import { mainPieces, sizableClothes, type Look } from "../look/look";
 import { accentPieces, allPlainClothes, isAllNeutral, patternedClothes, plainPieces } from "../look/palette";
 import { EXCELLENT, type WeaknessRule } from "./rule";
 
 /** Rich color is the point of much traditional dress, so its accents are never faulted. */
 const faultableAccents = (look: Look): PlainGarment[] =>
   look.traditional ? [] : accentPieces(look).filter((piece) => !isOffLimits(piece));
+
+const isEchoed = (look: Look, garment: Garment): boolean =>
+  look.all.some(
+    (other) => other !== garment && other.colors.some((a) => garment.colors.some((b) => a.family === b.family)),
+  );
+
+const loneAccent = (look: Look): PlainGarment | undefined =>
+  faultableAccents(look).find((accent) => accent.share < 0.6 && !isEchoed(look, accent));
+
+function isAllDark(look: Look): boolean {
+  const pieces = [...look.clothes, ...plainPieces(look)];
+  return (
+    !look.traditional &&
+    look.clothes.length > 0 &&
+    pieces.every(({ color }) => color && isDark(color) && !isAccent(color))
+  );
+}
+
+const linkColors: WeaknessRule["find"] = ({ lead }) => ({
+  cast: { a: lead },
+  fixes: [repeatColor(lead), fromCloset("swap.twoColors", { a: lead })],
+});
 
 export const COLOR_WEAKNESSES: WeaknessRule[] = [
   {
@@ -70,9 +92,7 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     weight: 0.7,
     below: 58,
     find(look) {
-      const isRepeated = (a: PlainGarment): boolean =>
-        look.all.some((other) => other !== a && other.colors.some(({ family }) => family === a.color.family));
-      const a = faultableAccents(look).find((accent) => accent.share < 0.6 && !isRepeated(accent));
+      const a = loneAccent(look);
       return a && { cast: { a }, fixes: [look.clothes.includes(a) ? repeatColor(a) : quieten(look, a)] };
     },
   },
@@ -93,13 +113,9 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     topic: "palette",
     weight: 0.65,
     below: 64,
-    find(look) {
-      const clothes = allPlainClothes(look);
-      const isFlat = plainPieces(look).every(({ color }) => isDark(color) && !isAccent(color));
-      if (look.traditional || clothes.length < 2 || !isFlat || !look.clothes.every((c) => c.color && isDark(c.color)))
-        return;
-      return { cast: { a: clothes.slice(0, 2) }, fixes: [addContrast(look), addAccent(look)] };
-    },
+    find: (look) =>
+      isAllDark(look) &&
+      sizableClothes(look).length > 1 && { cast: { a: mainPieces(look) }, fixes: [addContrast(look), addAccent(look)] },
   },
   {
     id: "color.muddy",
@@ -109,8 +125,8 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       const clothes = allPlainClothes(look);
       const [a, b] = clothes;
-      if (look.traditional || !a || !b || !isAllNeutral(look) || isDark(a.color) || matches(a.color, b.color)) return;
-      const isOneDepth = clothes.every(({ color }) => lightnessGap(color, a.color) < 18);
+      if (look.traditional || !a || !b || isDark(a.color) || matches(a.color, b.color)) return;
+      const isOneDepth = clothes.every(({ color }) => color.neutral && lightnessGap(color, a.color) < 18);
       return isOneDepth && { cast: { a, b }, fixes: [addContrast(look), addAccent(look)] };
     },
   },
@@ -126,17 +142,33 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     topic: "palette",
     weight: 0.25,
     below: 58,
-    find: (look) => ({
-      cast: { a: look.lead },
-      fixes: [repeatColor(look.lead), fromCloset("swap.twoColors", { a: look.lead })],
-    }),
+    find: linkColors,
+  },
+  {
+    id: "color.couldEcho",
+    topic: "echo",
+    weight: 0.6,
+    below: EXCELLENT,
+    mildFrom: 0,
+    find(look) {
+      const a = loneAccent(look);
+      return a && { cast: { a }, fixes: [repeatColor(a)] };
+    },
+  },
+  {
+    id: "color.couldLift",
+    topic: "accent",
+    weight: 0.65,
+    below: EXCELLENT,
+    mildFrom: 0,
+    find: (look) => isAllDark(look) && { cast: { a: mainPieces(look) }, fixes: [addAccent(look)] },
   },
   {
     id: "color.safe",
     topic: "accent",
     weight: 0.6,
     below: EXCELLENT,
-    mild: true,
+    mildFrom: 0,
     find: (look) => isAllNeutral(look) && { cast: { a: mainPieces(look) }, fixes: [addAccent(look)] },
   },
   {
@@ -144,10 +176,7 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     topic: "echo",
     weight: 0.2,
     below: EXCELLENT,
-    mild: true,
-    find: (look) => ({
-      cast: { a: look.lead },
-      fixes: [repeatColor(look.lead), fromCloset("swap.twoColors", { a: look.lead })],
-    }),
+    mildFrom: 0,
+    find: linkColors,
   },
 ];

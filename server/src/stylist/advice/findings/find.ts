@@ -43,7 +43,8 @@ export const findStrengths = (look: Look): Finding[] =>
 /** Everything wrong that the pieces show, the marks allow and a fix answers, most important first. */
 export const findWeaknesses = (look: Look): Weakness[] =>
   CATEGORIES.flatMap((category) =>
-    WEAKNESS_RULES[category].flatMap(({ id, topic, weight, below, mild = false, find }) => {
+    WEAKNESS_RULES[category].flatMap(({ id, topic, weight, below, mildFrom = Infinity, find }) => {
+      const mild = look.scores[category] >= mildFrom;
       const found = look.scores[category] < below && find(look);
       const fixes = found ? found.fixes.flatMap((fix) => fix || []) : [];
       return found && fixes.length > 0 ? { id, topic, weight, category, mild, cast: found.cast, fixes } : [];

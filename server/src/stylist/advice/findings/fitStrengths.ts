@@ -1,6 +1,6 @@
 import { isKind } from "../look/garment";
 import { SHORT_HEMS, SKIRTS } from "../look/kinds";
-import { extra, mainPieces } from "../look/look";
+import { extra, lowerPiece, mainPieces, shownTop } from "../look/look";
 import { isRoomy, outerLength, taper, topLength } from "../look/shape";
 import type { StrengthRule } from "./rule";
 
@@ -77,7 +77,7 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     topic: "lengths",
     weight: 0.8,
     find(look) {
-      const b = look.bottom ?? (look.seen.onePiece && look.top);
+      const b = lowerPiece(look);
       return outerLength(look) === "short" && b && !isKind(b, ...SHORT_HEMS) && { a: look.outer!, b };
     },
   },
@@ -96,7 +96,9 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     topic: "shape",
     weight: 0.7,
     from: 62,
-    find({ outer, top, seen }) {
+    find(look) {
+      const { outer, seen } = look;
+      const top = shownTop(look);
       const isTailored = isKind(outer, "blazer", "trench", "leather", "denim") && seen.cut !== "oversized";
       return isTailored && top && { a: outer, b: top };
     },
@@ -122,9 +124,33 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     find: (look) => isRoomy(look) && { a: look.lead },
   },
   {
+    id: "fit.softOverFirm",
+    topic: "shape",
+    weight: 0.5,
+    find: ({ outer, top, bottom }) =>
+      !outer &&
+      isKind(top, "sweater", "hoodie", "blouse", "tee", "tank") &&
+      isKind(bottom, "jeans", "pants") && { a: top, b: bottom },
+  },
+  {
+    id: "fit.collar",
+    topic: "shape",
+    weight: 0.5,
+    find: ({ outer, top, bottom }) => !outer && isKind(top, "shirt", "polo") && bottom && { a: top, b: bottom },
+  },
+  {
+    id: "fit.layered",
+    topic: "shape",
+    weight: 0.5,
+    find(look) {
+      const b = lowerPiece(look) ?? look.top;
+      return look.outer && b && { a: look.outer, b };
+    },
+  },
+  {
     id: "fit.skirtLine",
     topic: "shape",
-    weight: 0.4,
+    weight: 0.5,
     find({ top, outer, bottom }) {
       const b = outer ?? top;
       return b && isKind(bottom, ...SKIRTS) && { a: bottom, b };

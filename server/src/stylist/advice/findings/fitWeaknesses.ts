@@ -1,5 +1,4 @@
-import type { Flaw } from "../../labels";
-import { FLAWS } from "../../labels";
+import { FLAWS, type Flaw } from "../../labels";
 import { fromCloset, type Fix } from "../fixes/fix";
 import { addBelt, addLayer } from "../fixes/swaps";
 import { cuff, fasten, openLayer, press, pushSleeves, settle, takeOff, tuck } from "../fixes/tweaks";
@@ -90,7 +89,7 @@ const PROPORTIONS: WeaknessRule[] = [
     weight: 0.55,
     below: 58,
     find(look) {
-      if (look.seen.cut !== "relaxed" || look.clothes.length < 2) return;
+      if (look.seen.cut !== "relaxed" || mainPieces(look).length < 2) return;
       return { cast: { a: mainPieces(look) }, fixes: [tuck(look), pushSleeves(look), closerCut(look.lead)] };
     },
   },
@@ -123,16 +122,17 @@ const PROPORTIONS: WeaknessRule[] = [
     topic: "waist",
     weight: 0.5,
     below: EXCELLENT,
-    mild: true,
+    mildFrom: 0,
     find: (look) => topLength(look) === "low" && { cast: { a: look.top!, b: look.bottom! }, fixes: [tuck(look)] },
   },
   {
     id: "fit.couldLayer",
     topic: "layers",
-    weight: 0.4,
+    weight: 0.5,
     below: EXCELLENT,
-    mild: true,
-    find: (look) => !look.seen.onePiece && { cast: { a: mainPieces(look) }, fixes: [addLayer(look)] },
+    mildFrom: 0,
+    find: (look) =>
+      look.occasion !== "party" && look.top && look.bottom && { cast: { a: look.top }, fixes: [addLayer(look)] },
   },
 ];
 
@@ -150,14 +150,14 @@ export const FIT_WEAKNESSES: WeaknessRule[] = [
     topic: "shape",
     weight: 0.25,
     below: 58,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [tailor(look), settle(look)] }),
+    find: (look) => ({ cast: { a: look.lead }, fixes: [!look.traditional && tailor(look), settle(look)] }),
   },
   {
     id: "fit.couldSharpen",
     topic: "finish",
     weight: 0.2,
     below: EXCELLENT,
-    mild: true,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [fasten(look), pushSleeves(look), tailor(look)] }),
+    mildFrom: 0,
+    find: (look) => ({ cast: { a: look.lead }, fixes: [settle(look)] }),
   },
 ];

@@ -1,9 +1,10 @@
 import { OCCASIONS } from "@outfit-rating/contract";
 import { isDark } from "../../colors/harmony";
-import { welcomePieces } from "../look/dressCodes";
+import { dressGap, welcomePieces } from "../look/dressCodes";
 import { isKind } from "../look/garment";
 import { mainPieces } from "../look/look";
 import { accentPieces, allPlainClothes } from "../look/palette";
+import { DRESS_CODE_WORDS } from "../words/terms";
 import type { StrengthRule } from "./rule";
 
 export const OCCASION_STRENGTHS: StrengthRule[] = [
@@ -25,7 +26,7 @@ export const OCCASION_STRENGTHS: StrengthRule[] = [
   {
     id: "occasion.walkable",
     topic: "shoes",
-    weight: 0.9,
+    weight: 1,
     from: 50,
     find: ({ occasion, shoes }) => occasion === "travel" && isKind(shoes, "sneakers", "flats") && { a: shoes },
   },
@@ -57,6 +58,14 @@ export const OCCASION_STRENGTHS: StrengthRule[] = [
       const [a] = allPlainClothes(look);
       return ["formal", "date", "party"].includes(look.occasion) && a && isDark(a.color) && { a };
     },
+  },
+  {
+    id: "occasion.rightCode",
+    topic: "dress code",
+    weight: 0.55,
+    find: (look) =>
+      !dressGap(look) &&
+      look.seen.dressCode[look.dressCode] > 0.5 && { a: mainPieces(look), code: DRESS_CODE_WORDS[look.dressCode] },
   },
   { id: "occasion.belongs", topic: "dress code", weight: 0.4, find: (look) => ({ a: mainPieces(look) }) },
 ];

@@ -2,33 +2,37 @@ import type { Occasion } from "@outfit-rating/contract";
 import { fromCloset, type Fix } from "../fixes/fix";
 import { addAccent, addLayer, quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
-import { dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
+import { betterOccasion, dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
 import { isKind, type Garment } from "../look/garment";
-import { mainPieces, type Look } from "../look/look";
+import { mainPieces, sizableClothes, type Look } from "../look/look";
 import { accentPieces, isAllNeutral } from "../look/palette";
 import type { FindingId } from "../words/phrasebook";
+import { DRESS_CODE_WORDS, EVENTS } from "../words/terms";
 import { EXCELLENT, type WeaknessRule } from "./rule";
 
 /** Under this mark, one swap will not do. */
 const FAR_OFF = 25;
+/** A piece this many points from taking the blame is still worth a word. */
+const NEAR_MISS = 18;
 
-const rethink = (look: Look): Fix =>
+const rethink = (look: Look, a: Garment[]): Fix =>
   fromCloset(
     look.traditional
       ? `swap.traditional.${dressGap(look) === "over" ? "simpler" : "finer"}`
       : `swap.rethink.${look.occasion}`,
     {
-      a: look.lead,
+      a,
     },
   );
 
 function answers(look: Look, culprits: Garment[]): (Fix | false | undefined)[] {
   const [worst, second] = culprits;
   return [
-    look.occasion === "formal" && look.scores.occasion < FAR_OFF && { ...rethink(look), removes: culprits },
+    look.occasion === "formal" &&
+      look.scores.occasion < FAR_OFF && { ...rethink(look, culprits), removes: [...look.clothes, ...culprits] },
     !second && worst?.slot === "extra" && takeOff(look, worst),
     replace(look, culprits),
-    rethink(look),
+    rethink(look, culprits),
   ];
 }
 
@@ -53,7 +57,7 @@ const OBJECTIONS: [FindingId, Occasion, Objection][] = [
 /** The worn pieces that do least for the occasion. */
 function weakLinks(look: Look): Garment[] {
   const welcome = welcomePieces(look);
-  const others = look.clothes.filter((garment) => !welcome.includes(garment));
+  const others = sizableClothes(look).filter((garment) => !welcome.includes(garment));
   return others.length > 0 ? others.slice(0, 2) : mainPieces(look);
 }
 
@@ -111,9 +115,12 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     below: 58,
     find(look) {
       if (dressGap(look) !== "under") return;
-      const a = weakLinks(look);
+      const a = look.occasion === "formal" ? mainPieces(look) : weakLinks(look);
       const isClose = look.scores.occasion >= 35 && ["work", "date"].includes(look.occasion);
-      return { cast: { a }, fixes: [isClose && addLayer(look), rethink(look)] };
+      return {
+        cast: { a, code: DRESS_CODE_WORDS[look.dressCode] },
+        fixes: [isClose && addLayer(look), rethink(look, a)],
+      };
     },
   },
   {
@@ -123,8 +130,20 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     below: 58,
     find(look) {
       if (dressGap(look) !== "over") return;
+      const a = mainPieces(look);
       const layer = look.occasion !== "work" && look.level < 4.2 && addLayer(look);
-      return { cast: { a: mainPieces(look) }, fixes: [layer, rethink(look)] };
+      return { cast: { a, code: DRESS_CODE_WORDS[look.dressCode] }, fixes: [layer, rethink(look, a)] };
+    },
+  },
+  {
+    id: "occasion.otherPlans",
+    topic: "dress code",
+    weight: 0.45,
+    below: 58,
+    find(look) {
+      const other = betterOccasion(look);
+      const a = weakLinks(look);
+      return other && { cast: { a, other: EVENTS[other] }, fixes: [rethink(look, a)] };
     },
   },
   {
@@ -132,17 +151,28 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     topic: "dress code",
     weight: 0.3,
     below: 58,
-    find: (look) => !dressGap(look) && { cast: { a: weakLinks(look) }, fixes: [rethink(look)] },
+    find: (look) => ({ cast: { a: weakLinks(look) }, fixes: [rethink(look, weakLinks(look))] }),
+  },
+  {
+    id: "occasion.mostCasual",
+    topic: "casual",
+    weight: 0.7,
+    below: EXCELLENT,
+    mildFrom: 0,
+    find(look) {
+      const [a] = offenders(look, "casual", NEAR_MISS);
+      return a && { cast: { a }, fixes: [replace(look, [a])] };
+    },
   },
   {
     id: "occasion.couldCommit",
     topic: "commitment",
     weight: 0.3,
     below: EXCELLENT,
-    mild: true,
+    mildFrom: 0,
     find(look) {
-      const a = weakLinks(look).at(-1)!;
-      return { cast: { a }, fixes: [!look.traditional && replace(look, [a]), rethink(look)] };
+      const a = weakLinks(look).slice(-1);
+      return { cast: { a }, fixes: [!look.traditional && replace(look, a), rethink(look, a)] };
     },
   },
 ];

@@ -11,6 +11,11 @@ export const HIGH_MARK = 70;
 /** From this total up, a review needs no weakness. */
 export const EXCELLENT = 85;
 
+/** Under this occasion mark, an outfit is wrong for the occasion. */
+export const MISMATCH = 40;
+/** A finding lighter than this could be said of many outfits, so it is listed only for want of a better. */
+export const TELLING = 0.5;
+
 type Falsy = false | undefined;
 
 type Rule = {
@@ -30,8 +35,8 @@ export type StrengthRule = Rule & {
 export type WeaknessRule = Rule & {
   /** It holds only under this category mark. */
   below: number;
-  /** Worded as a way to go further, so that it can stand beside praise. Said only when nothing is really wrong. */
-  mild?: true;
+  /** From this mark up it is a way to go further rather than a fault, and is said only when nothing is wrong. */
+  mildFrom?: number;
   /** `fixes` are the possible answers, best first. */
   find(look: Look): { cast: Cast; fixes: (Fix | Falsy)[] } | Falsy;
 };

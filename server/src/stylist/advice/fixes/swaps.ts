@@ -2,7 +2,8 @@ import { isDark, matches } from "../../colors/harmony";
 import { nameColor } from "../../colors/names";
 import { SWATCHES, type SwatchName } from "../../colors/swatches";
 import { isKind, isOffLimits, type Garment } from "../look/garment";
-import { extra, surelyLacks, type Look } from "../look/look";
+import { DRESSES } from "../look/kinds";
+import { extra, shownTop, surelyLacks, type Look } from "../look/look";
 import { listOf } from "../words/grammar";
 import { seedOf } from "../words/speaker";
 import { fromCloset, type Fix } from "./fix";
@@ -71,24 +72,25 @@ export function addLayer(look: Look): Fix | undefined {
   return fromCloset("swap.layer", { a: look.top ?? look.lead, item: describeItem(item, safeColor(look, item, [])) });
 }
 
+const addWatch = (look: Look): Fix | undefined =>
+  look.seen.framing !== "upper" && surelyLacks(look, "wrist") ? fromCloset("swap.watch", { a: look.lead }) : undefined;
+
+export function addChain(look: Look): Fix | undefined {
+  const top = shownTop(look);
+  const hasPlainNeckline = top?.color && isKind(top, "tee", "sweater", "tank", "blouse", "jumpsuit", ...DRESSES);
+  const isVacant = (["necklace", "scarf", "tie"] as const).every((kind) => surelyLacks(look, kind));
+  return hasPlainNeckline && isVacant && !look.traditional ? fromCloset("swap.chain", { a: top }) : undefined;
+}
+
+export function addScarf(look: Look): Fix | undefined {
+  const { outer, occasion } = look;
+  if (!isKind(outer, "coat", "trench", "jacket", "leather", "puffer") || !surelyLacks(look, "scarf")) return undefined;
+  const item = describeItem(SCARF, rankColors(SCARF.colors, outer)[0]!);
+  return occasion === "party" || occasion === "formal" ? undefined : fromCloset("swap.scarf", { a: outer, item });
+}
+
 /** One accessory that is surely not worn yet. */
 export function addAccessory(look: Look): Fix | undefined {
-  const { top, lead, occasion, seen } = look;
-  const inView = seen.framing !== "upper";
-  const isDaytime = occasion === "everyday" || occasion === "travel";
-  const openNeckline = !isKind(top, "hoodie", "shirt", "polo") && surelyLacks(look, "scarf") && !extra(look, "tie");
-  const options = [
-    addBelt(look),
-    inView && surelyLacks(look, "wrist") && fromCloset("swap.watch", { a: lead }),
-    top && openNeckline && surelyLacks(look, "necklace") && fromCloset("swap.chain", { a: top }),
-    isDaytime &&
-      look.outer &&
-      surelyLacks(look, "scarf") &&
-      fromCloset("swap.add", { a: look.outer, item: describeItem(SCARF, rankColors(SCARF.colors, look.outer)[0]!) }),
-    isDaytime &&
-      surelyLacks(look, "sunglasses") &&
-      surelyLacks(look, "glasses") &&
-      fromCloset("swap.add", { a: lead, item: "sunglasses" }),
-  ].flatMap((fix) => fix || []);
+  const options = [addBelt, addChain, addScarf, addWatch].flatMap((add) => add(look) ?? []);
   return options[seedOf(look, "accessory") % options.length];
 }

@@ -1,7 +1,7 @@
 import { isDark } from "../../colors/harmony";
 import { isKind, type Garment } from "../look/garment";
 import { LONG_HEMS } from "../look/kinds";
-import { extra, type Look } from "../look/look";
+import { extra, shownTop, type Look } from "../look/look";
 import { topLength } from "../look/shape";
 import { seedOf } from "../words/speaker";
 import { rightNow, type Fix } from "./fix";
@@ -15,7 +15,8 @@ const isDressedUp = ({ occasion, level }: Look): boolean => occasion === "formal
 const mayUncover = (look: Look): boolean => !look.traditional && !extra(look, "scarf");
 
 export const tuck: Tweak = (look) => {
-  const { top, bottom, seen, traditional } = look;
+  const { bottom, seen, traditional } = look;
+  const top = shownTop(look);
   if (!top || !bottom || seen.onePiece || traditional || topLength(look) === "high") return;
   if (isKind(bottom, "leggings", "joggers")) return;
   if (isKind(top, "tee", "shirt", "blouse", "polo", "tank")) return rightNow("now.tuck", { a: top, b: bottom });

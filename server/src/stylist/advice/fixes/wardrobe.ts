@@ -22,6 +22,8 @@ const blazer = one("blazer", "blazer", TAILORING);
 const trench = one("trench coat", "trench", ["camel", "navy", "olive", "black"]);
 const woolCoat = one("wool coat", "coat", TAILORING);
 const fineKnit = one("fine knit", "sweater", KNITS);
+const knitPolo = one("knit polo", "polo", KNITS);
+const turtleneck = one("turtleneck", "sweater", KNITS);
 const shirt = one("collared shirt", "shirt", SHIRTING);
 const satinShirt = one("satin shirt", "shirt", [...EVENING, "cream"]);
 const tee = one("heavyweight tee", "tee", ["white", ...COTTONS]);
@@ -30,13 +32,18 @@ const chinos = pair("chinos", "pants", COTTONS);
 const loafers = pair("loafers", "dress-shoes", LEATHERS);
 const boots = pair("ankle boots", "boots", LEATHERS);
 const sneakers = pair("leather sneakers", "sneakers", ["white", "black", "navy", "gray"]);
-const smallBag = one("small leather bag", "bag", LEATHERS);
+const smallBag = one("leather bag", "bag", LEATHERS);
 
-/** What a stylist would reach for. A swap takes the first that is not worn, and an alternative the last. */
+/** What a stylist would reach for. A swap takes the first that is not worn, and an alternative one of the rest. */
 export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
   everyday: {
-    outer: [one("cotton jacket", "jacket", COTTONS), trench],
-    top: [tee, one("crewneck sweater", "sweater", KNITS)],
+    outer: [
+      one("cotton jacket", "jacket", COTTONS),
+      trench,
+      one("chore coat", "jacket", COTTONS),
+      one("cardigan", "cardigan", KNITS),
+    ],
+    top: [tee, one("crewneck sweater", "sweater", KNITS), one("oxford shirt", "shirt", SHIRTING), knitPolo],
     pants: [chinos, pair("corduroy pants", "pants", ["camel", "dark brown", ...COTTONS])],
     skirt: [one("cotton midi skirt", "midiskirt", COTTONS), one("knit skirt", "skirt", KNITS)],
     dress: [one("shirt dress", "dress", COTTONS), one("knit dress", "dress", KNITS)],
@@ -44,8 +51,8 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
     bag: [one("crossbody bag", "bag", LEATHERS)],
   },
   date: {
-    outer: [blazer, one("suede jacket", "jacket", ["tan", "dark brown", "navy", "black"])],
-    top: [fineKnit, satinShirt],
+    outer: [blazer, one("suede jacket", "jacket", ["tan", "dark brown", "navy", "black"]), woolCoat],
+    top: [fineKnit, satinShirt, knitPolo, turtleneck],
     pants: [tailoredPants, pair("pleated pants", "pants", TAILORING)],
     skirt: [one("satin midi skirt", "midiskirt", EVENING), one("pleated skirt", "skirt", KNITS)],
     dress: [one("midi dress", "mididress", EVENING), one("wrap dress", "dress", EVENING)],
@@ -54,16 +61,16 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
   },
   work: {
     outer: [blazer, trench, woolCoat],
-    top: [shirt, fineKnit],
+    top: [shirt, fineKnit, turtleneck, knitPolo],
     pants: [tailoredPants, pair("wool pants", "pants", TAILORING)],
     skirt: [one("midi skirt", "midiskirt", TAILORING), one("pleated skirt", "skirt", TAILORING)],
     dress: [one("tailored midi dress", "mididress", TAILORING), one("shirt dress", "dress", COTTONS)],
-    shoes: [loafers, boots],
+    shoes: [loafers, boots, pair("leather lace-ups", "dress-shoes", LEATHERS)],
     bag: [one("leather work bag", "bag", LEATHERS)],
   },
   travel: {
-    outer: [one("cardigan", "cardigan", KNITS), one("light zip jacket", "jacket", COTTONS)],
-    top: [tee, one("merino sweater", "sweater", KNITS)],
+    outer: [one("cardigan", "cardigan", KNITS), one("zip jacket", "jacket", COTTONS)],
+    top: [tee, one("merino sweater", "sweater", KNITS), one("cotton sweatshirt", "sweater", COTTONS)],
     pants: [pair("stretch pants", "pants", COTTONS), pair("drawstring pants", "pants", COTTONS)],
     skirt: [one("jersey midi skirt", "midiskirt", COTTONS), one("knit skirt", "skirt", KNITS)],
     dress: [one("jersey midi dress", "mididress", COTTONS), one("knit dress", "dress", KNITS)],
@@ -72,7 +79,7 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
   },
   party: {
     outer: [one("leather jacket", "leather", DARK_LEATHERS), one("velvet blazer", "blazer", EVENING)],
-    top: [satinShirt, one("shimmer knit", "sweater", KNITS)],
+    top: [satinShirt, one("metallic knit", "sweater", KNITS)],
     pants: [tailoredPants, pair("velvet pants", "pants", EVENING)],
     skirt: [one("satin skirt", "skirt", EVENING), one("velvet skirt", "skirt", EVENING)],
     dress: [one("satin dress", "dress", EVENING), one("velvet dress", "dress", EVENING)],
@@ -80,13 +87,13 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
     bag: [smallBag],
   },
   formal: {
-    outer: [one("evening jacket", "blazer", EVENING), one("long wool coat", "coat", TAILORING)],
+    outer: [one("evening jacket", "blazer", EVENING), one("wool overcoat", "coat", TAILORING)],
     top: [one("dress shirt", "shirt", ["white", "cream"]), one("silk shirt", "shirt", ["white", "cream", "black"])],
     pants: [tailoredPants, pair("evening pants", "pants", ["black", "navy", "charcoal"])],
-    skirt: [one("long satin skirt", "maxiskirt", EVENING), one("long velvet skirt", "skirt", EVENING)],
-    dress: [one("floor-length dress", "gown", EVENING), one("long velvet dress", "dress", EVENING)],
+    skirt: [one("satin maxi skirt", "maxiskirt", EVENING), one("velvet maxi skirt", "skirt", EVENING)],
+    dress: [one("floor-length dress", "gown", EVENING), one("velvet gown", "dress", EVENING)],
     shoes: [pair("dress shoes", "dress-shoes", DARK_LEATHERS), pair("patent evening shoes", "flats", ["black"])],
-    bag: [one("slim evening bag", "bag", DARK_LEATHERS)],
+    bag: [one("evening bag", "bag", DARK_LEATHERS)],
   },
 };
 
@@ -97,4 +104,4 @@ export const TRADITIONAL_ADDITIONS: readonly Item[] = [
 ];
 
 export const BELT = one("belt", "belt", LEATHERS);
-export const SCARF = one("light scarf", "scarf", KNITS);
+export const SCARF = one("scarf", "scarf", KNITS);

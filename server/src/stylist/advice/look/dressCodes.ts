@@ -1,7 +1,7 @@
 import { OCCASIONS, type Occasion } from "@outfit-rating/contract";
 import type { PieceKind } from "../../labels";
 import { isKind, type Garment } from "./garment";
-import type { Look } from "./look";
+import { shownTop, type Look } from "./look";
 
 export type Objection = "casual" | "dressy" | "short" | "nightOut" | "office" | "footwear" | "trailing" | "fussy";
 
@@ -17,12 +17,45 @@ type Expectations = {
 const EXPECTATIONS: Record<Occasion, Expectations> = {
   everyday: {
     levels: [1.5, 3.1],
-    welcome: ["jeans", "denim", "sneakers", "sweater", "tee", "hoodie", "trench", "polo", "cardigan", "flats", "boots"],
+    welcome: [
+      "jeans",
+      "denim",
+      "sneakers",
+      "sweater",
+      "tee",
+      "hoodie",
+      "trench",
+      "polo",
+      "cardigan",
+      "shirt",
+      "jacket",
+      "shorts",
+      "joggers",
+      "tank",
+      "flats",
+      "boots",
+    ],
     objections: { dressy: { gown: 70, tie: 62, suit: 62, fur: 60, heels: 60, cape: 52 } },
   },
   date: {
     levels: [2.6, 4.2],
-    welcome: ["mididress", "minidress", "dress", "blazer", "leather", "blouse", "suit", "heels", "midiskirt", "shirt"],
+    welcome: [
+      "mididress",
+      "minidress",
+      "dress",
+      "blazer",
+      "leather",
+      "blouse",
+      "suit",
+      "heels",
+      "midiskirt",
+      "maxidress",
+      "jumpsuit",
+      "miniskirt",
+      "shirt",
+      "trench",
+      "coat",
+    ],
     objections: {
       casual: { joggers: 70, hoodie: 68, backpack: 62, puffer: 62, sneakers: 60, shorts: 58, leggings: 55, tee: 52 },
       dressy: { gown: 65 },
@@ -31,7 +64,19 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
   },
   work: {
     levels: [2.8, 4.3],
-    welcome: ["suit", "blazer", "tie", "trench", "shirt", "blouse", "midiskirt", "dress-shoes", "pants", "mididress"],
+    welcome: [
+      "suit",
+      "blazer",
+      "tie",
+      "trench",
+      "shirt",
+      "blouse",
+      "midiskirt",
+      "dress-shoes",
+      "pants",
+      "mididress",
+      "coat",
+    ],
     objections: {
       casual: {
         joggers: 78,
@@ -52,8 +97,22 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
     },
   },
   travel: {
-    levels: [1, 2.8],
-    welcome: ["sneakers", "joggers", "hoodie", "flats", "jeans", "backpack", "cardigan", "denim", "sweater", "tee"],
+    levels: [0, 2.8],
+    welcome: [
+      "sneakers",
+      "joggers",
+      "hoodie",
+      "flats",
+      "jeans",
+      "backpack",
+      "cardigan",
+      "denim",
+      "sweater",
+      "leggings",
+      "tee",
+      "puffer",
+      "polo",
+    ],
     objections: {
       footwear: { heels: 75, "dress-shoes": 52 },
       trailing: { gown: 78, maxidress: 58, maxiskirt: 58 },
@@ -62,14 +121,14 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
     },
   },
   party: {
-    levels: [2.9, 5],
+    levels: [2.9, Infinity],
     welcome: ["minidress", "gown", "fur", "mididress", "dress", "suit", "heels", "leather", "miniskirt", "blazer"],
     objections: {
       casual: { joggers: 68, hoodie: 66, backpack: 64, puffer: 62, sneakers: 56, cardigan: 54, shorts: 50, jeans: 50 },
     },
   },
   formal: {
-    levels: [4.3, 5],
+    levels: [4.3, Infinity],
     welcome: ["gown", "suit", "tie", "maxidress", "heels", "dress-shoes", "mididress", "blazer"],
     objections: {
       casual: {
@@ -97,27 +156,33 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
   },
 };
 
-/** The worn pieces that an objection applies to, worst first. Traditional dress is not held to these lists. */
-export function offenders({ all, occasion, scores, traditional }: Look, objection: Objection): Garment[] {
-  const limits = EXPECTATIONS[occasion].objections[objection] ?? {};
-  const limitOf = ({ kind }: Garment): number => (kind && limits[kind]) ?? 0;
-  return all
-    .filter((garment) => !traditional && scores.occasion < limitOf(garment))
+const onShow = (look: Look): Garment[] =>
+  look.all.filter((garment) => garment.slot !== "top" || garment === shownTop(look));
+
+/**
+ * The worn pieces that an objection applies to, worst first. `slack` adds those that narrowly escape it.
+ * Traditional dress is not held to these lists.
+ */
+export function offenders(look: Look, objection: Objection, slack = 0): Garment[] {
+  const limits = EXPECTATIONS[look.occasion].objections[objection] ?? {};
+  const limitOf = ({ kind }: Garment): number => (kind && limits[kind]) ?? -Infinity;
+  return onShow(look)
+    .filter((garment) => !look.traditional && look.scores.occasion < limitOf(garment) + slack)
     .sort((a, b) => limitOf(b) - limitOf(a));
 }
 
 /** The worn pieces that suit the occasion, best first. */
-export const welcomePieces = ({ all, occasion }: Look): Garment[] =>
-  EXPECTATIONS[occasion].welcome.flatMap((kind) => all.filter((garment) => isKind(garment, kind)));
+export const welcomePieces = (look: Look): Garment[] =>
+  EXPECTATIONS[look.occasion].welcome.flatMap((kind) => onShow(look).filter((garment) => isKind(garment, kind)));
 
 /** Whether the whole outfit is dressed under or over the occasion. */
 export function dressGap({ level, occasion }: Look): "under" | "over" | undefined {
   const [lowest, highest] = EXPECTATIONS[occasion].levels;
   if (level < lowest) return "under";
-  return level > highest + 0.01 ? "over" : undefined;
+  return level > highest ? "over" : undefined;
 }
 
-/** Another occasion that the outfit suits well, and clearly better than this one. */
+/** The occasion that the outfit suits best, if it suits that well and clearly better than this one. */
 export function betterOccasion({ seen: { marks }, scores }: Look): Occasion | undefined {
   const best = OCCASIONS.reduce((a, b) => (marks.suits[b] > marks.suits[a] + 3 ? b : a));
   return marks.suits[best] >= Math.max(68, scores.occasion + 15) ? best : undefined;

@@ -13,7 +13,7 @@ export type Look = {
   bottom: Garment | undefined;
   shoes: Garment | undefined;
   extras: Garment[];
-  /** The outer layer, top and bottom, largest first. */
+  /** The outer layer, top and bottom, most prominent first. */
   clothes: Garment[];
   /** The clothes, then the shoes and extras. */
   all: Garment[];
@@ -66,8 +66,8 @@ export function readLook(seen: Observation, occasion: Occasion): Look {
     garments.find((garment) => garment.slot === slot),
   );
   const extras = garments.filter(({ slot }) => slot === "extra");
-  // Upper garments get a head start, so that two of about one size keep their order in a recompressed photo.
-  const prominence = ({ slot, share }: Garment): number => share * (slot === "bottom" ? 1 : 2);
+  // The eye meets upper garments first, and a known kind makes a better subject than a guess.
+  const prominence = ({ slot, kind, share }: Garment): number => share * (slot === "bottom" ? 1 : 2) * (kind ? 1 : 0.4);
   const clothes = [outer, top, bottom]
     .filter((garment) => garment !== undefined)
     .sort((a, b) => prominence(b) - prominence(a));
@@ -96,5 +96,22 @@ export const extra = ({ extras }: Look, ...kinds: ExtraKind[]): Garment | undefi
 export const surelyLacks = ({ seen }: Look, thing: ExtraKind | "outer"): boolean =>
   seen.mayWear[thing] <= MAY_BE_WORN && !seen.pieces.some(({ id }) => id === thing);
 
+/** A sliver of a garment says little, and takes its color from its neighbors, so no rule leans on it. */
+export const isSizable = ({ slot, share }: Garment): boolean =>
+  share >= (slot === "shoes" || slot === "extra" ? 0.015 : 0.06);
+
+export const sizableClothes = (look: Look): Garment[] => look.clothes.filter(isSizable);
+
 /** The one or two garments that stand for the outfit. */
-export const mainPieces = ({ clothes, lead }: Look): Garment[] => (clothes.length > 1 ? clothes.slice(0, 2) : [lead]);
+export function mainPieces(look: Look): Garment[] {
+  const clothes = sizableClothes(look);
+  return clothes.length > 1 ? clothes.slice(0, 2) : [look.lead];
+}
+
+/** The top, unless an outer layer all but hides it. */
+export const shownTop = ({ top, outer }: Look): Garment | undefined =>
+  top && (!outer || isSizable(top)) ? top : undefined;
+
+/** The garment that reaches lowest. */
+export const lowerPiece = ({ bottom, top, seen }: Look): Garment | undefined =>
+  bottom ?? (seen.onePiece ? top : undefined);

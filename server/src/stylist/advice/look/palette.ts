@@ -2,14 +2,9 @@ import type { Swatch } from "@outfit-rating/contract";
 import { isAccent } from "../../colors/harmony";
 import type { Observation } from "../../observation";
 import { isPatterned, isPlain, toGarment, type Garment, type PlainGarment } from "./garment";
-import type { Look } from "./look";
+import { isSizable, sizableClothes, type Look } from "./look";
 
 const MAX_SWATCHES = 6;
-
-/** A sliver of a garment takes its color from its neighbors, so no rule leans on it. */
-const isSizable = ({ slot, share }: Garment): boolean => share >= (slot === "shoes" || slot === "extra" ? 0.015 : 0.05);
-
-export const sizableClothes = (look: Look): Garment[] => look.clothes.filter(isSizable);
 
 export const plainPieces = (look: Look): PlainGarment[] => look.all.filter(isSizable).filter(isPlain);
 
@@ -18,7 +13,7 @@ export const patternedClothes = (look: Look): Garment[] => sizableClothes(look).
 /** Every main garment, or none if one of them is patterned or unmeasured. */
 export function allPlainClothes(look: Look): PlainGarment[] {
   const clothes = sizableClothes(look);
-  return clothes.every(isPlain) ? clothes : [];
+  return look.clothes.every(isPlain) ? clothes.filter(isPlain) : [];
 }
 
 /** The first plain piece in each strong color. */

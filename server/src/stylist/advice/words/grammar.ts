@@ -16,9 +16,7 @@ const IRREGULAR_PLURALS: Record<string, string> = {
 export function agree(word: string, plural: boolean): string {
   if (word === "them") return plural ? "them" : "it";
   if (!plural) return word;
-  return (
-    IRREGULAR_PLURALS[word] ?? word.replace(/(?<=[^aeiou]{2}|rr)ies$/, "ys").replace(/(?<=ss|sh|ch|x|o)es$|s$/, "")
-  );
+  return IRREGULAR_PLURALS[word] ?? word.replace(/(?<=\w[^aeiou])ies$/, "ys").replace(/(?<=ss|sh|ch|x|o)es$|s$/, "");
 }
 
 export const withArticle = (words: string, plural = false): string =>

@@ -16,9 +16,9 @@ export function seedOf({ outer, top, bottom, occasion }: Look, purpose: string):
     .readUInt32BE();
 }
 
-export function say({ id, cast }: Line, look: Look, voice: Voice): Worded {
+export function say({ id, cast, turn = 0 }: Line, look: Look, voice: Voice): Worded {
   const variants = PHRASEBOOK[id][voice];
-  const template = variants[seedOf(look, id) % variants.length]!;
+  const template = variants[(seedOf(look, id) + turn) % variants.length]!;
   const { text, pieceIds } = fill(template, { event: EVENTS[look.occasion], ...cast });
   return { text: capitalizeSentences(text), pieceIds };
 }

@@ -67,7 +67,7 @@ export const COLOR_STRENGTH_PHRASES = {
     brutal: [
       "{a}, {b}. The oldest trick there is, and it still works.",
       "{a} against {b}: hard to get wrong, and you didn't.",
-      "{a} {a:saves} {b} from being a power cut.",
+      "{a} {a:is} the light switch that {b} needed.",
     ],
   },
   "color.neutrals": {

@@ -115,6 +115,33 @@ export const COLOR_WEAKNESS_PHRASES = {
     balanced: ["No color links {a} to the rest.", "The palette around {a} looks unplanned."],
     brutal: ["The colors around {a} were drawn from a hat.", "{a} and the other colors have never been introduced."],
   },
+  "color.couldEcho": {
+    gist: "the {a.color} appears only once",
+    supportive: [
+      "The {a.color} of {a.short} is too nice to use only once.",
+      "{a} would love one little echo somewhere else.",
+    ],
+    balanced: [
+      "The {a.color} of {a.short} appears only once, so it isn't tied in.",
+      "Nothing else picks up the {a.color} of {a.short}.",
+    ],
+    brutal: [
+      "{a} {a:is} the only {a.color} thing for miles. Lonely work.",
+      "The {a.color} of {a.short} is a solo act with no encore.",
+    ],
+  },
+  "color.couldLift": {
+    gist: "it is dark all over",
+    supportive: [
+      "With {a} so dark, one brighter touch would really show.",
+      "{a} {a:is} sleek, with room for a little light.",
+    ],
+    balanced: [
+      "With {a} this dark, the details will vanish in low light.",
+      "Everything around {a} is dark, so there's no focal point.",
+    ],
+    brutal: ["{a}: stylish, and invisible to traffic.", "{a} {a:is} one dim room away from not being there."],
+  },
   "color.safe": {
     gist: "it plays it safe",
     supportive: [

@@ -11,11 +11,11 @@ export const COMPARISON_PHRASES = {
   },
   "compare.tie": {
     supportive: [
-      "They're neck and neck for {event}, so wear the one you love.",
+      "They're dead even for {event}, so wear the one you love.",
       "It's a tie for {event}, so go with how you feel.",
     ],
     balanced: ["It's a tie for {event}.", "The two are level for {event}."],
-    brutal: ["A tie for {event}. All that changing for nothing.", "Dead heat for {event}. Flip a coin."],
+    brutal: ["It's a tie for {event}. All that changing for nothing.", "Dead heat for {event}. Flip a coin."],
   },
   "compare.level": {
     supportive: ["{x}'s {a.name} and {y}'s {b.name} come out about even in every part."],
@@ -25,7 +25,7 @@ export const COMPARISON_PHRASES = {
   "compare.same": {
     supportive: ["It's a tie: both show {a}, and they score just the same."],
     balanced: ["It's a tie: both show {a}, with the same scores throughout."],
-    brutal: ["A tie. That's {a} twice, and I noticed."],
+    brutal: ["It's a tie. That's {a} twice, and I noticed."],
   },
   "compare.edge.color": {
     supportive: ["The colors around {x}'s {a.name} come together more easily than those around {y}'s {b.name}."],

@@ -31,28 +31,31 @@ export const FIT_STRENGTH_PHRASES = {
   "fit.volumeAbove": {
     gist: "volume on top is balanced by a narrow line below",
     supportive: [
-      "The roominess of {a} over {b} is a really nice balance.",
-      "You balanced {a} with the slimmer line of {b}, and it works.",
+      "The roominess of {a} over {b.short} is a really nice balance.",
+      "You balanced {a} with the slimmer line of {b.short}, and it works.",
     ],
     balanced: [
-      "{a} {a:has} the volume and {b} {b:stays} narrow, so the shape balances.",
-      "Roomy over narrow: {a} and {b} offset each other.",
+      "{a} {a:has} the volume and {b.short} {b:stays} narrow, so the shape balances.",
+      "Roomy over narrow: {a} and {b.short} offset each other.",
     ],
     brutal: [
-      "{a} {a:takes} up space and {b} {b:doesn't}. Someone understands physics.",
-      "Big on top with {a}, narrow below with {b}. Textbook, and you read it.",
+      "{a} {a:takes} up space and {b.short} {b:doesn't}. Someone understands physics.",
+      "Big on top with {a}, narrow below with {b.short}. Textbook, and you read it.",
     ],
   },
   "fit.volumeBelow": {
     gist: "the volume sits below, with a neater top",
     supportive: [
-      "The sweep of {a} is lovely under the neater line of {b}.",
-      "You let {a} have the volume and kept {b} simple. It's a great shape.",
+      "The sweep of {a} is lovely under the neater line of {b.short}.",
+      "You let {a} have the volume and kept {b.short} simple. It's a great shape.",
     ],
-    balanced: ["{a} {a:carries} the volume while {b} {b:stays} neat.", "The width of {a} is balanced by {b}."],
+    balanced: [
+      "{a} {a:carries} the volume while {b.short} {b:stays} neat.",
+      "The width of {a} is balanced by {b.short}.",
+    ],
     brutal: [
-      "{a} got all the fabric, and {b} had the sense not to compete.",
-      "Volume in {a}, restraint in {b}. One of each, as the law requires.",
+      "{a} got all the fabric, and {b.short} had the sense not to compete.",
+      "Volume in {a}, restraint in {b.short}. One of each, as the law requires.",
     ],
   },
   "fit.sweep": {
@@ -64,75 +67,87 @@ export const FIT_STRENGTH_PHRASES = {
   "fit.waistline": {
     gist: "the outfit has a clear, high waistline",
     supportive: [
-      "{a} {a:meets} {b} nice and high, which gives the outfit a lovely shape.",
-      "You've got the break between {a} and {b} in just the right place.",
+      "{a} {a:meets} {b.short} nice and high, which gives the outfit a lovely shape.",
+      "You've got the break between {a} and {b.short} in just the right place.",
     ],
     balanced: [
-      "{a} {a:meets} {b} high up, which sets a clear waistline.",
-      "A short top half and a long lower half: {a} and {b} divide well.",
+      "{a} {a:meets} {b.short} high up, which sets a clear waistline.",
+      "A short top half and a long lower half: {a} and {b.short} divide well.",
     ],
     brutal: [
-      "{a} {a:knows} where to stop and {b} {b:takes} it from there. Teamwork.",
-      "There's an actual waistline between {a} and {b}. Civilization.",
+      "{a} {a:knows} where to stop and {b.short} {b:takes} it from there. Teamwork.",
+      "There's an actual waistline between {a} and {b.short}. Civilization.",
     ],
   },
   "fit.belted": {
     gist: "the belt gives {b.short} a clear shape",
-    supportive: ["{a} {a:gives} {b} such a nice shape.", "Adding {a} to {b} was exactly right."],
-    balanced: ["{a} {a:marks} a waistline on {b}.", "{a} {a:breaks} {b} at the right point."],
-    brutal: ["{a} {a:is} all that stands between {b} and a curtain. Good hire.", "{a} gave {b} a shape and a purpose."],
+    supportive: ["{a} {a:gives} {b.short} such a nice shape.", "Adding {a} to {b.short} was exactly right."],
+    balanced: ["{a} {a:marks} a waistline on {b.short}.", "{a} {a:breaks} {b.short} at the right point."],
+    brutal: [
+      "{a} {a:is} all that stands between {b.short} and a curtain. Good hire.",
+      "{a} gave {b.short} a shape and a purpose.",
+    ],
   },
   "fit.longLayer": {
     gist: "the long layer draws one clean line",
     supportive: [
-      "The length of {a} over {b} gives you a lovely long line.",
-      "{a} {a:sweeps} over {b} and {a:pulls} it all together.",
+      "The length of {a} over {b.short} gives you a lovely long line.",
+      "{a} {a:sweeps} over {b.short} and {a:pulls} it all together.",
     ],
-    balanced: ["{a} {a:runs} long over {b}, which draws one vertical line.", "The length of {a} frames {b} cleanly."],
+    balanced: [
+      "{a} {a:runs} long over {b.short}, which draws one vertical line.",
+      "The length of {a} frames {b.short} cleanly.",
+    ],
     brutal: [
-      "{a} {a:is} long enough to make an entrance, and {b} {b:keeps} up.",
-      "{a} over {b}: good length, free drama.",
+      "{a} {a:is} long enough to make an entrance, and {b.short} {b:keeps} up.",
+      "{a} over {b.short}: good length, free drama.",
     ],
   },
   "fit.shortLayer": {
     gist: "the short layer keeps the proportions crisp",
     supportive: [
-      "{a} {a:stops} at just the right point above {b}.",
-      "The shorter cut of {a} lets {b} have {b:its} moment.",
+      "{a} {a:stops} at just the right point above {b.short}.",
+      "The shorter cut of {a} lets {b.short} have {b:its} moment.",
     ],
     balanced: [
-      "{a} {a:ends} high, which leaves {b} a long line.",
-      "Short over long: {a} and {b} are well proportioned.",
+      "{a} {a:ends} high, which leaves {b.short} a long line.",
+      "Short over long: {a} and {b.short} are well proportioned.",
     ],
-    brutal: ["{a} {a:quits} early and {b} {b:looks} better for it.", "{a} {a:knows} when to stop. Few things do."],
+    brutal: [
+      "{a} {a:quits} early and {b.short} {b:looks} better for it.",
+      "{a} {a:knows} when to stop. Few things do.",
+    ],
   },
   "fit.shortAndCovered": {
     gist: "a short hem is balanced by more cover on top",
     supportive: [
-      "{b} {b:balances} the short hem of {a} really nicely.",
-      "Pairing {a} with {b} keeps the proportions fun and easy.",
+      "{b.short} {b:balances} the short hem of {a} really nicely.",
+      "Pairing {a} with {b.short} keeps the proportions fun and easy.",
     ],
-    balanced: ["The short hem of {a} offsets the weight of {b}.", "{b} {b:adds} weight on top, which balances {a}."],
+    balanced: [
+      "The short hem of {a} offsets the weight of {b.short}.",
+      "{b.short} {b:adds} weight on top, which balances {a}.",
+    ],
     brutal: [
-      "{a} saved on fabric and {b} spent it. The books balance.",
-      "{b} and {a} disagree about the weather, but the proportions work.",
+      "{a} saved on fabric and {b.short} spent it. The books balance.",
+      "{b.short} and {a} disagree about the weather, but the proportions work.",
     ],
   },
   "fit.structure": {
     gist: "{a.short} {a:gives} the outfit structure",
     supportive: [
       "{a} {a:gives} everything a lovely, crisp frame.",
-      "Layering {a} over {b} adds just enough structure.",
-      "{a} {a:sits} really well over {b}.",
+      "Layering {a} over {b.short} adds just enough structure.",
+      "{a} {a:sits} really well over {b.short}.",
     ],
     balanced: [
-      "{a} {a:puts} a firm frame around {b}.",
-      "{a} {a:adds} structure and {a:sits} cleanly over {b}.",
-      "The layering is clean: {a} over {b}, with no bulk.",
+      "{a} {a:puts} a firm frame around {b.short}.",
+      "{a} {a:adds} structure and {a:sits} cleanly over {b.short}.",
+      "The layering is clean: {a} over {b.short}, with no bulk.",
     ],
     brutal: [
       "{a} {a:is} load-bearing, and {a:it} {a:holds}.",
-      "{a} {a:makes} {b} look like a decision.",
+      "{a} {a:makes} {b.short} look like a decision.",
       "{a} {a:is} doing the structural engineering here, and passing inspection.",
     ],
   },
@@ -176,14 +191,68 @@ export const FIT_STRENGTH_PHRASES = {
       "{a} {a:has} room to move and still {a:looks} put together.",
     ],
     balanced: ["{a} {a:is} roomy but still {a:holds} a shape.", "The relaxed cut of {a} reads as a choice."],
-    brutal: ["{a} {a:is} loose on purpose, and it even looks on purpose.", "{a} {a:slouches} like a professional."],
+    brutal: ["{a} {a:is} loose, and it even looks deliberate.", "{a} {a:slouches} like a professional."],
+  },
+  "fit.softOverFirm": {
+    gist: "{b.short} hold a clean line under {a.short}",
+    supportive: [
+      "The softness of {a} is lovely against the cleaner line of {b.short}.",
+      "{b.short} give {a} a neat base, so it all looks easy but tidy.",
+      "{a} {a:sits} so naturally with the line of {b.short}.",
+    ],
+    balanced: [
+      "{b.short} hold a firm line under the softer shape of {a}.",
+      "Soft over structured: {a} and {b.short} balance.",
+      "{a} {a:stays} easy while {b.short} keep the outline clean.",
+    ],
+    brutal: [
+      "{a} {a:gets} to relax because {b.short} are holding down a job.",
+      "{b.short} supply the discipline that {a} {a:lacks}. Good marriage.",
+      "{a} and {b.short} are the right size, at the same time. Rare.",
+    ],
+  },
+  "fit.collar": {
+    gist: "{a.short} {a:keeps} the top half crisp",
+    supportive: [
+      "{a} {a:gives} the top half a lovely neat shape above {b.short}.",
+      "{a} {a:sits} nicely and {a:makes} {b.short} look smarter too.",
+    ],
+    balanced: [
+      "{a} {a:gives} the top half a defined shape above {b.short}.",
+      "The cut of {a} is in scale with {b.short}.",
+    ],
+    brutal: [
+      "{a} {a:has} a collar and {a:isn't} afraid to use it.",
+      "{a} {a:is} keeping {b.short} in line, and somebody had to.",
+    ],
+  },
+  "fit.layered": {
+    gist: "{a.short} {a:frames} the rest",
+    supportive: [
+      "{a} {a:frames} everything nicely, and the length suits {b.short}.",
+      "{a} {a:adds} a lovely bit of depth over {b.short}.",
+      "The way {a} {a:falls} over {b.short} really works.",
+    ],
+    balanced: [
+      "{a} {a:ends} at a good point against {b.short}.",
+      "{a} {a:frames} the outfit and {a:stays} in scale with {b.short}.",
+      "The weight of {a} is balanced by {b.short}.",
+    ],
+    brutal: [
+      "{a} and {b.short} negotiated their lengths like adults.",
+      "{a} {a:is} an actual layer, not just weather equipment.",
+      "{a} {a:sits} over {b.short} as if it was planned. Was it?",
+    ],
   },
   "fit.skirtLine": {
     gist: "the lengths work together",
-    supportive: ["The length of {a} works really nicely with {b}.", "{a} and {b} make a lovely shape together."],
-    balanced: ["The length of {a} is in proportion with {b}.", "{a} {a:ends} at a good point for {b}."],
+    supportive: [
+      "The length of {a} works really nicely with {b.short}.",
+      "{a} and {b.short} make a lovely shape together.",
+    ],
+    balanced: ["The length of {a} is in proportion with {b.short}.", "{a} {a:ends} at a good point for {b.short}."],
     brutal: [
-      "{a} and {b} agreed on lengths without a mediator.",
+      "{a} and {b.short} agreed on lengths without a mediator.",
       "The hem of {a} landed in the right place. No notes.",
     ],
   },
@@ -193,7 +262,7 @@ export const FIT_STRENGTH_PHRASES = {
     balanced: ["{a} {a:is} in proportion, with a clean outline.", "The lengths and widths of {a} are well matched."],
     brutal: [
       "{a} {a:is} the right size. A low bar, often missed.",
-      "{a} {a:fits}. Don't let it go to your closet's head.",
+      "{a} {a:fits}. The fitting room was not visited in vain.",
     ],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -40,16 +40,16 @@ export const FIT_WEAKNESS_PHRASES = {
   "fit.volumeTwice": {
     gist: "there is volume both above and below",
     supportive: [
-      "{a} and {b} are both roomy, so the shape gets a little lost.",
-      "There's lovely ease in {a} and {b}, just a bit much at once.",
+      "{a} and {b.short} are both roomy, so the shape gets a little lost.",
+      "There's lovely ease in {a} and {b.short}, just a bit much at once.",
     ],
     balanced: [
-      "{a} and {b} both carry volume, so nothing defines the shape.",
-      "Loose over wide: {a} and {b} cancel each other out.",
+      "{a} and {b.short} both carry volume, so nothing defines the shape.",
+      "Loose over wide: {a} and {b.short} cancel each other out.",
     ],
     brutal: [
-      "{a} over {b}: a tent, pitched on another tent.",
-      "{a} and {b} have enough fabric between them to sail home.",
+      "{a} over {b.short}: a tent, pitched on another tent.",
+      "{a} and {b.short} have enough fabric between them to sail home.",
     ],
   },
   "fit.oversized": {
@@ -67,32 +67,41 @@ export const FIT_WEAKNESS_PHRASES = {
   "fit.longTop": {
     gist: "the top runs long and hides the waistline",
     supportive: [
-      "{a} {a:runs} a little long over {b}, so the shape gets hidden.",
-      "{a} {a:covers} the top of {b}, which softens the proportions.",
+      "{a} {a:runs} a little long over {b.short}, so the shape gets hidden.",
+      "{a} {a:covers} the top of {b.short}, which softens the proportions.",
     ],
     balanced: [
-      "{a} {a:ends} low over {b}, which cuts the outfit in half.",
-      "{a} {a:hangs} past the top of {b}, so there's no waistline.",
+      "{a} {a:ends} low over {b.short}, which cuts the outfit in half.",
+      "{a} {a:hangs} past the top of {b.short}, so there's no waistline.",
     ],
-    brutal: ["{a} {a:is} slowly annexing {b}.", "{a} missed {a:its} stop and kept going over {b}."],
+    brutal: ["{a} {a:is} slowly annexing {b.short}.", "{a} missed {a:its} stop and kept going over {b.short}."],
   },
   "fit.longOnLong": {
     gist: "long over long weighs it down",
     supportive: [
-      "{a} over {b} is a lot of length all at once.",
-      "With {a} and {b} both long, the look feels a little heavy.",
+      "{a} over {b.short} is a lot of length all at once.",
+      "With {a} and {b.short} both long, the look feels a little heavy.",
     ],
-    balanced: ["{a} and {b} are both long, which weighs the outfit down.", "Two long hems, {a} and {b}, compete."],
-    brutal: ["{a} over {b}: curtains, with matching drapes.", "{a} and {b} are racing each other to the floor."],
+    balanced: [
+      "{a} and {b.short} are both long, which weighs the outfit down.",
+      "Two long hems, {a} and {b.short}, compete.",
+    ],
+    brutal: [
+      "{a} over {b.short}: curtains, with matching drapes.",
+      "{a} and {b.short} are racing each other to the floor.",
+    ],
   },
   "fit.topHeavy": {
     gist: "the volume all sits on top",
     supportive: [
-      "{a} {a:has} so much volume that {b} {b:gets} a bit lost.",
-      "{a} {a:is} cozy, but {a:it} {a:overpowers} {b} a little.",
+      "{a} {a:has} so much volume that {b.short} {b:gets} a bit lost.",
+      "{a} {a:is} cozy, but {a:it} {a:overpowers} {b.short} a little.",
     ],
-    balanced: ["The bulk of {a} outweighs {b}.", "{a} {a:puts} all the volume on top, and {b} can't balance it."],
-    brutal: ["{a} {a:has} eaten the outfit and {a:is} eyeing {b}.", "{a} over {b}: a duvet on a stand."],
+    balanced: [
+      "The bulk of {a} outweighs {b.short}.",
+      "{a} {a:puts} all the volume on top, and {b.short} can't balance it.",
+    ],
+    brutal: ["{a} {a:has} eaten the outfit and {a:is} eyeing {b.short}.", "{a} over {b.short}: a duvet on a stand."],
   },
   "fit.noWaistline": {
     gist: "{a.short} {a:hangs} loose, with nothing to shape {a:them}",
@@ -121,47 +130,50 @@ export const FIT_WEAKNESS_PHRASES = {
   "fit.layersApart": {
     gist: "the layers don't add up to one shape",
     supportive: [
-      "{a} and {b} haven't quite settled into one shape.",
-      "The proportions of {a} over {b} are a little off.",
-      "{a} {a:isn't} quite the right partner in shape for {b}.",
+      "{a} and {b.short} haven't quite settled into one shape.",
+      "The proportions of {a} over {b.short} are a little off.",
+      "{a} {a:isn't} quite the right partner in shape for {b.short}.",
     ],
     balanced: [
-      "The proportions of {a} and {b} don't line up.",
-      "{a} over {b} leaves the outline unclear.",
-      "{a} {a:sits} on top of {b} without making a shape.",
+      "The proportions of {a} and {b.short} don't line up.",
+      "{a} over {b.short} leaves the outline unclear.",
+      "{a} {a:sits} on top of {b.short} without making a shape.",
     ],
     brutal: [
-      "{a} and {b} were cut for two different outfits.",
-      "{a} landed on {b} and nobody checked the result.",
-      "{a} and {b} are sharing a ride, not a silhouette.",
+      "{a} and {b.short} were cut for two different outfits.",
+      "{a} landed on {b.short} and nobody checked the result.",
+      "{a} and {b.short} are sharing a ride, not a silhouette.",
     ],
   },
   "fit.halvesApart": {
     gist: "the top and bottom don't make one shape",
     supportive: [
-      "{a} and {b} could use a little more shape between them.",
-      "The proportions of {a} and {b} aren't quite clicking yet.",
-      "{a} and {b} feel like two separate ideas right now.",
+      "{a} and {b.short} could use a little more shape between them.",
+      "The proportions of {a} and {b.short} aren't quite clicking yet.",
+      "{a} and {b.short} feel like two separate ideas right now.",
     ],
     balanced: [
-      "{a} and {b} don't make a clear shape together.",
-      "The proportions of {a} against {b} are unresolved.",
-      "Nothing gives {a} and {b} a defined outline.",
+      "{a} and {b.short} don't make a clear shape together.",
+      "The proportions of {a} against {b.short} are unresolved.",
+      "Nothing gives {a} and {b.short} a defined outline.",
     ],
     brutal: [
-      "{a} and {b} are technically being worn together.",
-      "{a} and {b} have the combined shape of a shrug.",
-      "{a} and {b} met this morning and it shows.",
+      "{a} and {b.short} are technically being worn together.",
+      "{a} and {b.short} have the combined shape of a shrug.",
+      "{a} and {b.short} met this morning and it shows.",
     ],
   },
   "fit.couldDefine": {
     gist: "the waistline could be clearer",
     supportive: [
-      "{a} could show a little more of {b}.",
-      "There's an even better shape hiding where {a} {a:meets} {b}.",
+      "{a} could show a little more of {b.short}.",
+      "There's an even better shape hiding where {a} {a:meets} {b.short}.",
     ],
-    balanced: ["{a} {a:ends} a little low over {b}.", "The break between {a} and {b} could sit higher."],
-    brutal: ["{a} {a:overstays} {a:its} welcome on {b} by an inch or two.", "{a} could give {b} a bit more airtime."],
+    balanced: ["{a} {a:ends} a little low over {b.short}.", "The break between {a} and {b.short} could sit higher."],
+    brutal: [
+      "{a} {a:overstays} {a:its} welcome on {b.short} by an inch or two.",
+      "{a} could give {b.short} a bit more airtime.",
+    ],
   },
   "fit.couldLayer": {
     gist: "it could take another layer",

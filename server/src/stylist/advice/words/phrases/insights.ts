@@ -3,140 +3,159 @@ import type { Phrase } from "../phrase";
 export const INSIGHT_PHRASES = {
   "silhouette.narrow": {
     supportive: [
-      "The outline of {a} is fuller on top and tapers down. A straighter cut below would give you a softer, more even line to play with.",
+      "The outline of {a.short} is fuller on top and tapers down. A straighter cut below would give you a softer, more even line to play with.",
     ],
     balanced: [
-      "The outline of {a} is a V: wide above, narrow at the knee. A straight cut below would turn it into a column.",
+      "The outline of {a.short} is a V: wide above, narrow at the knee. A straight cut below would turn it into a column.",
     ],
     brutal: [
-      "The outline of {a} is an ice cream cone: wide above, narrow below. Go straighter below if you'd like a second shape.",
+      "The outline of {a.short} is an ice cream cone: wide above, narrow below. Go straighter below if you'd like a second shape.",
     ],
   },
   "silhouette.straight": {
     supportive: [
-      "The outline of {a} runs straight, like a column. It's a calm shape that would love one wider or cropped piece now and then.",
+      "The outline of {a.short} runs straight, like a column. It's a calm shape that would love one wider or cropped piece now and then.",
     ],
     balanced: [
-      "The outline of {a} is a column, about even from top to knee. One wide or cropped piece would add contrast.",
+      "The outline of {a.short} is a column, about even from top to knee. One wide or cropped piece would add contrast.",
     ],
     brutal: [
-      "The outline of {a} is a column. Dependable, like most columns. One wide or cropped piece would give it a plot.",
+      "The outline of {a.short} is a column. Dependable, like most columns. One wide or cropped piece would give it a plot.",
     ],
   },
   "silhouette.wide": {
     supportive: [
-      "The outline of {a} opens out toward the hem, like an A. Short, neat layers on top will always suit that shape.",
+      "The outline of {a.short} opens out toward the hem, like an A. Short, neat layers on top will always suit that shape.",
     ],
-    balanced: ["The outline of {a} is an A, with its width low down. Keep any layer on top short and close."],
-    brutal: ["The outline of {a} is a capital A. Keep layers on top short, or it becomes a capital rectangle."],
+    balanced: ["The outline of {a.short} is an A, with its width low down. Keep any layer on top short and close."],
+    brutal: ["The outline of {a.short} is a capital A. Keep layers on top short, or it becomes a capital rectangle."],
   },
   "silhouette.longLayer": {
     supportive: [
-      "{a} {a:falls} to around the knee or lower, so {a:it} {a:draws} the whole outline. One color underneath makes that line even longer.",
+      "{a.short} {a:falls} to around the knee or lower, so {a:it} {a:draws} the whole outline. One color underneath makes that line even longer.",
     ],
     balanced: [
-      "{a} {a:reaches} about the knee or lower and {a:sets} the outline. One color underneath extends that line.",
+      "{a.short} {a:reaches} about the knee or lower and {a:sets} the outline. One color underneath extends that line.",
     ],
     brutal: [
-      "{a} {a:is} long enough to be the whole silhouette. Keep what's underneath to one color and let {a:them} govern.",
+      "{a.short} {a:is} long enough to be the whole silhouette. Keep what's underneath to one color and let {a:them} govern.",
     ],
   },
   "silhouette.shortLayer": {
     supportive: [
-      "{a} {a:ends} high, so the lower half gets the long line. High-rise pieces will always pair well with {a:them}.",
+      "{a.short} {a:ends} high, so the lower half gets the long line. High-rise pieces will always pair well with {a:them}.",
     ],
     balanced: [
-      "{a} {a:ends} near the waistline, about a third of the way down. High-rise pieces keep that split clean.",
+      "{a.short} {a:ends} near the waistline, about a third of the way down. High-rise pieces keep that split clean.",
     ],
-    brutal: ["{a} {a:clocks} out near the waistline. Pair {a:them} with a high rise, or mind the gap."],
+    brutal: ["{a.short} {a:clocks} out near the waistline. Pair {a:them} with a high rise, or mind the gap."],
   },
   "silhouette.highBreak": {
     supportive: [
-      "{a} {a:meets} {b} about a third of the way down, the split that stylists love. A short jacket would keep it.",
+      "{a.short} {a:meets} {b.short} about a third of the way down, the split that stylists love. A short jacket would keep it.",
     ],
-    balanced: ["{a} and {b} split the outfit into one third and two thirds. A cropped layer would keep that ratio."],
+    balanced: [
+      "{a.short} and {b.short} split the outfit into one third and two thirds. A cropped layer would keep that ratio.",
+    ],
     brutal: [
-      "{a} and {b} split one third to two thirds. Painters use that rule. Don't bury it under a mid-length jacket.",
+      "{a.short} and {b.short} split one third to two thirds. Painters use that rule. Don't bury it under a mid-length jacket.",
     ],
   },
   "silhouette.lowBreak": {
     supportive: [
-      "{a} {a:meets} {b} about halfway down, which feels relaxed. Moving that line up would make the lower half look longer.",
+      "{a.short} {a:meets} {b.short} about halfway down, which feels relaxed. Moving that line up would make the lower half look longer.",
     ],
-    balanced: ["{a} and {b} split the outfit about in half. A higher break would give the lower half a longer line."],
-    brutal: ["{a} and {b} split the outfit fifty-fifty, like a divorce. Raise the break and somebody wins."],
+    balanced: [
+      "{a.short} and {b.short} split the outfit about in half. A higher break would give the lower half a longer line.",
+    ],
+    brutal: [
+      "{a.short} and {b.short} split the outfit fifty-fifty, like a divorce. Raise the break and somebody wins.",
+    ],
   },
   "silhouette.framed": {
     supportive: [
-      "{a} {a:draws} the outline here. Worn open, {a:it} {a:gives} you two long lines; closed, one calm block.",
+      "{a.short} {a:draws} the outline here. Worn open, {a:it} {a:gives} you two long lines; closed, one calm block.",
     ],
-    balanced: ["{a} {a:sets} the outline: two vertical lines when open, one block when closed."],
-    brutal: ["{a} {a:is} the silhouette; the rest are tenants. Open gives two long lines, closed gives a block."],
+    balanced: ["{a.short} {a:sets} the outline: two vertical lines when open, one block when closed."],
+    brutal: ["{a.short} {a:is} the silhouette; the rest are tenants. Open gives two long lines, closed gives a block."],
   },
   "silhouette.twoBlocks": {
-    supportive: ["{a} and {b} make two blocks. The higher they meet, the longer the lower line will look."],
+    supportive: ["{a.short} and {b.short} make two blocks. The higher they meet, the longer the lower line will look."],
     balanced: [
-      "{a} and {b} form two blocks, and the point where they meet sets the proportions. Aim for a third of the way down.",
+      "{a.short} and {b.short} form two blocks, and the point where they meet sets the proportions. Aim for a third of the way down.",
     ],
-    brutal: ["{a} and {b} are two blocks, and the border decides everything. Draw it a third of the way down."],
+    brutal: [
+      "{a.short} and {b.short} are two blocks, and the border decides everything. Draw it a third of the way down.",
+    ],
   },
   "silhouette.onePiece": {
     supportive: [
-      "{a} {a:draws} one unbroken line. A short layer on top would divide it into thirds whenever you want a change.",
+      "{a.short} {a:draws} one unbroken line. A short layer on top would divide it into thirds whenever you want a change.",
     ],
     balanced: [
-      "{a} {a:makes} one continuous shape. A cropped layer would split it into thirds; a long one would frame it.",
+      "{a.short} {a:makes} one continuous shape. A cropped layer would split it into thirds; a long one would frame it.",
     ],
-    brutal: ["{a} {a:is} the entire silhouette. Add a cropped layer or a long one; anything between just blurs it."],
+    brutal: [
+      "{a.short} {a:is} the entire silhouette. Add a cropped layer or a long one; anything between just blurs it.",
+    ],
   },
   "silhouette.partial": {
     supportive: [
-      "{a} {a:sets} the shape that I can see. A full-length photo, standing straight on, would let me read the whole outline.",
+      "{a.short} {a:sets} the shape that I can see. A full-length photo, standing straight on, would let me read the whole outline.",
     ],
-    balanced: ["{a} {a:sets} the visible shape. The full outline needs a full-length photo taken straight on."],
-    brutal: ["{a} {a:is} all the silhouette I was given. Send a full-length photo, straight on, for the rest."],
+    balanced: ["{a.short} {a:sets} the visible shape. The full outline needs a full-length photo taken straight on."],
+    brutal: ["{a.short} {a:is} all the silhouette I was given. Send a full-length photo, straight on, for the rest."],
   },
   "silhouette.traditional": {
     supportive: [
-      "The outline of {a} comes from how the cloth falls. Keeping any added layer light lets that shape show.",
+      "The outline of {a.short} comes from how the cloth falls. Keeping any added layer light lets that shape show.",
     ],
     balanced: [
-      "{a} {a:takes} {a:its} outline from the fall of the cloth. Keep any added layer light, so that it follows that line.",
+      "{a.short} {a:takes} {a:its} outline from the fall of the cloth. Keep any added layer light, so that it follows that line.",
     ],
-    brutal: ["The fall of {a} is the silhouette, and it was worked out long before me. Keep added layers light."],
+    brutal: ["The fall of {a.short} is the silhouette, and it was worked out long before me. Keep added layers light."],
   },
   "alternative.swap": {
     supportive: [
       "Another day, try {item} in place of {a.short}: {color} is lovely with {b}.",
       "{item} would be a fun change from {a.short}, and so good with {b}.",
-    ],
-    balanced: [
-      "{item} in place of {a.short} would pair well with {b}.",
-      "For a second outfit, keep {b} and trade {a.short} for {item}.",
-    ],
-    brutal: [
-      "Give {a.short} a day off and put {item} with {b}.",
-      "{b} could also be seen with {item}. {a.short} will cope.",
-    ],
-  },
-  "alternative.another": {
-    supportive: [
       "You could also pair {b} with {item}, instead of {a.short}.",
       "For a different mood, {item} could step in for {a.short} next to {b}.",
     ],
     balanced: [
+      "{item} in place of {a.short} would pair well with {b}.",
+      "For a second outfit, keep {b} and trade {a.short} for {item}.",
       "{b} would also take {item}, instead of {a.short}.",
       "Rotate {a.short} with {item}; {color} sits well beside {b}.",
     ],
     brutal: [
-      "Understudy for {a.short}: {item}. Already gets along with {b}.",
-      "When {a.short} {a:is} in the wash, {item} will do {b} proud.",
+      "Give {a.short} a day off and put {item} with {b}.",
+      "{b} could also be seen with {item}. {a.short} will cope.",
+      "Understudy for {a.short}: {item}, already on good terms with {b}.",
+      "If {a.short} ever {a:quits}, {item} will do {b} proud.",
     ],
   },
   "alternative.instead": {
-    supportive: ["Another day, {item} would be a lovely change from {a}."],
-    balanced: ["{item} would do the job of {a} for {event}."],
-    brutal: ["If {a} ever {a:quits}, hire {item}."],
+    supportive: [
+      "For {event}, {item} would be a lovely change from {a.short}.",
+      "You could also try {item} in place of {a.short}.",
+      "Another option instead of {a.short}: {item}.",
+    ],
+    balanced: [
+      "{item} would do the job of {a.short} for {event}.",
+      "In place of {a.short}, consider {item}.",
+      "For {event}, {item} could replace {a.short}.",
+    ],
+    brutal: [
+      "If {a.short} ever {a:quits}, hire {item}.",
+      "Next in line after {a.short}: {item}.",
+      "{item} would like to apply for the position held by {a.short}.",
+    ],
+  },
+  "alternative.own": {
+    supportive: ["{item} would be a lovely thing to have for {event}.", "Keep an eye out for {item} for next time."],
+    balanced: ["For {event}, {item} would be a useful piece to own.", "Build the next version around {item}."],
+    brutal: ["For next time, own {item}. Future you says thanks.", "{item} would make {event} much less of a crisis."],
   },
   "alternative.add": {
     supportive: ["{item} would be beautiful with {b}.", "Keep an eye out for {item} to wear with {b}."],

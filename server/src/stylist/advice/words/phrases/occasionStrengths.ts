@@ -151,6 +151,18 @@ export const OCCASION_STRENGTH_PHRASES = {
     balanced: ["The depth of {a} suits evening light.", "{a} {a:is} dark enough to read as evening."],
     brutal: ["{a} will forgive red wine. Strategic.", "{a} {a:does} {a:its} best work after sunset."],
   },
+  "occasion.rightCode": {
+    gist: "it reads as {code}, the right level",
+    supportive: [
+      "{a} {a:comes} across as {code}, which is just what {event} wants.",
+      "You've landed on {code} with {a}, a lovely level for {event}.",
+    ],
+    balanced: [
+      "{a} {a:reads} as {code}, the right level for {event}.",
+      "{a} {a:puts} this at {code}, which suits {event}.",
+    ],
+    brutal: ["{a} {a:says} {code}, and so does {event}. A rare agreement.", "{a}: {code}, as ordered."],
+  },
   "occasion.belongs": {
     gist: "{a.short} {a:is} pitched at the right level",
     supportive: ["{a} {a:feels} right at home for {event}.", "You've pitched {a} nicely for {event}."],

@@ -208,6 +208,15 @@ export const OCCASION_WEAKNESS_PHRASES = {
     balanced: ["{a} {a:sits} above the level of {event}.", "{a} {a:is} too dressed up to be easy on {event}."],
     brutal: ["{a} {a:is} wildly overqualified for {event}.", "{a} {a:has} much bigger plans than {event}."],
   },
+  "occasion.otherPlans": {
+    gist: "it is dressed more for {other}",
+    supportive: ["{a} {a:feels} more like {other} than {event}.", "{a} would be a happier choice for {other}."],
+    balanced: ["{a} {a:reads} as dressed for {other}, not {event}.", "{a} {a:suits} {other} better than {event}."],
+    brutal: [
+      "{a} {a:is} dressed for {other}. Someone should tell {a:them}.",
+      "{a} got ready for {other} and ended up here.",
+    ],
+  },
   "occasion.offKey": {
     gist: "{a.short} {a:strikes} a different mood",
     supportive: [
@@ -217,6 +226,21 @@ export const OCCASION_WEAKNESS_PHRASES = {
     balanced: ["The styling of {a} points somewhere other than {event}.", "{a} {a:misses} the tone of {event}."],
     brutal: ["{a} {a:is} dressed for something. It isn't {event}.", "{a} walked into the wrong room and stayed."],
   },
+  "occasion.mostCasual": {
+    gist: "{a.short} {a:is} on the casual side",
+    supportive: [
+      "{a} {a:is} the most relaxed part, so that's where you could step it up.",
+      "{a} {a:keeps} this just a touch casual for {event}.",
+    ],
+    balanced: [
+      "{a} {a:is} the most casual piece for {event}.",
+      "{a} {a:holds} the look at the casual end for {event}.",
+    ],
+    brutal: [
+      "{a} {a:is} getting into {event} as somebody's plus-one.",
+      "{a} {a:is} coasting while the rest does the work.",
+    ],
+  },
   "occasion.couldCommit": {
     gist: "it could lean further into the occasion",
     supportive: [
@@ -224,6 +248,6 @@ export const OCCASION_WEAKNESS_PHRASES = {
       "{a} {a:is} the one place to get even closer to {event}.",
     ],
     balanced: ["{a} {a:does} the least to signal {event}.", "{a} could be aimed more squarely at {event}."],
-    brutal: ["{a} {a:is} attending {event} on a guest pass.", "{a} {a:is} coasting while the rest does the work."],
+    brutal: ["{a} {a:is} only mildly interested in {event}.", "{a} RSVP'd to {event} with a maybe."],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -38,7 +38,7 @@ export const VERDICT_PHRASES = {
       "{a}: perfectly fine, and fine is a choice.",
       "{a} will offend nobody and haunt no one's dreams.",
       "{a} {a:passes}. No parade, though.",
-      "{a}: a solid B, and {a:it} {a:knows} it.",
+      "{a}: a solid B, see me after class.",
     ],
   },
   "verdict.good.everyday": {
@@ -180,14 +180,14 @@ export const VERDICT_PHRASES = {
   },
   "verdict.but.occasion": {
     supportive: [
-      "There's a good look here, though {a} {a:isn't} quite {event}.",
+      "There's a good look here, though {a} {a:isn't} quite right for {event}.",
       "Nearly there for {event}, once you rethink {a}.",
       "A small change to {a} and you're ready for {event}.",
       "You're close, and {a} {a:is} the thing to tweak for {event}.",
     ],
     balanced: [
       "A fair outfit, but {a} {a:is} off for {event}.",
-      "{a} {a:keeps} this short of {event}.",
+      "For {event}, {a} {a:is} the weak point.",
       "Close for {event}, apart from {a}.",
       "Wearable for {event}, though {a} {a:works} against it.",
     ],

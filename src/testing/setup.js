@@ -10,6 +10,8 @@ jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: ()
 jest.mock("expo-camera", () => require("./fakeDevice").cameraModule);
 jest.mock("expo-image-picker", () => require("./fakeDevice").pickerModule);
 jest.mock("expo-image-manipulator", () => require("./fakeDevice").manipulatorModule);
+// Its frames would update the screen between a test's steps.
+jest.mock("../hooks/useCountUp", () => ({ useCountUp: (target) => target }));
 jest.mock("@react-native-community/datetimepicker", () => ({
   __esModule: true,
   default: () => null,

@@ -9,8 +9,6 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
-    // Each test server holds an embedded database of several hundred megabytes.
-    maxWorkers: 2,
     projects: [
       {
         extends: true,

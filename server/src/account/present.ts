@@ -1,15 +1,15 @@
-import type { User } from "@outfit-rating/contract";
+import { userSchema, type User } from "@outfit-rating/contract";
 import type { UserRow } from "../db/schema";
 import { dailyChecksLeft } from "../quota/day";
 import { referralStanding } from "../referrals/rewards";
 import type { Services } from "../services";
 
+/** Parsing leaves out the columns that are the server's own business. */
 export async function presentUser({ db, now }: Services, user: UserRow): Promise<User> {
-  const { id, email, displayName, defaultVoice, reminderTime, onboarded, isPremium, referralCode, referredBy } = user;
-  return {
-    ...{ id, email, displayName, defaultVoice, reminderTime, onboarded, isPremium, referralCode, referredBy },
+  return userSchema.parse({
+    ...user,
     ...(await referralStanding(db, user)),
-    checksLeft: isPremium ? null : dailyChecksLeft(user, now()),
+    checksLeft: user.isPremium ? null : dailyChecksLeft(user, now()),
     createdAt: user.createdAt.toISOString(),
-  };
+  });
 }

@@ -49,7 +49,10 @@ async function reword(db: Db, { userId, photoId, review }: CheckRow, voice: Voic
   const { verdict, feedback, pieces, categories } = checkedReview(observation, { occasion: review.occasion, voice });
   return {
     ...review,
-    ...{ voice, verdict, feedback, pieces },
+    voice,
+    verdict,
+    feedback,
+    pieces,
     categories: review.categories.map((kept, index) => ({ ...kept, ...categories[index], score: kept.score })),
   };
 }

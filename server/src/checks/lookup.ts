@@ -22,7 +22,10 @@ export function presentCheck({ check, ...size }: FoundCheck, { isPremium }: User
   const { id, photoId, review, challengeId, favorite, createdAt } = check;
   return {
     ...review,
-    ...{ id, challengeId, favorite, ...size },
+    ...size,
+    id,
+    challengeId,
+    favorite,
     feedback: review.feedback.filter(({ kind }) => isPremium || kind !== "insight"),
     status: "complete",
     imageUrl: urlOf(photoId),

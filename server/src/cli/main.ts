@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { VERSION } from "../version";
+import { rateCommand } from "./rate";
 import { serveCommand } from "./serve";
 
 const EXIT_FAILURE = 1;
@@ -11,7 +12,7 @@ const program = new Command("outfit-rating")
   .showHelpAfterError("Add --help for usage.")
   .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT_USAGE));
 
-for (const command of [serveCommand]) program.addCommand(command.copyInheritedSettings(program));
+for (const command of [serveCommand, rateCommand]) program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message || error);

@@ -45,7 +45,9 @@ function toApiError(error: FastifyError): ApiError {
 /** Only the stack: other fields, and a failed query's own message, carry the values involved. */
 export function describeFailure(error: unknown): string {
   const failure = error instanceof DrizzleQueryError ? error.cause : error;
-  return (failure instanceof Error && failure.stack) || String(failure);
+  const stack = (failure instanceof Error && failure.stack) || String(failure);
+  // A mail server's refusal quotes the address.
+  return stack.replace(/[^\s<>"]+@[^\s<>"/]+\.[a-z]+/gi, "[address]");
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {

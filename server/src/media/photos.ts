@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 import { and, eq } from "drizzle-orm";
+import PQueue from "p-queue";
 import { later } from "../calendar";
 import { theRow, type Db } from "../db/database";
 import { photos, type PhotoRow } from "../db/schema";
@@ -10,6 +11,9 @@ import type { Services } from "../services";
 
 /** How long an upload may wait to become a check. */
 const UPLOAD_LIFE = { hours: 1 };
+
+/** The largest photo allowed can take 500 MB to decode, on a thread that file reads and token checks also need. */
+const decoding = new PQueue({ concurrency: 2 });
 
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;
 export type PhotoSize = (typeof PHOTO_SIZES)[number];
@@ -26,7 +30,7 @@ const ownedBy = (userId: string, id: string): ReturnType<typeof and> =>
 
 /** The row comes before the files and the owner after them, so the sweep can find whatever a crash leaves. */
 export async function storeUpload({ db, photoStore, now }: Services, userId: string, bytes: Buffer): Promise<string> {
-  const { jpeg, width, height } = await normalizePhoto(bytes);
+  const { jpeg, width, height } = await decoding.add(() => normalizePhoto(bytes));
   const digest = createHash("sha256").update(jpeg).digest("base64url");
   const expiresAt = later(now(), UPLOAD_LIFE);
   const { id } = theRow(await db.insert(photos).values({ digest, width, height, expiresAt }).returning());

@@ -1,4 +1,5 @@
 export type RefusalCode =
+  | "unreadable_file"
   | "empty_file"
   | "corrupt_image"
   | "unsupported_format"

@@ -1,4 +1,5 @@
 export * from "./client";
+export * from "./history";
 export * from "./photos";
 export * from "./scriptedStylist";
 export * from "./server";

@@ -48,7 +48,7 @@ browserSuite("Compare and Color season", {}, (app) => {
     await compareForWork(visit);
 
     await visit.role("heading", "Outfit B wins for Work").waitFor();
-    await visit.role("group", "Fit: A 60, B 85, B +25").waitFor();
+    await visit.role("group", "Fit: A 60, B 85, B leads by 25").waitFor();
   });
 
   test("a slot with no outfit is named, costs nothing, and can be filled again", async () => {

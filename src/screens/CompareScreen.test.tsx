@@ -40,7 +40,7 @@ test("a past check against a new photo gives both scores, the winner, the reason
   for (const label of [
     "Outfit A scores 78",
     "Outfit B scores 84",
-    "Color: A 70, B 80, B +10",
+    "Color: A 70, B 80, B leads by 10",
     "Fit: A 80, B 80, Even",
   ]) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();

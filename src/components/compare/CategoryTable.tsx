@@ -8,36 +8,25 @@ import { Card } from "../common/Card";
 type Props = { comparison: Comparison };
 
 const describeLead = (difference: number): string =>
-  difference === 0 ? "Even" : `${difference > 0 ? "A" : "B"} +${Math.abs(difference)}`;
+  difference === 0 ? "Even" : `${difference > 0 ? "A" : "B"} leads by ${Math.abs(difference)}`;
 
+/** A's scores on the left and B's on the right, under their photos. */
 export function CategoryTable({ comparison }: Props): ReactNode {
   const a = scoresByCategory(comparison.a.categories);
   const b = scoresByCategory(comparison.b.categories);
   return (
     <Card style={styles.table}>
-      <View aria-hidden style={styles.row}>
-        <View style={styles.name} />
-        <AppText variant="caption" style={styles.score}>
-          A
-        </AppText>
-        <AppText variant="caption" style={styles.score}>
-          B
-        </AppText>
-        <AppText variant="caption" style={styles.lead}>
-          Lead
-        </AppText>
-      </View>
       {CATEGORIES.map((category) => {
         const lead = describeLead(comparison.differences[category]);
         const label = `${CATEGORY_LABELS[category]}: A ${a[category]}, B ${b[category]}, ${lead}`;
         return (
           <View key={category} accessible role="group" aria-label={label} style={styles.row}>
-            <AppText style={styles.name}>{CATEGORY_LABELS[category]}</AppText>
-            <AppText style={styles.score}>{a[category]}</AppText>
-            <AppText style={styles.score}>{b[category]}</AppText>
-            <AppText variant="strong" style={styles.lead}>
-              {lead}
-            </AppText>
+            <AppText variant="strong">{a[category]}</AppText>
+            <View style={styles.middle}>
+              <AppText variant="label">{CATEGORY_LABELS[category]}</AppText>
+              <AppText variant="caption">{lead}</AppText>
+            </View>
+            <AppText variant="strong">{b[category]}</AppText>
           </View>
         );
       })}
@@ -46,9 +35,7 @@ export function CategoryTable({ comparison }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  table: { gap: space.md },
-  row: { flexDirection: "row", alignItems: "center" },
-  name: { flex: 5 },
-  score: { flex: 2, textAlign: "right" },
-  lead: { flex: 3, textAlign: "right" },
+  table: { gap: space.md, paddingHorizontal: space.lg },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  middle: { flex: 1, alignItems: "center" },
 });

@@ -131,6 +131,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "checks_by_date" ON "checks" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "checks_by_score" ON "checks" USING btree ("user_id","total_score","created_at","id");--> statement-breakpoint
 CREATE INDEX "checks_by_occasion" ON "checks" USING btree ("user_id","occasion","created_at","id");--> statement-breakpoint
+CREATE INDEX "checks_by_occasion_score" ON "checks" USING btree ("user_id","occasion","total_score","created_at","id");--> statement-breakpoint
+CREATE INDEX "checks_by_favorite_score" ON "checks" USING btree ("user_id","total_score","created_at","id") WHERE "checks"."favorite";--> statement-breakpoint
 CREATE INDEX "checks_by_favorite" ON "checks" USING btree ("user_id","created_at","id") WHERE "checks"."favorite";--> statement-breakpoint
 CREATE INDEX "checks_by_photo" ON "checks" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "comparisons_by_photo_a" ON "comparisons" USING btree ("photo_id_a");--> statement-breakpoint

@@ -144,6 +144,10 @@ export const checks = pgTable(
     index("checks_by_date").on(table.userId, table.createdAt, table.id),
     index("checks_by_score").on(table.userId, table.totalScore, table.createdAt, table.id),
     index("checks_by_occasion").on(table.userId, table.occasion, table.createdAt, table.id),
+    index("checks_by_occasion_score").on(table.userId, table.occasion, table.totalScore, table.createdAt, table.id),
+    index("checks_by_favorite_score")
+      .on(table.userId, table.totalScore, table.createdAt, table.id)
+      .where(sql`${table.favorite}`),
     index("checks_by_favorite")
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.favorite}`),

@@ -82,6 +82,7 @@ export class Visit {
     if (!response.ok()) throw new Error(`POST /checks answered ${response.status()}: ${await response.text()}`);
     const check: Check = await response.json();
     await this.role("img", `Score ${check.totalScore} out of 100`).waitFor();
+    await this.role("heading", "How this is scored").waitFor();
     return check;
   }
 

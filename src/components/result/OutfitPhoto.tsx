@@ -23,8 +23,14 @@ type Props = {
 export function OutfitPhoto({ check, frame, highlighted, onPressPiece }: Props): ReactNode {
   const { uri } = usePhotoUri(check.imageUrl, check.thumbnailUrl);
   const photo = placePhoto(check, frame);
+  const leavesBars = photo.left > 0 || photo.top > 0;
   return (
-    <StoredPhoto url={check.imageUrl} fallbackUrl={check.thumbnailUrl} blurRadius={28} style={[styles.frame, frame]}>
+    <StoredPhoto
+      url={check.imageUrl}
+      fallbackUrl={check.thumbnailUrl}
+      blurRadius={leavesBars ? 28 : 0}
+      style={[styles.frame, frame]}
+    >
       {uri && (
         <>
           <Photo uri={uri} label="Your outfit" style={[styles.photo, photo]} />

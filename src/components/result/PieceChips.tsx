@@ -29,5 +29,5 @@ export function PieceChips({ pieces, highlight }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: space.sm, marginTop: space.md },
 });

@@ -1,5 +1,5 @@
 import type { Check } from "@outfit-rating/contract";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useHighlight } from "../../hooks/useHighlight";
 import { space } from "../../styles/tokens";
@@ -7,6 +7,7 @@ import { Headline } from "./Headline";
 import type { ResultLayout } from "./layout";
 import { OutfitPhoto } from "./OutfitPhoto";
 import { PhotoPeek } from "./PhotoPeek";
+import { PieceChips } from "./PieceChips";
 import { ReviewDetails } from "./ReviewDetails";
 
 type Props = { check: Check; layout: ResultLayout };
@@ -17,6 +18,8 @@ const PHOTO_IN_VIEW_UNTIL = 64;
 export function ResultBody({ check, layout: { twoColumns, frame, ringSide } }: Props): ReactNode {
   const highlight = useHighlight();
   const [scrolledAway, setScrolledAway] = useState(false);
+  // The first screen is drawn without waiting for what lies below it.
+  const withDetails = useDeferredValue(true, false);
   const photo = (
     <OutfitPhoto
       check={check}
@@ -36,7 +39,8 @@ export function ResultBody({ check, layout: { twoColumns, frame, ringSide } }: P
       >
         {!twoColumns && photo}
         <Headline check={check} overlap={twoColumns ? undefined : ringSide} />
-        <ReviewDetails check={check} highlight={highlight} />
+        <PieceChips pieces={check.pieces} highlight={highlight} />
+        {withDetails && <ReviewDetails check={check} highlight={highlight} />}
       </ScrollView>
       {!twoColumns && scrolledAway && highlight.pieces.length > 0 && <PhotoPeek check={check} highlight={highlight} />}
     </View>

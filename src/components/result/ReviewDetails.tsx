@@ -11,12 +11,11 @@ import { Advice } from "./Advice";
 import { CategoryCard } from "./CategoryCard";
 import { OtherOccasions } from "./OtherOccasions";
 import { PaletteStrip } from "./PaletteStrip";
-import { PieceChips } from "./PieceChips";
 import { ScoringNote } from "./ScoringNote";
 
 type Props = { check: Check; highlight: Highlight };
 
-/** Everything under the verdict. */
+/** Everything under the verdict and the chips. */
 export function ReviewDetails({ check, highlight }: Props): ReactNode {
   const [voice, setVoice] = useCheckSetting(check, "voice");
 
@@ -27,7 +26,6 @@ export function ReviewDetails({ check, highlight }: Props): ReactNode {
 
   return (
     <View style={styles.details}>
-      <PieceChips pieces={check.pieces} highlight={highlight} />
       {check.framingNote && <Notice icon="crop" message={check.framingNote} />}
       <Section title="Stylist’s voice">
         <VoicePicker value={voice} onChange={reword} />
@@ -50,5 +48,5 @@ export function ReviewDetails({ check, highlight }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { gap: space.lg, marginTop: space.md },
+  details: { gap: space.lg, marginTop: space.lg },
 });

@@ -12,25 +12,31 @@ type CheckJob = StylistJob<void, Check> & { uploaded: boolean; photoUri: string 
 export function useCheckOrder({ source, ...request }: CheckOrder): CheckJob {
   const { api, cache, photos } = useServices();
   const [uploadedUrl, setUploadedUrl] = useState<string>();
-  const storedUrl = "imageUrl" in source ? source.imageUrl : "";
-  const storedPhoto = useQuery({ ...photos.query(storedUrl), enabled: storedUrl !== "" });
+  const isNewPhoto = "photo" in source;
+  const storedPhoto = useQuery({ ...photos.query(isNewPhoto ? "" : source.imageUrl), enabled: !isNewPhoto });
+
+  async function findImageUrl(signal: AbortSignal): Promise<string> {
+    if (!isNewPhoto) return source.imageUrl;
+    const imageUrl = uploadedUrl ?? (await photos.upload(source.photo, signal));
+    setUploadedUrl(imageUrl);
+    return imageUrl;
+  }
 
   const job = useStylistJob<void, Check>(async (_, signal) => {
-    const imageUrl = "photo" in source ? (uploadedUrl ?? (await photos.upload(source.photo, signal))) : source.imageUrl;
-    setUploadedUrl(imageUrl);
+    const imageUrl = await findImageUrl(signal);
     const check = await api.createCheck({ ...request, imageUrl }, signal).catch((error: unknown) => {
       // The server sweeps away uploads that wait too long for their check.
       if (hasStatus(error, 404)) setUploadedUrl(undefined);
       throw error;
     });
     cache.putChecks([check]);
-    if ("photo" in source) photos.keep(check.imageUrl, source.photo);
+    if (isNewPhoto) photos.keep(check.imageUrl, source.photo);
     return check;
   });
 
   return {
     ...job,
-    uploaded: uploadedUrl !== undefined,
-    photoUri: "photo" in source ? source.photo.uri : storedPhoto.data,
+    uploaded: !isNewPhoto || uploadedUrl !== undefined,
+    photoUri: isNewPhoto ? source.photo.uri : storedPhoto.data,
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { v4 as uuid } from "uuid";
 import { AppText } from "../components/common/AppText";
 import { Button } from "../components/common/Button";
+import { JobStatus } from "../components/common/JobStatus";
 import { OccasionPicker } from "../components/common/OccasionPicker";
 import { Photo } from "../components/common/Photo";
 import { Screen } from "../components/common/Screen";
@@ -13,7 +14,6 @@ import { VOICE_HINTS, VoicePicker } from "../components/common/VoicePicker";
 import { useUser } from "../contexts/UserContext";
 import { useQuotaGate } from "../hooks/useQuotaGate";
 import type { CheckOrder, ScreenProps } from "../navigation/routes";
-import { describeCost } from "../services/allowance";
 import { radius } from "../styles/tokens";
 
 type Choice = Pick<CheckOrder, "id" | "voice"> & Partial<Pick<CheckOrder, "occasion">>;
@@ -31,7 +31,6 @@ export function OccasionScreen({ navigation, route: { params } }: ScreenProps<"O
   }));
   const { occasion, voice } = choice;
   const choose = (change: Partial<Choice>): void => setChoice({ ...choice, ...change, id: uuid() });
-  const cost = describeCost(user);
 
   function submit(): void {
     if (!occasion) return;
@@ -43,14 +42,20 @@ export function OccasionScreen({ navigation, route: { params } }: ScreenProps<"O
       header={<TopBar title="Where to?" onBack={navigation.goBack} />}
       footer={
         <>
-          <AppText variant="caption" centered>
-            {occasion ? cost : "Pick an occasion to continue"}
-          </AppText>
+          {occasion ? (
+            <JobStatus error={null} />
+          ) : (
+            <AppText variant="caption" centered>
+              Pick an occasion to continue
+            </AppText>
+          )}
           <Button label="Submit" disabled={!occasion} busy={submitted} onPress={submit} />
         </>
       }
     >
-      <Photo uri={photo.uri} label="Your outfit" contentFit="contain" style={styles.photo} />
+      <Photo uri={photo.uri} blurRadius={30} style={styles.backdrop}>
+        <Photo uri={photo.uri} label="Your outfit" contentFit="contain" style={styles.photo} />
+      </Photo>
       <Section title="Occasion">
         <OccasionPicker value={occasion} onChange={(picked) => choose({ occasion: picked })} />
       </Section>
@@ -63,5 +68,6 @@ export function OccasionScreen({ navigation, route: { params } }: ScreenProps<"O
 }
 
 const styles = StyleSheet.create({
-  photo: { flexGrow: 1, minHeight: 160, borderRadius: radius.card },
+  backdrop: { flexGrow: 1, minHeight: 160, borderRadius: radius.card },
+  photo: { flex: 1, backgroundColor: "transparent" },
 });

@@ -1,8 +1,10 @@
-import type { Stats } from "@outfit-rating/contract";
+import { currentStreak, type Stats } from "@outfit-rating/contract";
 
-/** Stored stats grow old offline: the streak is over once a whole local day has passed without a check. */
-export function withLapsedStreak(stats: Stats, now: Date): Stats {
-  const startOfYesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1);
-  const lapsed = stats.lastCheckDay !== null && new Date(`${stats.lastCheckDay}T12:00:00`) < startOfYesterday;
-  return lapsed ? { ...stats, currentStreak: 0 } : stats;
-}
+const localDay = (moment: Date): string =>
+  new Date(moment.getTime() - moment.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+
+/** Stored stats grow old offline, so the streak is judged again by the device's own calendar. */
+export const withLapsedStreak = (stats: Stats, now: Date): Stats => ({
+  ...stats,
+  currentStreak: currentStreak({ length: stats.currentStreak, lastDay: stats.lastCheckDay }, localDay(now)),
+});

@@ -19,7 +19,9 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 }));
 jest.mock("../services/reminders/deviceReminders", () => require("../services/reminders/deviceReminders.web"));
 
-require("@testing-library/react-native").configure({ asyncUtilTimeout: 20_000 });
+const { act, configure } = require("@testing-library/react-native");
+configure({ asyncUtilTimeout: 20_000 });
+require("@tanstack/react-query").notifyManager.setNotifyFunction((notify) => act(() => void notify()));
 
 beforeEach(async () => {
   await require("@react-native-async-storage/async-storage").clear();

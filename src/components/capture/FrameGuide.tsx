@@ -6,12 +6,12 @@ import { AppText } from "../common/AppText";
 
 type Props = { subject: keyof typeof GUIDES };
 
+// Corners and a place for the head, not a figure: no body shape is the right one.
 const GUIDES = {
   outfit: {
     hint: "Head to shoes in the frame",
     outline:
-      "M50 6a10 12 0 1 0 .01 0Z M43 34C36 36 29 37 27 45L20 96Q20 101 25 101L30 100L32 136L35 180Q28 186 33 188H46L50 122" +
-      "L54 188H67Q72 186 65 180L68 136L70 100L75 101Q80 101 80 96L73 45C71 37 64 36 57 34Z",
+      "M8 22V10q0-6 6-6H26 M74 4H86q6 0 6 6V22 M92 172V184q0 6-6 6H74 M26 190H14q-6 0-6-6V172 M50 5a12 14 0 1 0 .01 0Z",
   },
   face: { hint: "Face in the oval, in daylight", outline: "M50 42a38 50 0 1 0 .01 0Z" },
 };
@@ -24,8 +24,8 @@ export function FrameGuide({ subject }: Props): ReactNode {
         <Svg width="100%" height="100%" viewBox="0 0 100 194" style={StyleSheet.absoluteFill}>
           {/* Light on dark, so that the line shows against any wall. */}
           <G fill="none" strokeLinejoin="round" strokeLinecap="round">
-            <Path d={outline} stroke={color.ink} strokeOpacity={0.25} strokeWidth={1.6} />
-            <Path d={outline} stroke={color.onDark} strokeWidth={0.7} strokeDasharray="2.5 2.5" />
+            <Path d={outline} stroke={color.ink} strokeOpacity={0.35} strokeWidth={1.8} />
+            <Path d={outline} stroke={color.onDark} strokeWidth={1} />
           </G>
         </Svg>
       </View>

@@ -8,9 +8,9 @@ import { ChipGroup } from "./ChipGroup";
 type Props = { value: Voice; onChange(voice: Voice): void; disabled?: boolean };
 
 export const VOICE_HINTS: Record<Voice, string> = {
-  supportive: "Starts with what works, and nudges gently.",
-  balanced: "Tells you straight, the good and the bad.",
-  brutal: "No mercy for the clothes. Never about you.",
+  supportive: "Warm, with gentle nudges.",
+  balanced: "The good and the bad, straight.",
+  brutal: "Roasts the clothes, never you.",
 };
 
 export function VoicePicker({ value, onChange, disabled }: Props): ReactNode {

@@ -27,9 +27,10 @@ export type DataCache = {
 
 export function createDataCache(queryClient: QueryClient, store: LocalStore): DataCache {
   function put<Value>(entry: Entry<Value>, value: Value): void {
-    // An answer that is still on its way is older than this value.
-    void queryClient.cancelQueries({ queryKey: [entry.key] });
-    queryClient.setQueryData([entry.key], value);
+    const queryKey = [entry.key];
+    // An answer that is still on its way is older than this value. Cancelling scans every query, so look first.
+    if (queryClient.getQueryState(queryKey)?.fetchStatus === "fetching") void queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, value);
     void store.write(entry, value);
   }
 

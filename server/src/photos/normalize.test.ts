@@ -7,7 +7,7 @@ import { expect, test } from "vitest";
 import { uniquePhoto } from "../testing/photos";
 import { normalizePhoto } from "./normalize";
 
-const { TEST_PHOTOS_DIR } = process.env;
+const TEST_PHOTOS_DIR = process.env.TEST_PHOTOS_DIR;
 const clean = await uniquePhoto();
 
 /** The mean difference of two pictures, in levels out of 255. */
@@ -29,6 +29,16 @@ test.each([
   expect(await distance(jpeg, clean)).toBeLessThan(3);
   const { exif, icc, orientation } = await sharp(jpeg).metadata();
   expect([exif, icc, orientation]).toEqual([undefined, undefined, undefined]);
+});
+
+test("CMYK with no profile is read as browsers read it", async () => {
+  const inks = await sharp(clean).pipelineColourspace("srgb").toColourspace("cmyk").jpeg({ quality: 100 }).toBuffer();
+  expect(await sharp(inks).metadata()).toMatchObject({ space: "cmyk", hasProfile: false });
+  const [cyan, , , black] = await sharp(inks).pipelineColourspace("cmyk").toColourspace("cmyk").raw().toBuffer();
+  const [red] = await sharp((await normalizePhoto(inks)).jpeg)
+    .raw()
+    .toBuffer();
+  expect(Math.abs(red - ((255 - cyan) * (255 - black)) / 255)).toBeLessThan(4);
 });
 
 test("transparency becomes white, and gray gets three channels", async () => {

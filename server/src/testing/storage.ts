@@ -18,9 +18,8 @@ export async function runSql(databaseUrl: string, statements: string): Promise<v
 
 /** An empty place for a server's data: on PostgreSQL and S3 where the TEST_ variables name them, else embedded. */
 export async function createTestStorage({ embedded = false } = {}): Promise<TestStorage> {
-  const { TEST_DATABASE_URL, TEST_S3_URL, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
-  const postgresUrl = embedded ? undefined : TEST_DATABASE_URL;
-  const bucketUrl = embedded ? undefined : TEST_S3_URL;
+  const postgresUrl = embedded ? undefined : process.env.TEST_DATABASE_URL;
+  const bucketUrl = embedded ? undefined : process.env.TEST_S3_URL;
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const folder = await mkdtemp(join(tmpdir(), "outfit-rating-"));
   if (postgresUrl) await runSql(postgresUrl, `create database ${name}`);
@@ -30,8 +29,8 @@ export async function createTestStorage({ embedded = false } = {}): Promise<Test
       ...(postgresUrl && { DATABASE_URL: new URL(`/${name}`, postgresUrl).href }),
       ...(bucketUrl && {
         S3_URL: `${bucketUrl}/${name}`,
-        S3_ACCESS_KEY_ID: TEST_S3_ACCESS_KEY_ID,
-        S3_SECRET_ACCESS_KEY: TEST_S3_SECRET_ACCESS_KEY,
+        S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID,
+        S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY,
       }),
     },
     async remove() {

@@ -5,6 +5,7 @@ module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.venv/", ".expo/", ".data/", "coverage/", "ios/", "android/", "training/cache/"]),
   expo,
   {
+    settings: { "import/ignore": ["node_modules"] },
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
@@ -25,6 +26,11 @@ module.exports = defineConfig([
       "import/no-named-as-default": "off",
       "import/no-named-as-default-member": "off",
     },
+  },
+  {
+    // These guard what Metro can inline, which matters only in the app.
+    ignores: ["App.tsx", "src/**"],
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   {
     files: ["src/testing/setup.js"],

@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AdInterstitial } from "../components/ads/AdInterstitial";
 import { Icon, type IconName } from "../components/common/Icon";
@@ -13,10 +13,11 @@ import type { TabRoutes } from "./routes";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const ICONS: Record<keyof TabRoutes, IconName> = { Home: "checkroom", History: "photo-library", Stats: "insights" };
-const BAR_HEIGHT = 62;
+const HEIGHT_WITHOUT_LABEL = 46;
 
 export function Tabs(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const height = HEIGHT_WITHOUT_LABEL + typeScale.caption.lineHeight * useWindowDimensions().fontScale + bottom;
   useReminderSchedule();
   return (
     <>
@@ -26,9 +27,10 @@ export function Tabs(): ReactNode {
           tabBarActiveTintColor: color.ink,
           tabBarInactiveTintColor: color.inkSoft,
           tabBarAccessibilityLabel: route.name,
+          tabBarAllowFontScaling: true,
           tabBarLabelPosition: "below-icon",
           tabBarLabelStyle: typeScale.caption,
-          tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+          tabBarStyle: [styles.bar, { height }],
           tabBarIcon: ({ focused }) => (
             <View style={[styles.icon, focused && styles.current]}>
               <Icon name={ICONS[route.name]} size={22} tint={focused ? color.ink : color.inkSoft} />

@@ -24,8 +24,8 @@ export function FrameGuide({ subject }: Props): ReactNode {
         <Svg width="100%" height="100%" viewBox="0 0 100 194" style={StyleSheet.absoluteFill}>
           {/* Light on dark, so that the line shows against any wall. */}
           <G fill="none" strokeLinejoin="round" strokeLinecap="round">
-            <Path d={outline} stroke={color.ink} strokeOpacity={0.35} strokeWidth={1.8} />
-            <Path d={outline} stroke={color.onDark} strokeWidth={1} />
+            <Path d={outline} stroke={color.ink} strokeOpacity={0.7} strokeWidth={2.4} />
+            <Path d={outline} stroke={color.accent} strokeWidth={1.4} />
           </G>
         </Svg>
       </View>

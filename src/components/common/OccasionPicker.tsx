@@ -35,5 +35,5 @@ export function OccasionPicker({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: "30%", paddingHorizontal: space.md },
+  chip: { flexGrow: 1, minWidth: "30%", paddingHorizontal: space.xs },
 });

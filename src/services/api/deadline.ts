@@ -19,5 +19,5 @@ export async function withDeadline<Result>(
   }
   throw deadline.signal.aborted
     ? new AppError("timeout", "The server took too long to answer. Check your connection and try again.")
-    : new AppError("cancelled", "Cancelled.");
+    : new AppError("cancelled", "Canceled.");
 }

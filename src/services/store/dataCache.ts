@@ -28,7 +28,7 @@ export type DataCache = {
 export function createDataCache(queryClient: QueryClient, store: LocalStore): DataCache {
   function put<Value>(entry: Entry<Value>, value: Value): void {
     const queryKey = [entry.key];
-    // An answer that is still on its way is older than this value. Cancelling scans every query, so look first.
+    // An answer that is still on its way is older than this value. Canceling scans every query, so look first.
     if (queryClient.getQueryState(queryKey)?.fetchStatus === "fetching") void queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData(queryKey, value);
     void store.write(entry, value);

@@ -3,7 +3,10 @@ import { imageUrlSchema } from "./check";
 import { categorySchema, instantSchema, occasionSchema, scoreSchema, typedChoice, voiceSchema } from "./primitives";
 import { categoryScoreSchema } from "./review";
 
-const entrySchema = z.union([z.strictObject({ imageUrl: imageUrlSchema }), z.strictObject({ checkId: z.uuid() })]);
+const entrySchema = z.union(
+  [z.strictObject({ imageUrl: imageUrlSchema }), z.strictObject({ checkId: z.uuid() })],
+  "Give each side an imageUrl or a checkId.",
+);
 
 export const comparisonRequestSchema = z.object({
   id: z.uuid().optional(),

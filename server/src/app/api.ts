@@ -11,6 +11,7 @@ import { checkRoutes } from "../checks/routes";
 import { colorSeasonRoutes } from "../color-season/routes";
 import { compareRoutes } from "../compare/routes";
 import type { Api } from "../http/api";
+import { drainOnClose } from "../http/drain";
 import { sendError } from "../http/errors";
 import { mediaRoutes } from "../media/routes";
 import { referralRoutes } from "../referrals/routes";
@@ -55,13 +56,12 @@ export function createApi({ demo, LOG_LEVEL, TRUST_PROXY }: Settings): Api {
   api.setErrorHandler(sendError);
   // HTTPS, and so HSTS, is the proxy's job. The web app's styles are inline, which the default policy forbids.
   api.register(helmet, { contentSecurityPolicy: false, strictTransportSecurity: false });
-  api.addHook("onRequest", async (_request, reply) => {
+  api.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
+    // Many clients declare JSON on every request, and Fastify would then insist on a body.
+    if (request.method === "DELETE") delete request.raw.headers["content-type"];
   });
-  api.addHook("onSend", async (_request, reply) => {
-    // Otherwise a kept-alive connection would hold up the shutdown long after its last reply.
-    if (!api.server.listening) reply.header("connection", "close");
-  });
+  drainOnClose(api);
   return api;
 }
 

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { connect } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import fc from "fast-check";
 import sharp from "sharp";
@@ -70,6 +71,8 @@ test("SIGTERM lets running and queued checks finish, then exits cleanly", async 
   const uploads = await times(2, () => user.upload());
   const checks = Promise.all(uploads.map((imageUrl) => user.check({ imageUrl })));
   await server.printed(/Looking at a photo/);
+  // Browsers and proxies open connections ahead of need.
+  connect(new URL(server.url).port, "127.0.0.1").on("error", () => {});
   await sleep(500);
   expect(await server.stop("SIGTERM")).toBe(0);
 

@@ -109,6 +109,13 @@ test("deleting gives nothing back, and removes the photo with its last check", a
   expect([checkCount, currentStreak, badges[0].earnedAt]).toEqual([0, 1, first.createdAt]);
 });
 
+test("a delete may declare JSON and send none", async () => {
+  const user = await server.signIn();
+  const { id } = await user.check();
+  user.headers["content-type"] = "application/json";
+  expect(outcome(await user.send(`DELETE /checks/${id}`))).toBe("204");
+});
+
 test("history filters, sorts and pages", async () => {
   const user = await server.signIn();
   await user.goPremium();

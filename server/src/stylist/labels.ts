@@ -1,4 +1,3 @@
-/** What the heads can tell apart. The model's outputs follow these orders. */
 export const OUTER_KINDS = [
   "blazer",
   "suit",
@@ -65,3 +64,40 @@ export type PieceKind =
   | ExtraKind
   | "dress"
   | "skirt";
+
+/** What the parser tells apart, pixel by pixel. */
+export const PARTS = [
+  "background",
+  "skin",
+  "face",
+  "hair",
+  "outer",
+  "top",
+  "bottom",
+  "onePiece",
+  "legwear",
+  "shoes",
+  "bag",
+  "hat",
+  "eyewear",
+  "scarf",
+  "belt",
+  "trinket",
+] as const;
+export type Part = (typeof PARTS)[number];
+
+/** The judge's questions, each with its answers in the order of the model's outputs. */
+export const QUESTIONS = {
+  view: ["full", "knee", "upper", "none"],
+  dressCode: DRESS_CODES,
+  cut: CUTS,
+  flaw: ["ok", ...FLAWS],
+  pattern: ["solid", ...PATTERNS],
+  outer: ["none", ...OUTER_KINDS],
+  top: ["hidden", "bare", ...TOP_KINDS, ...ONE_PIECE_KINDS],
+  bottom: ["none", "hidden", ...BOTTOM_KINDS],
+  shoes: ["unseen", "barefoot", ...SHOE_KINDS],
+} as const;
+
+/** The parts that the judge also calls plain or patterned, one by one. */
+export const GARMENT_PARTS = ["outer", "top", "bottom", "onePiece"] as const satisfies Part[];

@@ -1,0 +1,42 @@
+import { readFile, stat } from "node:fs/promises";
+import { OCCASIONS, PHOTO_MAX_BYTES, type Occasion, type Voice } from "@outfit-rating/contract";
+import { fileTooLarge, normalizePhoto } from "../photos/normalize";
+import { PhotoRefusal } from "../photos/refusal";
+import { reviewOutfit } from "../stylist/advice/review";
+import { loadStylist } from "../stylist/load";
+import { formatReview } from "./formatReview";
+
+export type RateOptions = { occasion: Occasion | "all"; voice: Voice; json?: true };
+
+async function readPhoto(file: string): Promise<Buffer> {
+  const unreadable = ({ code }: NodeJS.ErrnoException): never => {
+    const cause = { ENOENT: "There is no such file.", EISDIR: "That is a folder. Name the photos in it." }[code ?? ""];
+    throw new PhotoRefusal("unreadable_file", cause ?? `That file could not be opened (${code}).`);
+  };
+  if ((await stat(file).catch(unreadable)).size > PHOTO_MAX_BYTES) throw fileTooLarge();
+  return readFile(file).catch(unreadable);
+}
+
+/** Prints each photo's reviews or its refusal, and says whether the run succeeded. */
+export async function ratePhotos(files: string[], { occasion, voice, json }: RateOptions): Promise<boolean> {
+  const stylist = await loadStylist();
+  const refusals: PhotoRefusal[] = [];
+  for (const file of files) {
+    const start = performance.now();
+    try {
+      const observation = await stylist.observe((await normalizePhoto(await readPhoto(file))).jpeg);
+      const reviews = (occasion === "all" ? OCCASIONS : [occasion]).map((each) =>
+        reviewOutfit(observation, each, voice),
+      );
+      const ms = Math.round(performance.now() - start);
+      for (const review of reviews)
+        console.log(json ? JSON.stringify({ file, ms, ...review }) : formatReview(file, review));
+    } catch (error) {
+      if (!(error instanceof PhotoRefusal)) throw error;
+      refusals.push(error);
+      if (json) console.log(JSON.stringify({ file, error: error.code, message: error.message }));
+      else console.error(`${file}: ${error.message}`);
+    }
+  }
+  return refusals.length < files.length && refusals.every(({ code }) => code === "no_outfit");
+}

@@ -1,0 +1,43 @@
+import { quantile } from "simple-statistics";
+import { PhotoRefusal } from "../../photos/refusal";
+import type { Complexion } from "../season/complexion";
+import { showsPerson, sightWearer } from "./figure";
+import { faceCells } from "./head";
+import { measureLight } from "./light";
+import type { RunNetwork } from "./networks";
+import { boxOf, centerOf } from "./partMap";
+import { decodePicture } from "./picture";
+import { medianLab, pixelsAt, toLab } from "./pixels";
+import { splitFigure } from "./regions";
+
+const FEWEST_FACE_CELLS = 250;
+const FEWEST_HAIR_CELLS = 80;
+/** Down the face: below the eyes, above a beard. */
+const CHEEKS = [0.42, 0.66] as const;
+const BLOWN_OUT = 253;
+
+const noFace = (): PhotoRefusal =>
+  new PhotoRefusal("no_face", "We couldn't see a face clearly. Take a close selfie, looking at the camera.");
+
+export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<Complexion> {
+  const sighting = await sightWearer(run, await decodePicture(jpeg));
+  const { wide, close } = sighting;
+  const regions = splitFigure(close);
+  const face = faceCells(close.map, { ...regions, eyewear: [] });
+  if (!showsPerson(sighting) || face.length < FEWEST_FACE_CELLS) throw noFace();
+
+  const [, top, , height] = boxOf(close.map, face);
+  const cheeks = face.filter((cell) => {
+    const depth = (centerOf(close.map, cell)[1] - top) / height;
+    return depth >= CHEEKS[0] && depth <= CHEEKS[1];
+  });
+  const skin = pixelsAt(close, face);
+  const lightness = skin.map((pixel) => toLab(pixel)[0]);
+  return {
+    skin: medianLab(pixelsAt(close, cheeks).map(toLab)),
+    hair: regions.hair.length < FEWEST_HAIR_CELLS ? null : medianLab(pixelsAt(close, regions.hair).map(toLab)),
+    skinLightnessRange: [quantile(lightness, 0.1), quantile(lightness, 0.9)],
+    clippedShare: skin.filter((pixel) => Math.max(...pixel) >= BLOWN_OUT).length / skin.length,
+    highlight: toLab(measureLight(wide.picture).highlight),
+  };
+}

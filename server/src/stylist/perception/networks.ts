@@ -1,0 +1,45 @@
+import { availableParallelism } from "node:os";
+import { join } from "node:path";
+import envPaths from "env-paths";
+import { Piscina } from "piscina";
+import WEIGHTS from "../../../models/weights.json";
+import { PACKAGE_ROOT } from "../../paths";
+import { ensureWeights } from "./weights";
+
+export type Tensor<Data = Float32Array> = { data: Data; dims: number[] };
+
+/** Two frozen encoders, and the two heads that `training/` fits on them. */
+const NETWORKS = ["dinov2", "siglip2", "parser", "judge"] as const;
+export type Network = (typeof NETWORKS)[number];
+
+export type RunNetwork = <Output extends string>(
+  network: Network,
+  inputs: Record<string, Tensor<Uint8Array | Float32Array>>,
+) => Promise<Record<Output, Tensor>>;
+
+export type ModelOptions = { modelsDir?: string; threads?: number };
+
+// Pictures this small stop gaining from more threads.
+const MOST_THREADS = 8;
+
+export async function openNetworks(
+  options: ModelOptions,
+  networks: readonly Network[] = NETWORKS,
+): Promise<RunNetwork> {
+  const modelsDir = options.modelsDir || process.env.MODELS_DIR || envPaths("outfit-rating", { suffix: "" }).cache;
+  const threads = options.threads ?? Math.min(availableParallelism(), MOST_THREADS);
+  for (const weights of WEIGHTS)
+    await ensureWeights(weights, modelsDir, process.env.HF_ENDPOINT || "https://huggingface.co");
+
+  // Native code reads the process's environment, not the worker's copy.
+  process.env.ORT_DISABLE_TELEMETRY = "1";
+  const worker = new Piscina({
+    filename: join(PACKAGE_ROOT, "server/src/stylist/perception/inference.worker.mjs"),
+    workerData: { graphsDir: join(PACKAGE_ROOT, "server/models"), modelsDir, threads },
+    minThreads: 1,
+    maxThreads: 1,
+    execArgv: [],
+  });
+  for (const network of networks) await worker.run(network, { name: "open" });
+  return (network, inputs) => worker.run({ network, inputs }, { name: "run" });
+}

@@ -1,0 +1,54 @@
+import { NO_OUTFIT_MESSAGE } from "@outfit-rating/contract";
+import { PhotoRefusal } from "../../photos/refusal";
+import { CUTS, FLAWS } from "../labels";
+import type { Observation } from "../observation";
+import { gatherEvidence } from "./evidence";
+import { showsPerson, sightWearer, type Sighting } from "./figure";
+import { locateHead } from "./head";
+import { judge, likeliest, sureOf, type Judgement } from "./judgement";
+import { measureLight } from "./light";
+import { isOnePiece } from "./naming";
+import type { RunNetwork } from "./networks";
+import { measureOutline } from "./outline";
+import { decodePicture, type Picture } from "./picture";
+import { describePieces, garmentBelief } from "./pieces";
+import { splitFigure, type Regions } from "./regions";
+
+const SURE_OF_CUT = 0.6;
+const SURE_OF_FLAW = 0.65;
+const SURE_OF_BARE_FEET = 0.7;
+/** A figure that is more head than this is a portrait. */
+const LARGEST_HEAD_SHARE = 0.45;
+
+const noOutfit = (): PhotoRefusal => new PhotoRefusal("no_outfit", NO_OUTFIT_MESSAGE);
+
+const isPortrait = ({ face, hair, eyewear }: Regions, figureCells: number): boolean =>
+  face.length + hair.length + eyewear.length > figureCells * LARGEST_HEAD_SHARE;
+
+/** Everything that follows the models. */
+export function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement): Observation {
+  const regions = splitFigure(close, garmentBelief(judgement));
+  if (judgement.view.none > 0.5 || isPortrait(regions, close.cells.length)) throw noOutfit();
+  const framing = likeliest(judgement.view, ["full", "knee", "upper"]);
+  return {
+    version: 1,
+    framing,
+    marks: judgement.marks,
+    dressCode: judgement.dressCode,
+    cut: sureOf(judgement.cut, CUTS, SURE_OF_CUT),
+    flaw: sureOf(judgement.flaw, FLAWS, SURE_OF_FLAW),
+    pieces: describePieces(close, regions, judgement, measureLight(wide.picture)),
+    onePiece: isOnePiece(judgement),
+    barefoot: judgement.shoes.barefoot >= SURE_OF_BARE_FEET,
+    mayWear: { ...judgement.extras, outer: 1 - judgement.outer.none },
+    outline: framing === "full" ? measureOutline(close, regions, photo) : null,
+    headBox: locateHead(close.map, regions),
+  };
+}
+
+export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observation> {
+  const photo = await decodePicture(jpeg);
+  const sighting = await sightWearer(run, photo);
+  if (!showsPerson(sighting)) throw noOutfit();
+  return interpret(photo, sighting, await judge(run, await gatherEvidence(run, photo, sighting)));
+}

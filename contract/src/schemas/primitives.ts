@@ -2,8 +2,8 @@ import { z } from "zod";
 import { CATEGORIES, OCCASIONS, VOICES } from "../vocabulary";
 
 /** Accepts a choice as people type it: any letter case, stray spaces. */
-export const typedChoice = <Choice extends z.ZodType<string, string>>(choice: Choice) =>
-  z.string().trim().toLowerCase().pipe(choice);
+export const typedChoice = <Choice extends z.ZodType<string, string> & { options: string[] }>(choice: Choice) =>
+  z.string().trim().toLowerCase().pipe(choice).meta({ enum: choice.options });
 
 export const occasionSchema = z.enum(OCCASIONS);
 export const voiceSchema = z.enum(VOICES);

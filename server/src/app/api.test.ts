@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { mkdir, mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { OCCASIONS } from "@outfit-rating/contract";
 import { afterAll, expect, test } from "vitest";
 import { TestClient } from "../testing";
 import { outcome, serverForSuite, times } from "../testing/suite";
@@ -25,7 +26,8 @@ async function describedRoutes() {
 
 test("the OpenAPI description comes from the contract", async () => {
   const { requestBody, responses } = (await describedRoutes()).find(({ route }) => route === "POST /checks");
-  expect(requestBody.content["application/json"].schema.required).toEqual(["imageUrl", "occasion"]);
+  const { required, properties } = requestBody.content["application/json"].schema;
+  expect([required, properties.occasion.enum]).toEqual([["imageUrl", "occasion"], OCCASIONS]);
   expect(responses[200].content["application/json"].schema.properties.totalScore).toMatchObject({ maximum: 100 });
 });
 

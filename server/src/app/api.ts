@@ -54,8 +54,14 @@ export function createApi({ demo, LOG_LEVEL, TRUST_PROXY }: Settings): Api {
   api.setValidatorCompiler(validatorCompiler);
   api.setSerializerCompiler(serializerCompiler);
   api.setErrorHandler(sendError);
-  // HTTPS, and so HSTS, is the proxy's job. The web app's styles are inline, which the default policy forbids.
-  api.register(helmet, { contentSecurityPolicy: false, strictTransportSecurity: false });
+  api.register(helmet, {
+    // The web app's styles are inline, which the default policy forbids.
+    contentSecurityPolicy: false,
+    // Google's sign-in window reports back through its opener.
+    crossOriginOpenerPolicy: false,
+    // HTTPS is the proxy's job.
+    strictTransportSecurity: false,
+  });
   api.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
     // Many clients declare JSON on every request, and Fastify would then insist on a body.

@@ -1,0 +1,4 @@
+import { buildCli, buildWeb } from "./lib/targets.mjs";
+
+await buildWeb();
+await buildCli();

@@ -17,7 +17,7 @@ export const readJson = (path) => JSON.parse(readFileSync(join(ROOT, path), "utf
  * @param {NodeJS.WriteStream} output Where the child's standard output goes.
  * @returns {Promise<boolean>} Whether it succeeded.
  */
-export async function runNode(args, output = process.stdout) {
+async function runNode(args, output = process.stdout) {
   const child = spawn(process.execPath, args, {
     cwd: ROOT,
     stdio: ["ignore", output, "inherit"],

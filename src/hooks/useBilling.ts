@@ -4,7 +4,7 @@ import type { Entitlement, Plan } from "../services/billing/billing";
 import { AppError } from "../services/errors";
 import { entries } from "../services/store/entries";
 
-export type Upgrade = { planId: string } | "restore";
+type Upgrade = { planId: string } | "restore";
 
 /** No plans where the server cannot verify a purchase, so that nobody pays for nothing. */
 export function usePlans(): UseQueryResult<Plan[]> {

@@ -4,7 +4,7 @@ import { useServices } from "../contexts/ServicesContext";
 import { applyFilter, isNarrowed, missingFromPage, type HistoryFilter } from "../services/history";
 import { CHECK_LISTS_KEY } from "../services/store/dataCache";
 
-export type History = {
+type History = {
   /** Undefined while neither the server nor the device has given anything to show. */
   checks: Check[] | undefined;
   error: Error | null;

@@ -3,7 +3,7 @@ import { PlaceholderBanner } from "./PlaceholderBanner";
 import { PlaceholderInterstitial } from "./PlaceholderInterstitial";
 
 /** What an ad network must provide. The app decides who sees an ad and when. */
-export type AdSlot = {
+type AdSlot = {
   Banner: ComponentType;
   Interstitial: ComponentType<{ onClose(): void }>;
 };

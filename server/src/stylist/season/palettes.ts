@@ -1,7 +1,7 @@
 import type { Season } from "@outfit-rating/contract";
 import type colors from "./colors.json";
 
-export type ColorName = keyof typeof colors;
+type ColorName = keyof typeof colors;
 
 type Palette = { character: string; best: ColorName[]; avoid: ColorName[] };
 

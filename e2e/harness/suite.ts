@@ -1,4 +1,5 @@
 import { afterEach, beforeAll, describe, expect } from "vitest";
+import type { Stylist } from "../../server/src/stylist/stylist";
 import type { TestServer, TestServerOptions } from "../../server/src/testing";
 import { chromiumPath, photosDir } from "./environment";
 import { startStage, type Stage, type VisitOptions } from "./stage";
@@ -18,6 +19,12 @@ function reasonToSkip(realStylist: boolean | undefined): string | undefined {
   return undefined;
 }
 
+async function loadRealStylist(): Promise<Stylist> {
+  const { MODELS_DIR, STYLIST_THREADS } = process.env;
+  const { loadStylist } = await import("../../server/src/stylist/load");
+  return loadStylist({ modelsDir: MODELS_DIR || undefined, threads: Number(STYLIST_THREADS) || undefined });
+}
+
 /** A `describe` whose tests share one backend and browser. A test fails on a page error or an outside request. */
 export function browserSuite(
   name: string,
@@ -32,9 +39,7 @@ export function browserSuite(
     const visits: Visit[] = [];
 
     beforeAll(async () => {
-      const stylist = realStylist
-        ? await (await import("../../server/src/stylist/load")).loadStylist({ modelsDir: process.env.MODELS_DIR })
-        : undefined;
+      const stylist = realStylist ? await loadRealStylist() : undefined;
       stage = await startStage({ stylist, ...options });
       return stage.close;
     });

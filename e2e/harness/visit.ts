@@ -3,7 +3,7 @@ import type { Locator, Page } from "playwright-core";
 import type { TestClient, TestServer } from "../../server/src/testing";
 import { drawnPhoto } from "./environment";
 
-export type PhotoFile = { name: string; mimeType: string; buffer: Buffer };
+type PhotoFile = { name: string; mimeType: string; buffer: Buffer };
 type Choice = { occasion?: Occasion; voice?: Voice };
 
 /** One person using the app in one browser profile. Its locators match only what is on the screen. */

@@ -2,7 +2,7 @@ import { useCameraPermissions } from "expo-camera";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-export type CameraAccess = { status: "checking" | "granted" | "denied" | "undetermined"; ask(): void };
+type CameraAccess = { status: "checking" | "granted" | "denied" | "undetermined"; ask(): void };
 
 /** Asks for the camera the first time, and looks again when the user comes back from Settings. */
 export function useCameraAccess(): CameraAccess {

@@ -6,7 +6,7 @@ import { cannedChallenge, cannedCheck, cannedStats, cannedUser } from "./canned"
 export const FAKE_CODE = "123456";
 
 /** `route` is the method and path, such as "POST /checks". `body` is the parsed JSON, or the form as it was sent. */
-export type FakeRequest = { route: string; query: URLSearchParams; headers: Record<string, string>; body: any };
+type FakeRequest = { route: string; query: URLSearchParams; headers: Record<string, string>; body: any };
 type Handler = (request: FakeRequest, id: string) => unknown;
 
 export const refuse = (status: number, code: string, message = code): Response =>

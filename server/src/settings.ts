@@ -29,11 +29,8 @@ const environmentSchema = z.object({
 type Environment = z.infer<typeof environmentSchema>;
 export type Settings = Environment & { demo: boolean };
 
-export class SettingsError extends Error {
-  constructor(problems: string[]) {
-    super(["The server can't start with these settings:", ...problems].join("\n  "));
-  }
-}
+const settingsError = (problems: string[]): Error =>
+  new Error(["The server can't start with these settings:", ...problems].join("\n  "));
 
 function missingSettings(settings: Settings): string[] {
   const { demo, SMTP_URL, S3_URL } = settings;
@@ -53,9 +50,9 @@ function missingSettings(settings: Settings): string[] {
 export function readSettings(environment: Record<string, string | undefined>, demo: boolean): Settings {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
-  if (error) throw new SettingsError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`));
+  if (error) throw settingsError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`));
   const settings = { ...data, demo };
   const missing = missingSettings(settings);
-  if (missing.length > 0) throw new SettingsError(missing);
+  if (missing.length > 0) throw settingsError(missing);
   return settings;
 }

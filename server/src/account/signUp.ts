@@ -12,7 +12,7 @@ import type { Services } from "../services";
 /** What someone has proved: an address, a provider's identity, or both. */
 export type Credentials = { email?: string; identity?: Identity };
 
-export type Allowance = Omit<typeof formerAccounts.$inferSelect, "fingerprint" | "expiresAt">;
+type Allowance = Omit<typeof formerAccounts.$inferSelect, "fingerprint" | "expiresAt">;
 
 export const allowanceOf = ({ dayEndsAt, dayZone, checksUsed, lastSeasonAt, redeemBy }: Allowance): Allowance => ({
   dayEndsAt,

@@ -9,7 +9,7 @@ const theme = (name: string, description: string, occasion: Occasion | null = nu
 });
 
 /** Each can be worn by anyone, from clothes that they already own. */
-export const THEMES: readonly Theme[] = [
+const THEMES: readonly Theme[] = [
   theme("Monochrome", "Wear one color from head to toe, in as many shades as you like."),
   theme("Desk to Dinner", "Build one look that works at nine and still works at seven.", "work"),
   theme("Back of the Closet", "Wear something that you haven't touched in months."),

@@ -16,7 +16,7 @@ const UPLOAD_LIFE = { hours: 1 };
 const decoding = new PQueue({ concurrency: 2 });
 
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;
-export type PhotoSize = (typeof PHOTO_SIZES)[number];
+type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 export const fileNameOf = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
 export const urlOf = (id: string, size: PhotoSize = "full"): string =>

@@ -86,7 +86,7 @@ browserSuite("Result", {}, (app) => {
     });
     await visit.role("img", "Your outfit").evaluate((image) => image.decode());
 
-    const screenshot = await visit.page.screenshot({ style: "img[alt=''] { visibility: hidden }" });
+    const screenshot = await visit.page.screenshot();
     for (const part of ["top", "shoes"]) {
       const patch = await findPatch(screenshot, part);
       const marker = await visit.page.getByTestId(`marker-${part}`).boundingBox();

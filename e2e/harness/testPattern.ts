@@ -3,10 +3,10 @@ import sharp from "sharp";
 import type { Observation } from "../../server/src/stylist/observation";
 import { buildObservation, seenPiece } from "../../server/src/stylist/testing/build";
 
-export type Patch = { x: number; y: number; width: number; height: number; pixels: number };
+type Patch = { x: number; y: number; width: number; height: number; pixels: number };
 
 /** Colors that the app never draws, so that finding one in a picture means finding that part of the photo. */
-export const PAINT = { head: [255, 0, 255], top: [0, 255, 0], shoes: [0, 0, 255] } as const;
+const PAINT = { head: [255, 0, 255], top: [0, 255, 0], shoes: [0, 0, 255] } as const;
 type Part = keyof typeof PAINT;
 
 /** A figure of three squares, off-center in a photo of any size, and what a stylist would see in it. */

@@ -127,6 +127,12 @@ test("a missing photo gives the palette card, which can be shared", async () => 
   expect(shareAsync).toHaveBeenCalledTimes(1);
 });
 
+test("with no measured colors, the card without a photo names the pieces", async () => {
+  await openShare(cannedCheck({ palette: [] }));
+  await choosePicture("No photo");
+  expect(screen.getByText("Navy blazer")).toBeOnTheScreen();
+});
+
 test("neither the card nor its text has the e-mail address or premium text", async () => {
   const insight = { kind: "insight", topic: "silhouette", text: "The blazer ends at the hip.", order: 0, pieceIds: [] };
   const check = cannedCheck({ feedback: [insight] });

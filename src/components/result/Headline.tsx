@@ -15,7 +15,7 @@ type Props = {
 };
 
 const OVERLAP = 76;
-const LONG_VERDICT = 64;
+const LONG_VERDICT = 58;
 
 /** The score, the occasion and the verdict. */
 export function Headline({ check, overlap }: Props): ReactNode {

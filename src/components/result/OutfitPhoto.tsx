@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { usePhotoUri } from "../../hooks/usePhotoUri";
 import { placePhoto, type Size } from "../../services/photos/framing";
-import { namesOf } from "../../services/wording";
+import { highlightCaption } from "../../services/wording";
 import { color, radius, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Photo } from "../common/Photo";
@@ -19,39 +19,30 @@ type Props = {
   onPressPiece?(piece: Piece): void;
 };
 
-/** The photo with the whole outfit in view. Where it cannot fill the frame, a blurred copy does. */
+/** The photo, cropped around the outfit. `frame` is a snug one, which the photo fills. */
 export function OutfitPhoto({ check, frame, highlighted, onPressPiece }: Props): ReactNode {
   const { uri } = usePhotoUri(check.imageUrl, check.thumbnailUrl);
   const photo = placePhoto(check, frame);
-  const leavesBars = photo.left > 0 || photo.top > 0;
+  if (!uri) return <StoredPhoto url={check.imageUrl} fallbackUrl={check.thumbnailUrl} style={[styles.frame, frame]} />;
   return (
-    <StoredPhoto
-      url={check.imageUrl}
-      fallbackUrl={check.thumbnailUrl}
-      blurRadius={leavesBars ? 28 : 0}
-      style={[styles.frame, frame]}
-    >
-      {uri && (
-        <>
-          <Photo uri={uri} label="Your outfit" style={[styles.photo, photo]} />
-          <Spotlight pieces={highlighted} photo={photo} frame={frame} />
-          {onPressPiece &&
-            check.pieces.map((piece) => (
-              <PieceMarker key={piece.id} piece={piece} photo={photo} onPress={() => onPressPiece(piece)} />
-            ))}
-          {onPressPiece && highlighted.length > 0 && (
-            <View style={styles.tag}>
-              <AppText variant="label">{namesOf(highlighted)}</AppText>
-            </View>
-          )}
-        </>
+    <View style={[styles.frame, frame]}>
+      <Photo uri={uri} label="Your outfit" style={[styles.photo, photo]} />
+      <Spotlight pieces={highlighted} photo={photo} frame={frame} />
+      {onPressPiece &&
+        check.pieces.map((piece) => (
+          <PieceMarker key={piece.id} piece={piece} photo={photo} onPress={() => onPressPiece(piece)} />
+        ))}
+      {onPressPiece && highlighted.length > 0 && (
+        <View style={styles.tag}>
+          <AppText variant="label">{highlightCaption(highlighted)}</AppText>
+        </View>
       )}
-    </StoredPhoto>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.card },
+  frame: { alignSelf: "center", borderRadius: radius.card, overflow: "hidden" },
   photo: { position: "absolute" },
   tag: {
     alignSelf: "flex-start",

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Highlight } from "../../hooks/useHighlight";
 import { snugFrame } from "../../services/photos/framing";
-import { namesOf } from "../../services/wording";
+import { highlightCaption } from "../../services/wording";
 import { color, radius, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
@@ -20,7 +20,7 @@ export function PhotoPeek({ check, highlight }: Props): ReactNode {
   // In the other half of the screen from the line that was tapped.
   const edge = highlight.tapY < height / 2 ? "bottom" : "top";
   const frame = snugFrame(check, ROOM);
-  const names = namesOf(highlight.pieces);
+  const names = highlightCaption(highlight.pieces);
   return (
     <Touchable
       aria-label={`Close the photo of: ${names}`}

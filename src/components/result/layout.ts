@@ -20,9 +20,9 @@ export function layOutResult(check: FramedCheck, window: Size): ResultLayout {
   const width = Math.min(window.width, maxWidth) * (twoColumns ? 0.46 : 1) - 2 * space.gutter;
   const height = window.height - BARS_HEIGHT - (twoColumns ? space.sm : HEADLINE_HEIGHT);
   const room = { width, height: Math.min(Math.max(height, MIN_PHOTO_HEIGHT), width * 1.5) };
-  const frame = { width, height: snugFrame(check, room).height };
+  const frame = snugFrame(check, room);
 
   const outfit = locate(outfitBox(check), placePhoto(check, frame));
-  const leansRight = outfit.left + outfit.width / 2 > width * 0.6;
+  const leansRight = outfit.left + outfit.width / 2 > frame.width / 2 + width * 0.1;
   return { twoColumns, maxWidth, frame, ringSide: leansRight ? "left" : "right" };
 }

@@ -10,17 +10,17 @@ type Props = { occasion: Occasion };
 export function CardOccasion({ occasion }: Props): ReactNode {
   return (
     <View style={styles.pill}>
-      <CardText size={34}>{OCCASION_LABELS[occasion]} outfit</CardText>
+      <CardText size={30}>Rated for {OCCASION_LABELS[occasion]}</CardText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    height: px(72),
+    height: px(68),
     justifyContent: "center",
-    paddingHorizontal: px(32),
-    borderRadius: px(36),
+    paddingHorizontal: px(28),
+    borderRadius: px(34),
     backgroundColor: color.accent,
   },
 });

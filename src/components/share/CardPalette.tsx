@@ -26,7 +26,7 @@ export function CardPalette({ check: { palette, pieces }, direction, featured }:
   const wornAs = (name: string): string[] =>
     pieces.filter((piece) => piece.name.startsWith(`${name} `)).map((piece) => piece.name.slice(name.length + 1));
   return (
-    <View style={[styles.palette, { flexDirection: direction }, swatches.length === 0 && styles.blank]}>
+    <View style={[styles.palette, { flexDirection: direction }]}>
       {swatches.map(({ name, hex }, rank) => (
         <View
           key={name + hex}
@@ -52,7 +52,6 @@ export function CardPalette({ check: { palette, pieces }, direction, featured }:
 
 const styles = StyleSheet.create({
   palette: { flex: 1, gap: px(10) },
-  blank: { borderRadius: px(36), backgroundColor: color.accentTint },
   swatch: {
     flex: 1,
     padding: px(12),

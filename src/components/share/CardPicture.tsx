@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { snugFrame, type Size } from "../../services/photos/framing";
 import { CardPalette } from "./CardPalette";
 import { CardPhoto, type PhotoOnCard } from "./CardPhoto";
+import { CardPieces } from "./CardPieces";
 import { px } from "./cardUnits";
 
 type Props = { check: Check; photo: PhotoOnCard | undefined; room: Size };
@@ -13,6 +14,17 @@ const STRIP = { width: px(180), height: px(104) };
 
 /** The photo, with the palette in whatever room it leaves, so that no shape of photo needs bars. */
 export function CardPicture({ check, photo, room }: Props): ReactNode {
+  if (check.palette.length === 0) {
+    return (
+      <View style={[room, styles.alone]}>
+        {photo ? (
+          <CardPhoto {...photo} check={check} frame={snugFrame(check, room)} />
+        ) : (
+          <CardPieces pieces={check.pieces} />
+        )}
+      </View>
+    );
+  }
   if (!photo) {
     return (
       <View style={room}>
@@ -33,5 +45,6 @@ export function CardPicture({ check, photo, room }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   picture: { gap: px(10) },
+  alone: { justifyContent: "center" },
   sideBySide: { flexDirection: "row" },
 });

@@ -10,7 +10,7 @@ const MARGIN = 0.03;
 const COMFORTABLE_FILL = 0.88;
 const MAX_ZOOM = 1.5;
 /** Added on each side of the head, as a share of its longer side. */
-const FACE_MARGIN = 0.16;
+const FACE_MARGIN = 0.1;
 
 const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
 
@@ -76,6 +76,6 @@ export function faceCover(headBox: Box, photo: Rect): Rect & { borderRadius: num
     top: head.top + (head.height - side) / 2,
     width: side,
     height: side,
-    borderRadius: 3 * margin,
+    borderRadius: 3.3 * margin,
   };
 }

@@ -84,7 +84,7 @@ describe("the season", () => {
   });
 
   test("says when it had no hair to go by", () => {
-    expect(estimateSeason(inDaylight(polar(60, 24, 50), null)).summary).toContain("no hair showed");
+    expect(estimateSeason(inDaylight(polar(60, 24, 50), null)).summary).toContain("skin color in this photo alone");
   });
 });
 

@@ -24,7 +24,7 @@ export function estimateSeason(complexion: Complexion): SeasonEstimate {
   const traits = measureTraits(withoutCast(skin, highlight), hair && withoutCast(hair, highlight));
   const season = seasonOf(traits);
   const { character, best, avoid } = PALETTES[season];
-  const basis = hair ? "the skin and hair colors in this photo" : "the skin color in this photo, as no hair showed";
+  const basis = hair ? "the skin and hair colors in this photo" : "the skin color in this photo alone";
   return {
     season,
     undertone: undertoneOf(season, traits.warmth),

@@ -11,7 +11,7 @@ const isDim = (complexion: Complexion): boolean => complexion.highlight[0] < (hi
 
 const isBlownOut = ({ clippedShare }: Complexion): boolean => clippedShare > 0.25;
 
-const isUneven = ({ skinLightnessRange: [low, high] }: Complexion): boolean => high - low > 45;
+const isUneven = ({ skinLightnessRange: [low, high] }: Complexion): boolean => high - low > 50;
 
 /** Grayscale, or a hue that no skin has. The hue of a near-gray is noise, so it is not held against it. */
 const isFiltered = ({ skin }: Complexion): boolean =>

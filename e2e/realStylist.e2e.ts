@@ -93,12 +93,14 @@ browserSuite("With the real stylist", { realStylist: true }, (app) => {
       const names = (await readdir(join(photosDir!, "files"))).filter((name) => !(name in REFUSED) && name !== CLEAN);
       expect(names.length).toBeGreaterThan(10);
       for (const name of names) {
-        const { totalScore } = await visit.runCheck({ photo: await fileNamed(name) });
+        const photo = await fileNamed(name);
+        const { autoOrient: upright } = await sharp(photo.buffer).metadata();
+        const { totalScore } = await visit.runCheck({ photo });
         const bytes = await visit.page.evaluate(async () => [...new Uint8Array(await window.lastUpload.arrayBuffer())]);
         const { format, width, height, exif } = await sharp(Buffer.from(bytes)).metadata();
         expect.soft({ format, exif }, name).toEqual({ format: "jpeg", exif: undefined });
         expect.soft(height, name).toBeLessThanOrEqual(1280);
-        expect.soft(width / height, name).toBeCloseTo(clean.imageWidth / clean.imageHeight, 1);
+        expect.soft(width / height, name).toBeCloseTo(upright.width / upright.height, 2);
         if (name !== "greyscale.jpg") expect.soft(Math.abs(totalScore - clean.totalScore), name).toBeLessThanOrEqual(3);
       }
     },

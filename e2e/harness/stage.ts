@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { chromium, type BrowserContextOptions } from "playwright-core";
+import sharp from "sharp";
 import { startTestServer, type TestClient, type TestServer, type TestServerOptions } from "../../server/src/testing";
 import { chromiumPath, drawnPhoto, webDir } from "./environment";
 import { Visit } from "./visit";
@@ -28,6 +29,10 @@ const FLAGS = [
   "--disable-sync",
   "--use-fake-device-for-media-stream",
 ];
+
+/** Chromium's fake camera shows some valid JPEGs as black, so each is redrawn as one plain frame. */
+const toCameraFrame = (photo: Buffer): Promise<Buffer> =>
+  sharp(photo).resize(960, 1280, { fit: "contain", background: "gray" }).jpeg({ quality: 92 }).toBuffer();
 
 /** What the app's store holds after a sign-in. */
 async function signedInStorage(client: TestClient): Promise<{ name: string; value: string }[]> {
@@ -55,7 +60,7 @@ export async function startStage(options: TestServerOptions = {}): Promise<Stage
 
   async function visit({ user, camera, fakeClock, ...contextOptions }: VisitOptions = {}): Promise<Visit> {
     const client = user === undefined ? await server.signIn() : user;
-    await writeFile(cameraFile, camera || (await drawnPhoto()));
+    await writeFile(cameraFile, await toCameraFrame(camera || (await drawnPhoto())));
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       timezoneId: "UTC",

@@ -26,7 +26,7 @@ export function Photo({ uri, label, style, children, ...image }: Props): ReactNo
           accessibilityLabel={label ?? ""}
           cachePolicy="memory"
           loading="eager"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, !!image.blurRadius && styles.overscan]}
         />
       )}
       {children}
@@ -36,4 +36,6 @@ export function Photo({ uri, label, style, children, ...image }: Props): ReactNo
 
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", backgroundColor: color.card },
+  // A blur fades out at the edges, so those stay outside the frame.
+  overscan: { transform: [{ scale: 1.25 }] },
 });

@@ -26,6 +26,11 @@ function accountFor(look: Look, plan: Plan, category: Category): ["high" | "soun
   return [mark < LOW_MARK ? "low" : "mixed", reason];
 }
 
+function describePalette(colors: string[]): string {
+  if (colors.length === 0) return "the palette";
+  return colors.length === 1 ? `the mostly ${colors[0]} palette` : `the ${listOf(colors.slice(0, 3))} palette`;
+}
+
 export function commentOn(look: Look, plan: Plan, category: Category): Line {
   const [tone, { id, cast }] = accountFor(look, plan, category);
   const colors = paletteOf(look.seen).map(({ name }) => name);
@@ -37,7 +42,7 @@ export function commentOn(look: Look, plan: Plan, category: Category): Line {
 
         ...cast,
       }).text,
-      palette: ["the", listOf(colors.slice(0, 3)), "palette"].filter(Boolean).join(" "),
+      palette: describePalette(colors),
     },
   };
 }

@@ -2,8 +2,8 @@ import { matches } from "../colors/harmony";
 import { nameColor } from "../colors/names";
 import { SWATCHES, type SwatchName } from "../colors/swatches";
 import { describeItem, isNeutralSwatch, partnerOf, rankColors, standIns } from "./fixes/shopping";
-import { SCARF, TRADITIONAL_ADDITIONS, WARDROBE, type Item } from "./fixes/wardrobe";
-import type { Garment } from "./look/garment";
+import { POCKET_SQUARE, SILK_SCARF, TRADITIONAL_ADDITIONS, WARDROBE, type Item } from "./fixes/wardrobe";
+import { isKind, type Garment } from "./look/garment";
 import { mainPieces, surelyLacks, type Look } from "./look/look";
 import { accentPieces, patternedClothes } from "./look/palette";
 import { outerLength, taper, topLength } from "./look/shape";
@@ -18,7 +18,7 @@ export function silhouetteNotes(look: Look): Line[] {
   if (traditional) return [{ id: "silhouette.traditional", cast: { a: lead } }];
   const [shape, hem, layer] = [taper(look), topLength(look), outerLength(look)];
   const notes: (Line | undefined)[] = [
-    shape && { id: `silhouette.${shape}`, cast: { a: mainPieces(look) } },
+    shape && top && layer !== "long" ? { id: `silhouette.${shape}`, cast: { a: mainPieces(look) } } : undefined,
     layer && { id: `silhouette.${layer}Layer`, cast: { a: outer! } },
     hem && !outer ? { id: `silhouette.${hem}Break`, cast: { a: top!, b: bottom! } } : undefined,
   ];
@@ -26,7 +26,8 @@ export function silhouetteNotes(look: Look): Line[] {
   if (measured.length > 0) return measured;
   if (outer) return [{ id: "silhouette.framed", cast: { a: outer } }];
   if (top && bottom) return [{ id: "silhouette.twoBlocks", cast: { a: top, b: bottom } }];
-  return [{ id: seen.onePiece ? "silhouette.onePiece" : "silhouette.partial", cast: { a: lead } }];
+  if (seen.onePiece) return [{ id: "silhouette.onePiece", cast: { a: lead } }];
+  return [{ id: seen.framing === "full" ? "silhouette.unclear" : "silhouette.partial", cast: { a: lead } }];
 }
 
 type Option = { item: Item; replaces?: Garment };
@@ -43,7 +44,11 @@ function optionsFor(look: Look, leaving: Garment[]): Option[] {
   });
   const layer = surelyLacks(look, "outer") ? [{ item: pick(WARDROBE[occasion].outer)! }] : [];
   const options: Option[] = [...layer, ...swaps].slice(0, 3);
-  const spares = [{ item: WARDROBE[occasion].bag[0]! }, { item: { ...SCARF, noun: "silk scarf" } }];
+  const spares = (
+    isKind(outer, "suit", "blazer") && !leaving.includes(outer)
+      ? [POCKET_SQUARE, SILK_SCARF]
+      : [SILK_SCARF, WARDROBE[occasion].bag[0]!]
+  ).map((item) => ({ item }));
   return [...options, ...spares.slice(0, Math.max(2 - options.length, 0))];
 }
 

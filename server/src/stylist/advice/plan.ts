@@ -26,8 +26,9 @@ const GOOD = 72;
 
 const shareAny = (some: Garment[], others: Garment[]): boolean => some.some((a) => others.some((b) => overlaps(a, b)));
 
+/** Two fixes clash when they are the same, or when one removes a garment that the other is about. */
 const clashes = (fix: Fix, other: Fix): boolean =>
-  shareAny(fix.removes, garmentsIn(other.cast)) || shareAny(other.removes, fix.removes) || fix.id === other.id;
+  shareAny(fix.removes, garmentsIn(other.cast)) || shareAny(other.removes, garmentsIn(fix.cast)) || fix.id === other.id;
 
 function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
   const found = findWeaknesses(look);
@@ -42,7 +43,7 @@ function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
   }
   if (chosen.length > 0 || total >= EXCELLENT) return chosen;
   // A total under EXCELLENT has a category under it, and each category has a mild finding for any outfit.
-  const mild = found.find(({ weight }) => weight >= TELLING) ?? found[0]!;
+  const mild = found.find(({ weight }) => weight >= TELLING) ?? found.reduce((a, b) => (b.weight > a.weight ? b : a));
   return [{ ...mild, fix: mild.fixes[0]! }];
 }
 

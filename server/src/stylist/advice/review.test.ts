@@ -22,8 +22,9 @@ test("an unsure kind is not guessed", () => {
   const pieces = [seenPiece("shirt", "#ffffff"), seenPiece("pants", "#1e2b4d"), seenPiece("shoes", "#46301f")];
   const review = reviewOutfit(buildObservation({ pieces, marks: { accessories: 90 } }), "everyday", "balanced");
   expect(review.pieces[2]).toMatchObject({ kind: null, name: "dark brown shoes" });
-  const praise = review.feedback.find(({ kind, pieceIds }) => kind === "strength" && pieceIds.includes("shoes"));
-  expect(praise?.text).toMatch(/your dark brown shoes/i);
+  expect(review.categories.find(({ category }) => category === "accessories")?.comment).toMatch(
+    /your dark brown shoes/i,
+  );
 });
 
 test("a suit jacket with pants is spoken of as one suit", () => {

@@ -20,11 +20,14 @@ const NEUTRAL_FAMILIES: readonly ColorFamily[] = ["black", "gray", "white", "bei
 /** Tried before the common regions. Denim is blue however dark or faded, and black leather catches the light. */
 const MATERIAL_REGIONS: Record<Material, readonly ColorRegion[]> = {
   denim: [
-    { name: "dark blue", family: "blue", l: [0, 27], c: [7.5, 40], h: [225, 305] },
+    { name: "dark blue", family: "blue", l: [0, 27], c: [6.5, 40], h: [225, 305] },
     { name: "blue", family: "blue", l: [27, 58], c: [5, 40], h: [215, 305] },
     { name: "light blue", family: "blue", l: [58, 86], c: [4, 40], h: [200, 286] },
   ],
-  leather: [{ name: "black", family: "black", l: [0, 33], c: [0, 6] }],
+  leather: [
+    { name: "black", family: "black", l: [0, 33], c: [0, 6] },
+    { name: "black", family: "black", l: [0, 26], c: [0, 10], h: [230, 345] },
+  ],
 };
 
 const toLch = converter("lch65");

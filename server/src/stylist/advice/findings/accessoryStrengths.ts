@@ -1,15 +1,24 @@
 import { isAccent, isDark, matches } from "../../colors/harmony";
-import type { ExtraKind } from "../../labels";
+import type { ExtraKind, PieceKind } from "../../labels";
 import { isKind } from "../look/garment";
-import { extra, lowerPiece, type Look } from "../look/look";
+import { extra, lowerPiece, upperPiece, type Look } from "../look/look";
 import type { Cast } from "../words/line";
 import type { StrengthRule } from "./rule";
+
+const SHOE_QUALITIES: Partial<Record<PieceKind, string>> = {
+  boots: "weight",
+  heels: "polish",
+  "dress-shoes": "polish",
+  sneakers: "ease",
+  flats: "lightness",
+  sandals: "lightness",
+};
 
 const worn =
   (...kinds: ExtraKind[]) =>
   (look: Look): Cast | undefined => {
     const a = extra(look, ...kinds);
-    return a && { a, b: look.outer ?? look.top ?? look.lead };
+    return a && { a, b: upperPiece(look) };
   };
 
 export const ACCESSORY_STRENGTHS: StrengthRule[] = [
@@ -88,8 +97,17 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     weight: 0.6,
     find(look) {
       const { shoes, level } = look;
-      return shoes && Math.abs((shoes.level ?? level) - level) <= 1.2 && { a: shoes, b: lowerPiece(look) ?? look.lead };
+      const quality = shoes?.kind && SHOE_QUALITIES[shoes.kind];
+      return quality
+        ? Math.abs(shoes.level! - level) <= 1.5 && { a: shoes, b: lowerPiece(look) ?? look.lead, quality }
+        : undefined;
     },
+  },
+  {
+    id: "accessories.quietShoes",
+    topic: "shoes",
+    weight: 0.4,
+    find: ({ shoes, lead }) => shoes?.color?.neutral && { a: shoes, b: lead },
   },
   { id: "accessories.tie", topic: "neck", weight: 0.85, find: worn("tie") },
   { id: "accessories.scarf", topic: "neck", weight: 0.75, find: worn("scarf") },
@@ -104,5 +122,5 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     weight: 0.5,
     find: (look) => look.occasion !== "formal" && look.occasion !== "work" && worn("sunglasses")(look),
   },
-  { id: "accessories.inSupport", topic: "details", weight: 0.2, find: ({ lead }) => ({ a: lead }) },
+  { id: "accessories.inSupport", topic: "details", weight: 0.2, find: (look) => ({ a: upperPiece(look) }) },
 ];

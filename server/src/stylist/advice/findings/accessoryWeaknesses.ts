@@ -1,12 +1,10 @@
 import { fromCloset, type Fix } from "../fixes/fix";
-import { addAccessory, addBelt, addChain, addScarf, quieten, replace } from "../fixes/swaps";
+import { addAccessory, addBelt, addChain, addFocus, addScarf, addWatch, quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { isKind, isOffLimits } from "../look/garment";
-import { extra, mainPieces, type Look } from "../look/look";
+import { extra, mainPieces, surelyLacks, type Look } from "../look/look";
 import type { FindingId } from "../words/phrasebook";
 import { EXCELLENT, SOUND_MARK, type WeaknessRule } from "./rule";
-
-const oneFocus = ({ lead }: Look): Fix => fromCloset("swap.oneFocus", { a: lead });
 
 /** A place on the outfit where an accessory would tell, and surely none is worn. */
 const vacancy = (id: FindingId, add: (look: Look) => Fix | undefined): WeaknessRule => ({
@@ -91,7 +89,11 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
       const isBare = look.extras.every((piece) => isKind(piece, "glasses"));
       const { bag, hat, scarf } = look.seen.mayWear;
       return (
-        isBare && Math.max(bag, hat, scarf) < 0.4 && { cast: { a: mainPieces(look) }, fixes: [addAccessory(look)] }
+        isBare &&
+        Math.max(bag, hat, scarf) < 0.4 && {
+          cast: { a: mainPieces(look) },
+          fixes: [addAccessory(look), addFocus(look)],
+        }
       );
     },
   },
@@ -111,6 +113,7 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
   vacancy("accessories.plainNeckline", addChain),
   vacancy("accessories.noBelt", addBelt),
   vacancy("accessories.plainCollar", addScarf),
+  vacancy("accessories.noMetal", (look) => (surelyLacks(look, "necklace") ? addWatch(look) : undefined)),
   {
     id: "accessories.idleShoes",
     topic: "shoes",
@@ -126,7 +129,7 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     topic: "count",
     weight: 0.25,
     below: 58,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [addAccessory(look), oneFocus(look)] }),
+    find: (look) => ({ cast: { a: look.lead }, fixes: [addAccessory(look), addFocus(look)] }),
   },
   {
     id: "accessories.couldFinish",
@@ -134,6 +137,6 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     weight: 0.35,
     below: EXCELLENT,
     mildFrom: 0,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [look.extras.length < 3 && addAccessory(look), oneFocus(look)] }),
+    find: (look) => ({ cast: { a: look.lead }, fixes: [look.extras.length < 3 && addAccessory(look), addFocus(look)] }),
   },
 ];

@@ -1,7 +1,7 @@
 import { hueGap, isAccent, lightnessGap, matches, toneOf } from "../../colors/harmony";
 import { isKind, isPlain } from "../look/garment";
 import { extra, mainPieces } from "../look/look";
-import { accentPieces, allPlainClothes, isAllNeutral, patternedClothes, plainPieces } from "../look/palette";
+import { accentPieces, allPlainClothes, patternedClothes, plainPieces } from "../look/palette";
 import type { StrengthRule } from "./rule";
 
 export const COLOR_STRENGTHS: StrengthRule[] = [
@@ -12,7 +12,24 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     find(look) {
       const [accent, second] = accentPieces(look);
       const quiet = allPlainClothes(look).filter(({ color }) => color.neutral);
-      return !second && accent && accent.color.chroma >= 25 && quiet.length > 0 && { a: accent, b: quiet.slice(0, 2) };
+      return (
+        !second &&
+        accent &&
+        look.clothes.includes(accent) &&
+        accent.color.chroma >= 25 &&
+        quiet.length > 0 && { a: accent, b: quiet.slice(0, 2) }
+      );
+    },
+  },
+  {
+    id: "color.muted",
+    topic: "palette",
+    weight: 0.7,
+    find(look) {
+      const clothes = allPlainClothes(look);
+      const [a, second] = clothes.filter(({ color }) => !color.neutral);
+      const b = clothes.find(({ color }) => color.neutral);
+      return a && !second && a.color.chroma < 25 && b && { a, b };
     },
   },
   {
@@ -22,6 +39,15 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     find(look) {
       const clothes = allPlainClothes(look);
       return clothes.length > 1 && clothes.every(({ color }) => color.family === "black") && { a: clothes.slice(0, 2) };
+    },
+  },
+  {
+    id: "color.matching",
+    topic: "palette",
+    weight: 0.92,
+    find(look) {
+      const [a, b] = allPlainClothes(look);
+      return a && b && a.color.name === b.color.name && a.color.family !== "black" && { a: [a, b] };
     },
   },
   {
@@ -52,7 +78,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     find(look) {
       const clothes = allPlainClothes(look);
       const other = clothes.find(({ color }) => color.family !== clothes[0]?.color.family);
-      return isAllNeutral(look) && other && { a: clothes[0]!, b: other };
+      return clothes.every(({ color }) => color.neutral) && other && { a: clothes[0]!, b: other };
     },
   },
   {
@@ -81,7 +107,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.8,
     find(look) {
       const [a, second] = allPlainClothes(look);
-      return a && !second && a.share > 0.6 && isAccent(a.color) && { a };
+      return a && !second && a.share > 0.4 && a.slot !== "bottom" && isAccent(a.color) && { a };
     },
   },
   {
@@ -90,7 +116,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.6,
     find(look) {
       const [a, second] = allPlainClothes(look);
-      return a && !second && a.share > 0.6 && !isAccent(a.color) && { a };
+      return a && !second && a.share > 0.4 && a.slot !== "bottom" && !isAccent(a.color) && { a };
     },
   },
   {
@@ -99,8 +125,11 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.9,
     find(look) {
       const [a, second] = patternedClothes(look);
-      const b = plainPieces(look).find((piece) => piece.color.neutral && piece.slot !== "extra");
-      return a && !second && b && { a, b };
+      const b = plainPieces(look).find(
+        (piece) =>
+          piece.color.neutral && (look.clothes.includes(piece) || (look.seen.onePiece && piece === look.shoes)),
+      );
+      return a && !second && b && !accentPieces(look).some((piece) => look.clothes.includes(piece)) && { a, b };
     },
   },
   {
@@ -110,7 +139,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     find(look) {
       const [a] = patternedClothes(look);
       const b = accentPieces(look).find(({ color }) => a?.colors.some((other) => matches(color, other)));
-      return a && b && { a, b };
+      return a && a.share > 0.15 && b && { a, b };
     },
   },
   {
@@ -120,13 +149,22 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     from: 70,
     find(look) {
       const [a, b] = patternedClothes(look);
-      return a && b && { a, b };
+      return !look.traditional && a && b && { a, b };
     },
   },
   {
     id: "color.patternLeads",
     topic: "pattern",
     weight: 0.55,
+    find(look) {
+      const [a, second] = patternedClothes(look);
+      return a && (!second || look.traditional) && a.pattern !== "graphic" && a.colors.length > 1 && { a };
+    },
+  },
+  {
+    id: "color.patternFocus",
+    topic: "pattern",
+    weight: 0.5,
     find(look) {
       const [a, second] = patternedClothes(look);
       return a && !second && { a };

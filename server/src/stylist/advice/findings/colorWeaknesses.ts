@@ -125,7 +125,7 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       const clothes = allPlainClothes(look);
       const [a, b] = clothes;
-      if (look.traditional || !a || !b || isDark(a.color) || matches(a.color, b.color)) return;
+      if (look.traditional || !a || !b || isDark(a.color) || isDark(b.color) || matches(a.color, b.color)) return;
       const isOneDepth = clothes.every(({ color }) => color.neutral && lightnessGap(color, a.color) < 18);
       return isOneDepth && { cast: { a, b }, fixes: [addContrast(look), addAccent(look)] };
     },
@@ -151,7 +151,11 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     below: EXCELLENT,
     mildFrom: 0,
     find(look) {
-      const a = loneAccent(look);
+      const print = patternedClothes(look).find(
+        (garment) =>
+          garment.colors[0] && isAccent(garment.colors[0]) && garment.share < 0.6 && !isEchoed(look, garment),
+      );
+      const a = loneAccent(look) ?? print;
       return a && { cast: { a }, fixes: [repeatColor(a)] };
     },
   },

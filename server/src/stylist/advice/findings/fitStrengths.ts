@@ -1,8 +1,23 @@
+import type { PieceKind } from "../../labels";
 import { isKind } from "../look/garment";
 import { SHORT_HEMS, SKIRTS } from "../look/kinds";
-import { extra, lowerPiece, mainPieces, shownTop } from "../look/look";
+import { extra, isSizable, lowerPiece, mainPieces, shownTop } from "../look/look";
 import { isRoomy, outerLength, taper, topLength } from "../look/shape";
 import type { StrengthRule } from "./rule";
+
+/** What a good fit means for each kind. */
+const TRAITS: Partial<Record<PieceKind, string>> = {
+  tee: "a simple, straight hang",
+  shirt: "a clean line from the collar down",
+  polo: "a clean line from the collar down",
+  blouse: "a soft drape",
+  sweater: "a soft, full shape",
+  cardigan: "a soft drape",
+  hoodie: "an easy, rounded shape",
+  tank: "a spare, clean line",
+  coat: "a strong, simple outline",
+  jacket: "a firm outline",
+};
 
 export const FIT_STRENGTHS: StrengthRule[] = [
   {
@@ -104,6 +119,13 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     },
   },
   {
+    id: "fit.tailored",
+    topic: "shape",
+    weight: 0.62,
+    from: 64,
+    find: ({ outer }) => isKind(outer, "suit", "blazer") && { a: outer },
+  },
+  {
     id: "fit.oneLine",
     topic: "shape",
     weight: 0.6,
@@ -122,6 +144,13 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     weight: 0.7,
     from: 64,
     find: (look) => isRoomy(look) && { a: look.lead },
+  },
+  {
+    id: "fit.trueToSize",
+    topic: "cut",
+    weight: 0.52,
+    from: 62,
+    find: (look) => look.seen.cut === "regular" && { a: mainPieces(look) },
   },
   {
     id: "fit.softOverFirm",
@@ -143,8 +172,8 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     topic: "shape",
     weight: 0.5,
     find(look) {
-      const b = lowerPiece(look) ?? look.top;
-      return look.outer && b && { a: look.outer, b };
+      const b = lowerPiece(look);
+      return look.outer && b && isSizable(look.outer) && { a: look.outer, b };
     },
   },
   {
@@ -154,6 +183,15 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     find({ top, outer, bottom }) {
       const b = outer ?? top;
       return b && isKind(bottom, ...SKIRTS) && { a: bottom, b };
+    },
+  },
+  {
+    id: "fit.trueToType",
+    topic: "shape",
+    weight: 0.4,
+    find({ lead }) {
+      const trait = lead.kind && TRAITS[lead.kind];
+      return trait ? { a: lead, trait } : undefined;
     },
   },
   { id: "fit.inProportion", topic: "shape", weight: 0.3, find: (look) => ({ a: mainPieces(look) }) },

@@ -1,7 +1,7 @@
 import { FLAWS, type Flaw } from "../../labels";
 import { fromCloset, type Fix } from "../fixes/fix";
 import { addBelt, addLayer } from "../fixes/swaps";
-import { cuff, fasten, openLayer, press, pushSleeves, settle, takeOff, tuck } from "../fixes/tweaks";
+import { cuff, fasten, fitTweaks, openLayer, press, pushSleeves, takeOff, tuck } from "../fixes/tweaks";
 import { isKind, type Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";
 import { isRoomy, outerLength, taper, topLength } from "../look/shape";
@@ -15,7 +15,7 @@ const FLAW_FIXES: Record<Flaw, (look: Look) => (Fix | undefined)[]> = {
   long: (look) => [cuff(look), tailor(look)],
   baggy: (look) => [tuck(look), addBelt(look), tailor(look)],
   tight: ({ lead }) => [fromCloset("swap.easierCut", { a: lead }, [lead])],
-  rumpled: (look) => [press(look), settle(look)],
+  rumpled: (look) => [press(look), ...fitTweaks(look)],
   bulky: (look) => [takeOff(look, look.outer), tailor(look)],
   choppy: (look) => [tuck(look), tailor(look)],
 };
@@ -132,7 +132,10 @@ const PROPORTIONS: WeaknessRule[] = [
     below: EXCELLENT,
     mildFrom: 0,
     find: (look) =>
-      look.occasion !== "party" && look.top && look.bottom && { cast: { a: look.top }, fixes: [addLayer(look)] },
+      look.occasion !== "party" &&
+      look.top &&
+      !isKind(look.top, "hoodie") &&
+      look.bottom && { cast: { a: look.top }, fixes: [addLayer(look)] },
   },
 ];
 
@@ -150,7 +153,7 @@ export const FIT_WEAKNESSES: WeaknessRule[] = [
     topic: "shape",
     weight: 0.25,
     below: 58,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [!look.traditional && tailor(look), settle(look)] }),
+    find: (look) => ({ cast: { a: look.lead }, fixes: [!look.traditional && tailor(look), ...fitTweaks(look)] }),
   },
   {
     id: "fit.couldSharpen",
@@ -158,6 +161,6 @@ export const FIT_WEAKNESSES: WeaknessRule[] = [
     weight: 0.2,
     below: EXCELLENT,
     mildFrom: 0,
-    find: (look) => ({ cast: { a: look.lead }, fixes: [settle(look)] }),
+    find: (look) => ({ cast: { a: look.lead }, fixes: fitTweaks(look) }),
   },
 ];

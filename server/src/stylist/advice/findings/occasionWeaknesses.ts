@@ -8,7 +8,7 @@ import { mainPieces, sizableClothes, type Look } from "../look/look";
 import { accentPieces, isAllNeutral } from "../look/palette";
 import type { FindingId } from "../words/phrasebook";
 import { DRESS_CODE_WORDS, EVENTS } from "../words/terms";
-import { EXCELLENT, type WeaknessRule } from "./rule";
+import { EXCELLENT, MISMATCH, type WeaknessRule } from "./rule";
 
 /** Under this mark, one swap will not do. */
 const FAR_OFF = 25;
@@ -23,13 +23,23 @@ const rethink = (look: Look, a: Garment[]): Fix =>
     {
       a,
     },
+    look.traditional ? [] : a,
   );
+
+/** A named swap for the first of the pieces, unless the whole outfit has to go. */
+const upgrade = (look: Look, a: Garment[]): (Fix | false | undefined)[] => [
+  !look.traditional && look.scores.occasion >= FAR_OFF && replace(look, a.slice(0, 1)),
+  rethink(look, a),
+];
 
 function answers(look: Look, culprits: Garment[]): (Fix | false | undefined)[] {
   const [worst, second] = culprits;
   return [
     look.occasion === "formal" &&
-      look.scores.occasion < FAR_OFF && { ...rethink(look, culprits), removes: [...look.clothes, ...culprits] },
+      look.scores.occasion < FAR_OFF && {
+        ...rethink(look, [...new Set([...culprits, ...mainPieces(look)])].slice(0, 2)),
+        removes: [...look.clothes, ...culprits],
+      },
     !second && worst?.slot === "extra" && takeOff(look, worst),
     replace(look, culprits),
     rethink(look, culprits),
@@ -58,7 +68,7 @@ const OBJECTIONS: [FindingId, Occasion, Objection][] = [
 function weakLinks(look: Look): Garment[] {
   const welcome = welcomePieces(look);
   const others = sizableClothes(look).filter((garment) => !welcome.includes(garment));
-  return others.length > 0 ? others.slice(0, 2) : mainPieces(look);
+  return others.length > 0 && !look.traditional ? others.slice(0, 2) : mainPieces(look);
 }
 
 export const OCCASION_WEAKNESSES: WeaknessRule[] = [
@@ -116,10 +126,10 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       if (dressGap(look) !== "under") return;
       const a = look.occasion === "formal" ? mainPieces(look) : weakLinks(look);
-      const isClose = look.scores.occasion >= 35 && ["work", "date"].includes(look.occasion);
+      const isClose = look.scores.occasion >= MISMATCH && ["work", "date"].includes(look.occasion);
       return {
         cast: { a, code: DRESS_CODE_WORDS[look.dressCode] },
-        fixes: [isClose && addLayer(look), rethink(look, a)],
+        fixes: [isClose && addLayer(look), ...upgrade(look, a)],
       };
     },
   },
@@ -131,8 +141,11 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       if (dressGap(look) !== "over") return;
       const a = mainPieces(look);
-      const layer = look.occasion !== "work" && look.level < 4.2 && addLayer(look);
-      return { cast: { a, code: DRESS_CODE_WORDS[look.dressCode] }, fixes: [layer, rethink(look, a)] };
+      const layer = look.occasion !== "work" && look.scores.occasion >= MISMATCH && addLayer(look);
+      return {
+        cast: { a, code: DRESS_CODE_WORDS[look.traditional ? "cultural-formal" : look.dressCode] },
+        fixes: [layer, ...upgrade(look, a)],
+      };
     },
   },
   {
@@ -143,7 +156,7 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       const other = betterOccasion(look);
       const a = weakLinks(look);
-      return other && { cast: { a, other: EVENTS[other] }, fixes: [rethink(look, a)] };
+      return other && { cast: { a, other: EVENTS[other] }, fixes: upgrade(look, a) };
     },
   },
   {
@@ -151,7 +164,7 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     topic: "dress code",
     weight: 0.3,
     below: 58,
-    find: (look) => ({ cast: { a: weakLinks(look) }, fixes: [rethink(look, weakLinks(look))] }),
+    find: (look) => ({ cast: { a: weakLinks(look) }, fixes: upgrade(look, weakLinks(look)) }),
   },
   {
     id: "occasion.mostCasual",
@@ -167,12 +180,12 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
   {
     id: "occasion.couldCommit",
     topic: "commitment",
-    weight: 0.3,
+    weight: 0.1,
     below: EXCELLENT,
     mildFrom: 0,
     find(look) {
       const a = weakLinks(look).slice(-1);
-      return { cast: { a }, fixes: [!look.traditional && replace(look, a), rethink(look, a)] };
+      return { cast: { a }, fixes: upgrade(look, a) };
     },
   },
 ];

@@ -3,7 +3,7 @@ import { nameColor } from "../../colors/names";
 import { PARTNERS, SWATCHES, type SwatchName } from "../../colors/swatches";
 import { isKind, type Garment } from "../look/garment";
 import { DRESSES, SKIRTS } from "../look/kinds";
-import type { Look } from "../look/look";
+import { mayUncover, type Look } from "../look/look";
 import { accentPieces } from "../look/palette";
 import { withArticle } from "../words/grammar";
 import { WARDROBE, type Item, type Rail } from "./wardrobe";
@@ -12,6 +12,7 @@ export const isNeutralSwatch = (name: SwatchName): boolean => !isAccent(nameColo
 
 /** The garment that a new piece has to go with: the strongest color that stays, or else the largest piece. */
 export function partnerOf(look: Look, leaving: Garment[]): Garment | undefined {
+  if (look.traditional) return look.lead;
   const stays = (garment: Garment): boolean => !leaving.includes(garment) && garment.colors.length > 0;
   return (
     accentPieces(look).find((garment) => stays(garment) && look.clothes.includes(garment)) ?? look.clothes.find(stays)
@@ -47,7 +48,8 @@ function railOf({ seen }: Look, garment: Garment): Rail | undefined {
 /** What could be worn in a garment's place, leaving out its own kind where there is a choice. */
 export function standIns(look: Look, garment: Garment): readonly Item[] {
   const rail = railOf(look, garment);
-  const items = rail ? WARDROBE[look.occasion][rail] : [];
-  const others = items.filter(({ kind }) => kind !== garment.kind);
+  const covers = ({ kind }: Item): boolean => mayUncover(look) || (kind !== "tee" && kind !== "polo");
+  const items = rail ? WARDROBE[look.occasion][rail].filter(covers) : [];
+  const others = items.filter(({ kind }) => kind !== garment.kind || kind === "dress" || kind === "skirt");
   return others.length > 0 ? others : items;
 }

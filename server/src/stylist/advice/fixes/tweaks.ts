@@ -1,8 +1,10 @@
 import { isDark } from "../../colors/harmony";
+import type { ExtraKind } from "../../labels";
 import { isKind, type Garment } from "../look/garment";
 import { LONG_HEMS } from "../look/kinds";
-import { extra, shownTop, type Look } from "../look/look";
+import { extra, mayUncover, shownTop, sizableClothes, type Look } from "../look/look";
 import { topLength } from "../look/shape";
+import type { PhraseId } from "../words/phrasebook";
 import { seedOf } from "../words/speaker";
 import { rightNow, type Fix } from "./fix";
 
@@ -11,24 +13,26 @@ type Tweak = (look: Look) => Fix | undefined;
 
 const isDressedUp = ({ occasion, level }: Look): boolean => occasion === "formal" || level >= 4.2;
 
-/** Someone in traditional dress or a scarf may be covered on purpose. */
-const mayUncover = (look: Look): boolean => !look.traditional && !extra(look, "scarf");
-
 export const tuck: Tweak = (look) => {
   const { bottom, seen, traditional } = look;
   const top = shownTop(look);
   if (!top || !bottom || seen.onePiece || traditional || topLength(look) === "high") return;
   if (isKind(bottom, "leggings", "joggers")) return;
   if (isKind(top, "tee", "shirt", "blouse", "polo", "tank")) return rightNow("now.tuck", { a: top, b: bottom });
-  return isKind(top, "sweater") && !isDressedUp(look) ? rightNow("now.frontTuck", { a: top, b: bottom }) : undefined;
+  return (isKind(top, "sweater") || !top.kind) && !isDressedUp(look)
+    ? rightNow("now.frontTuck", { a: top, b: bottom })
+    : undefined;
 };
 
 export const pushSleeves: Tweak = (look) => {
   const layer = look.outer ?? look.top;
   if (isDressedUp(look) || !mayUncover(look)) return;
   if (isKind(layer, "shirt", "denim")) return rightNow("now.rollSleeves", { a: layer });
-  const pushable = isKind(layer, "blazer", "jacket", "cardigan", "sweater", "hoodie", "trench");
-  return pushable ? rightNow("now.pushSleeves", { a: layer }) : undefined;
+  if (isKind(layer, "tee")) return rightNow("now.foldSleeves", { a: layer });
+  const isUnsureTop = !look.seen.onePiece && !look.outer && layer?.kind === null;
+  const pushable =
+    isUnsureTop || isKind(layer, "blazer", "jacket", "leather", "cardigan", "sweater", "hoodie", "trench");
+  return layer && pushable ? rightNow("now.pushSleeves", { a: layer }) : undefined;
 };
 
 export const openLayer: Tweak = (look) => {
@@ -61,48 +65,95 @@ const checkHem: Tweak = ({ clothes, seen }) => {
   return long && seen.framing === "full" ? rightNow("now.hem", { a: long }) : undefined;
 };
 
-const straightenTie: Tweak = (look) => {
-  const tie = extra(look, "tie");
-  return tie && rightNow("now.tie", { a: tie });
+const setCollar: Tweak = (look) => {
+  const top = shownTop(look);
+  if (isKind(top, "hoodie")) return rightNow("now.hood", { a: top });
+  if (!isKind(top, "shirt", "polo") || extra(look, "tie", "scarf")) return;
+  const isOffDuty = look.occasion !== "work" && look.occasion !== "formal";
+  return rightNow(isOffDuty && mayUncover(look) ? "now.openCollar" : "now.neatCollar", { a: top });
 };
+
+const checkCoat: Tweak = (look) => {
+  const { outer, occasion } = look;
+  const isIndoors = occasion === "formal" || occasion === "party";
+  const isOutdoorLayer = isKind(outer, "coat", "trench", "puffer");
+  return isIndoors && isOutdoorLayer && mayUncover(look) ? rightNow("now.checkCoat", { a: outer }) : undefined;
+};
+
+const pocketShades: Tweak = (look) => {
+  const a = extra(look, "sunglasses");
+  return a && (look.occasion === "work" || look.occasion === "formal") ? rightNow("now.shades", { a }) : undefined;
+};
+
+const adjust =
+  (id: PhraseId, kind: ExtraKind): Tweak =>
+  (look) => {
+    const a = extra(look, kind);
+    return a && rightNow(id, { a });
+  };
 
 const cleanShoes: Tweak = ({ shoes }) =>
   shoes && !isKind(shoes, "sandals") ? rightNow("now.cleanShoes", { a: shoes }) : undefined;
 
-const lightenBag: Tweak = (look) => {
-  const bag = extra(look, "bag");
-  return bag && rightNow(look.occasion === "travel" ? "now.packBag" : "now.lightenBag", { a: bag });
+const lightenBag: Tweak = (look) => adjust(look.occasion === "travel" ? "now.packBag" : "now.lightenBag", "bag")(look);
+
+const emptyPockets: Tweak = ({ clothes, occasion }) => {
+  const a = clothes.find((garment) => isKind(garment, "suit", "jeans", "pants", "shorts", "joggers"));
+  return a && occasion !== "travel" ? rightNow("now.pockets", { a }) : undefined;
 };
 
 const brush: Tweak = ({ clothes }) => {
-  const dark = clothes.find(
-    (garment) =>
-      garment.color &&
-      isDark(garment.color) &&
-      isKind(garment, "coat", "blazer", "suit", "sweater", "pants", "cardigan", "hoodie"),
-  );
+  const isCloth = (garment: Garment): boolean => !isKind(garment, "leather", "puffer", "fur", "jeans", "denim");
+  const dark = clothes.find((garment) => garment.color && isDark(garment.color) && isCloth(garment));
   return dark && rightNow("now.lint", { a: dark });
 };
 
-export const press: Tweak = ({ clothes, traditional, lead }) => {
-  const creases = clothes.find((garment) =>
-    isKind(garment, "shirt", "blouse", "dress", "minidress", "mididress", "maxidress", "gown", "jumpsuit", "midiskirt"),
-  );
-  const a = traditional ? lead : creases;
+export const press: Tweak = (look) => {
+  const holdsNoCrease = (garment: Garment): boolean =>
+    garment.pattern === "shine" ||
+    isKind(
+      garment,
+      "leather",
+      "puffer",
+      "fur",
+      "denim",
+      "jeans",
+      "leggings",
+      "joggers",
+      "sweater",
+      "cardigan",
+      "hoodie",
+    );
+  const a = sizableClothes(look).find((garment) => !holdsNoCrease(garment) && (garment.kind || garment.slot === "top"));
   return a && rightNow("now.steam", { a });
 };
 
-export const settle = ({ lead, traditional }: Look): Fix =>
-  rightNow(traditional ? "now.drape" : "now.settle", { a: lead });
-
-/** Every tweak that suits the outfit: those that change its shape, then upkeep. The last two suit any outfit. */
+/** Every tweak that suits the outfit: those that restyle it, then upkeep. The last two suit any outfit. */
 export function tweaksFor(look: Look): Fix[] {
   const varied = (tweaks: Tweak[]): Fix[] =>
     tweaks.flatMap((tweak) => tweak(look) ?? []).sort((a, b) => seedOf(look, a.id) - seedOf(look, b.id));
+  const a = look.lead;
   return [
-    ...varied([tuck, pushSleeves, openLayer, cuff, checkHem, straightenTie]),
-    ...varied([fasten, press, brush, cleanShoes, lightenBag]),
-    settle(look),
-    rightNow("now.moveTest", { a: look.lead }),
+    ...(look.traditional ? [rightNow("now.drape", { a })] : []),
+    ...varied([
+      tuck,
+      pushSleeves,
+      openLayer,
+      cuff,
+      checkHem,
+      setCollar,
+      checkCoat,
+      pocketShades,
+      adjust("now.tie", "tie"),
+    ]),
+    ...varied([fasten, press, brush, cleanShoes, lightenBag, emptyPockets, adjust("now.clasp", "necklace")]),
+    rightNow("now.daylight", { a }),
+    rightNow("now.moveTest", { a }),
   ];
 }
+
+/** The tweaks that bear on how the clothes hang. There is always one. */
+export const fitTweaks = (look: Look): Fix[] => [
+  ...[tuck, fasten, pushSleeves, cuff, emptyPockets, press].flatMap((tweak) => tweak(look) ?? []),
+  rightNow(look.traditional ? "now.drape" : "now.moveTest", { a: look.lead }),
+];

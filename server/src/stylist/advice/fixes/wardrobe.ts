@@ -27,7 +27,7 @@ const turtleneck = one("turtleneck", "sweater", KNITS);
 const shirt = one("collared shirt", "shirt", SHIRTING);
 const satinShirt = one("satin shirt", "shirt", [...EVENING, "cream"]);
 const tee = one("heavyweight tee", "tee", ["white", ...COTTONS]);
-const tailoredPants = pair("tailored pants", "pants", TAILORING);
+const tailoredPants = pair("tailored pants", "pants", ["navy", "charcoal", "black", "gray"]);
 const chinos = pair("chinos", "pants", COTTONS);
 const loafers = pair("loafers", "dress-shoes", LEATHERS);
 const boots = pair("ankle boots", "boots", LEATHERS);
@@ -105,3 +105,5 @@ export const TRADITIONAL_ADDITIONS: readonly Item[] = [
 
 export const BELT = one("belt", "belt", LEATHERS);
 export const SCARF = one("scarf", "scarf", KNITS);
+export const SILK_SCARF = one("silk scarf", "scarf", KNITS);
+export const POCKET_SQUARE = one("pocket square", "scarf", ["white", "burgundy", "cream", "light blue"]);

@@ -57,7 +57,17 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
       "coat",
     ],
     objections: {
-      casual: { joggers: 70, hoodie: 68, backpack: 62, puffer: 62, sneakers: 60, shorts: 58, leggings: 55, tee: 52 },
+      casual: {
+        joggers: 70,
+        hoodie: 68,
+        backpack: 62,
+        puffer: 62,
+        sneakers: 60,
+        shorts: 58,
+        leggings: 55,
+        tee: 52,
+        jeans: 46,
+      },
       dressy: { gown: 65 },
       office: { tie: 68 },
     },
@@ -124,7 +134,17 @@ const EXPECTATIONS: Record<Occasion, Expectations> = {
     levels: [2.9, Infinity],
     welcome: ["minidress", "gown", "fur", "mididress", "dress", "suit", "heels", "leather", "miniskirt", "blazer"],
     objections: {
-      casual: { joggers: 68, hoodie: 66, backpack: 64, puffer: 62, sneakers: 56, cardigan: 54, shorts: 50, jeans: 50 },
+      casual: {
+        joggers: 68,
+        hoodie: 66,
+        backpack: 64,
+        puffer: 62,
+        sneakers: 56,
+        cardigan: 54,
+        jeans: 56,
+        shorts: 50,
+        tee: 46,
+      },
     },
   },
   formal: {

@@ -48,9 +48,15 @@ export const WHOLE_OUTFIT: Garment = {
   pieceIds: [],
 };
 
-/** "navy blazer", or "striped sweater", since a pattern identifies a piece better than one of its colors. */
-export const nameOf = ({ pattern, color, noun }: Garment): string =>
-  [pattern && PATTERN_WORDS[pattern], color?.name, noun].filter(Boolean).join(" ");
+/** "navy", or "striped", since a pattern identifies a piece better than one of its colors. */
+export const adjectivesOf = ({ pattern, color }: Garment): string =>
+  [pattern && PATTERN_WORDS[pattern], color?.name].filter(Boolean).join(" ");
+
+export const nameOf = (garment: Garment): string => `${adjectivesOf(garment)} ${garment.noun}`.trim();
+
+/** Unsure bottoms keep their color, since "your bottoms" alone could be misread. */
+export const shortNameOf = (garment: Garment): string =>
+  garment.slot === "bottom" && !garment.kind ? nameOf(garment) : garment.short;
 
 export const isKind = (
   garment: Garment | undefined,

@@ -68,7 +68,7 @@ export const KINDS: Record<PieceKind, KindFacts> = {
 
 /** For a piece whose kind is unclear. */
 export const UNSURE_KINDS: Record<Slot | "onePiece", KindFacts> = {
-  outer: { noun: "outer layer" },
+  outer: { noun: "outerwear" },
   top: { noun: "top" },
   onePiece: { noun: "outfit" },
   bottom: { noun: "bottoms", plural: true },

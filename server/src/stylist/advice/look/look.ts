@@ -1,7 +1,8 @@
-import type { CategoryScores, Occasion } from "@outfit-rating/contract";
+import { SLOTS, type CategoryScores, type Occasion } from "@outfit-rating/contract";
 import { DRESS_CODES, type DressCode, type ExtraKind } from "../../labels";
-import type { Observation } from "../../observation";
+import type { Observation, SeenPiece } from "../../observation";
 import { isKind, toGarment, WHOLE_OUTFIT, type Garment } from "./garment";
+import { DRESSES } from "./kinds";
 
 /** One Observation read for one occasion: what every rule is given. */
 export type Look = {
@@ -38,6 +39,9 @@ const DRESS_CODE_LEVELS: Record<DressCode, number> = {
 
 /** Above this, something may be worn already. */
 const MAY_BE_WORN = 0.2;
+/** Shares of the outfit's area under which a top beneath a layer, and any other main garment, are barely seen. */
+const GLIMPSE = 0.1;
+const SLIVER = 0.06;
 
 export const scoresFor = ({ marks }: Observation, occasion: Occasion): CategoryScores => ({
   color: marks.color,
@@ -60,8 +64,18 @@ function joinSuit(garments: Garment[]): Garment[] {
   return [suit, ...garments.filter((garment) => garment !== jacket && garment !== pants)];
 }
 
+/** A glimpse of a garment is measured together with its neighbors, so only its kind is kept, and it needs one. */
+function trustedPieces({ pieces }: Observation): SeenPiece[] {
+  const isLayered = pieces.some(({ slot }) => slot === "outer");
+  return pieces.flatMap((piece) => {
+    const least = { outer: SLIVER, top: isLayered ? GLIMPSE : SLIVER, bottom: SLIVER, shoes: 0, extra: 0 }[piece.slot];
+    if (piece.share >= least) return piece;
+    return piece.kind ? { ...piece, colors: [], pattern: null } : [];
+  });
+}
+
 export function readLook(seen: Observation, occasion: Occasion): Look {
-  const garments = joinSuit(seen.pieces.map((piece) => toGarment(piece, seen.onePiece)));
+  const garments = joinSuit(trustedPieces(seen).map((piece) => toGarment(piece, seen.onePiece)));
   const [outer, top, bottom, shoes] = (["outer", "top", "bottom", "shoes"] as const).map((slot) =>
     garments.find((garment) => garment.slot === slot),
   );
@@ -72,6 +86,10 @@ export function readLook(seen: Observation, occasion: Occasion): Look {
     .filter((garment) => garment !== undefined)
     .sort((a, b) => prominence(b) - prominence(a));
   const dressCode = DRESS_CODES.reduce((best, code) => (seen.dressCode[code] > seen.dressCode[best] ? code : best));
+  const traditional = isKind(top, "traditional") || dressCode === "cultural-formal";
+  // Traditional dress is often several cloths, which are better spoken of as a whole than guessed at.
+  const whole = { ...WHOLE_OUTFIT, pieceIds: clothes.flatMap(({ pieceIds }) => pieceIds) };
+  const lead = traditional ? clothes.find((garment) => isKind(garment, "traditional", ...DRESSES)) : clothes[0];
   return {
     seen,
     occasion,
@@ -83,10 +101,10 @@ export function readLook(seen: Observation, occasion: Occasion): Look {
     extras,
     clothes,
     all: [...clothes, ...(shoes ? [shoes] : []), ...extras],
-    lead: clothes[0] ?? WHOLE_OUTFIT,
+    lead: lead ?? whole,
     dressCode,
     level: DRESS_CODES.reduce((sum, code) => sum + seen.dressCode[code] * DRESS_CODE_LEVELS[code], 0),
-    traditional: isKind(top, "traditional") || dressCode === "cultural-formal",
+    traditional,
   };
 }
 
@@ -96,22 +114,31 @@ export const extra = ({ extras }: Look, ...kinds: ExtraKind[]): Garment | undefi
 export const surelyLacks = ({ seen }: Look, thing: ExtraKind | "outer"): boolean =>
   seen.mayWear[thing] <= MAY_BE_WORN && !seen.pieces.some(({ id }) => id === thing);
 
-/** A sliver of a garment says little, and takes its color from its neighbors, so no rule leans on it. */
+/** Large enough in the photo for a rule to lean on. */
 export const isSizable = ({ slot, share }: Garment): boolean =>
-  share >= (slot === "shoes" || slot === "extra" ? 0.015 : 0.06);
+  share >= (slot === "shoes" || slot === "extra" ? 0.015 : SLIVER);
 
 export const sizableClothes = (look: Look): Garment[] => look.clothes.filter(isSizable);
 
-/** The one or two garments that stand for the outfit. */
+/** The one or two garments that stand for the outfit, from the top down. */
 export function mainPieces(look: Look): Garment[] {
   const clothes = sizableClothes(look);
-  return clothes.length > 1 ? clothes.slice(0, 2) : [look.lead];
+  return clothes.length > 1 && !look.traditional
+    ? clothes.slice(0, 2).sort((a, b) => SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot))
+    : [look.lead];
 }
 
 /** The top, unless an outer layer all but hides it. */
 export const shownTop = ({ top, outer }: Look): Garment | undefined =>
   top && (!outer || isSizable(top)) ? top : undefined;
 
+/** The garment that shows most above the waistline. */
+export const upperPiece = ({ clothes, lead, traditional }: Look): Garment =>
+  (traditional ? undefined : clothes.find(({ slot }) => slot !== "bottom")) ?? lead;
+
 /** The garment that reaches lowest. */
 export const lowerPiece = ({ bottom, top, seen }: Look): Garment | undefined =>
   bottom ?? (seen.onePiece ? top : undefined);
+
+/** Someone in traditional dress or a scarf may be covered on purpose. */
+export const mayUncover = (look: Look): boolean => !look.traditional && !extra(look, "scarf");

@@ -10,10 +10,12 @@ export const plainPieces = (look: Look): PlainGarment[] => look.all.filter(isSiz
 
 export const patternedClothes = (look: Look): Garment[] => sizableClothes(look).filter(isPatterned);
 
-/** Every main garment, or none if one of them is patterned or unmeasured. */
+/** Every main garment, or none if one is patterned or unmeasured. A top hidden under a layer does not count. */
 export function allPlainClothes(look: Look): PlainGarment[] {
   const clothes = sizableClothes(look);
-  return look.clothes.every(isPlain) ? clothes.filter(isPlain) : [];
+  const isKnown = (garment: Garment): boolean =>
+    isPlain(garment) || (garment === look.top && look.outer !== undefined && !garment.pattern);
+  return look.clothes.every(isKnown) ? clothes.filter(isPlain) : [];
 }
 
 /** The first plain piece in each strong color. */

@@ -1,5 +1,5 @@
 import { isKind } from "./garment";
-import { SHORT_HEMS } from "./kinds";
+import { DRESSES, SHORT_HEMS, SKIRTS } from "./kinds";
 import type { Look } from "./look";
 
 // The outline is rough, so each reading leaves a gap in which it says nothing.
@@ -9,7 +9,8 @@ export function taper({ seen: { outline }, top, bottom }: Look): "narrow" | "str
   if (!outline || (outline.lowerHem ?? 0) < 0.78 || isKind(bottom ?? top, ...SHORT_HEMS)) return undefined;
   const ratio = outline.lowerToUpperWidth;
   if (ratio <= 0.52) return "narrow";
-  if (ratio >= 0.92) return "wide";
+  // Only a skirt is much wider than the top half. Otherwise something else was measured.
+  if (ratio >= 0.92) return ratio <= 1.25 || isKind(bottom ?? top, ...SKIRTS, ...DRESSES) ? "wide" : undefined;
   return ratio >= 0.6 && ratio <= 0.78 ? "straight" : undefined;
 }
 
@@ -23,7 +24,7 @@ export function topLength({ seen: { outline, onePiece }, top, bottom }: Look): "
 export function outerLength({ seen: { outline }, outer }: Look): "short" | "long" | undefined {
   if (outline?.outerHem == null || !outer || isKind(outer, "suit")) return undefined;
   if (outline.outerHem >= 0.62) return "long";
-  return outline.outerHem <= 0.38 ? "short" : undefined;
+  return outline.outerHem <= 0.36 ? "short" : undefined;
 }
 
 export const isRoomy = ({ seen: { cut } }: Look): boolean => cut === "relaxed" || cut === "oversized";

@@ -1,4 +1,4 @@
-import { nameOf, type Garment } from "../look/garment";
+import { adjectivesOf, nameOf, shortNameOf, type Garment } from "../look/garment";
 import { agree, listOf } from "./grammar";
 import type { Cast } from "./line";
 
@@ -9,10 +9,16 @@ const PLACEHOLDER = /\{(\w+)(?:\.(\w+)|:([\w']+))?\}/g;
 /** "your" owns up to a guess: "your shoes", where a known kind gets "the sneakers". */
 const determiner = ([first]: Garment[]): string => (first?.kind ? "the" : "your");
 
+/** Says a shared color or pattern once: "black coat and pants". */
+function namesOf(garments: Garment[]): string {
+  const looksAlike = new Set(garments.map(adjectivesOf)).size === 1;
+  return listOf(garments.map((garment, index) => (looksAlike && index > 0 ? garment.noun : nameOf(garment))));
+}
+
 const FORMS: Record<string, (garments: Garment[]) => string> = {
-  full: (garments) => `${determiner(garments)} ${listOf(garments.map(nameOf))}`,
-  short: (garments) => `${determiner(garments)} ${listOf(garments.map(({ short }) => short))}`,
-  name: (garments) => listOf(garments.map(nameOf)),
+  full: (garments) => `${determiner(garments)} ${namesOf(garments)}`,
+  short: (garments) => `${determiner(garments)} ${listOf(garments.map(shortNameOf))}`,
+  name: namesOf,
   color: (garments) => listOf([...new Set(garments.flatMap(({ colors }) => colors[0]?.name ?? []))]),
 };
 

@@ -67,7 +67,19 @@ describe("the phrasebook", () => {
   });
 
   test("what a photo cannot show is worded as a condition", () => {
-    const unseen = ["tuck", "frontTuck", "rollSleeves", "pushSleeves", "open", "fasten", "cuff", "steam"];
+    const unseen = [
+      "tuck",
+      "frontTuck",
+      "rollSleeves",
+      "foldSleeves",
+      "openCollar",
+      "pockets",
+      "pushSleeves",
+      "open",
+      "fasten",
+      "cuff",
+      "steam",
+    ];
     expect(unseen.flatMap((name) => templatesOf(`now.${name}`)).filter((text) => !text.startsWith("If "))).toEqual([]);
   });
 

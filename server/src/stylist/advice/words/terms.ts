@@ -20,7 +20,7 @@ export const DRESS_CODE_WORDS: Record<DressCode, string> = {
   party: "party wear",
   athletic: "sportswear",
   lounge: "loungewear",
-  "cultural-formal": "celebration wear",
+  "cultural-formal": "occasion wear",
 };
 
 export const CATEGORY_WORDS: Record<Category, string> = {

@@ -59,25 +59,31 @@ export const ACCESSORY_PHRASES = {
     brutal: ["{a} are the light at the end of {b}.", "{a} turned the lights on under {b}."],
   },
   "accessories.rightShoes": {
-    gist: "{a.short} match the level of the clothes",
+    gist: "{a} add the right {quality}",
     supportive: [
-      "{a} finish things off just right with {b.short}.",
-      "{a} are a lovely match for the mood of {b.short}.",
-      "You chose well with {a}: they suit {b.short}.",
+      "{a} bring a lovely bit of {quality} to {b.short}.",
+      "{a} give {b.short} just the {quality} {b:it} {b:needs}.",
+      "You chose well with {a}: that {quality} suits {b.short}.",
     ],
     balanced: [
-      "{a} are at the same level as {b.short}.",
-      "{a} finish the line of {b.short} cleanly.",
-      "{a} suit the weight and mood of {b.short}.",
+      "{a} add {quality} under {b.short} without changing the mood.",
+      "The {quality} of {a} suits {b.short}.",
+      "{a} finish {b.short} with the right amount of {quality}.",
     ],
     brutal: [
-      "{a} belong with {b.short}. You'd be amazed how often shoes don't.",
-      "{a} got the same memo as {b.short}.",
+      "{a} supply the {quality}, and {b.short} {b:takes} the credit.",
+      "{a} got the same memo as {b.short}, and brought {quality}.",
       "{a} stick the landing under {b.short}.",
     ],
   },
+  "accessories.quietShoes": {
+    gist: "{a} keep the focus on {b.short}",
+    supportive: ["{a} keep things simple, so {b.short} can lead."],
+    balanced: ["{a} are neutral enough to leave the focus on {b.short}."],
+    brutal: ["{a} know they're not the story, and let {b.short} talk."],
+  },
   "accessories.tie": {
-    gist: "the tie completes it",
+    gist: "the tie gives {b.short} a center line",
     supportive: ["{a} {a:finishes} {b.short} so smartly.", "{a} {a:shows} real care next to {b.short}."],
     balanced: ["{a} {a:gives} {b.short} a finished center line.", "{a} {a:completes} {b.short}."],
     brutal: [
@@ -86,7 +92,7 @@ export const ACCESSORY_PHRASES = {
     ],
   },
   "accessories.scarf": {
-    gist: "the scarf adds depth",
+    gist: "{a} {a:adds} softness and depth",
     supportive: ["{a} {a:adds} such a soft, personal touch to {b.short}.", "{a} {a:works} beautifully with {b.short}."],
     balanced: [
       "{a} {a:adds} texture and depth to {b.short}.",
@@ -98,13 +104,13 @@ export const ACCESSORY_PHRASES = {
     ],
   },
   "accessories.hat": {
-    gist: "the hat finishes the outline",
+    gist: "the hat gives it character",
     supportive: ["{a} {a:brings} real character to {b.short}.", "{a} {a:tops} off {b.short} so nicely."],
     balanced: ["{a} {a:finishes} the outline and {a:suits} {b.short}.", "{a} {a:gives} {b.short} a point of view."],
     brutal: ["{a} {a:works} with {b.short}. I'm as pleased as I ever get.", "{a} {a:gives} {b.short} a plot."],
   },
   "accessories.wrist": {
-    gist: "{a.short} {a:adds} a considered detail",
+    gist: "{a.short} {a:shows} some care",
     supportive: ["{a} {a:is} a nice little finishing detail.", "{a} {a:shows} you thought about the small things."],
     balanced: ["{a} {a:adds} one quiet detail.", "{a} {a:finishes} the look without crowding it."],
     brutal: [
@@ -122,7 +128,7 @@ export const ACCESSORY_PHRASES = {
     ],
   },
   "accessories.bag": {
-    gist: "{a.short} {a:suits} the outfit",
+    gist: "{a} {a:suits} {b}",
     supportive: [
       "{a} {a:goes} so well with {b.short}.",
       "{a} {a:makes} the whole thing feel complete.",
@@ -140,7 +146,7 @@ export const ACCESSORY_PHRASES = {
     ],
   },
   "accessories.belt": {
-    gist: "the belt gives it a finished edge",
+    gist: "the belt draws a clean dividing line",
     supportive: [
       "{a} {a:pulls} everything together so neatly.",
       "{a} {a:is} a small touch that does a lot for {b.short}.",
@@ -173,7 +179,7 @@ export const ACCESSORY_PHRASES = {
     brutal: ["Nothing is upstaging {a}. Restraint, or luck.", "You left {a} alone to work. Good management."],
   },
   "accessories.noShoes": {
-    gist: "there are no shoes to finish it",
+    gist: "there are no shoes yet",
     supportive: ["{a} {a:is} still waiting for shoes to finish the story."],
     balanced: ["With no shoes, {a} {a:looks} unfinished."],
     brutal: ["{a}, and no shoes. The outfit ends on a cliffhanger."],
@@ -221,7 +227,7 @@ export const ACCESSORY_PHRASES = {
     brutal: ["{a}. Was the drawer on fire?", "{a}: you're one item from being a gift shop."],
   },
   "accessories.tooFew": {
-    gist: "there is little to finish it",
+    gist: "there is barely an accessory in sight",
     supportive: [
       "{a} could use one finishing touch.",
       "{a} {a:is} doing it all alone, with no accessory to help.",
@@ -280,6 +286,21 @@ export const ACCESSORY_PHRASES = {
     ],
     brutal: ["{a} {a:is} a lot of wall with no picture on it.", "The collar of {a} is accepting applications."],
   },
+  "accessories.noMetal": {
+    gist: "no jewelry or watch catches the light",
+    supportive: [
+      "{a} could use a little glint of metal to catch the light.",
+      "I can't see a watch or jewelry, and {a} would suit a touch of {metal}.",
+    ],
+    balanced: [
+      "No watch or jewelry shows, so nothing catches the light against {a}.",
+      "{a} {a:has} no metal in sight to offset the cloth.",
+    ],
+    brutal: [
+      "Not a glint of metal near {a}. Magpies are flying straight past.",
+      "{a}, and no watch or jewelry in sight. Were you robbed on the way?",
+    ],
+  },
   "accessories.idleShoes": {
     gist: "{a.short} add little",
     supportive: [
@@ -290,21 +311,27 @@ export const ACCESSORY_PHRASES = {
     brutal: ["{a} are here because they were nearest the door.", "{a} contribute attendance and nothing else."],
   },
   "accessories.unfinished": {
-    gist: "the finishing touches have no focus",
-    supportive: [
-      "The finishing touches aren't doing much for {a} yet.",
-      "{a} could use one detail that really stands out.",
+    gist: "no accessory stands out beside {a.short}",
+    supportive: ["No accessory stands out beside {a} yet.", "{a} could use one accessory that really catches the eye."],
+    balanced: ["No accessory gives {a} a focal point.", "Beside {a}, no accessory is strong enough to register."],
+    brutal: [
+      "No accessory here is pulling its weight next to {a}.",
+      "{a} asked the accessories for backup and got an intern.",
     ],
-    balanced: ["No accessory gives {a} a clear focus.", "The finishing around {a} looks like an afterthought."],
-    brutal: ["The finishing around {a} was phoned in, on bad reception.", "{a} asked for backup and got an intern."],
   },
   "accessories.couldFinish": {
-    gist: "it could take one more detail",
-    supportive: ["{a} could carry one more special detail.", "There's room for a little signature touch with {a}."],
-    balanced: ["{a} could take one stronger detail.", "The finishing around {a} is correct, but quiet."],
+    gist: "it could take a bolder accessory",
+    supportive: [
+      "{a} could easily carry a bolder accessory.",
+      "{a} {a:leaves} room for one accessory that feels like your signature.",
+    ],
+    balanced: [
+      "{a} could take one stronger accessory.",
+      "The accessories stay quiet next to {a}, so {a:it} {a:has} no counterpoint.",
+    ],
     brutal: [
-      "{a} {a:is} one good detail short of memorable.",
-      "The finishing on {a} is fine. Nobody writes songs about fine.",
+      "{a} {a:is} one good accessory short of memorable.",
+      "The accessories around {a} are fine. Nobody writes songs about fine.",
     ],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -19,6 +19,18 @@ export const COLOR_STRENGTH_PHRASES = {
       "{a} {a:wants} attention, and {b} wisely {b:lets} {a:them} have it.",
     ],
   },
+  "color.muted": {
+    gist: "the soft {a.color} sits easily beside {b.color}",
+    supportive: ["{a} {a:adds} a gentle bit of color next to {b}.", "{a} {a:is} such a soft, easy shade with {b}."],
+    balanced: [
+      "{a} {a:is} muted enough to sit beside {b} like a neutral.",
+      "{a} {a:adds} color to {b} without raising the volume.",
+    ],
+    brutal: [
+      "{a} {a:is} a color, but a house-trained one. {b} {b:approves}.",
+      "{a} brought color to {b} and used an indoor voice.",
+    ],
+  },
   "color.allBlack": {
     gist: "black on black reads as one clean line",
     supportive: [
@@ -35,6 +47,18 @@ export const COLOR_STRENGTH_PHRASES = {
       "{a}. Nothing can clash if nothing is a color.",
       "{a.short} are both black. It's cheating, and it works.",
       "Black on black with {a.short}: no risks taken, no casualties.",
+    ],
+  },
+  "color.matching": {
+    gist: "the repeated {a.color} reads as one piece",
+    supportive: ["Matching {a.short} in {a.color} looks so intentional.", "{a} flow together like a set."],
+    balanced: [
+      "{a} match, so they read as one long line.",
+      "Repeating {a.color} in {a.short} makes them look like a set.",
+    ],
+    brutal: [
+      "{a.short}, both {a.color}. You committed, and I respect commitment.",
+      "{a} came as a package deal, and it's a good one.",
     ],
   },
   "color.tonal": {
@@ -60,7 +84,7 @@ export const COLOR_STRENGTH_PHRASES = {
       "{b} {b:makes} {a} look extra crisp.",
     ],
     balanced: [
-      "{a} against {b} gives clean, readable contrast.",
+      "Setting {a} against {b} gives clean, readable contrast.",
       "{b} {b:anchors} the look and {a} {a:lifts} it.",
       "Light against dark keeps {a} and {b} distinct.",
     ],
@@ -79,7 +103,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
     balanced: [
       "{a} and {b} are neutrals that sit together without effort.",
-      "{a} with {b} keeps the palette quiet and coherent.",
+      "Pairing {a} with {b} keeps the palette quiet and coherent.",
       "Nothing competes: {a} and {b} are both neutrals.",
     ],
     brutal: [
@@ -99,18 +123,24 @@ export const COLOR_STRENGTH_PHRASES = {
       "{a} and {b} are related hues: rich, not noisy.",
     ],
     brutal: [
-      "{a} with {b} should be a problem. Irritatingly, it isn't.",
+      "Wearing {a} with {b} should be a problem. Irritatingly, it isn't.",
       "{a} and {b} live next door on the color wheel and actually get along.",
     ],
   },
   "color.boldPair": {
     gist: "the {a.color} and {b.color} play off each other",
-    supportive: ["{a} with {b} is a bold call, and you pull it off.", "{a} and {b} bring out the best in each other."],
+    supportive: [
+      "Wearing {a} with {b} is a bold call, and you pull it off.",
+      "{a} and {b} bring out the best in each other.",
+    ],
     balanced: [
       "{a} and {b} are far enough apart to sharpen each other.",
-      "{a} against {b} reads as deliberate color blocking.",
+      "Setting {a} against {b} reads as deliberate color blocking.",
     ],
-    brutal: ["{a} with {b} is a gamble. The house lost.", "{a} and {b} had every reason to fight, and chose peace."],
+    brutal: [
+      "Wearing {a} with {b} is a gamble. The house lost.",
+      "{a} and {b} had every reason to fight, and chose peace.",
+    ],
   },
   "color.statement": {
     gist: "one strong color carries the whole look",
@@ -193,6 +223,18 @@ export const COLOR_STRENGTH_PHRASES = {
       "{a} did the color work for you. Send a thank-you note.",
     ],
   },
+  "color.patternFocus": {
+    gist: "the design on {a.short} is the one focal point",
+    supportive: [
+      "The design on {a} gives the eye one fun place to land.",
+      "{a} {a:adds} interest without needing more color.",
+    ],
+    balanced: ["The design on {a} is the single focal point.", "{a} {a:adds} interest while the palette stays simple."],
+    brutal: [
+      "{a} {a:is} the only thing talking, so at least we can hear {a:them}.",
+      "One design, on {a}, and no heckling from the rest.",
+    ],
+  },
   "color.echo": {
     gist: "the {a.color} repeats in {a.short} and {b.short}",
     supportive: [
@@ -212,7 +254,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.settled": {
-    gist: "nothing fights for attention",
+    gist: "nothing competes with {a}",
     supportive: ["The colors around {a} sit happily together.", "You've kept the colors easy around {a}."],
     balanced: ["Nothing in the palette competes with {a}.", "The colors hold together around {a}."],
     brutal: ["No color here is attacking {a}. Take the win.", "The colors around {a} have agreed to a ceasefire."],

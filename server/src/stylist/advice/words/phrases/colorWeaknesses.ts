@@ -26,7 +26,10 @@ export const COLOR_WEAKNESS_PHRASES = {
       "Two patterns is a lot to ask of {a} and {b}.",
     ],
     balanced: ["{a} and {b} compete, so neither pattern reads.", "With {a} next to {b}, the eye has nowhere to rest."],
-    brutal: ["{a} plus {b} is an eye test nobody booked.", "{a} and {b} are two radios playing different stations."],
+    brutal: [
+      "Adding {b} to {a} makes an eye test nobody booked.",
+      "{a} and {b} are two radios playing different stations.",
+    ],
   },
   "color.patternAndAccent": {
     gist: "the {b.color} competes with the pattern",
@@ -69,9 +72,12 @@ export const COLOR_WEAKNESS_PHRASES = {
     supportive: ["{a} and {b} are so close that they look like a near match.", "{a} and {b} blur together a little."],
     balanced: [
       "{a} and {b} are too close to contrast and too far apart to match.",
-      "{a} next to {b} reads as a missed match.",
+      "Putting {a} next to {b} reads as a missed match.",
     ],
-    brutal: ["{a} with {b} says you got dressed with the lights off.", "{a} and {b} almost match, like a bad forgery."],
+    brutal: [
+      "Wearing {a} with {b} says you got dressed with the lights off.",
+      "{a} and {b} almost match, like a bad forgery.",
+    ],
   },
   "color.allDark": {
     gist: "everything is dark, so the pieces merge",

@@ -6,21 +6,24 @@ export const COMMENT_PHRASES = {
       "{palette} is lovely: {why}.",
       "You've nailed {palette}: {why}.",
       "{palette} really sings, because {why}.",
+      "You have an eye, and {palette} shows it: {why}.",
     ],
     balanced: [
       "{palette} works: {why}.",
       "{palette} is well judged, because {why}.",
-      "Strong use of {palette}: {why}.",
+      "High marks for {palette}: {why}.",
+      "{palette} is a strength, since {why}.",
     ],
     brutal: [
       "{palette} works, annoyingly: {why}.",
       "I can't fault {palette}: {why}.",
       "{palette} passes with honors: {why}.",
+      "I tried to hate {palette}, but {why}.",
     ],
   },
   "comment.color.sound": {
     supportive: ["{palette} sits nicely: {why}.", "You're on good ground with {palette}: {why}."],
-    balanced: ["{palette} is sound: {why}.", "{palette} holds together, since {why}."],
+    balanced: ["{palette} is sound: {why}.", "{palette} holds up, since {why}."],
     brutal: ["{palette} commits no crimes: {why}.", "{palette} will do: {why}."],
   },
   "comment.color.mixed": {
@@ -30,36 +33,52 @@ export const COMMENT_PHRASES = {
   },
   "comment.color.low": {
     supportive: ["{palette} isn't working for you yet: {why}.", "{palette} needs some help, because {why}."],
-    balanced: ["{palette} doesn't hold together: {why}.", "{palette} costs points, because {why}."],
+    balanced: ["{palette} doesn't work: {why}.", "{palette} costs points, because {why}."],
     brutal: ["{palette} is an incident: {why}.", "{palette} needs an apology: {why}."],
   },
   "comment.fit.high": {
     supportive: [
-      "The shape is a real strength: {why}.",
+      "The fit is a real strength: {why}.",
       "You've got the fit just right: {why}.",
-      "It all sits beautifully: {why}.",
+      "This is cut so well for you: {why}.",
+      "Everything falls into place here: {why}.",
     ],
-    balanced: ["The proportions are strong: {why}.", "The fit is well judged: {why}.", "A clear silhouette: {why}."],
+    balanced: [
+      "Well cut: {why}.",
+      "The fit is well judged: {why}.",
+      "The fit is strong, because {why}.",
+      "A precise fit: {why}.",
+    ],
     brutal: [
       "The fit is good, and I resent it: {why}.",
       "No complaints, sadly: {why}.",
       "Someone has met a mirror: {why}.",
+      "A tailor would find this boring: {why}.",
+      "The fit survives cross-examination: {why}.",
     ],
   },
   "comment.fit.sound": {
-    supportive: ["The shape is working nicely: {why}.", "It sits well: {why}."],
-    balanced: ["The fit is sound: {why}.", "The proportions hold: {why}."],
-    brutal: ["The fit is decent, so don't gloat: {why}.", "It passes inspection: {why}."],
+    supportive: [
+      "The fit is working nicely: {why}.",
+      "It's a good, comfortable fit: {why}.",
+      "You're in a good place with the fit: {why}.",
+    ],
+    balanced: ["The fit is sound: {why}.", "A reliable fit: {why}.", "The fit works, since {why}."],
+    brutal: [
+      "The fit is decent, so don't gloat: {why}.",
+      "It passes inspection: {why}.",
+      "The fit is free to go: {why}.",
+    ],
   },
   "comment.fit.mixed": {
-    supportive: ["The shape is close, but {why}.", "A small change would help here, because {why}."],
-    balanced: ["The fit is middling: {why}.", "The proportions are passable, but {why}."],
+    supportive: ["The fit is close, but {why}.", "A small change would help here, because {why}."],
+    balanced: ["The fit is middling: {why}.", "The fit is passable, but {why}."],
     brutal: ["The fit is a rough draft: {why}.", "It's on, at least, but {why}."],
   },
   "comment.fit.low": {
-    supportive: ["The shape needs the most love here: {why}.", "The fit isn't helping you yet, because {why}."],
-    balanced: ["The proportions are off: {why}.", "The fit costs points: {why}."],
-    brutal: ["The silhouette has left no forwarding address: {why}.", "The fit has given up: {why}."],
+    supportive: ["The fit needs some love: {why}.", "The fit isn't helping you yet, because {why}."],
+    balanced: ["The fit is off: {why}.", "The fit costs points: {why}."],
+    brutal: ["The fit has left no forwarding address: {why}.", "The fit has given up: {why}."],
   },
   "comment.occasion.high": {
     supportive: [
@@ -92,27 +111,51 @@ export const COMMENT_PHRASES = {
     supportive: [
       "This one isn't the best match for {event}: {why}.",
       "I'd pick something else for {event}, because {why}.",
+      "It's a stretch for {event}, since {why}.",
     ],
-    balanced: ["Wrong for {event}: {why}.", "This misses the brief for {event}: {why}."],
-    brutal: ["For {event}? No: {why}.", "Denied for {event}: {why}."],
+    balanced: [
+      "Wrong for {event}: {why}.",
+      "This misses the brief for {event}: {why}.",
+      "Not suited to {event}, because {why}.",
+    ],
+    brutal: ["For {event}, no: {why}.", "Denied for {event}: {why}.", "Application for {event} rejected: {why}."],
   },
   "comment.accessories.high": {
     supportive: [
       "Your finishing touches are lovely: {why}.",
       "The details really make it: {why}.",
       "You finished this beautifully: {why}.",
+      "The little things are a treat: {why}.",
     ],
-    balanced: ["Well finished: {why}.", "The details add to the look: {why}.", "The finishing is strong: {why}."],
+    balanced: [
+      "Well finished: {why}.",
+      "The details add to the look: {why}.",
+      "The finishing is strong: {why}.",
+      "Good supporting pieces: {why}.",
+    ],
     brutal: [
       "The details are suspiciously good: {why}.",
       "You finished the job, for once: {why}.",
       "Fine, the extras earn their keep: {why}.",
+      "The supporting cast can act: {why}.",
     ],
   },
   "comment.accessories.sound": {
-    supportive: ["The details are doing their bit: {why}.", "It's nicely finished: {why}."],
-    balanced: ["The finishing is sound: {why}.", "The details do their job: {why}."],
-    brutal: ["The details show up for work: {why}.", "Adequately finished: {why}."],
+    supportive: [
+      "The details are doing their bit: {why}.",
+      "It's nicely finished: {why}.",
+      "The little things help: {why}.",
+    ],
+    balanced: [
+      "The finishing is sound: {why}.",
+      "The details do their job: {why}.",
+      "The supporting pieces are in order: {why}.",
+    ],
+    brutal: [
+      "The details show up for work: {why}.",
+      "Adequately finished: {why}.",
+      "The supporting cast knows its lines: {why}.",
+    ],
   },
   "comment.accessories.mixed": {
     supportive: ["The details could do more for you: {why}.", "There's an easy win here, because {why}."],

@@ -151,6 +151,18 @@ export const FIT_STRENGTH_PHRASES = {
       "{a} {a:is} doing the structural engineering here, and passing inspection.",
     ],
   },
+  "fit.tailored": {
+    gist: "{a.short} {a:has} clean, tailored lines",
+    supportive: ["The tailoring of {a} looks so clean and assured.", "{a} {a:has} lovely crisp lines."],
+    balanced: [
+      "{a} {a:holds} a clean line through the lapels.",
+      "The tailoring of {a} gives the top half a firm shape.",
+    ],
+    brutal: [
+      "{a} {a:has} actual structure. Most clothes just have hopes.",
+      "The lapels on {a} could open an envelope.",
+    ],
+  },
   "fit.oneLine": {
     gist: "{a.short} {a:makes} one unbroken line",
     supportive: [
@@ -192,6 +204,21 @@ export const FIT_STRENGTH_PHRASES = {
     ],
     balanced: ["{a} {a:is} roomy but still {a:holds} a shape.", "The relaxed cut of {a} reads as a choice."],
     brutal: ["{a} {a:is} loose, and it even looks deliberate.", "{a} {a:slouches} like a professional."],
+  },
+  "fit.trueToSize": {
+    gist: "{a.short} {a:has} just enough ease",
+    supportive: [
+      "{a} {a:has} just the right amount of room: easy, and still neat.",
+      "{a} {a:looks} comfortable without losing any shape.",
+    ],
+    balanced: [
+      "{a} {a:is} cut with enough ease to hang straight, and no more.",
+      "{a} neither {a:clings} nor {a:sags}.",
+    ],
+    brutal: [
+      "{a} {a:is} the correct size. A low bar, often missed.",
+      "{a} neither {a:clings} nor {a:billows}. Goldilocks would sign off.",
+    ],
   },
   "fit.softOverFirm": {
     gist: "{b.short} hold a clean line under {a.short}",
@@ -256,13 +283,19 @@ export const FIT_STRENGTH_PHRASES = {
       "The hem of {a} landed in the right place. No notes.",
     ],
   },
+  "fit.trueToType": {
+    gist: "{a.short} {a:has} {trait}",
+    supportive: ["{a} {a:has} {trait}, and it looks really good.", "There's {trait} to {a} that works so well."],
+    balanced: ["{a} {a:has} {trait}, as {a:it} should.", "The cut gives {a} {trait}."],
+    brutal: [
+      "{a} {a:has} {trait}. That was the job, and it got done.",
+      "{a} promised {trait} and, unusually, delivered.",
+    ],
+  },
   "fit.inProportion": {
     gist: "{a.short} {a:sits} in good proportion",
     supportive: ["{a} {a:sits} nicely, with easy proportions.", "You've got the proportions of {a} working for you."],
     balanced: ["{a} {a:is} in proportion, with a clean outline.", "The lengths and widths of {a} are well matched."],
-    brutal: [
-      "{a} {a:is} the right size. A low bar, often missed.",
-      "{a} {a:fits}. The fitting room was not visited in vain.",
-    ],
+    brutal: ["{a} {a:hangs} the way the maker hoped.", "{a} {a:fits}. The fitting room was not visited in vain."],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -79,7 +79,7 @@ export const FIT_WEAKNESS_PHRASES = {
   "fit.longOnLong": {
     gist: "long over long weighs it down",
     supportive: [
-      "{a} over {b.short} is a lot of length all at once.",
+      "Wearing {a} over {b.short} is a lot of length all at once.",
       "With {a} and {b.short} both long, the look feels a little heavy.",
     ],
     balanced: [
@@ -136,7 +136,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
     balanced: [
       "The proportions of {a} and {b.short} don't line up.",
-      "{a} over {b.short} leaves the outline unclear.",
+      "Layering {a} over {b.short} leaves the outline unclear.",
       "{a} {a:sits} on top of {b.short} without making a shape.",
     ],
     brutal: [

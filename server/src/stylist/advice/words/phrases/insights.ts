@@ -4,23 +4,29 @@ export const INSIGHT_PHRASES = {
   "silhouette.narrow": {
     supportive: [
       "The outline of {a.short} is fuller on top and tapers down. A straighter cut below would give you a softer, more even line to play with.",
+      "{a.short} {a:narrows} toward the floor, which means that roomy layers on top will always balance well.",
     ],
     balanced: [
       "The outline of {a.short} is a V: wide above, narrow at the knee. A straight cut below would turn it into a column.",
+      "{a.short} {a:tapers} toward the floor, so the outline can take more volume on top.",
     ],
     brutal: [
       "The outline of {a.short} is an ice cream cone: wide above, narrow below. Go straighter below if you'd like a second shape.",
+      "{a.short} {a:tapers} like a carrot. Useful: it means you can pile volume on top.",
     ],
   },
   "silhouette.straight": {
     supportive: [
       "The outline of {a.short} runs straight, like a column. It's a calm shape that would love one wider or cropped piece now and then.",
+      "{a.short} {a:keeps} about the same width all the way down. A long open layer would suit that straight line.",
     ],
     balanced: [
       "The outline of {a.short} is a column, about even from top to knee. One wide or cropped piece would add contrast.",
+      "{a.short} {a:holds} one width from top to knee. A long open layer would extend that line.",
     ],
     brutal: [
       "The outline of {a.short} is a column. Dependable, like most columns. One wide or cropped piece would give it a plot.",
+      "{a.short} {a:goes} straight down, like an elevator. A long open layer would ride along nicely.",
     ],
   },
   "silhouette.wide": {
@@ -75,28 +81,43 @@ export const INSIGHT_PHRASES = {
   "silhouette.framed": {
     supportive: [
       "{a.short} {a:draws} the outline here. Worn open, {a:it} {a:gives} you two long lines; closed, one calm block.",
+      "The outline follows {a.short}. A slim, quiet layer underneath will always let that shape show.",
     ],
-    balanced: ["{a.short} {a:sets} the outline: two vertical lines when open, one block when closed."],
-    brutal: ["{a.short} {a:is} the silhouette; the rest are tenants. Open gives two long lines, closed gives a block."],
+    balanced: [
+      "{a.short} {a:sets} the outline: two vertical lines when open, one block when closed.",
+      "{a.short} {a:decides} the outline, so keep what goes under {a:them} close and flat.",
+    ],
+    brutal: [
+      "{a.short} {a:is} the silhouette; the rest are tenants. Open gives two long lines, closed gives a block.",
+      "{a.short} {a:runs} the outline. Anything bulky underneath counts as a coup.",
+    ],
   },
   "silhouette.twoBlocks": {
-    supportive: ["{a.short} and {b.short} make two blocks. The higher they meet, the longer the lower line will look."],
+    supportive: [
+      "{a.short} and {b.short} make two blocks. The higher they meet, the longer the lower line will look.",
+      "The shape here comes from where {a.short} {a:meets} {b.short}. Keeping one of them neat lets the other be roomy.",
+    ],
     balanced: [
       "{a.short} and {b.short} form two blocks, and the point where they meet sets the proportions. Aim for a third of the way down.",
+      "{a.short} and {b.short} share the outline. Give volume to one of them at a time.",
     ],
     brutal: [
       "{a.short} and {b.short} are two blocks, and the border decides everything. Draw it a third of the way down.",
+      "{a.short} and {b.short} split the outline. Only one of them gets to be roomy at a time.",
     ],
   },
   "silhouette.onePiece": {
     supportive: [
       "{a.short} {a:draws} one unbroken line. A short layer on top would divide it into thirds whenever you want a change.",
+      "With {a.short}, the hem sets the whole shape. Layers that end well above it, or right at it, will look best.",
     ],
     balanced: [
       "{a.short} {a:makes} one continuous shape. A cropped layer would split it into thirds; a long one would frame it.",
+      "The hem of {a.short} is the only break in the outline. End any layer well above it or level with it.",
     ],
     brutal: [
       "{a.short} {a:is} the entire silhouette. Add a cropped layer or a long one; anything between just blurs it.",
+      "{a.short} {a:has} one horizontal line, the hem. Any layer you add should end nowhere near it, or exactly on it.",
     ],
   },
   "silhouette.partial": {
@@ -105,6 +126,15 @@ export const INSIGHT_PHRASES = {
     ],
     balanced: ["{a.short} {a:sets} the visible shape. The full outline needs a full-length photo taken straight on."],
     brutal: ["{a.short} {a:is} all the silhouette I was given. Send a full-length photo, straight on, for the rest."],
+  },
+  "silhouette.unclear": {
+    supportive: [
+      "I couldn't trace the full outline around {a.short} in this pose. Standing straight on, against a plain wall, would show it best.",
+    ],
+    balanced: [
+      "The outline around {a.short} can't be measured in this pose. A photo standing straight on would show it.",
+    ],
+    brutal: ["The outline around {a.short} is evading me. Stand straight on, by a plain wall, and I'll have opinions."],
   },
   "silhouette.traditional": {
     supportive: [
@@ -137,25 +167,25 @@ export const INSIGHT_PHRASES = {
   },
   "alternative.instead": {
     supportive: [
-      "For {event}, {item} would be a lovely change from {a.short}.",
-      "You could also try {item} in place of {a.short}.",
-      "Another option instead of {a.short}: {item}.",
+      "For {event}, {item} would be a lovely change from {a}.",
+      "You could also try {item} in place of {a}.",
+      "Another option instead of {a}: {item}.",
     ],
     balanced: [
-      "{item} would do the job of {a.short} for {event}.",
-      "In place of {a.short}, consider {item}.",
-      "For {event}, {item} could replace {a.short}.",
+      "{item} would do the job of {a} for {event}.",
+      "In place of {a}, consider {item}.",
+      "For {event}, {item} could replace {a}.",
     ],
     brutal: [
-      "If {a.short} ever {a:quits}, hire {item}.",
-      "Next in line after {a.short}: {item}.",
-      "{item} would like to apply for the position held by {a.short}.",
+      "If {a} ever {a:quits}, hire {item}.",
+      "Next in line after {a}: {item}.",
+      "{item} would like to apply for the position held by {a}.",
     ],
   },
   "alternative.own": {
     supportive: ["{item} would be a lovely thing to have for {event}.", "Keep an eye out for {item} for next time."],
     balanced: ["For {event}, {item} would be a useful piece to own.", "Build the next version around {item}."],
-    brutal: ["For next time, own {item}. Future you says thanks.", "{item} would make {event} much less of a crisis."],
+    brutal: ["For next time, own {item}. Future you says thanks.", "{item} would be worth the closet space."],
   },
   "alternative.add": {
     supportive: ["{item} would be beautiful with {b}.", "Keep an eye out for {item} to wear with {b}."],

@@ -2,7 +2,7 @@ import type { FindingPhrase } from "../phrase";
 
 export const OCCASION_STRENGTH_PHRASES = {
   "occasion.traditional": {
-    gist: "{a.short} {a:carries} the right sense of occasion",
+    gist: "{a} {a:is} complete in {a:its} own right",
     supportive: ["{a} {a:is} a wonderful choice for {event}.", "{a} {a:brings} just the right sense of occasion."],
     balanced: [
       "{a} {a:is} complete dress in {a:its} own right, and {a:suits} {event}.",
@@ -86,16 +86,16 @@ export const OCCASION_STRENGTH_PHRASES = {
     ],
   },
   "occasion.sets.party": {
-    gist: "{a.short} {a:has} real evening energy",
+    gist: "{a.short} {a:has} real party energy",
     supportive: [
       "{a} {a:is} ready for a great night.",
       "{a} {a:brings} exactly the right party spirit.",
       "You'll feel like celebrating in {a}.",
     ],
     balanced: [
-      "{a} {a:moves} this from day to night.",
+      "{a} {a:lifts} this out of the everyday.",
       "{a} {a:has} enough presence for a party.",
-      "{a} {a:sets} an evening tone.",
+      "{a} {a:sets} a festive tone.",
     ],
     brutal: [
       "{a} {a:is} not leaving before midnight.",
@@ -155,7 +155,7 @@ export const OCCASION_STRENGTH_PHRASES = {
     gist: "it reads as {code}, the right level",
     supportive: [
       "{a} {a:comes} across as {code}, which is just what {event} wants.",
-      "You've landed on {code} with {a}, a lovely level for {event}.",
+      "With {a}, the mood is {code}, which is lovely for {event}.",
     ],
     balanced: [
       "{a} {a:reads} as {code}, the right level for {event}.",
@@ -164,7 +164,7 @@ export const OCCASION_STRENGTH_PHRASES = {
     brutal: ["{a} {a:says} {code}, and so does {event}. A rare agreement.", "{a}: {code}, as ordered."],
   },
   "occasion.belongs": {
-    gist: "{a.short} {a:is} pitched at the right level",
+    gist: "{a.short} {a:strikes} the right note",
     supportive: ["{a} {a:feels} right at home for {event}.", "You've pitched {a} nicely for {event}."],
     balanced: ["{a} {a:is} at the right level for {event}.", "{a} {a:suits} {event} without strain."],
     brutal: ["{a} at {event} will raise no eyebrows.", "{a} turned up to the right event. Well done."],

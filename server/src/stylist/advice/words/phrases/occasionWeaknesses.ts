@@ -196,14 +196,14 @@ export const OCCASION_WEAKNESS_PHRASES = {
       "{a} {a:feels} a little too relaxed for {event}.",
       "{event} asks for a bit more polish than {a} {a:brings}.",
     ],
-    balanced: ["{a} {a:sits} below the level of {event}.", "{a} {a:reads} as daywear, and {event} asks for more."],
+    balanced: ["{a} {a:sits} below the level of {event}.", "{a} {a:reads} as {code}, and {event} asks for more."],
     brutal: [
       "{a} got the invitation to {event} and skimmed it.",
       "{a} {a:is} giving {event} about half the effort it asked for.",
     ],
   },
   "occasion.overdressed": {
-    gist: "it reads as {code}, which is more than it needs",
+    gist: "it reads as {code}, dressier than the day needs",
     supportive: ["{a} {a:is} more dressed up than {event} needs.", "{a} might feel like a lot for {event}."],
     balanced: ["{a} {a:sits} above the level of {event}.", "{a} {a:is} too dressed up to be easy on {event}."],
     brutal: ["{a} {a:is} wildly overqualified for {event}.", "{a} {a:has} much bigger plans than {event}."],

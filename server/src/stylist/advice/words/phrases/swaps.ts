@@ -86,41 +86,44 @@ export const SWAP_PHRASES = {
   },
   "swap.watch": {
     supportive: [
-      "A watch or a simple bracelet would finish {a.short} nicely.",
-      "Slip on a watch or a bracelet to give {a.short} a little polish.",
+      "A {metal} watch or bracelet would finish {a.short} nicely.",
+      "Slip on a {metal} watch or bracelet to give {a.short} a little polish.",
     ],
-    balanced: ["Add a watch or one bracelet to finish {a.short}.", "Give {a.short} one metal detail, such as a watch."],
+    balanced: [
+      "Add a {metal} watch or bracelet to finish {a.short}.",
+      "Give {a.short} one {metal} detail, such as a watch.",
+    ],
     brutal: [
-      "Add a watch, so {a.short} {a:looks} like {a:it} {a:has} somewhere to be.",
-      "One watch or bracelet. {a.short} can't do this alone.",
+      "Add a {metal} watch, so {a.short} {a:looks} like {a:it} {a:has} somewhere to be.",
+      "One {metal} watch or bracelet. {a.short} can't do this alone.",
     ],
   },
   "swap.chain": {
     supportive: [
-      "A simple chain would look lovely with {a.short}.",
-      "Try a fine chain or pendant at the neckline of {a.short}.",
+      "A simple {metal} chain would look lovely with {a.short}.",
+      "Try a fine {metal} chain or pendant at the neckline of {a.short}.",
     ],
     balanced: [
-      "Add a simple chain at the neckline of {a.short}.",
-      "Give {a.short} a focal point with one chain or pendant.",
+      "Add a simple {metal} chain at the neckline of {a.short}.",
+      "Give {a.short} a focal point with one {metal} chain or pendant.",
     ],
     brutal: [
-      "Hang a chain on {a.short}. Give people something to look at.",
-      "Add one chain to {a.short}. One. This isn't a heist.",
+      "Hang a {metal} chain on {a.short}. Give people something to look at.",
+      "Add one {metal} chain to {a.short}. One. This isn't a heist.",
     ],
   },
   "swap.oneFocus": {
     supportive: [
-      "Choose one standout accessory to go with {a.short}, and keep the others simple.",
-      "Pick one piece you love to wear with {a.short}, and let it be the star.",
+      "One standout accessory in {finish} would look lovely with {a}.",
+      "Try a single piece in {finish} with {a}, and let it be the star.",
     ],
     balanced: [
-      "Choose one stronger accessory for {a.short} and keep the rest quiet.",
-      "Give {a.short} one accessory with real color or shine.",
+      "Set one accessory in {finish} against {a}, and keep the rest quiet.",
+      "Give {a} one clear focal point in {finish}.",
     ],
     brutal: [
-      "Get {a.short} one accessory with an opinion.",
-      "Pick one accessory worthy of {a.short}. The rest are extras.",
+      "Get {a} one accessory with an opinion. Try {finish}.",
+      "One good thing in {finish} next to {a}. That's the whole assignment.",
     ],
   },
   "swap.shoesOn": {

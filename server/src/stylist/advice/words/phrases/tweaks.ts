@@ -207,18 +207,112 @@ export const TWEAK_PHRASES = {
       "If there's a wrinkle in {a.short}, steam it. It won't \"fall out on the way.\"",
     ],
   },
-  "now.settle": {
+  "now.daylight": {
+    supportive: ["Take {a} to a window for a second; daylight catches marks that a bedroom lamp misses."],
+    balanced: ["Check {a} by a window, since indoor light hides marks."],
+    brutal: ["Inspect {a} in daylight. Your lamp has been covering for {a:them}."],
+  },
+  "now.foldSleeves": {
     supportive: [
-      "Give {a.short} a little tug so that the seams sit straight.",
-      "Smooth {a.short} down and straighten the seams just before you go.",
+      "If the sleeves of {a.short} are short, fold each up once for a sharper shape.",
+      "If {a.short} {a:has} short sleeves, one small turn on each looks really good.",
     ],
     balanced: [
-      "Straighten the seams of {a.short} so that {a:it} {a:hangs} evenly.",
-      "Settle {a.short} so that the seams and hem sit level.",
+      "If the sleeves of {a.short} are short and loose, fold them once.",
+      "If {a.short} {a:has} short sleeves, turn each up an inch to sharpen the line.",
     ],
     brutal: [
-      "Straighten {a.short}. Gravity can't do everything.",
-      "Tug {a.short} until the seams point where the maker intended.",
+      "If {a.short} {a:has} short sleeves, fold them once. Now it's styling.",
+      "If the sleeves of {a.short} are flapping, fold them. It's a tee, not a flag.",
+    ],
+  },
+  "now.hood": {
+    supportive: [
+      "Lay the hood of {a.short} out flat, and it will frame everything nicely.",
+      "Even out the hood of {a.short}, so that it sits neatly at the back.",
+    ],
+    balanced: [
+      "Spread the hood of {a.short} flat, and even out any cords.",
+      "Set the hood of {a.short} so that it lies flat and centered.",
+    ],
+    brutal: [
+      "Flatten the hood of {a.short}. It's not storage.",
+      "If {a.short} {a:has} cords, make them the same length. People can't look away.",
+    ],
+  },
+  "now.openCollar": {
+    supportive: [
+      "If {a.short} {a:is} buttoned to the top, undo one for an easier feel.",
+      "If the collar of {a.short} is done up, let it fall open a little.",
+    ],
+    balanced: [
+      "If {a.short} {a:is} fully buttoned, open the top one.",
+      "If the collar of {a.short} is closed, open it by one button.",
+    ],
+    brutal: [
+      "If {a.short} {a:is} buttoned to the top, undo one. Nobody is being sworn in.",
+      "If the collar of {a.short} is done up, release one button. Just the one.",
+    ],
+  },
+  "now.neatCollar": {
+    supportive: [
+      "Smooth the collar of {a.short} so that both points lie the same way.",
+      "If {a.short} {a:has} more than one button open, close one for extra polish.",
+    ],
+    balanced: [
+      "Press the collar points of {a.short} flat and even.",
+      "If {a.short} {a:is} open past the first button, close one more.",
+    ],
+    brutal: [
+      "Make both collar points of {a.short} agree on a direction.",
+      "If {a.short} {a:has} two buttons open, that's one too many for {event}.",
+    ],
+  },
+  "now.checkCoat": {
+    supportive: [
+      "Slip {a.short} off as you arrive, so the rest gets its moment.",
+      "Hand {a.short} in at the door, and you'll look that much more dressed up.",
+    ],
+    balanced: [
+      "Take {a.short} off at the door; indoors {a:it} {a:reads} as street wear.",
+      "Check {a.short} on arrival, so that what's under {a:them} leads.",
+    ],
+    brutal: [
+      "Surrender {a.short} at the door, or look like you're leaving all night.",
+      "{a.short} {a:goes} to the coat check. That's what it's for.",
+    ],
+  },
+  "now.shades": {
+    supportive: ["If {a.short} are just for the sun, put them away before you walk in."],
+    balanced: ["If {a.short} aren't needed indoors, put them away at the door."],
+    brutal: ["If {a.short} are just for show, pocket them at the door. You're not security."],
+  },
+  "now.pockets": {
+    supportive: [
+      "If the pockets of {a.short} are full, empty them and the line will smooth right out.",
+      "If your phone lives in {a.short}, carry it for a cleaner shape.",
+    ],
+    balanced: [
+      "If the pockets of {a.short} are loaded, empty them for a flat line.",
+      "If there are keys or a phone in {a.short}, move them so the cloth lies flat.",
+    ],
+    brutal: [
+      "If the pockets of {a.short} are full, unload. A phone is not a design feature.",
+      "If there's a wallet in {a.short}, everyone knows its exact dimensions. Move it.",
+    ],
+  },
+  "now.clasp": {
+    supportive: [
+      "Turn the clasp of {a.short} to the back, so the nicest part sits in the middle.",
+      "If {a.short} {a:adjusts}, set the length so that {a:it} {a:clears} the neckline.",
+    ],
+    balanced: [
+      "Center {a.short}, with the clasp at the back.",
+      "If {a.short} {a:adjusts}, set {a:them} clearly above or below the neckline.",
+    ],
+    brutal: [
+      "The clasp of {a.short} goes at the back. It will try to escape.",
+      "If {a.short} {a:is} hiding in the neckline, fish {a:them} out.",
     ],
   },
   "now.drape": {

@@ -118,7 +118,7 @@ export const VERDICT_PHRASES = {
       "{a} will arrive in better shape than your luggage.",
       "{a} {a:deserves} an upgrade. You won't get one.",
       "{a}: proof that airports don't require pajamas.",
-      "{a} {a:is} the only thing on this trip running on time.",
+      "Only {a} will be running on time today.",
     ],
   },
   "verdict.good.party": {
@@ -132,7 +132,7 @@ export const VERDICT_PHRASES = {
       "{a} {a:has} the presence for a party.",
       "Party-ready, led by {a}.",
       "{a} will hold {a:its} own in a crowded room.",
-      "A strong evening look, built on {a}.",
+      "A strong party look, built on {a}.",
     ],
     brutal: [
       "{a} may be more fun than the party.",
@@ -163,7 +163,7 @@ export const VERDICT_PHRASES = {
   },
   "verdict.split": {
     supportive: [
-      "{a} {a:gets} you close to {event}; {b} {b:is} the one thing to rethink.",
+      "{a} {a:gets} you close to {event}; just rethink {b}.",
       "{a} {a:is} spot on, and a swap for {b} would seal it.",
       "So close: {a} {a:works}, and {b} could follow.",
     ],
@@ -183,7 +183,7 @@ export const VERDICT_PHRASES = {
       "There's a good look here, though {a} {a:isn't} quite right for {event}.",
       "Nearly there for {event}, once you rethink {a}.",
       "A small change to {a} and you're ready for {event}.",
-      "You're close, and {a} {a:is} the thing to tweak for {event}.",
+      "You're close for {event}; just take another look at {a}.",
     ],
     balanced: [
       "A fair outfit, but {a} {a:is} off for {event}.",
@@ -192,7 +192,7 @@ export const VERDICT_PHRASES = {
       "Wearable for {event}, though {a} {a:works} against it.",
     ],
     brutal: [
-      "Nice outfit. {a} just {a:hasn't} heard about {event}.",
+      "Nice try. {a} just {a:hasn't} heard about {event}.",
       "{a} at {event}: legal, but people will talk.",
       "You could wear {a} for {event}. You could do a lot of things.",
       "{a} {a:is} only loosely following the plan for {event}.",

@@ -10,11 +10,10 @@ import {
 import type { Observation } from "../observation";
 import { findStrengths, findWeaknesses } from "./findings/find";
 import { MISMATCH, TELLING, type Finding } from "./findings/rule";
-import type { Garment } from "./look/garment";
+import { isOffLimits, type Garment } from "./look/garment";
 import { mainPieces, readLook, type Look } from "./look/look";
 import { garmentsIn, type Line } from "./words/line";
 import { say } from "./words/speaker";
-import { CATEGORY_WORDS } from "./words/terms";
 
 type Side = { letter: string; look: Look };
 
@@ -32,7 +31,7 @@ function bestLead(side: Side, other: Side, atLeast: number): Category | undefine
 function piecesBehind(look: Look, category: Category, findings: Finding[]): Garment[] {
   const finding = findings.find((candidate) => candidate.category === category && candidate.weight >= TELLING);
   if (category === "accessories") {
-    const worn = [look.shoes ?? [], look.extras].flat().filter(({ kind }) => kind !== "hat" && kind !== "scarf");
+    const worn = [look.shoes ?? [], look.extras].flat().filter((piece) => !isOffLimits(piece));
     if (worn.length > 0) return worn.slice(0, 2);
   }
   return finding && category === "occasion" ? garmentsIn(finding.cast).slice(0, 2) : mainPieces(look);
@@ -61,7 +60,7 @@ function reasons(first: Side, second: Side, isTie: boolean): Line[] {
   const lines: (Line | false | undefined)[] = [
     { id: isTie ? "compare.tie" : "compare.win", cast: letters },
     decider ? edge(first, second, decider) : level,
-    reply && { id: "compare.reply", cast: { ...letters, part: CATEGORY_WORDS[reply] } },
+    reply && { id: "compare.reply", cast: { ...letters, part: reply } },
     [first, second].every(({ look }) => look.scores.occasion < MISMATCH) && { id: "compare.neither", cast: {} },
   ];
   return lines.flatMap((line) => line || []);

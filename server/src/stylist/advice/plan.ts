@@ -1,9 +1,9 @@
 import { totalScore } from "@outfit-rating/contract";
 import { consolations } from "./findings/consolations";
 import { findStrengths, findWeaknesses } from "./findings/find";
-import { EXCELLENT, TELLING, type Finding, type Weakness } from "./findings/rule";
+import { EXCELLENT, POOR, TELLING, type Finding, type Weakness } from "./findings/rule";
+import { addAccessory } from "./fixes/additions";
 import type { Fix } from "./fixes/fix";
-import { addAccessory } from "./fixes/swaps";
 import { tweaksFor } from "./fixes/tweaks";
 import { overlaps, type Garment } from "./look/garment";
 import type { Look } from "./look/look";
@@ -21,8 +21,11 @@ export type Plan = {
   suggestions: Fix[];
 };
 
-const POOR = 50;
-const GOOD = 72;
+const mostStrengths = (total: number): number => (total >= 80 ? 4 : total >= POOR ? 3 : 2);
+const mostWeaknesses = (total: number): number => (total >= EXCELLENT ? 1 : total >= 72 ? 2 : 3);
+
+/** A category's second weakness needs evidence of more than this weight. */
+const SECOND_FAULT = 0.6;
 
 const shareAny = (some: Garment[], others: Garment[]): boolean => some.some((a) => others.some((b) => overlaps(a, b)));
 
@@ -33,13 +36,13 @@ const clashes = (fix: Fix, other: Fix): boolean =>
 function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
   const found = findWeaknesses(look);
   const chosen: AnsweredWeakness[] = [];
-  const limit = total >= EXCELLENT ? 1 : total >= GOOD ? 2 : 3;
+
   for (const weakness of found.filter(({ mild }) => !mild)) {
     const siblings = chosen.filter(({ category }) => category === weakness.category);
     const isRepeat = chosen.some(({ topic }) => topic === weakness.topic);
-    if (isRepeat || siblings.length >= (weakness.weight > TELLING + 0.1 ? 2 : 1)) continue;
+    if (isRepeat || siblings.length >= (weakness.weight > SECOND_FAULT ? 2 : 1)) continue;
     const fix = weakness.fixes.find((candidate) => !chosen.some((other) => clashes(candidate, other.fix)));
-    if (fix && chosen.length < limit) chosen.push({ ...weakness, fix });
+    if (fix && chosen.length < mostWeaknesses(total)) chosen.push({ ...weakness, fix });
   }
   if (chosen.length > 0 || total >= EXCELLENT) return chosen;
   // A total under EXCELLENT has a category under it, and each category has a mild finding for any outfit.
@@ -60,16 +63,15 @@ function chooseStrengths(look: Look, total: number, merits: Finding[], weaknesse
   const isFirst = (finding: Finding): boolean =>
     distinct.find(({ category }) => category === finding.category) === finding;
   const telling = distinct.filter(({ weight }) => weight >= TELLING);
+  // Each category gets a line before any gets two.
   const chosen = [...telling.filter(isFirst), ...telling.filter((finding) => !isFirst(finding))].slice(
     0,
-    total >= 80 ? 4 : total >= POOR ? 3 : 2,
+    mostStrengths(total),
   );
+  const faulted = weaknesses.flatMap(({ cast }) => garmentsIn(cast));
   const reserves = [
     ...distinct.filter((finding) => finding.weight < TELLING && isFirst(finding)),
-    ...consolations(
-      look,
-      weaknesses.flatMap(({ cast }) => garmentsIn(cast)),
-    ),
+    ...consolations(look, faulted),
   ];
   const needed = (total < POOR ? 1 : 2) - chosen.length;
   return [...distinct.filter((finding) => chosen.includes(finding)), ...reserves.slice(0, Math.max(needed, 0))];

@@ -1,12 +1,15 @@
-import { CATEGORIES, totalScore, type Category } from "@outfit-rating/contract";
+import { totalScore } from "@outfit-rating/contract";
 import { findWeaknesses } from "./findings/find";
-import { EXCELLENT, MISMATCH, SOUND_MARK } from "./findings/rule";
+import { EXCELLENT, HIGH_MARK, MISMATCH, POOR, SOUND_MARK } from "./findings/rule";
 import { dressGap, welcomePieces } from "./look/dressCodes";
 import { overlaps, type Garment } from "./look/garment";
 import { mainPieces, type Look } from "./look/look";
 import type { Plan } from "./plan";
 import { garmentsIn, subjectOf, type Line } from "./words/line";
 import type { PhraseId } from "./words/phrasebook";
+
+/** From this occasion mark up, a verdict may celebrate the occasion. */
+const AT_HOME = 64;
 
 function mismatch(look: Look): Line {
   const fault = findWeaknesses(look).find(({ category, mild }) => category === "occasion" && !mild)!;
@@ -25,14 +28,15 @@ export function verdictOn(look: Look, { weaknesses }: Plan): Line {
   if (scores.occasion < MISMATCH) return mismatch(look);
 
   const total = totalScore(scores);
-  const lowest: Category = CATEGORIES.reduce((a, b) => (scores[b] < scores[a] ? b : a));
+  const lowest = Math.min(...Object.values(scores));
   const cast = { a: mainPieces(look) };
-  if (total >= EXCELLENT && scores[lowest] >= SOUND_MARK) return { id: "verdict.excellent", cast };
-  if (total >= 70 && scores[lowest] >= 50 && scores.occasion >= 64) return { id: `verdict.good.${occasion}`, cast };
+  if (total >= EXCELLENT && lowest >= SOUND_MARK) return { id: "verdict.excellent", cast };
+  if (total >= HIGH_MARK && lowest >= POOR && scores.occasion >= AT_HOME)
+    return { id: `verdict.good.${occasion}`, cast };
 
   const fault = weaknesses.find(({ mild }) => !mild);
   if (!fault) return { id: "verdict.sound", cast };
-  if (total < 50) return { id: `verdict.poor.${fault.category}`, cast };
+  if (total < POOR) return { id: `verdict.poor.${fault.category}`, cast };
   if (fault.category !== "occasion") return { id: `verdict.but.${fault.category}`, cast };
 
   const culprits = subjectOf(fault.cast);
@@ -41,7 +45,8 @@ export function verdictOn(look: Look, { weaknesses }: Plan): Line {
       ({ category, cast }) => category === "occasion" && garmentsIn(cast).some((g) => overlaps(g, garment)),
     );
   const hero = welcomePieces(look).find((garment) => clothes.includes(garment) && isClear(garment));
-  return hero && fault.weight === 1
+  const blamesAPiece = fault.weight === 1;
+  return hero && blamesAPiece
     ? { id: "verdict.split", cast: { a: hero, b: culprits[0]! } }
     : { id: "verdict.but.occasion", cast: { a: culprits } };
 }

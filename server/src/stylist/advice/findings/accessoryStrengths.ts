@@ -1,4 +1,5 @@
 import { isAccent, isDark, matches } from "../../colors/harmony";
+import type { NamedColor } from "../../colors/names";
 import type { ExtraKind, PieceKind } from "../../labels";
 import { isKind } from "../look/garment";
 import { extra, lowerPiece, upperPiece, type Look } from "../look/look";
@@ -19,6 +20,13 @@ const worn =
   (look: Look): Cast | undefined => {
     const a = extra(look, ...kinds);
     return a && { a, b: upperPiece(look) };
+  };
+
+const shoesAgainst =
+  (holds: (shoes: NamedColor, above: NamedColor) => boolean): StrengthRule["find"] =>
+  (look) => {
+    const [a, b] = [look.shoes, lowerPiece(look)];
+    return a?.color && b?.color && holds(a.color, b.color) && { a, b };
   };
 
 export const ACCESSORY_STRENGTHS: StrengthRule[] = [
@@ -73,23 +81,13 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     id: "accessories.shoesAnchor",
     topic: "shoes",
     weight: 0.68,
-    find(look) {
-      const b = lowerPiece(look);
-      return (
-        look.shoes?.color && isDark(look.shoes.color) && b?.color && b.color.lightness > 58 && { a: look.shoes, b }
-      );
-    },
+    find: shoesAgainst((shoes, above) => isDark(shoes) && above.lightness > 58),
   },
   {
     id: "accessories.shoesLighten",
     topic: "shoes",
     weight: 0.68,
-    find(look) {
-      const b = lowerPiece(look);
-      return (
-        look.shoes?.color && look.shoes.color.lightness > 68 && b?.color && isDark(b.color) && { a: look.shoes, b }
-      );
-    },
+    find: shoesAgainst((shoes, above) => shoes.lightness > 68 && isDark(above)),
   },
   {
     id: "accessories.rightShoes",

@@ -1,5 +1,6 @@
+import { addAccessory, addBelt, addChain, addFocus, addScarf, addWatch } from "../fixes/additions";
 import { fromCloset, type Fix } from "../fixes/fix";
-import { addAccessory, addBelt, addChain, addFocus, addScarf, addWatch, quieten, replace } from "../fixes/swaps";
+import { quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { isKind, isOffLimits } from "../look/garment";
 import { extra, mainPieces, surelyLacks, type Look } from "../look/look";

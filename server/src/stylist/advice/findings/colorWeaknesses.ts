@@ -1,6 +1,7 @@
 import { hueGap, isAccent, isDark, lightnessGap, matches } from "../../colors/harmony";
+import { addAccent, repeatColor } from "../fixes/additions";
 import { fromCloset } from "../fixes/fix";
-import { addAccent, addContrast, quieten, repeatColor } from "../fixes/swaps";
+import { addContrast, quieten } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { isOffLimits, type Garment, type PlainGarment } from "../look/garment";
 import { mainPieces, sizableClothes, type Look } from "../look/look";

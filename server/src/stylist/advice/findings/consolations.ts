@@ -3,7 +3,7 @@ import { betterOccasion, welcomePieces } from "../look/dressCodes";
 import { isOffLimits, overlaps, type Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";
 import type { Line } from "../words/line";
-import { CATEGORY_WORDS, EVENTS } from "../words/terms";
+import { EVENTS } from "../words/terms";
 
 /** Strengths that praise no category, for an outfit whose marks allow too few. The last two hold for any outfit. */
 export function consolations(look: Look, faulted: Garment[]): Line[] {
@@ -19,7 +19,7 @@ export function consolations(look: Look, faulted: Garment[]): Line[] {
     elsewhere && { id: "keep.elsewhere", cast: { a: mainPieces(look), other: EVENTS[elsewhere] } },
     staple && { id: "keep.staple", cast: { a: staple } },
     { id: "keep.start", cast: { a: look.clothes.find(isClear) ?? look.lead } },
-    { id: "keep.bestPart", cast: { a: look.lead, part: CATEGORY_WORDS[best] } },
+    { id: "keep.bestPart", cast: { a: look.lead, part: best } },
   ];
   return lines.filter((line) => line !== undefined);
 }

@@ -1,6 +1,6 @@
 import { FLAWS, type Flaw } from "../../labels";
+import { addBelt, addLayer } from "../fixes/additions";
 import { fromCloset, type Fix } from "../fixes/fix";
-import { addBelt, addLayer } from "../fixes/swaps";
 import { cuff, fasten, fitTweaks, openLayer, press, pushSleeves, takeOff, tuck } from "../fixes/tweaks";
 import { isKind, type Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";

@@ -1,6 +1,7 @@
 import type { Occasion } from "@outfit-rating/contract";
+import { addAccent, addLayer } from "../fixes/additions";
 import { fromCloset, type Fix } from "../fixes/fix";
-import { addAccent, addLayer, quieten, replace } from "../fixes/swaps";
+import { quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { betterOccasion, dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
 import { isKind, type Garment } from "../look/garment";
@@ -15,16 +16,10 @@ const FAR_OFF = 25;
 /** A piece this many points from taking the blame is still worth a word. */
 const NEAR_MISS = 18;
 
-const rethink = (look: Look, a: Garment[]): Fix =>
-  fromCloset(
-    look.traditional
-      ? `swap.traditional.${dressGap(look) === "over" ? "simpler" : "finer"}`
-      : `swap.rethink.${look.occasion}`,
-    {
-      a,
-    },
-    look.traditional ? [] : a,
-  );
+function rethink(look: Look, a: Garment[]): Fix {
+  if (!look.traditional) return fromCloset(`swap.rethink.${look.occasion}`, { a }, a);
+  return fromCloset(dressGap(look) === "over" ? "swap.traditional.simpler" : "swap.traditional.finer", { a });
+}
 
 /** A named swap for the first of the pieces, unless the whole outfit has to go. */
 const upgrade = (look: Look, a: Garment[]): (Fix | false | undefined)[] => [

@@ -11,6 +11,8 @@ export const HIGH_MARK = 70;
 /** From this total up, a review needs no weakness. */
 export const EXCELLENT = 85;
 
+/** Under this total, one strength is enough. */
+export const POOR = 50;
 /** Under this occasion mark, an outfit is wrong for the occasion. */
 export const MISMATCH = 40;
 /** A finding lighter than this could be said of many outfits, so it is listed only for want of a better. */

@@ -1,12 +1,15 @@
 import { isAccent } from "../../colors/harmony";
 import { nameColor } from "../../colors/names";
 import { PARTNERS, SWATCHES, type SwatchName } from "../../colors/swatches";
+import type { PieceKind } from "../../labels";
 import { isKind, type Garment } from "../look/garment";
 import { DRESSES, SKIRTS } from "../look/kinds";
 import { mayUncover, type Look } from "../look/look";
 import { accentPieces } from "../look/palette";
 import { withArticle } from "../words/grammar";
 import { WARDROBE, type Item, type Rail } from "./wardrobe";
+
+const LESS_COVERING: readonly PieceKind[] = ["tee", "polo", "mididress", "midiskirt"];
 
 export const isNeutralSwatch = (name: SwatchName): boolean => !isAccent(nameColor(SWATCHES[name]));
 
@@ -48,7 +51,7 @@ function railOf({ seen }: Look, garment: Garment): Rail | undefined {
 /** What could be worn in a garment's place, leaving out its own kind where there is a choice. */
 export function standIns(look: Look, garment: Garment): readonly Item[] {
   const rail = railOf(look, garment);
-  const covers = ({ kind }: Item): boolean => mayUncover(look) || (kind !== "tee" && kind !== "polo");
+  const covers = ({ kind }: Item): boolean => mayUncover(look) || !LESS_COVERING.includes(kind);
   const items = rail ? WARDROBE[look.occasion][rail].filter(covers) : [];
   const others = items.filter(({ kind }) => kind !== garment.kind || kind === "dress" || kind === "skirt");
   return others.length > 0 ? others : items;

@@ -1,4 +1,5 @@
-import { ACCESSORY_PHRASES } from "./phrases/accessoryFindings";
+import { ACCESSORY_STRENGTH_PHRASES } from "./phrases/accessoryStrengths";
+import { ACCESSORY_WEAKNESS_PHRASES } from "./phrases/accessoryWeaknesses";
 import { COLOR_STRENGTH_PHRASES } from "./phrases/colorStrengths";
 import { COLOR_WEAKNESS_PHRASES } from "./phrases/colorWeaknesses";
 import { COMMENT_PHRASES } from "./phrases/comments";
@@ -21,7 +22,8 @@ export const FINDING_PHRASES = {
   ...FIT_WEAKNESS_PHRASES,
   ...OCCASION_STRENGTH_PHRASES,
   ...OCCASION_WEAKNESS_PHRASES,
-  ...ACCESSORY_PHRASES,
+  ...ACCESSORY_STRENGTH_PHRASES,
+  ...ACCESSORY_WEAKNESS_PHRASES,
 };
 
 export const PHRASEBOOK = {

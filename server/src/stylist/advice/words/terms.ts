@@ -1,4 +1,4 @@
-import type { Category, Occasion } from "@outfit-rating/contract";
+import type { Occasion } from "@outfit-rating/contract";
 import type { DressCode } from "../../labels";
 import type { Observation } from "../../observation";
 
@@ -21,13 +21,6 @@ export const DRESS_CODE_WORDS: Record<DressCode, string> = {
   athletic: "sportswear",
   lounge: "loungewear",
   "cultural-formal": "occasion wear",
-};
-
-export const CATEGORY_WORDS: Record<Category, string> = {
-  color: "color",
-  fit: "fit",
-  occasion: "dress code",
-  accessories: "finishing",
 };
 
 export const FRAMING_NOTES: Record<Observation["framing"], string | null> = {

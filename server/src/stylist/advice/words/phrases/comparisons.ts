@@ -39,7 +39,7 @@ export const COMPARISON_PHRASES = {
   },
   "compare.edge.occasion": {
     supportive: ["{x}'s {a.name} {a:feels} more at home there than {y}'s {b.name}."],
-    balanced: ["{x}'s {a.name} {a:is} closer to the dress code than {y}'s {b.name}."],
+    balanced: ["{x}'s {a.name} {a:suits} the occasion better than {y}'s {b.name}."],
     brutal: ["{x}'s {a.name} read more of the invitation than {y}'s {b.name} did."],
   },
   "compare.edge.accessories": {
@@ -48,13 +48,13 @@ export const COMPARISON_PHRASES = {
     brutal: ["On details, {x}'s {a.name} {a:outranks} {y}'s {b.name}."],
   },
   "compare.reply": {
-    supportive: ["{y} does have the edge on {part}.", "{y} is ahead on {part}, though."],
-    balanced: ["{y} leads on {part}.", "{y} is stronger on {part}."],
-    brutal: ["{y} takes {part}, for what that's worth.", "{y} gets a ribbon for {part}."],
+    supportive: ["{y} does have the edge on {part}.", "{y} is still ahead on {part}."],
+    balanced: ["{y} is ahead on {part}.", "{y} is stronger on {part}."],
+    brutal: ["{y} leads on {part}, for what that's worth.", "{y} gets a ribbon for {part}."],
   },
   "compare.neither": {
     supportive: ["Neither is quite made for {event}, though, so a third option may be worth a try."],
-    balanced: ["Neither suits {event}, though."],
+    balanced: ["Neither is right for {event}, though."],
     brutal: ["Mind you, neither belongs at {event}."],
   },
 } satisfies Record<string, Phrase>;

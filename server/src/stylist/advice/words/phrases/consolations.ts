@@ -31,8 +31,8 @@ export const CONSOLATION_PHRASES = {
     brutal: ["{a} can be salvaged.", "There's a future for {a}, in different company."],
   },
   "keep.bestPart": {
-    supportive: ["The {part} is the closest to working, so start there with {a}."],
-    balanced: ["Of the four parts, the {part} needs the least work around {a}."],
-    brutal: ["The {part} around {a} is the least of your problems."],
+    supportive: ["Your {part} score is the closest to working, so build on that with {a}."],
+    balanced: ["Of the four scores, {part} needs the least work around {a}."],
+    brutal: ["With {a}, the {part} score is the least of your problems."],
   },
 } satisfies Record<string, Phrase>;

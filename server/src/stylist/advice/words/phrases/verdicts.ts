@@ -180,7 +180,7 @@ export const VERDICT_PHRASES = {
   },
   "verdict.but.occasion": {
     supportive: [
-      "There's a good look here, though {a} {a:isn't} quite right for {event}.",
+      "It's a good look, though {a} {a:isn't} quite right for {event}.",
       "Nearly there for {event}, once you rethink {a}.",
       "A small change to {a} and you're ready for {event}.",
       "You're close for {event}; just take another look at {a}.",

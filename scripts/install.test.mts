@@ -13,6 +13,8 @@ import { VERSION } from "../server/src/version";
 
 vi.setConfig({ testTimeout: 900_000, hookTimeout: 1_800_000 });
 
+const GIT_URL = `git+${pathToFileURL(PACKAGE_ROOT)}`;
+
 const scratch = await mkdtemp(join(tmpdir(), "outfit-rating-install-"));
 const photo = await drawnPhoto();
 
@@ -39,7 +41,7 @@ const run = (cwd, program, ...args) =>
   });
 
 async function npm(cwd, ...args) {
-  const { exitCode, stdout, stderr } = await run(cwd, "npm", ...args);
+  const { exitCode, stdout, stderr } = await run(cwd, "npm", ...args, "--loglevel=error");
   expect(exitCode, stderr).toBe(0);
   return stdout;
 }
@@ -56,8 +58,8 @@ afterAll(async () => {
 });
 
 describe.each([
-  { from: "a tarball, into a project", source: () => tarball, flags: [], bin: "node_modules/.bin" },
-  { from: "a git URL, globally", source: () => `git+${pathToFileURL(PACKAGE_ROOT)}`, flags: ["-g"], bin: "bin" },
+  { from: "a tarball, globally", source: () => tarball, flags: ["-g"], bin: "bin" },
+  { from: "a git URL, into a project", source: () => GIT_URL, flags: [], bin: "node_modules/.bin" },
 ])("installed from $from", ({ source, flags, bin }) => {
   let prefix, home, command;
   const cli = (...args) => run(home, command, ...args);

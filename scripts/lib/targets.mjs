@@ -35,7 +35,7 @@ export async function buildCli() {
   await installPackages();
   const sources = [...COMMON_SOURCES, "server/src", "server/models/weights.json"];
   await buildIfStale({ output: "dist/cli", sources }, async (folder) => {
-    const { build } = await import("esbuild");
+    const { build, stop } = await import("esbuild");
     await build({
       absWorkingDir: ROOT,
       entryPoints: ["server/src/cli/main.ts"],
@@ -50,5 +50,7 @@ export async function buildCli() {
       external: Object.keys(readJson("package.json").dependencies),
       banner: { js: "#!/usr/bin/env node" },
     });
+    // Its helper process would otherwise live as long as the server.
+    await stop();
   });
 }

@@ -4,7 +4,7 @@ import { SWATCHES, type SwatchName } from "../colors/swatches";
 import { describeItem, isNeutralSwatch, partnerOf, rankColors, standIns } from "./fixes/shopping";
 import { POCKET_SQUARE, SILK_SCARF, TRADITIONAL_ADDITIONS, WARDROBE, type Item } from "./fixes/wardrobe";
 import { isKind, type Garment } from "./look/garment";
-import { mainPieces, surelyLacks, type Look } from "./look/look";
+import { surelyLacks, type Look } from "./look/look";
 import { accentPieces, patternedClothes } from "./look/palette";
 import { outerLength, taper, topLength } from "./look/shape";
 import type { Line } from "./words/line";
@@ -18,7 +18,9 @@ export function silhouetteNotes(look: Look): Line[] {
   if (traditional) return [{ id: "silhouette.traditional", cast: { a: lead } }];
   const [shape, hem, layer] = [taper(look), topLength(look), outerLength(look)];
   const notes: (Line | undefined)[] = [
-    shape && top && layer !== "long" ? { id: `silhouette.${shape}`, cast: { a: mainPieces(look) } } : undefined,
+    shape && top && layer !== "long"
+      ? { id: `silhouette.${shape}`, cast: { a: [outer ?? top, bottom ?? []].flat() } }
+      : undefined,
     layer && { id: `silhouette.${layer}Layer`, cast: { a: outer! } },
     hem && !outer ? { id: `silhouette.${hem}Break`, cast: { a: top!, b: bottom! } } : undefined,
   ];

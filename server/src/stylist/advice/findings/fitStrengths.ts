@@ -142,7 +142,6 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     id: "fit.easy",
     topic: "cut",
     weight: 0.7,
-    from: 64,
     find: (look) => isRoomy(look) && { a: look.lead },
   },
   {

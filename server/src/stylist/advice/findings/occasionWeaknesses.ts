@@ -23,7 +23,10 @@ function rethink(look: Look, a: Garment[]): Fix {
 
 /** A named swap for the first of the pieces, unless the whole outfit has to go. */
 const upgrade = (look: Look, a: Garment[]): (Fix | false | undefined)[] => [
-  !look.traditional && look.scores.occasion >= FAR_OFF && replace(look, a.slice(0, 1)),
+  !look.traditional &&
+    look.scores.occasion >= FAR_OFF &&
+    !(a[1] && welcomePieces(look).includes(a[0]!)) &&
+    replace(look, a.slice(0, 1)),
   rethink(look, a),
 ];
 
@@ -59,10 +62,12 @@ const OBJECTIONS: [FindingId, Occasion, Objection][] = [
   ["occasion.short", "formal", "short"],
 ];
 
-/** The worn pieces that do least for the occasion. */
+/** The worn pieces that do least for the occasion. Plain pants go anywhere. */
 function weakLinks(look: Look): Garment[] {
   const welcome = welcomePieces(look);
-  const others = sizableClothes(look).filter((garment) => !welcome.includes(garment));
+  const others = sizableClothes(look).filter(
+    (garment) => !welcome.includes(garment) && !(isKind(garment, "pants") && !garment.pattern),
+  );
   return others.length > 0 && !look.traditional ? others.slice(0, 2) : mainPieces(look);
 }
 
@@ -119,7 +124,8 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     weight: 0.5,
     below: 58,
     find(look) {
-      if (dressGap(look) !== "under") return;
+      const isCodeRight = look.dressCode === "smart-casual" && ["work", "date"].includes(look.occasion);
+      if (dressGap(look) !== "under" || isCodeRight) return;
       const a = look.occasion === "formal" ? mainPieces(look) : weakLinks(look);
       const isClose = look.scores.occasion >= MISMATCH && ["work", "date"].includes(look.occasion);
       return {

@@ -19,7 +19,7 @@ export function addAccent(look: Look): Fix {
 }
 
 export const repeatColor = (garment: Garment): Fix | undefined =>
-  garment.colors.length > 0 ? fromCloset("swap.repeat", { a: garment }) : undefined;
+  garment.colors[0]?.neutral === false ? fromCloset("swap.repeat", { a: garment }) : undefined;
 
 export function addBelt(look: Look): Fix | undefined {
   const { top, bottom, shoes, seen } = look;

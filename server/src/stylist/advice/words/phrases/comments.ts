@@ -40,11 +40,11 @@ export const COMMENT_PHRASES = {
     supportive: [
       "The fit is a real strength: {why}.",
       "You've got the fit just right: {why}.",
-      "This is cut so well for you: {why}.",
+      "This fits you so well: {why}.",
       "Everything falls into place here: {why}.",
     ],
     balanced: [
-      "Well cut: {why}.",
+      "Well fitted: {why}.",
       "The fit is well judged: {why}.",
       "The fit is strong, because {why}.",
       "A precise fit: {why}.",

@@ -267,7 +267,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
     brutal: [
       "{a} and {b.short} negotiated their lengths like adults.",
-      "{a} {a:is} an actual layer, not just weather equipment.",
+      "{a} {a:stops} at exactly the right point on {b.short}. Suspicious.",
       "{a} {a:sits} over {b.short} as if it was planned. Was it?",
     ],
   },

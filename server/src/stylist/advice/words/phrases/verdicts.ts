@@ -200,7 +200,7 @@ export const VERDICT_PHRASES = {
   },
   "verdict.but.color": {
     supportive: [
-      "{a} {a:is} a good start, and calmer colors would finish it.",
+      "{a} {a:is} a good start, and the colors just need tying together.",
       "A little color editing around {a}, and you're there.",
       "Get the colors behind {a}, and this really works.",
     ],
@@ -217,7 +217,7 @@ export const VERDICT_PHRASES = {
   },
   "verdict.but.fit": {
     supportive: [
-      "{a} {a:is} a good idea that just needs more shape.",
+      "{a} just {a:needs} a little more shape.",
       "A small fit tweak, and {a} will really work.",
       "You're one adjustment from loving {a}.",
     ],

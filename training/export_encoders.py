@@ -1,0 +1,97 @@
+"""Writes the two encoders' graphs, with fused attention, and the list of weights that the server downloads."""
+
+import hashlib
+from pathlib import Path
+
+import numpy as np
+from huggingface_hub import hf_hub_download
+from onnx import TensorProto
+
+from common import MODELS, write_json
+from graph import Graph
+
+DINO = {"repository": "facebook/dinov2-small", "revision": "ed25f3a31f01632728cabb09d1542f84ab7b0056"}
+SIGLIP = {"repository": "google/siglip2-base-patch16-224", "revision": "75de2d55ec2d0b4efc50b3e9ad70dba96a7b2fa2"}
+DINO_MEAN, DINO_STD = [0.485, 0.456, 0.406], [0.229, 0.224, 0.225]
+DINO_MIDDLE_LAYER = 9
+
+
+def patch_grid(g: Graph, name: str, size: int, mean: list[float], std: list[float]) -> str:
+    x = g.op("Cast", "pixels", to=TensorProto.FLOAT)
+    x = g.op("Sub", x, g.constant(255 * np.array(mean), np.float32))
+    x = g.op("Transpose", g.op("Div", x, g.constant(255 * np.array(std), np.float32)), perm=[0, 3, 1, 2])
+    return g.op("Conv", x, g.weight(f"{name}.weight"), g.weight(f"{name}.bias"), strides=[size, size])
+
+
+def attend(g: Graph, query: str, key: str, value: str, width: int) -> str:
+    return g.reshape(g.op("MultiHeadAttention", query, key, value, num_heads=width // 64), -1, width)
+
+
+def build_dino(g: Graph) -> None:
+    """One picture of any size in; each patch's middle and last features out."""
+    grid = patch_grid(g, "embeddings.patch_embeddings.projection", 14, DINO_MEAN, DINO_STD)
+    positions = g.op("Transpose", g.weight("embeddings.position_embeddings", [1, 37, 37, 384], 384), perm=[0, 3, 1, 2])
+    grid = g.op("Add", grid, g.op("Resize", positions, "", "", g.op("Shape", grid), mode="cubic"))
+    summary = g.op("Add", *(g.weight(f"embeddings.{name}", [1, 384]) for name in ("cls_token", "position_embeddings")))
+    x = g.op("Concat", summary, g.op("Transpose", g.reshape(grid, 384, -1)), axis=0)
+    kept = []
+    for index in range(12):
+        layer = f"encoder.layer.{index}"
+        y = g.norm(x, f"{layer}.norm1")
+        q, k, v = (
+            g.reshape(g.linear(y, f"{layer}.attention.attention.{part}"), 1, -1, 384)
+            for part in ("query", "key", "value")
+        )
+        y = g.linear(attend(g, q, k, v, 384), f"{layer}.attention.output.dense")
+        x = g.op("Add", x, g.op("Mul", y, g.weight(f"{layer}.layer_scale1.lambda1")))
+        y = g.linear(g.op("Gelu", g.linear(g.norm(x, f"{layer}.norm2"), f"{layer}.mlp.fc1")), f"{layer}.mlp.fc2")
+        x = g.op("Add", x, g.op("Mul", y, g.weight(f"{layer}.layer_scale2.lambda1")))
+        if index + 1 in (DINO_MIDDLE_LAYER, 12):
+            kept.append(g.norm(x, "layernorm"))
+    g.op("Concat", *kept, axis=1, output="tokens")
+    g.save(MODELS / "dinov2.onnx", [1, "height", "width", 3], ["tokens"])
+
+
+def siglip_mlp(g: Graph, x: str, norm: str, mlp: str) -> str:
+    return g.op("Add", x, g.linear(g.op("FastGelu", g.linear(g.norm(x, norm), f"{mlp}.fc1")), f"{mlp}.fc2"))
+
+
+def build_siglip(g: Graph) -> None:
+    """A batch of 224-pixel tiles in; each tile's pooled embedding followed by its 196 patches out."""
+    grid = patch_grid(g, "embeddings.patch_embedding", 16, [0.5] * 3, [0.5] * 3)
+    x = g.op("Transpose", g.reshape(grid, -1, 768, 196), perm=[0, 2, 1])
+    x = g.reshape(g.op("Add", x, g.weight("embeddings.position_embedding.weight")), -1, 768)
+    for index in range(12):
+        layer = f"encoder.layers.{index}"
+        y = g.norm(x, f"{layer}.layer_norm1")
+        q, k, v = (g.reshape(g.linear(y, f"{layer}.self_attn.{part}_proj"), -1, 196, 768) for part in "qkv")
+        x = g.op("Add", x, g.linear(attend(g, q, k, v, 768), f"{layer}.self_attn.out_proj"))
+        x = siglip_mlp(g, x, f"{layer}.layer_norm2", f"{layer}.mlp")
+    x = g.norm(x, "post_layernorm")
+
+    def project(y: str, index: int, length: int) -> str:
+        weight = g.weight("head.attention.in_proj_weight", [768, 768], index * 768 * 768)
+        bias = g.weight("head.attention.in_proj_bias", [768], index * 768)
+        return g.reshape(g.op("Gemm", y, weight, bias, transB=1), -1, length, 768)
+
+    probe_shape = g.op("Concat", g.op("Shape", "pixels", end=1), g.constant([768]), axis=0)
+    probes = g.op("Expand", g.weight("head.probe", [1, 768]), probe_shape)
+    pooled = attend(g, project(probes, 0, 1), project(x, 1, 196), project(x, 2, 196), 768)
+    pooled = siglip_mlp(g, g.linear(pooled, "head.attention.out_proj"), "head.layernorm", "head.mlp")
+    g.op("Concat", g.reshape(pooled, -1, 1, 768), g.reshape(x, -1, 196, 768), axis=1, output="tokens")
+    g.save(MODELS / "siglip2.onnx", ["tiles", 224, 224, 3], ["tokens"])
+
+
+def main() -> None:
+    downloads = []
+    for source, prefix, build in (DINO, "", build_dino), (SIGLIP, "vision_model.", build_siglip):
+        path = Path(hf_hub_download(source["repository"], "model.safetensors", revision=source["revision"]))
+        g = Graph(path, prefix, f"{source['repository'].split('/')[1]}.weights")
+        build(g)
+        digest = hashlib.sha256(np.memmap(path, mode="r", offset=g.offset_in_file, shape=g.size).data).hexdigest()
+        downloads.append({"file": g.local_name, **source, "offset": g.offset_in_file, "size": g.size, "sha256": digest})
+    write_json(MODELS / "weights.json", downloads)
+
+
+if __name__ == "__main__":
+    main()

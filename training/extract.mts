@@ -1,0 +1,68 @@
+// Runs the server's own preprocessing and encoders over the training examples, so that both see the same numbers.
+// Usage: node --import tsx training/extract.ts vocabulary | scenes | looks [SHARD/SHARDS]
+import { existsSync } from "node:fs";
+import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { OCCASIONS, type Box } from "@outfit-rating/contract";
+import { z } from "zod";
+import { normalizePhoto } from "../server/src/photos/normalize";
+import { EXTRA_KINDS, GARMENT_PARTS, PARTS, QUESTIONS } from "../server/src/stylist/labels";
+import { encodeView, VIEW_SIZES, type View } from "../server/src/stylist/perception/encode";
+import { gatherEvidence } from "../server/src/stylist/perception/evidence";
+import { sightWearer } from "../server/src/stylist/perception/figure";
+import { openNetworks } from "../server/src/stylist/perception/networks";
+import { decodePicture } from "../server/src/stylist/perception/picture";
+
+const CACHE = join(import.meta.dirname, "cache");
+const [step = "", shard = "1/1"] = process.argv.slice(2);
+const [shardNumber = 1, shardCount = 1] = shard.split("/").map(Number);
+const threads = shardCount > 1 ? 1 : undefined;
+
+/** Rounds to bfloat16, which halves the cache. */
+const halve = (values: Float32Array): Uint16Array =>
+  new Uint16Array(
+    new Uint32Array(values.buffer, values.byteOffset, values.length).map((bits) => (bits + 0x8000) >>> 16),
+  );
+
+async function examplesOf<Example>(folder: string): Promise<Example[]> {
+  const examples: Example[] = JSON.parse(await readFile(join(CACHE, folder, "index.json"), "utf8"));
+  return examples.filter((_, index) => index % shardCount === shardNumber - 1);
+}
+
+async function extractScenes(): Promise<void> {
+  const run = await openNetworks({ threads }, ["dinov2"]);
+  for (const { name, view, region } of await examplesOf<{ name: string; view: View; region: Box }>("scenes")) {
+    const path = join(CACHE, "scenes", name);
+    if (existsSync(`${path}.${view}.tokens`)) continue;
+    const { picture, tokens } = await encodeView(run, await decodePicture(await readFile(`${path}.jpg`)), region, view);
+    await writeFile(`${path}.${view}.pixels`, picture.data);
+    await writeFile(`${path}.${view}.tokens`, halve(tokens.data));
+  }
+}
+
+async function extractLooks(): Promise<void> {
+  const run = await openNetworks({ threads }, ["dinov2", "parser", "siglip2"]);
+  for (const { name, photo } of await examplesOf<{ name: string; photo: string }>("looks")) {
+    const path = join(CACHE, "looks", name);
+    if (existsSync(`${path}.parts`)) continue;
+    const picture = await decodePicture((await normalizePhoto(await readFile(photo))).jpeg);
+    const evidence = await gatherEvidence(run, picture, (await sightWearer(run, picture)).close);
+    for (const [input, { data }] of Object.entries(evidence)) await writeFile(`${path}.${input}`, halve(data));
+  }
+}
+
+async function writeVocabulary(): Promise<void> {
+  const vocabulary = {
+    parts: PARTS,
+    garmentParts: GARMENT_PARTS,
+    views: VIEW_SIZES,
+    occasions: OCCASIONS,
+    questions: QUESTIONS,
+    extras: EXTRA_KINDS,
+  };
+  await mkdir(CACHE, { recursive: true });
+  await writeFile(join(CACHE, "vocabulary.json"), JSON.stringify(vocabulary));
+}
+
+const STEPS = { vocabulary: writeVocabulary, scenes: extractScenes, looks: extractLooks };
+await STEPS[z.enum(["vocabulary", "scenes", "looks"]).parse(step)]();

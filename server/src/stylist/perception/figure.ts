@@ -25,7 +25,7 @@ function prominence(map: PartMap, cells: number[]): number {
 }
 
 /** Always finds something, however faint: `presence` says whether to believe it. */
-export async function findFigure(run: RunNetwork, photo: Picture, region: Box, view: View): Promise<Figure> {
+async function findFigure(run: RunNetwork, photo: Picture, region: Box, view: View): Promise<Figure> {
   const encoded = await encodeView(run, photo, region, view);
   const { parts } = await run<"parts">("parser", { tokens: encoded.tokens, pixels: encoded.pixels });
   const map = toPartMap(parts, region);
@@ -41,4 +41,4 @@ export async function sightWearer(run: RunNetwork, photo: Picture): Promise<Sigh
   return { wide, close: await findFigure(run, photo, widen(wide.box, 0.16, 0.06), "close") };
 }
 
-export const showsPerson = ({ wide, close }: Sighting): boolean => wide.presence >= 0.3 && close.presence >= 0.5;
+export const showsPerson = ({ wide, close }: Sighting): boolean => Math.min(wide.presence, close.presence) >= 0.5;

@@ -6,8 +6,8 @@ const BRIGHTEST_SHARE = 0.02;
 const LIT = 215;
 const MOST_GAIN = 2;
 /** Blue over red. Daylight stays above the first; a bare bulb reaches the second. */
-const MILD_CAST = 0.88;
-const STRONGEST_CAST = 0.62;
+const MILD_CAST = 0.82;
+const STRONGEST_CAST = 0.66;
 /** A bulb takes this much green for each unit of blue that it takes. */
 const GREEN_LOSS = 0.39;
 
@@ -29,6 +29,8 @@ export function inDaylight([red, green, blue]: Rgb, { highlight, average }: Ligh
   const gain = Math.min(MOST_GAIN, Math.max(1, LIT / Math.max(...highlight, 1)));
   const cast = Math.max(STRONGEST_CAST, highlight[2] / (highlight[0] + 1), average[2] / (average[0] + 1));
   // Eases in, so that a photo near the threshold is not named two ways.
-  const loss = Math.max(0, Math.min(1 - cast, 2 * (MILD_CAST - cast)));
+  const castLoss = Math.max(0, Math.min(1 - cast, 2 * (MILD_CAST - cast)));
+  // The estimate is rough, so a color photographed warm stops at neutral: cream never turns lavender.
+  const loss = blue < red ? Math.min(castLoss, 1 - blue / red) : castLoss;
   return [red * gain, (green * gain) / (1 - GREEN_LOSS * loss), (blue * gain) / (1 - loss)];
 }

@@ -2,13 +2,12 @@ import { quantile } from "simple-statistics";
 import { PhotoRefusal } from "../../photos/refusal";
 import type { Complexion } from "../season/complexion";
 import { showsPerson, sightWearer } from "./figure";
-import { faceCells } from "./head";
+import { findFace } from "./head";
 import { measureLight } from "./light";
 import type { RunNetwork } from "./networks";
-import { boxOf, centerOf } from "./partMap";
+import { boxOf, cellsShowing, centerOf } from "./partMap";
 import { decodePicture } from "./picture";
 import { medianLab, pixelsAt, toLab } from "./pixels";
-import { splitFigure } from "./regions";
 
 const FEWEST_FACE_CELLS = 250;
 const FEWEST_HAIR_CELLS = 80;
@@ -22,8 +21,8 @@ const noFace = (): PhotoRefusal =>
 export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<Complexion> {
   const sighting = await sightWearer(run, await decodePicture(jpeg));
   const { wide, close } = sighting;
-  const regions = splitFigure(close);
-  const face = faceCells(close.map, { ...regions, eyewear: [] });
+  const [uncovered, hair] = [new Set(cellsShowing(close.map, ["face"])), cellsShowing(close.map, ["hair"])];
+  const face = findFace(close)?.filter((cell) => uncovered.has(cell)) ?? [];
   if (!showsPerson(sighting) || face.length < FEWEST_FACE_CELLS) throw noFace();
 
   const [, top, , height] = boxOf(close.map, face);
@@ -31,11 +30,12 @@ export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<
     const depth = (centerOf(close.map, cell)[1] - top) / height;
     return depth >= CHEEKS[0] && depth <= CHEEKS[1];
   });
+  if (cheeks.length === 0) throw noFace();
   const skin = pixelsAt(close, face);
   const lightness = skin.map((pixel) => toLab(pixel)[0]);
   return {
     skin: medianLab(pixelsAt(close, cheeks).map(toLab)),
-    hair: regions.hair.length < FEWEST_HAIR_CELLS ? null : medianLab(pixelsAt(close, regions.hair).map(toLab)),
+    hair: hair.length < FEWEST_HAIR_CELLS ? null : medianLab(pixelsAt(close, hair).map(toLab)),
     skinLightnessRange: [quantile(lightness, 0.1), quantile(lightness, 0.9)],
     clippedShare: skin.filter((pixel) => Math.max(...pixel) >= BLOWN_OUT).length / skin.length,
     highlight: toLab(measureLight(wide.picture).highlight),

@@ -13,8 +13,8 @@ import { chanceOfAny, sureOf, type Chances, type Judgement } from "./judgement";
 export type Worn = { slot: Slot; kind: PieceKind | null };
 
 /** Chosen by cross-validation, so that at least 92% of names are right. */
-const SURE_OF_KIND = 0.7;
-const SURE_OF_WEARING = 0.85;
+const SURE_OF_KIND = 0.67;
+const SURE_OF_WEARING = 0.92;
 
 /** Near kinds, and the name that is still true when the judge cannot choose among them. */
 const FAMILIES: [PieceKind, PieceKind[]][] = [

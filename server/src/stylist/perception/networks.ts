@@ -27,7 +27,8 @@ export async function openNetworks(
   networks: readonly Network[] = NETWORKS,
 ): Promise<RunNetwork> {
   const modelsDir = options.modelsDir || process.env.MODELS_DIR || envPaths("outfit-rating", { suffix: "" }).cache;
-  const threads = options.threads ?? Math.min(availableParallelism(), MOST_THREADS);
+  const threads =
+    options.threads || Number(process.env.STYLIST_THREADS) || Math.min(availableParallelism(), MOST_THREADS);
   for (const weights of WEIGHTS)
     await ensureWeights(weights, modelsDir, process.env.HF_ENDPOINT || "https://huggingface.co");
 

@@ -4,7 +4,7 @@ import { CUTS, FLAWS } from "../labels";
 import type { Observation } from "../observation";
 import { gatherEvidence } from "./evidence";
 import { showsPerson, sightWearer, type Sighting } from "./figure";
-import { locateHead } from "./head";
+import { findFace, headAround, isPortrait } from "./head";
 import { judge, likeliest, sureOf, type Judgement } from "./judgement";
 import { measureLight } from "./light";
 import { isOnePiece } from "./naming";
@@ -12,23 +12,21 @@ import type { RunNetwork } from "./networks";
 import { measureOutline } from "./outline";
 import { decodePicture, type Picture } from "./picture";
 import { describePieces, garmentBelief } from "./pieces";
-import { splitFigure, type Regions } from "./regions";
+import { splitFigure } from "./regions";
 
-const SURE_OF_CUT = 0.6;
-const SURE_OF_FLAW = 0.65;
+/** Low, because a real outfit almost never raises any doubt. */
+const DOUBT_OF_OUTFIT = 0.2;
+const SURE_OF_CUT = 0.65;
+const SURE_OF_FLAW = 0.7;
 const SURE_OF_BARE_FEET = 0.7;
-/** A figure that is more head than this is a portrait. */
-const LARGEST_HEAD_SHARE = 0.45;
 
 const noOutfit = (): PhotoRefusal => new PhotoRefusal("no_outfit", NO_OUTFIT_MESSAGE);
 
-const isPortrait = ({ face, hair, eyewear }: Regions, figureCells: number): boolean =>
-  face.length + hair.length + eyewear.length > figureCells * LARGEST_HEAD_SHARE;
-
 /** Everything that follows the models. */
-export function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement): Observation {
+function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement): Observation {
+  const face = findFace(close);
+  if (judgement.view.none > DOUBT_OF_OUTFIT || (face && isPortrait(close, face))) throw noOutfit();
   const regions = splitFigure(close, garmentBelief(judgement));
-  if (judgement.view.none > 0.5 || isPortrait(regions, close.cells.length)) throw noOutfit();
   const framing = likeliest(judgement.view, ["full", "knee", "upper"]);
   return {
     version: 1,
@@ -42,7 +40,7 @@ export function interpret(photo: Picture, { wide, close }: Sighting, judgement: 
     barefoot: judgement.shoes.barefoot >= SURE_OF_BARE_FEET,
     mayWear: { ...judgement.extras, outer: 1 - judgement.outer.none },
     outline: framing === "full" ? measureOutline(close, regions, photo) : null,
-    headBox: locateHead(close.map, regions),
+    headBox: face ? headAround(close, face) : null,
   };
 }
 
@@ -50,5 +48,5 @@ export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observatio
   const photo = await decodePicture(jpeg);
   const sighting = await sightWearer(run, photo);
   if (!showsPerson(sighting)) throw noOutfit();
-  return interpret(photo, sighting, await judge(run, await gatherEvidence(run, photo, sighting)));
+  return interpret(photo, sighting, await judge(run, await gatherEvidence(run, photo, sighting.close)));
 }

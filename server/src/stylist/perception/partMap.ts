@@ -22,6 +22,11 @@ export function chanceOf({ rows, columns, probabilities }: PartMap, parts: reado
   return chances;
 }
 
+export function cellsShowing(map: PartMap, parts: readonly Part[]): number[] {
+  const chances = chanceOf(map, parts);
+  return [...chances.keys()].filter((cell) => chances[cell]! >= 0.45);
+}
+
 export const rowOf = ({ columns }: PartMap, cell: number): number => Math.floor(cell / columns);
 
 export function centerOf(map: PartMap, cell: number): Point {

@@ -27,7 +27,13 @@ const EXTRA_PARTS: Record<string, Part[]> = {
 /** How far to trust the parser on each garment, given what the judge thinks is worn. */
 export function garmentBelief({ outer, top, bottom }: Judgement): Record<GarmentPart, number> {
   const onePiece = chanceOfAny(top, ONE_PIECE_KINDS);
-  return { outer: 1 - outer.none, top: 1 - onePiece - top.hidden, bottom: 1 - bottom.none - bottom.hidden, onePiece };
+  const firmly = (chance: number): number => Math.max(0, chance) ** 3;
+  return {
+    outer: firmly(1 - outer.none),
+    top: firmly(1 - onePiece - top.hidden),
+    bottom: firmly(1 - bottom.none - bottom.hidden),
+    onePiece: firmly(onePiece),
+  };
 }
 
 function partsOf({ slot, kind }: Worn, judgement: Judgement): Part[] {
@@ -59,17 +65,28 @@ function patternOf(parts: Part[], judgement: Judgement): Pattern | null {
   return (isBoldest && sureOf(judgement.pattern, PATTERNS, SURE_OF_PATTERN)) || "print";
 }
 
-/** Joins what the judge says is worn to where the parser sees it, and measures its colors there. */
-export function describePieces(figure: Figure, regions: Regions, judgement: Judgement, light: Light): SeenPiece[] {
+/** Where the judge is sure of an outer layer and the parser sees none, the parser has taken it for the top. */
+function findOuter(regions: Regions, worn: Worn[]): Regions {
+  const isMissing = regions.outer.length < FEWEST_CELLS && worn.some(({ slot }) => slot === "outer");
+  return isMissing ? { ...regions, outer: regions.top, top: [] } : regions;
+}
+
+/**
+ * Joins what the judge says is worn to where the parser sees it, and measures its colors there.
+ * A garment that the parser cannot find is left out.
+ */
+export function describePieces(figure: Figure, parsed: Regions, judgement: Judgement, light: Light): SeenPiece[] {
   const { map } = figure;
-  const located = nameWorn(judgement).map((worn) => {
+  const everything = nameWorn(judgement);
+  const regions = findOuter(parsed, everything);
+  const located = everything.flatMap((worn) => {
     const parts = partsOf(worn, judgement);
     const found = islands(
       map,
       parts.flatMap((part) => regions[part]),
     );
     const patches = found.filter((patch) => patch.length >= Math.max(FEWEST_CELLS, found[0]!.length / 6));
-    return { ...worn, parts, patches, cells: patches.flat() };
+    return patches.length || worn.slot === "extra" ? { ...worn, parts, patches, cells: patches.flat() } : [];
   });
   const area = Math.max(1, located.flatMap(({ cells }) => cells).length);
   return located.map(({ slot, kind, parts, patches: [largest], cells }) => {

@@ -14,8 +14,8 @@ function strongest<Name extends string>(options: [Name, number][]): Name {
  * Gives each cell its likeliest part. The parser is better at "is this a garment?" than at "which?", so `belief`
  * weighs the second question with what the judge made of the whole outfit.
  */
-export function splitFigure({ map, cells }: Figure, belief?: Record<GarmentPart, number>): Regions {
-  const garments = GARMENT_PARTS.map((part) => [part, chanceOf(map, [part]), belief?.[part] ?? 1] as const);
+export function splitFigure({ map, cells }: Figure, belief: Record<GarmentPart, number>): Regions {
+  const garments = GARMENT_PARTS.map((part) => [part, chanceOf(map, [part]), belief[part]] as const);
   const others = PARTS.filter((part) => !GARMENT_PARTS.some((garment) => garment === part)).map(
     (part) => [part, chanceOf(map, [part])] as const,
   );

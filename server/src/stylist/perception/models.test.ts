@@ -1,0 +1,89 @@
+import { join } from "node:path";
+import sharp from "sharp";
+import { describe, expect, test } from "vitest";
+import { PACKAGE_ROOT } from "../../paths";
+import { normalizePhoto } from "../../photos/normalize";
+import { nameColor } from "../colors/names";
+import PYTORCH from "./fixtures/pytorch.json";
+import { measureComplexion } from "./measureComplexion";
+import { openNetworks } from "./networks";
+import { observe } from "./observe";
+import { cutOut, decodePicture } from "./picture";
+
+const run = await openNetworks({});
+const drawing = () => sharp(join(PACKAGE_ROOT, "assets/sample-outfit.svg"));
+const upload = async (image) => (await normalizePhoto(await image.png().toBuffer())).jpeg;
+const blank = (background) => sharp({ create: { width: 600, height: 800, channels: 3, background } });
+
+test("all four networks give PyTorch's outputs", async () => {
+  const picture = await decodePicture(await sharp(join(import.meta.dirname, "fixtures/drawing.png")).toBuffer());
+  const { data, width, height } = picture;
+  const pixels = { data, dims: [1, height, width, 3] };
+  const cuts = await Promise.all(
+    PYTORCH.tileTops.map((top) =>
+      cutOut(picture, [0, top / height, 224 / width, 224 / height], { width: 224, height: 224 }),
+    ),
+  );
+  const { tokens: patches } = await run("dinov2", { pixels });
+  const { tokens: tiles } = await run("siglip2", {
+    pixels: { data: Buffer.concat(cuts.map((cut) => cut.data)), dims: [3, 224, 224, 3] },
+  });
+  const { parts } = await run("parser", { tokens: patches, pixels });
+  const outputs = { patches, tiles, parts, ...(await run("judge", { tiles, patches, parts })) };
+
+  expect(Object.keys(outputs).sort()).toEqual(Object.keys(PYTORCH.outputs).sort());
+  for (const [name, { stride, values }] of Object.entries(PYTORCH.outputs)) {
+    const gaps = values.map((value, index) => Math.abs(outputs[name].data[index * stride] - value));
+    // Marks run to 100.
+    expect(Math.max(...gaps), name).toBeLessThan(name === "marks" ? 0.1 : 0.005);
+  }
+});
+
+describe("a drawing of a navy blazer, a white tee, blue jeans and white sneakers", async () => {
+  const photo = await upload(drawing());
+  const seen = await observe(run, photo);
+  const piece = (id) => seen.pieces.find((candidate) => candidate.id === id);
+
+  test("has its pieces, top to bottom, in their colors", () => {
+    const pieces = ["outer", "bottom", "shoes"].map(piece);
+    expect(pieces.map(({ colors }) => nameColor(colors[0].daylightHex).name)).toEqual([
+      "navy",
+      expect.stringMatching(/blue/),
+      "white",
+    ]);
+    const depths = pieces.map(({ anchor }) => anchor[1]);
+    expect(depths).toEqual(depths.toSorted());
+    expect(seen.framing).toBe("full");
+  });
+
+  test("has its head located", () => {
+    const [x, y, width, height] = seen.headBox;
+    expect(x + width / 2).toBeCloseTo(0.5, 1);
+    expect(y + height / 2).toBeCloseTo(0.11, 1);
+  });
+
+  test("suits everyday plans better than a formal event", () => {
+    expect(seen.marks.suits.everyday).toBeGreaterThan(seen.marks.suits.formal + 20);
+  });
+
+  test("is seen the same way twice", async () => {
+    expect(await observe(run, photo)).toEqual(seen);
+  });
+
+  test("has no shoes when they are out of frame", async () => {
+    const cut = await observe(run, await upload(drawing().extract({ left: 0, top: 0, width: 960, height: 880 })));
+    expect(cut.framing).not.toBe("full");
+    expect(cut.pieces.map(({ slot }) => slot)).not.toContain("shoes");
+  });
+});
+
+test.each([
+  ["a white frame", blank("white")],
+  ["a black frame", blank("black")],
+  ["a single pixel", blank("red").resize(1, 1)],
+  ["a thin strip", drawing().resize(1200, 2, { fit: "fill" })],
+])("%s shows no outfit and no face", async (_, image) => {
+  const photo = await upload(image);
+  await expect(observe(run, photo)).rejects.toMatchObject({ code: "no_outfit" });
+  await expect(measureComplexion(run, photo)).rejects.toMatchObject({ code: "no_face" });
+});

@@ -1,0 +1,23 @@
+import { expect, test } from "vitest";
+import { EXTRA_KINDS, QUESTIONS } from "../labels";
+import { nameWorn } from "./naming";
+
+const EMPTY = { outer: { none: 1 }, top: { hidden: 1 }, bottom: { none: 1 }, shoes: { unseen: 1 }, extras: {} };
+
+function worn(chances) {
+  const entries = Object.entries({ ...EMPTY, ...chances }).map(([question, given]) => [
+    question,
+    Object.fromEntries((QUESTIONS[question] ?? EXTRA_KINDS).map((answer) => [answer, given[answer] ?? 0])),
+  ]);
+  return nameWorn(Object.fromEntries(entries));
+}
+
+test.each([
+  ["a clear kind by name", { shoes: { boots: 0.9, heels: 0.1 } }, [{ slot: "shoes", kind: "boots" }]],
+  ["near kinds by their family", { top: { minidress: 0.5, mididress: 0.5 } }, [{ slot: "top", kind: "dress" }]],
+  ["an unclear kind with no name", { shoes: { boots: 0.5, heels: 0.5 } }, [{ slot: "shoes", kind: null }]],
+  ["a piece that may not be there as nothing", { outer: { none: 0.4, coat: 0.3, jacket: 0.3 } }, []],
+  ["only the sure extras", { extras: { bag: 0.95, belt: 0.5 } }, [{ slot: "extra", kind: "bag" }]],
+])("lists %s", (_, chances, expected) => {
+  expect(worn(chances)).toEqual(expected);
+});

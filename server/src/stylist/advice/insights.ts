@@ -1,10 +1,11 @@
 import { matches } from "../colors/harmony";
 import { nameColor } from "../colors/names";
 import { SWATCHES, type SwatchName } from "../colors/swatches";
+import type { Fix } from "./fixes/fix";
 import { describeItem, isNeutralSwatch, partnerOf, rankColors, standIns } from "./fixes/shopping";
 import { POCKET_SQUARE, SILK_SCARF, TRADITIONAL_ADDITIONS, WARDROBE, type Item } from "./fixes/wardrobe";
 import { isKind, type Garment } from "./look/garment";
-import { surelyLacks, type Look } from "./look/look";
+import { lowerPiece, surelyLacks, type Look } from "./look/look";
 import { accentPieces, patternedClothes } from "./look/palette";
 import { outerLength, taper, topLength } from "./look/shape";
 import type { Line } from "./words/line";
@@ -18,7 +19,7 @@ export function silhouetteNotes(look: Look): Line[] {
   if (traditional) return [{ id: "silhouette.traditional", cast: { a: lead } }];
   const [shape, hem, layer] = [taper(look), topLength(look), outerLength(look)];
   const notes: (Line | undefined)[] = [
-    shape && top && layer !== "long"
+    shape && top && lowerPiece(look) && layer !== "long"
       ? { id: `silhouette.${shape}`, cast: { a: [outer ?? top, bottom ?? []].flat() } }
       : undefined,
     layer && { id: `silhouette.${layer}Layer`, cast: { a: outer! } },
@@ -27,14 +28,14 @@ export function silhouetteNotes(look: Look): Line[] {
   const measured = notes.filter((note) => note !== undefined).slice(0, 2);
   if (measured.length > 0) return measured;
   if (outer) return [{ id: "silhouette.framed", cast: { a: outer } }];
-  if (top && bottom) return [{ id: "silhouette.twoBlocks", cast: { a: top, b: bottom } }];
+  if (top && bottom && !seen.onePiece) return [{ id: "silhouette.twoBlocks", cast: { a: top, b: bottom } }];
   if (seen.onePiece) return [{ id: "silhouette.onePiece", cast: { a: lead } }];
   return [{ id: seen.framing === "full" ? "silhouette.unclear" : "silhouette.partial", cast: { a: lead } }];
 }
 
 type Option = { item: Item; replaces?: Garment };
 
-function optionsFor(look: Look, leaving: Garment[]): Option[] {
+function optionsFor(look: Look, leaving: Garment[], needsLayer: boolean): Option[] {
   const { outer, top, bottom, shoes, occasion, traditional } = look;
   if (traditional) return TRADITIONAL_ADDITIONS.map((item) => ({ item }));
   // A suggestion names the first item of a rail, so an alternative takes another.
@@ -44,7 +45,7 @@ function optionsFor(look: Look, leaving: Garment[]): Option[] {
     const item = garment && (pick(items) ?? (leaving.includes(garment) ? undefined : items[0]));
     return item ? { item, replaces: garment } : [];
   });
-  const layer = surelyLacks(look, "outer") ? [{ item: pick(WARDROBE[occasion].outer)! }] : [];
+  const layer = needsLayer ? [{ item: pick(WARDROBE[occasion].outer)! }] : [];
   const options: Option[] = [...layer, ...swaps].slice(0, 3);
   const spares = (
     isKind(outer, "suit", "blazer") && !leaving.includes(outer)
@@ -58,10 +59,12 @@ function optionsFor(look: Look, leaving: Garment[]): Option[] {
  * Two or three pieces to try another time, each in its own color, with at most one strong color in the outfit.
  * None is matched to a garment that the suggestions remove.
  */
-export function alternatives(look: Look, leaving: Garment[]): Alternative[] {
+export function alternatives(look: Look, suggestions: Fix[]): Alternative[] {
+  const leaving = suggestions.flatMap(({ removes }) => removes);
+  const needsLayer = surelyLacks(look, "outer") && !suggestions.some(({ id }) => id === "swap.layer");
   const used: SwatchName[] = [];
   const hasColor = accentPieces(look).length > 0 || patternedClothes(look).length > 0;
-  return optionsFor(look, leaving).map(({ item, replaces }, index) => {
+  return optionsFor(look, leaving, needsLayer).map(({ item, replaces }, index) => {
     const partner = partnerOf(look, replaces ? [replaces, ...leaving] : leaving);
     const isFresh = (name: SwatchName): boolean =>
       !used.includes(name) &&

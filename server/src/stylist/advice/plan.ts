@@ -1,7 +1,7 @@
 import { totalScore } from "@outfit-rating/contract";
 import { consolations } from "./findings/consolations";
 import { findStrengths, findWeaknesses } from "./findings/find";
-import { EXCELLENT, POOR, TELLING, type Finding, type Weakness } from "./findings/rule";
+import { EXCELLENT, MISMATCH, POOR, TELLING, type Finding, type Weakness } from "./findings/rule";
 import { addAccessory } from "./fixes/additions";
 import type { Fix } from "./fixes/fix";
 import { tweaksFor } from "./fixes/tweaks";
@@ -37,7 +37,11 @@ function chooseWeaknesses(look: Look, total: number): AnsweredWeakness[] {
   const found = findWeaknesses(look);
   const chosen: AnsweredWeakness[] = [];
 
-  for (const weakness of found.filter(({ mild }) => !mild)) {
+  const faults = found.filter(({ mild }) => !mild);
+  // A verdict that leads with a mismatch needs that weakness listed, and answered, before any other.
+  const mismatch =
+    look.scores.occasion < MISMATCH ? faults.filter(({ category }) => category === "occasion").slice(0, 1) : [];
+  for (const weakness of new Set([...mismatch, ...faults])) {
     const siblings = chosen.filter(({ category }) => category === weakness.category);
     const isRepeat = chosen.some(({ topic }) => topic === weakness.topic);
     if (isRepeat || siblings.length >= (weakness.weight > SECOND_FAULT ? 2 : 1)) continue;
@@ -68,7 +72,7 @@ function chooseStrengths(look: Look, total: number, merits: Finding[], weaknesse
     0,
     mostStrengths(total),
   );
-  const faulted = weaknesses.flatMap(({ cast }) => garmentsIn(cast));
+  const faulted = weaknesses.flatMap(({ cast, fix }) => [...garmentsIn(cast), ...fix.removes]);
   const reserves = [
     ...distinct.filter((finding) => finding.weight < TELLING && isFirst(finding)),
     ...consolations(look, faulted),

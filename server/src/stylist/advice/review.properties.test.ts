@@ -116,6 +116,7 @@ describe("words agree with numbers", () => {
 
   always("the verdict leads with a mismatch exactly when there is one", ({ look, plan }) => {
     expect(verdictOn(look, plan).id.startsWith("verdict.mismatch")).toBe(look.scores.occasion < MISMATCH);
+    if (look.scores.occasion < MISMATCH) expect(plan.weaknesses[0].category).toBe("occasion");
   });
 
   always(

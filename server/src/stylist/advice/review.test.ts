@@ -35,6 +35,13 @@ test("a suit jacket with pants is spoken of as one suit", () => {
   );
 });
 
+test("a piece is named in full once in the lists, and by its noun after that", () => {
+  const pieces = [seenPiece("mididress", "#c0222b", { share: 1 })];
+  const marks = { fit: 90, color: 30, accessories: 90, suits: { date: 90 } };
+  const [first, second] = texts(buildObservation({ pieces, marks }), "date", "balanced");
+  expect([first, second]).toEqual([expect.stringContaining("red midi dress"), expect.stringMatching(/the dress/i)]);
+});
+
 test("the occasion changes the advice", () => {
   const about = (occasion: "work" | "travel") =>
     reviewOutfit(blazerAndJeans, occasion, "balanced").feedback.find(

@@ -11,20 +11,19 @@ import {
 import type { Observation } from "../observation";
 import { commentOn } from "./comments";
 import { alternatives, silhouetteNotes } from "./insights";
-import { nameOf, toGarment } from "./look/garment";
+import { labelOf, toGarment } from "./look/garment";
 import { readLook, scoresFor } from "./look/look";
 import { paletteOf } from "./look/palette";
 import { planReview } from "./plan";
 import { verdictOn } from "./verdict";
-import type { Worded } from "./words/fill";
-import type { Line } from "./words/line";
-import { say } from "./words/speaker";
+
+import { passage, say } from "./words/speaker";
 import { FRAMING_NOTES } from "./words/terms";
 
 const piecesOf = ({ pieces, onePiece }: Observation): Piece[] =>
   pieces.map((piece) => {
     const { id, slot, kind, colors, box, anchor } = piece;
-    return { id, slot, kind, name: nameOf(toGarment(piece, onePiece)), hex: colors[0]?.hex ?? null, box, anchor };
+    return { id, slot, kind, name: labelOf(toGarment(piece, onePiece)), hex: colors[0]?.hex ?? null, box, anchor };
   });
 
 const ranked = (kind: FeedbackItem["kind"], items: Omit<FeedbackItem, "kind" | "order">[]): FeedbackItem[] =>
@@ -34,17 +33,17 @@ const ranked = (kind: FeedbackItem["kind"], items: Omit<FeedbackItem, "kind" | "
 export function reviewOutfit(observation: Observation, occasion: Occasion, voice: Voice): Review {
   const look = readLook(observation, occasion);
   const plan = planReview(look);
-  const leaving = plan.suggestions.flatMap(({ removes }) => removes);
-  const word = (line: Line): Worded => say(line, look, voice);
+
+  const [word, wordInsight] = [passage(look, voice), passage(look, voice)];
   return {
     occasion,
     voice,
     totalScore: totalScore(look.scores),
-    verdict: word(verdictOn(look, plan)).text,
+    verdict: say(verdictOn(look, plan), look, voice).text,
     categories: CATEGORIES.map((category) => ({
       category,
       score: look.scores[category],
-      comment: word(commentOn(look, plan, category)).text,
+      comment: say(commentOn(look, plan, category), look, voice).text,
     })),
     feedback: [
       ...ranked("strength", plan.strengths.map(word)),
@@ -54,9 +53,9 @@ export function reviewOutfit(observation: Observation, occasion: Occasion, voice
         plan.suggestions.map((fix) => ({ ...word(fix), effort: fix.effort })),
       ),
       ...ranked("insight", [
-        ...silhouetteNotes(look).map((note) => ({ ...word(note), topic: "silhouette" as const })),
-        ...alternatives(look, leaving).map((piece) => ({
-          ...word(piece),
+        ...silhouetteNotes(look).map((note) => ({ ...say(note, look, voice), topic: "silhouette" as const })),
+        ...alternatives(look, plan.suggestions).map((piece) => ({
+          ...wordInsight(piece),
           topic: "alternative" as const,
           hex: piece.hex,
         })),

@@ -17,7 +17,7 @@ function mismatch(look: Look): Line {
   const { occasion } = look;
   if (look.traditional) return { id: "verdict.mismatch.traditional", cast };
   if (occasion === "travel") return { id: "verdict.mismatch.travel", cast };
-  if (fault.topic === "dressy") return { id: "verdict.mismatch.over", cast };
+  if (fault.topic === "dressy") return { id: "verdict.mismatch.over", cast: { a: mainPieces(look) } };
   const isUnder = fault.topic === "casual" || (occasion === "formal" && dressGap(look) === "under");
   const id: PhraseId = isUnder && occasion !== "everyday" ? `verdict.mismatch.${occasion}` : "verdict.mismatch.other";
   return { id, cast };

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { anyHex } from "../testing/arbitrary";
+import { safeWord } from "./hedge";
 import { nameColor } from "./names";
 import { SWATCHES } from "./swatches";
 
@@ -49,6 +50,17 @@ describe("color names", () => {
       return !["black", "gray", "white"].includes(family) || chroma < 22;
     });
     fc.assert(property, { seed: 1, numRuns: 3000 });
+  });
+
+  test.each([
+    ["#0b0b0c", "black"],
+    ["#2b2c36", "dark"],
+    ["#161b2a", "dark"],
+    ["#1b2138", "navy"],
+    ["#c9cad4", "pale"],
+    ["#f4f4f2", "white"],
+  ])("a sentence calls %s %s", (hex, word) => {
+    expect(safeWord(nameColor(hex))).toBe(word);
   });
 
   test("refuses what is not a color", () => {

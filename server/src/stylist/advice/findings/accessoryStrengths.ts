@@ -73,6 +73,7 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     weight: 0.7,
     find: ({ shoes, bottom }) =>
       shoes?.color &&
+      !isKind(shoes, "heels", "sandals", "flats") &&
       isKind(bottom, "pants", "jeans", "leggings") &&
       bottom.color &&
       matches(shoes.color, bottom.color) && { a: shoes, b: bottom },

@@ -88,10 +88,10 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     below: 58,
     find(look) {
       const isBare = look.extras.every((piece) => isKind(piece, "glasses"));
-      const { bag, hat, scarf } = look.seen.mayWear;
+      const { bag, hat, scarf, necklace } = look.seen.mayWear;
       return (
         isBare &&
-        Math.max(bag, hat, scarf) < 0.4 && {
+        Math.max(bag, hat, scarf, necklace) < 0.4 && {
           cast: { a: mainPieces(look) },
           fixes: [addAccessory(look), addFocus(look)],
         }

@@ -1,4 +1,5 @@
 import { hueGap, isAccent, lightnessGap, matches, toneOf } from "../../colors/harmony";
+import { safeWord } from "../../colors/hedge";
 import { isKind, isPlain } from "../look/garment";
 import { extra, mainPieces } from "../look/look";
 import { accentPieces, allPlainClothes, patternedClothes, plainPieces } from "../look/palette";
@@ -47,7 +48,12 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.92,
     find(look) {
       const [a, b] = allPlainClothes(look);
-      return a && b && a.color.name === b.color.name && a.color.family !== "black" && { a: [a, b] };
+      return (
+        a &&
+        b &&
+        a.color.family !== "black" &&
+        [a, b].every(({ color }) => safeWord(color) === a.color.name) && { a: [a, b] }
+      );
     },
   },
   {
@@ -58,7 +64,12 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
       const clothes = allPlainClothes(look);
       const [a, b] = clothes;
       if (!a || !b || clothes.every(({ color }) => color.family === "black")) return;
-      return clothes.every(({ color }) => toneOf(color) === toneOf(a.color)) && { a, b };
+      return (
+        clothes.every(
+          ({ color }) =>
+            toneOf(color) === toneOf(a.color) && (toneOf(color) !== "gray" || lightnessGap(color, a.color) < 40),
+        ) && { a, b }
+      );
     },
   },
   {
@@ -146,7 +157,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     id: "color.patternMix",
     topic: "pattern",
     weight: 0.8,
-    from: 70,
+    from: 64,
     find(look) {
       const [a, b] = patternedClothes(look);
       return !look.traditional && a && b && { a, b };

@@ -93,7 +93,7 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     weight: 0.8,
     find(look) {
       const b = lowerPiece(look);
-      return outerLength(look) === "short" && b && !isKind(b, ...SHORT_HEMS) && { a: look.outer!, b };
+      return outerLength(look) === "short" && b && (look.seen.outline?.lowerHem ?? 0) > 0.62 && { a: look.outer!, b };
     },
   },
   {

@@ -17,7 +17,7 @@ const FLAW_FIXES: Record<Flaw, (look: Look) => (Fix | undefined)[]> = {
   tight: ({ lead }) => [fromCloset("swap.easierCut", { a: lead }, [lead])],
   rumpled: (look) => [press(look), ...fitTweaks(look)],
   bulky: (look) => [takeOff(look, look.outer), tailor(look)],
-  choppy: (look) => [tuck(look), tailor(look)],
+  choppy: (look) => [tuck(look), fromCloset("swap.lengths", { a: look.bottom ?? look.lead })],
 };
 
 /** Ideas of proportion that traditional dress is not held to. */

@@ -65,6 +65,7 @@ export const OCCASION_STRENGTHS: StrengthRule[] = [
     weight: 0.55,
     find: (look) =>
       !dressGap(look) &&
+      look.dressCode !== look.occasion &&
       look.seen.dressCode[look.dressCode] > 0.5 && { a: mainPieces(look), code: DRESS_CODE_WORDS[look.dressCode] },
   },
   { id: "occasion.belongs", topic: "dress code", weight: 0.4, find: (look) => ({ a: mainPieces(look) }) },

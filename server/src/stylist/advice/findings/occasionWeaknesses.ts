@@ -5,7 +5,7 @@ import { quieten, replace } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
 import { betterOccasion, dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
 import { isKind, type Garment } from "../look/garment";
-import { mainPieces, sizableClothes, type Look } from "../look/look";
+import { mainPieces, type Look } from "../look/look";
 import { accentPieces, isAllNeutral } from "../look/palette";
 import type { FindingId } from "../words/phrasebook";
 import { DRESS_CODE_WORDS, EVENTS } from "../words/terms";
@@ -18,17 +18,20 @@ const NEAR_MISS = 18;
 
 function rethink(look: Look, a: Garment[]): Fix {
   if (!look.traditional) return fromCloset(`swap.rethink.${look.occasion}`, { a }, a);
-  return fromCloset(dressGap(look) === "over" ? "swap.traditional.simpler" : "swap.traditional.finer", { a });
+  const needsMore = dressGap(look) === "under" && betterOccasion(look) !== "formal";
+  return fromCloset(needsMore ? "swap.traditional.finer" : "swap.traditional.simpler", { a });
 }
 
-/** A named swap for the first of the pieces, unless the whole outfit has to go. */
-const upgrade = (look: Look, a: Garment[]): (Fix | false | undefined)[] => [
-  !look.traditional &&
-    look.scores.occasion >= FAR_OFF &&
-    !(a[1] && welcomePieces(look).includes(a[0]!)) &&
-    replace(look, a.slice(0, 1)),
-  rethink(look, a),
-];
+/** A named swap for the first of the pieces, unless it is the right kind already or the whole outfit has to go. */
+function upgrade(look: Look, a: Garment[]): (Fix | false | undefined)[] {
+  const isRightKind = welcomePieces(look).includes(a[0]!);
+  const isWithinReach = !look.traditional && look.scores.occasion >= FAR_OFF;
+  return [
+    isWithinReach && isRightKind && look.occasion === "work" && fromCloset("swap.classic", { a }, a),
+    isWithinReach && !(isRightKind && a.length > 1) && replace(look, a.slice(0, 1)),
+    rethink(look, a),
+  ];
+}
 
 function answers(look: Look, culprits: Garment[]): (Fix | false | undefined)[] {
   const [worst, second] = culprits;
@@ -65,7 +68,7 @@ const OBJECTIONS: [FindingId, Occasion, Objection][] = [
 /** The worn pieces that do least for the occasion. Plain pants go anywhere. */
 function weakLinks(look: Look): Garment[] {
   const welcome = welcomePieces(look);
-  const others = sizableClothes(look).filter(
+  const others = mainPieces(look).filter(
     (garment) => !welcome.includes(garment) && !(isKind(garment, "pants") && !garment.pattern),
   );
   return others.length > 0 && !look.traditional ? others.slice(0, 2) : mainPieces(look);
@@ -93,7 +96,10 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
       const a =
         look.clothes.find(
           ({ pattern }) => pattern === "animal" || pattern === "graphic" || (atWork && pattern === "shine"),
-        ) ?? accentPieces(look).find(({ color, share }) => atWork && color.chroma > 60 && share > 0.3);
+        ) ??
+        accentPieces(look).find(
+          ({ color, share, slot }) => atWork && slot !== "extra" && color.chroma > 60 && share > 0.3,
+        );
       return a && { cast: { a }, fixes: [quieten(look, a)] };
     },
   },

@@ -1,7 +1,7 @@
 import type { SwatchName } from "../../colors/swatches";
 import { isKind, type Garment } from "../look/garment";
 import { DRESSES } from "../look/kinds";
-import { extra, shownTop, surelyLacks, type Look } from "../look/look";
+import { extra, shownTop, surelyLacks, upperPiece, type Look } from "../look/look";
 import { isRoomy } from "../look/shape";
 import { seedOf } from "../words/speaker";
 import { fromCloset, type Fix } from "./fix";
@@ -47,7 +47,7 @@ const metalFor = ({ colors: [color] }: Garment): string =>
 
 export const addWatch = (look: Look): Fix | undefined =>
   look.seen.framing !== "upper" && surelyLacks(look, "wrist")
-    ? fromCloset("swap.watch", { a: look.lead, metal: metalFor(look.lead) })
+    ? fromCloset("swap.watch", { a: upperPiece(look), metal: metalFor(upperPiece(look)) })
     : undefined;
 
 export function addChain(look: Look): Fix | undefined {

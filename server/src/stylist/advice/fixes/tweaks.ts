@@ -104,7 +104,7 @@ const emptyPockets: Tweak = ({ clothes, occasion }) => {
 
 const brush: Tweak = ({ clothes }) => {
   const isCloth = (garment: Garment): boolean => !isKind(garment, "leather", "puffer", "fur", "jeans", "denim");
-  const dark = clothes.find((garment) => garment.color && isDark(garment.color) && isCloth(garment));
+  const dark = clothes.find((garment) => garment.color?.neutral && isDark(garment.color) && isCloth(garment));
   return dark && rightNow("now.lint", { a: dark });
 };
 

@@ -1,4 +1,5 @@
 import type { Slot } from "@outfit-rating/contract";
+import { safeWord } from "../../colors/hedge";
 import { nameColor, type NamedColor } from "../../colors/names";
 import type { Pattern, PieceKind } from "../../labels";
 import type { SeenPiece } from "../../observation";
@@ -50,7 +51,11 @@ export const WHOLE_OUTFIT: Garment = {
 
 /** "navy", or "striped", since a pattern identifies a piece better than one of its colors. */
 export const adjectivesOf = ({ pattern, color }: Garment): string =>
-  [pattern && PATTERN_WORDS[pattern], color?.name].filter(Boolean).join(" ");
+  [pattern && PATTERN_WORDS[pattern], color && safeWord(color)].filter(Boolean).join(" ");
+
+/** For a piece's label, which sits beside its swatch and so needs no hedge. */
+export const labelOf = ({ pattern, color, noun }: Garment): string =>
+  [pattern && PATTERN_WORDS[pattern], color?.name, noun].filter(Boolean).join(" ");
 
 export const nameOf = (garment: Garment): string => `${adjectivesOf(garment)} ${garment.noun}`.trim();
 

@@ -1,4 +1,5 @@
 import { SLOTS, type CategoryScores, type Occasion } from "@outfit-rating/contract";
+import { isClearOnSmallPiece } from "../../colors/hedge";
 import { DRESS_CODES, type DressCode, type ExtraKind } from "../../labels";
 import type { Observation, SeenPiece } from "../../observation";
 import { isKind, toGarment, WHOLE_OUTFIT, type Garment } from "./garment";
@@ -74,8 +75,17 @@ function trustedPieces({ pieces }: Observation): SeenPiece[] {
   });
 }
 
+function withoutBlend(garment: Garment): Garment {
+  const isSmall = garment.slot === "shoes" || garment.slot === "extra";
+  return isSmall && garment.color && !isClearOnSmallPiece(garment.color) ? { ...garment, color: undefined } : garment;
+}
+
 export function readLook(seen: Observation, occasion: Occasion): Look {
-  const garments = joinSuit(trustedPieces(seen).map((piece) => toGarment(piece, seen.onePiece)));
+  const garments = joinSuit(
+    trustedPieces(seen)
+      .map((piece) => toGarment(piece, seen.onePiece))
+      .map(withoutBlend),
+  );
   const [outer, top, bottom, shoes] = (["outer", "top", "bottom", "shoes"] as const).map((slot) =>
     garments.find((garment) => garment.slot === slot),
   );

@@ -22,14 +22,16 @@ const FORMS: Record<string, (garments: Garment[]) => string> = {
   color: (garments) => listOf([...new Set(garments.flatMap(({ colors }) => colors[0]?.name ?? []))]),
 };
 
-/** Fills a template, and notes the pieces that it ended up naming. */
-export function fill(template: string, cast: Cast): Worded {
+/** Fills a template, and notes the pieces that it ended up naming. Those in `known` get their short names. */
+export function fill(template: string, cast: Cast, known: ReadonlySet<string> = new Set()): Worded {
   const pieceIds = new Set<string>();
   const text = template.replace(PLACEHOLDER, (placeholder, name: string, form = "full", word?: string) => {
     const role = cast[name];
     if (typeof role === "string") return role;
     const garments = [role ?? []].flat();
-    const words = word ? agree(word, garments.length > 1 || garments.some((g) => g.plural)) : FORMS[form]?.(garments);
+    const isKnown = garments.every((garment) => garment.pieceIds.some((id) => known.has(id)));
+    const named = FORMS[form === "full" && isKnown ? "short" : form];
+    const words = word ? agree(word, garments.length > 1 || garments.some((g) => g.plural)) : named?.(garments);
     if (!words || garments.length === 0) throw new Error(`Nothing fills ${placeholder} in "${template}"`);
     for (const id of garments.flatMap((garment) => garment.pieceIds)) pieceIds.add(id);
     return words;

@@ -28,7 +28,7 @@ for (const seen of fc.sample(anyObservation, { seed: 2, numRuns: 2500 })) {
     const lines = [
       [verdictOn(look, plan), ...CATEGORIES.map((category) => commentOn(look, plan, category))],
       [...findStrengths(look), ...plan.strengths, ...weaknesses, ...weaknesses.flatMap(({ fixes }) => fixes)],
-      [...tweaksFor(look), ...plan.suggestions, ...silhouetteNotes(look), ...alternatives(look, [])],
+      [...tweaksFor(look), ...plan.suggestions, ...silhouetteNotes(look), ...alternatives(look, plan.suggestions)],
     ];
     for (const { id, cast } of lines.flat()) {
       const shape = Object.values(cast).map((role) => [isPlural(role), garmentsIn({ role })[0]?.colors.length === 0]);

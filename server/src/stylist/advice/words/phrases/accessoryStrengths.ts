@@ -88,7 +88,7 @@ export const ACCESSORY_STRENGTH_PHRASES = {
     balanced: ["{a} {a:gives} {b.short} a finished center line.", "{a} {a:completes} {b.short}."],
     brutal: [
       "{a} {a:means} business, and {b.short} fell into line.",
-      "{a}, worn voluntarily, and it even suits {b.short}.",
+      "{a}, worn voluntarily, and it even works with {b.short}.",
     ],
   },
   "accessories.scarf": {

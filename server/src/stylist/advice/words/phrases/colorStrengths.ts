@@ -39,7 +39,7 @@ export const COLOR_STRENGTH_PHRASES = {
       "{a} melt into one polished line.",
     ],
     balanced: [
-      "{a} read as one unbroken column.",
+      "{a} read as one dark, sleek whole.",
       "With {a.short} both black, shape and texture do the work.",
       "Black on black makes {a.short} look like a set.",
     ],

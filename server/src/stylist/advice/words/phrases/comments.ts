@@ -105,7 +105,7 @@ export const COMMENT_PHRASES = {
   "comment.occasion.mixed": {
     supportive: ["You're partway to {event}, but {why}.", "It's not far off for {event}, though {why}."],
     balanced: ["Borderline for {event}: {why}.", "Passable for {event}, but {why}."],
-    brutal: ["On probation for {event}: {why}.", "A coin toss for {event}: {why}."],
+    brutal: ["On probation for {event}: {why}.", "A conditional pass for {event}: {why}."],
   },
   "comment.occasion.low": {
     supportive: [

@@ -55,6 +55,6 @@ export const COMPARISON_PHRASES = {
   "compare.neither": {
     supportive: ["Neither is quite made for {event}, though, so a third option may be worth a try."],
     balanced: ["Neither is right for {event}, though."],
-    brutal: ["Mind you, neither belongs at {event}."],
+    brutal: ["Mind you, neither is dressed for {event}."],
   },
 } satisfies Record<string, Phrase>;

@@ -129,12 +129,12 @@ export const INSIGHT_PHRASES = {
   },
   "silhouette.unclear": {
     supportive: [
-      "I couldn't trace the full outline around {a.short} in this pose. Standing straight on, against a plain wall, would show it best.",
+      "I couldn't trace the full outline around {a.short} here. A photo straight on, against a plain wall, would show it best.",
     ],
     balanced: [
-      "The outline around {a.short} can't be measured in this pose. A photo standing straight on would show it.",
+      "The outline around {a.short} couldn't be measured here. A photo straight on, against a plain wall, would show it.",
     ],
-    brutal: ["The outline around {a.short} is evading me. Stand straight on, by a plain wall, and I'll have opinions."],
+    brutal: ["The outline around {a.short} is evading me. Try a plain wall, straight on, and I'll have opinions."],
   },
   "silhouette.traditional": {
     supportive: [

@@ -9,7 +9,7 @@ export const OCCASION_STRENGTH_PHRASES = {
       "{a} {a:meets} the level of {event} on {a:its} own terms.",
     ],
     brutal: [
-      "{a} at {event}: everyone else should have tried harder.",
+      "{a} for {event}: everyone else should have tried harder.",
       "{a} understood the assignment before it was set.",
     ],
   },
@@ -167,6 +167,6 @@ export const OCCASION_STRENGTH_PHRASES = {
     gist: "{a.short} {a:strikes} the right note",
     supportive: ["{a} {a:feels} right at home for {event}.", "You've pitched {a} nicely for {event}."],
     balanced: ["{a} {a:is} at the right level for {event}.", "{a} {a:suits} {event} without strain."],
-    brutal: ["{a} at {event} will raise no eyebrows.", "{a} turned up to the right event. Well done."],
+    brutal: ["{a} will raise no eyebrows.", "{a} turned up to the right event. Well done."],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -155,6 +155,16 @@ export const SWAP_PHRASES = {
     balanced: ["Swap {a.short} for a shorter cut.", "Replace {a.short} with something that ends higher."],
     brutal: ["Find a version of {a.short} that knows when to end.", "Same as {a.short}, but the abridged edition."],
   },
+  "swap.lengths": {
+    supportive: ["Try {a.short} in a different length, so that the outfit breaks in just one place."],
+    balanced: ["Change the length of {a.short}, so that the outfit has one clear break."],
+    brutal: ["Pick a new length for {a.short}. One dividing line per outfit."],
+  },
+  "swap.classic": {
+    supportive: ["A plainer, more classic version of {a.short} would get you there."],
+    balanced: ["Keep the idea of {a.short}, in a plainer and more classic cut."],
+    brutal: ["Same idea as {a.short}, with the personality turned down two notches."],
+  },
   "swap.tailor": {
     supportive: [
       "A small alteration to {a.short}, or a crisper cut, would make all the difference.",
@@ -169,7 +179,7 @@ export const SWAP_PHRASES = {
   "swap.rethink.everyday": {
     supportive: [
       "Save {a.short} for a bigger day, and reach for easy cotton or denim.",
-      "Keep one special piece, and make the rest simpler than {a.short}.",
+      "Something plainer and easier than {a.short} would suit today.",
     ],
     balanced: [
       "Trade {a.short} for something simple in cotton or denim.",

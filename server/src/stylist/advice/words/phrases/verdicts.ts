@@ -36,7 +36,7 @@ export const VERDICT_PHRASES = {
     ],
     brutal: [
       "{a}: perfectly fine, and fine is a choice.",
-      "{a} will offend nobody and haunt no one's dreams.",
+      "{a} {a:gets} a nod. Not a big one.",
       "{a} {a:passes}. No parade, though.",
       "{a}: a solid B, see me after class.",
     ],
@@ -174,7 +174,7 @@ export const VERDICT_PHRASES = {
     ],
     brutal: [
       "{a} read the invitation. {b} did not.",
-      "{a} {a:is} going to {event}. {b} {b:has} other plans.",
+      "{a} {a:is} ready for {event}. {b} {b:has} other plans.",
       "{a} {a:is} carrying this, and {b} {b:is} the luggage.",
     ],
   },
@@ -193,7 +193,7 @@ export const VERDICT_PHRASES = {
     ],
     brutal: [
       "Nice try. {a} just {a:hasn't} heard about {event}.",
-      "{a} at {event}: legal, but people will talk.",
+      "{a} for {event}: legal, but people will talk.",
       "You could wear {a} for {event}. You could do a lot of things.",
       "{a} {a:is} only loosely following the plan for {event}.",
     ],

@@ -4,12 +4,19 @@ import { nameWorn } from "./naming";
 
 const EMPTY = { outer: { none: 1 }, top: { hidden: 1 }, bottom: { none: 1 }, shoes: { unseen: 1 }, extras: {} };
 
-function worn(chances) {
+function worn(chances, regions = {}) {
   const entries = Object.entries({ ...EMPTY, ...chances }).map(([question, given]) => [
     question,
     Object.fromEntries((QUESTIONS[question] ?? EXTRA_KINDS).map((answer) => [answer, given[answer] ?? 0])),
   ]);
-  return nameWorn(Object.fromEntries(entries));
+  return nameWorn(Object.fromEntries(entries), {
+    outer: [],
+    top: [],
+    bottom: [],
+    onePiece: [],
+    skin: [1, 2],
+    ...regions,
+  });
 }
 
 test.each([
@@ -20,4 +27,9 @@ test.each([
   ["only the sure extras", { extras: { bag: 0.95, belt: 0.5 } }, [{ slot: "extra", kind: "bag" }]],
 ])("lists %s", (_, chances, expected) => {
   expect(worn(chances)).toEqual(expected);
+});
+
+test("lists a doubtful piece, with no name, when the parser sees much of it", () => {
+  const outer = { none: 0.4, coat: 0.3, jacket: 0.3 };
+  expect(worn({ outer }, { outer: [3, 4] })).toEqual([{ slot: "outer", kind: null }]);
 });

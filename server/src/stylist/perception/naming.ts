@@ -9,12 +9,15 @@ import {
   type PieceKind,
 } from "../labels";
 import { chanceOfAny, sureOf, type Chances, type Judgement } from "./judgement";
+import type { Regions } from "./regions";
 
 export type Worn = { slot: Slot; kind: PieceKind | null };
 
 /** Chosen by cross-validation, so that at least 92% of names are right. */
-const SURE_OF_KIND = 0.67;
+const SURE_OF_KIND = 0.69;
 const SURE_OF_WEARING = 0.92;
+/** Where the parser gives a garment this share of the figure, the judge need only think it likely. */
+const PROMINENT_SHARE = 0.15;
 
 /** Near kinds, and the name that is still true when the judge cannot choose among them. */
 const FAMILIES: [PieceKind, PieceKind[]][] = [
@@ -25,7 +28,12 @@ const FAMILIES: [PieceKind, PieceKind[]][] = [
   ["skirt", ["miniskirt", "midiskirt", "maxiskirt"]],
 ];
 
-function nameSlot<Kind extends PieceKind>(slot: Slot, chances: Chances<NoInfer<Kind>>, kinds: readonly Kind[]): Worn[] {
+function nameSlot<Kind extends PieceKind>(
+  slot: Slot,
+  chances: Chances<NoInfer<Kind>>,
+  kinds: readonly Kind[],
+  prominent: boolean,
+): Worn[] {
   const family = FAMILIES.find(
     ([, members]) =>
       chanceOfAny(
@@ -34,18 +42,24 @@ function nameSlot<Kind extends PieceKind>(slot: Slot, chances: Chances<NoInfer<K
       ) >= SURE_OF_KIND,
   );
   const kind = sureOf(chances, kinds, SURE_OF_KIND) ?? family?.[0] ?? null;
-  return kind || chanceOfAny(chances, kinds) >= SURE_OF_WEARING ? [{ slot, kind }] : [];
+  return kind || chanceOfAny(chances, kinds) >= (prominent ? 0.5 : SURE_OF_WEARING) ? [{ slot, kind }] : [];
 }
 
-export const isOnePiece = ({ top }: Judgement): boolean => chanceOfAny(top, ONE_PIECE_KINDS) >= 0.5;
+/** When the judge is torn, the parser decides. */
+export function isOnePiece({ top }: Judgement, regions: Regions): boolean {
+  return chanceOfAny(top, ONE_PIECE_KINDS) > (regions.onePiece.length > regions.top.length ? 1 - SURE_OF_KIND : 0.5);
+}
 
 /** Lists only what is surely worn, and names only what is surely recognized. */
-export function nameWorn(judgement: Judgement): Worn[] {
+export function nameWorn(judgement: Judgement, regions: Regions): Worn[] {
+  const sizeOf = (areas: number[][]): number => areas.reduce((sum, { length }) => sum + length, 0);
+  const isProminent = (...areas: number[][]): boolean =>
+    sizeOf(areas) > PROMINENT_SHARE * sizeOf(Object.values(regions));
   return [
-    ...nameSlot("outer", judgement.outer, OUTER_KINDS),
-    ...nameSlot("top", judgement.top, [...TOP_KINDS, ...ONE_PIECE_KINDS]),
-    ...nameSlot("bottom", judgement.bottom, BOTTOM_KINDS),
-    ...nameSlot("shoes", judgement.shoes, SHOE_KINDS),
+    ...nameSlot("outer", judgement.outer, OUTER_KINDS, isProminent(regions.outer)),
+    ...nameSlot("top", judgement.top, [...TOP_KINDS, ...ONE_PIECE_KINDS], isProminent(regions.top, regions.onePiece)),
+    ...nameSlot("bottom", judgement.bottom, BOTTOM_KINDS, isProminent(regions.bottom)),
+    ...nameSlot("shoes", judgement.shoes, SHOE_KINDS, false),
     ...EXTRA_KINDS.filter((kind) => judgement.extras[kind] >= SURE_OF_KIND).map((kind): Worn => ({
       slot: "extra",
       kind,

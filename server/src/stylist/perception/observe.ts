@@ -36,7 +36,7 @@ function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgeme
     cut: sureOf(judgement.cut, CUTS, SURE_OF_CUT),
     flaw: sureOf(judgement.flaw, FLAWS, SURE_OF_FLAW),
     pieces: describePieces(close, regions, judgement, measureLight(wide.picture)),
-    onePiece: isOnePiece(judgement),
+    onePiece: isOnePiece(judgement, regions),
     barefoot: judgement.shoes.barefoot >= SURE_OF_BARE_FEET,
     mayWear: { ...judgement.extras, outer: 1 - judgement.outer.none },
     outline: framing === "full" ? measureOutline(close, regions, photo) : null,

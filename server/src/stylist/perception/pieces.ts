@@ -36,9 +36,9 @@ export function garmentBelief({ outer, top, bottom }: Judgement): Record<Garment
   };
 }
 
-function partsOf({ slot, kind }: Worn, judgement: Judgement): Part[] {
+function partsOf({ slot, kind }: Worn, onePiece: boolean): Part[] {
   if (slot === "extra") return EXTRA_PARTS[kind!] ?? [];
-  return slot === "top" && isOnePiece(judgement) ? ["onePiece", "top"] : [slot];
+  return slot === "top" && onePiece ? ["onePiece", "top"] : [slot];
 }
 
 /** Cells with the piece on all four sides, since edges bleed into their neighbors. A thin piece keeps them all. */
@@ -77,10 +77,10 @@ function findOuter(regions: Regions, worn: Worn[]): Regions {
  */
 export function describePieces(figure: Figure, parsed: Regions, judgement: Judgement, light: Light): SeenPiece[] {
   const { map } = figure;
-  const everything = nameWorn(judgement);
+  const everything = nameWorn(judgement, parsed);
   const regions = findOuter(parsed, everything);
   const located = everything.flatMap((worn) => {
-    const parts = partsOf(worn, judgement);
+    const parts = partsOf(worn, isOnePiece(judgement, parsed));
     const found = islands(
       map,
       parts.flatMap((part) => regions[part]),

@@ -8,6 +8,8 @@ export const CHALLENGE_PASS_SCORE = 60;
 export const PHOTO_LONG_EDGE = 1280;
 export const PHOTO_MAX_BYTES = 8 * 1024 * 1024;
 export const PHOTO_MAX_PIXELS = 64_000_000;
+/** Fills transparency. Against white or black, a cutout's clothes of that color would vanish and its edges glare. */
+export const PHOTO_BACKDROP = "#808080";
 export const DISPLAY_NAME_MAX_LENGTH = 40;
 
 /** How long the app waits for a check. The server gives up sooner, so a timeout is never charged. */

@@ -41,10 +41,10 @@ test("CMYK with no profile is read as browsers read it", async () => {
   expect(Math.abs(red - ((255 - cyan) * (255 - black)) / 255)).toBeLessThan(4);
 });
 
-test("transparency becomes white, and gray gets three channels", async () => {
+test("transparency becomes mid-gray, and grayscale gets three channels", async () => {
   const clear = await sharp(clean).greyscale().toColourspace("b-w").ensureAlpha(0).png().toBuffer();
   const { channels } = await sharp((await normalizePhoto(clear)).jpeg).stats();
-  expect(channels.map(({ min }) => min)).toEqual([255, 255, 255]);
+  expect(channels.map(({ min }) => min)).toEqual([128, 128, 128]);
 });
 
 test.each([

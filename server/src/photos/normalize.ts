@@ -1,4 +1,4 @@
-import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES, PHOTO_MAX_PIXELS } from "@outfit-rating/contract";
+import { PHOTO_BACKDROP, PHOTO_LONG_EDGE, PHOTO_MAX_BYTES, PHOTO_MAX_PIXELS } from "@outfit-rating/contract";
 import { fileTypeFromBuffer } from "file-type";
 import sharp, { type Sharp } from "sharp";
 import { PhotoRefusal } from "./refusal";
@@ -52,7 +52,7 @@ async function decode(bytes: Buffer): Promise<Sharp> {
   }
   // Phones write JPEGs that raise harmless decoder warnings, so only real errors and truncation count.
   const photo = shrink(sharp(bytes, { autoOrient: true, failOn: "error" }), PHOTO_LONG_EDGE);
-  return space === "cmyk" && !hasProfile ? fromPlainInks(photo) : photo.flatten({ background: "#ffffff" });
+  return space === "cmyk" && !hasProfile ? fromPlainInks(photo) : photo.flatten({ background: PHOTO_BACKDROP });
 }
 
 /** Makes any readable photo an upright sRGB JPEG with no metadata, at most 1280 pixels on its long edge. */

@@ -1,3 +1,4 @@
+import { PHOTO_BACKDROP } from "@outfit-rating/contract";
 import { fitToUpload } from "./fitToUpload";
 import { photoFiles } from "./photoFiles";
 import { JPEG_QUALITY, type LocalPhoto } from "./types";
@@ -8,7 +9,7 @@ export async function reencode(uri: string): Promise<LocalPhoto> {
   const { width, height } = fitToUpload(upright);
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext("2d")!;
-  context.fillStyle = "white";
+  context.fillStyle = PHOTO_BACKDROP;
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = "high";
   context.drawImage(upright, 0, 0, width, height);

@@ -3,7 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { color } from "../../styles/tokens";
 
-export type PhotoProps = Pick<ImageProps, "contentFit" | "blurRadius" | "onLoad" | "onDisplay" | "onError"> & {
+export type PhotoProps = Pick<
+  ImageProps,
+  "contentFit" | "contentPosition" | "blurRadius" | "onLoad" | "onDisplay" | "onError"
+> & {
   /** Leave out when the photo is decoration, or inside a control that has its own label. */
   label?: string;
   /** Gives the photo its size and corners. */

@@ -16,7 +16,7 @@ async function save(name: string, picture: Buffer): Promise<void> {
     .toFile(fileURLToPath(new URL(`${name}.webp`, import.meta.url)));
 }
 
-const stage = await startStage({ stylist: await loadStylist({ modelsDir: process.env.MODELS_DIR }) });
+const stage = await startStage({ stylist: await loadStylist() });
 try {
   const visit = await stage.visit({ deviceScaleFactor: 3, reducedMotion: "reduce" });
   await visit.runCheck({ occasion: "work" });

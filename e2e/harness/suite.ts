@@ -20,9 +20,8 @@ function reasonToSkip(realStylist: boolean | undefined): string | undefined {
 }
 
 async function loadRealStylist(): Promise<Stylist> {
-  const { MODELS_DIR, STYLIST_THREADS } = process.env;
   const { loadStylist } = await import("../../server/src/stylist/load");
-  return loadStylist({ modelsDir: MODELS_DIR || undefined, threads: Number(STYLIST_THREADS) || undefined });
+  return loadStylist();
 }
 
 /** A `describe` whose tests share one backend and browser. A test fails on a page error or an outside request. */

@@ -9,7 +9,7 @@ const NOT_COMPARABLE = ["greyscale.jpg", "photo.heic", "truncated.jpg", "zero-by
 test("every form of one photo, uploaded, scores within 3 of the clean one with the real models", async ({ skip }) => {
   skip(!process.env.TEST_PHOTOS_DIR, "TEST_PHOTOS_DIR is not set");
   const folder = join(process.env.TEST_PHOTOS_DIR, "files");
-  const server = await startTestServer({ stylist: await loadStylist({ modelsDir: process.env.MODELS_DIR }) });
+  const server = await startTestServer({ stylist: await loadStylist() });
   onTestFinished(server.close);
   const user = await server.signIn();
   await user.goPremium();

@@ -8,7 +8,7 @@ import { loadStylist } from "../load";
 import type { Stylist } from "../stylist";
 import { stepsApart } from "./stepsApart";
 
-const { MODELS_DIR, TEST_PHOTOS_DIR } = process.env;
+const { TEST_PHOTOS_DIR } = process.env;
 if (!TEST_PHOTOS_DIR) process.stderr.write("Skipped color season on real faces: TEST_PHOTOS_DIR is not set.\n");
 
 /** `person` comes from a file name such as "london-016-smiling.jpg". */
@@ -35,7 +35,7 @@ describe.skipIf(!TEST_PHOTOS_DIR)("color season on real faces", () => {
   const faces: Face[] = [];
 
   beforeAll(async () => {
-    stylist = await loadStylist({ modelsDir: MODELS_DIR });
+    stylist = await loadStylist();
     const folder = join(TEST_PHOTOS_DIR, "faces");
     for (const name of await readdir(folder)) {
       const { jpeg } = await normalizePhoto(await readFile(join(folder, name)));

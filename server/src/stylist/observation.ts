@@ -16,6 +16,8 @@ export type SeenPiece = {
   slot: Slot;
   /** Null when something is surely worn in the slot but its kind is unclear. Never null for an extra. */
   kind: PieceKind | null;
+  /** The probability that `kind` is right or, with no kind, that the slot is filled. Release 0.1.0 stored none. */
+  confidence?: number;
   /** Largest first. One for a plain piece, up to three for a patterned one, none when not measured. */
   colors: SeenColor[];
   /** "print" when it is surely patterned but the pattern is unclear; null when plain or unknown. */
@@ -40,7 +42,7 @@ export type Outline = {
 
 /**
  * Everything seen in one photo, as plain JSON, before any occasion or voice.
- * The server stores these, so a change of shape needs a new `version` and a migration.
+ * The server stores these, so any change but a new optional field needs a new `version` and a migration.
  */
 export type Observation = {
   version: 1;

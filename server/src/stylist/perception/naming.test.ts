@@ -20,16 +20,24 @@ function worn(chances, regions = {}) {
 }
 
 test.each([
-  ["a clear kind by name", { shoes: { boots: 0.9, heels: 0.1 } }, [{ slot: "shoes", kind: "boots" }]],
-  ["near kinds by their family", { top: { minidress: 0.5, mididress: 0.5 } }, [{ slot: "top", kind: "dress" }]],
-  ["an unclear kind with no name", { shoes: { boots: 0.5, heels: 0.5 } }, [{ slot: "shoes", kind: null }]],
+  ["a clear kind by name", { shoes: { boots: 0.9, heels: 0.1 } }, [{ slot: "shoes", kind: "boots", confidence: 0.9 }]],
+  [
+    "near kinds by their family",
+    { top: { minidress: 0.5, mididress: 0.5 } },
+    [{ slot: "top", kind: "dress", confidence: 1 }],
+  ],
+  [
+    "an unclear kind with no name",
+    { shoes: { boots: 0.5, heels: 0.5 } },
+    [{ slot: "shoes", kind: null, confidence: 1 }],
+  ],
   ["a piece that may not be there as nothing", { outer: { none: 0.4, coat: 0.3, jacket: 0.3 } }, []],
-  ["only the sure extras", { extras: { bag: 0.95, belt: 0.5 } }, [{ slot: "extra", kind: "bag" }]],
+  ["only the sure extras", { extras: { bag: 0.95, belt: 0.5 } }, [{ slot: "extra", kind: "bag", confidence: 0.95 }]],
 ])("lists %s", (_, chances, expected) => {
   expect(worn(chances)).toEqual(expected);
 });
 
 test("lists a doubtful piece, with no name, when the parser sees much of it", () => {
   const outer = { none: 0.4, coat: 0.3, jacket: 0.3 };
-  expect(worn({ outer }, { outer: [3, 4] })).toEqual([{ slot: "outer", kind: null }]);
+  expect(worn({ outer }, { outer: [3, 4] })).toEqual([{ slot: "outer", kind: null, confidence: 0.6 }]);
 });

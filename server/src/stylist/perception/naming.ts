@@ -8,10 +8,10 @@ import {
   TOP_KINDS,
   type PieceKind,
 } from "../labels";
-import { chanceOfAny, sureOf, type Chances, type Judgement } from "./judgement";
+import { chanceOfAny, type Chances, type Judgement } from "./judgement";
 import type { Regions } from "./regions";
 
-export type Worn = { slot: Slot; kind: PieceKind | null };
+export type Worn = { slot: Slot; kind: PieceKind | null; confidence: number };
 
 /** Chosen by cross-validation, so that at least 92% of names are right. */
 const SURE_OF_KIND = 0.69;
@@ -19,8 +19,10 @@ const SURE_OF_WEARING = 0.92;
 /** Where the parser gives a garment this share of the figure, the judge need only think it likely. */
 const PROMINENT_SHARE = 0.15;
 
+type Family = [name: PieceKind, members: PieceKind[]];
+
 /** Near kinds, and the name that is still true when the judge cannot choose among them. */
-const FAMILIES: [PieceKind, PieceKind[]][] = [
+const FAMILIES: Family[] = [
   ["blazer", ["blazer", "suit"]],
   ["coat", ["coat", "trench"]],
   ["shirt", ["shirt", "blouse"]],
@@ -34,15 +36,15 @@ function nameSlot<Kind extends PieceKind>(
   kinds: readonly Kind[],
   prominent: boolean,
 ): Worn[] {
-  const family = FAMILIES.find(
-    ([, members]) =>
-      chanceOfAny(
-        chances,
-        kinds.filter((kind) => members.includes(kind)),
-      ) >= SURE_OF_KIND,
-  );
-  const kind = sureOf(chances, kinds, SURE_OF_KIND) ?? family?.[0] ?? null;
-  return kind || chanceOfAny(chances, kinds) >= (prominent ? 0.5 : SURE_OF_WEARING) ? [{ slot, kind }] : [];
+  const chanceOf = (members: readonly PieceKind[]): number =>
+    chanceOfAny(
+      chances,
+      kinds.filter((kind) => members.includes(kind)),
+    );
+  const names = [...kinds.map((kind): Family => [kind, [kind]]), ...FAMILIES];
+  const [kind, members] = names.find(([, each]) => chanceOf(each) >= SURE_OF_KIND) ?? [null, kinds];
+  const confidence = chanceOf(members);
+  return kind || confidence >= (prominent ? 0.5 : SURE_OF_WEARING) ? [{ slot, kind, confidence }] : [];
 }
 
 /** When the judge is torn, the parser decides. */
@@ -63,6 +65,7 @@ export function nameWorn(judgement: Judgement, regions: Regions): Worn[] {
     ...EXTRA_KINDS.filter((kind) => judgement.extras[kind] >= SURE_OF_KIND).map((kind): Worn => ({
       slot: "extra",
       kind,
+      confidence: judgement.extras[kind],
     })),
   ];
 }

@@ -89,13 +89,14 @@ export function describePieces(figure: Figure, parsed: Regions, judgement: Judge
     return patches.length || worn.slot === "extra" ? { ...worn, parts, patches, cells: patches.flat() } : [];
   });
   const area = Math.max(1, located.flatMap(({ cells }) => cells).length);
-  return located.map(({ slot, kind, parts, patches: [largest], cells }) => {
+  return located.map(({ slot, kind, confidence, parts, patches: [largest], cells }) => {
     const pattern = patternOf(parts, judgement);
     const isOpaque = !parts.includes("eyewear");
     return {
       id: slot === "extra" ? kind! : slot,
       slot,
       kind,
+      confidence,
       colors: isOpaque ? measureColors(pixelsAt(figure, interior(map, cells)), pattern !== null, light) : [],
       pattern,
       share: cells.length / area,

@@ -1,7 +1,7 @@
 import { z } from "zod";
+import { readVariables, settingsError, wholeNumber, type Variables } from "./environment";
 
 const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()));
-const wholeNumber = (least: number): z.ZodCoercedNumber => z.coerce.number().int().min(least);
 
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
@@ -19,8 +19,6 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().optional(),
   APPLE_CLIENT_IDS: listSchema.optional(),
   GOOGLE_CLIENT_IDS: listSchema.optional(),
-  MODELS_DIR: z.string().optional(),
-  STYLIST_THREADS: wholeNumber(1).optional(),
   STYLIST_CONCURRENCY: wholeNumber(1).default(2),
   STYLIST_QUEUE: wholeNumber(1).default(24),
   RATE_LIMIT_SCALE: z.coerce.number().min(1).default(1),
@@ -28,9 +26,6 @@ const environmentSchema = z.object({
 
 type Environment = z.infer<typeof environmentSchema>;
 export type Settings = Environment & { demo: boolean };
-
-const settingsError = (problems: string[]): Error =>
-  new Error(["The server can't start with these settings:", ...problems].join("\n  "));
 
 function missingSettings(settings: Settings): string[] {
   const { demo, SMTP_URL, S3_URL } = settings;
@@ -46,12 +41,8 @@ function missingSettings(settings: Settings): string[] {
     .map(([name, , purpose]) => `${name} is missing: ${purpose}`);
 }
 
-/** A blank variable counts as unset. Errors name variables but never their values, which may be secret. */
-export function readSettings(environment: Record<string, string | undefined>, demo: boolean): Settings {
-  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
-  if (error) throw settingsError(error.issues.map(({ path, message }) => `${path.join()}: ${message}`));
-  const settings = { ...data, demo };
+export function readSettings(variables: Variables, demo: boolean): Settings {
+  const settings = { ...readVariables(environmentSchema, variables), demo };
   const missing = missingSettings(settings);
   if (missing.length > 0) throw settingsError(missing);
   return settings;

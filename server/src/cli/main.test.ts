@@ -15,3 +15,10 @@ test.each([
   const { status, stdout, stderr } = spawnSync(node, [...start, ...args], { cwd: PACKAGE_ROOT, env: {} });
   expect([status, `${stdout}${stderr}`]).toEqual([exitCode, expect.stringContaining(words)]);
 });
+
+test.each([[["serve", "--demo"]], [["rate", "photo.jpg"]]])("%j names a bad thread count", (args) => {
+  const [node, ...start] = CLI;
+  const env = { STYLIST_THREADS: "many" };
+  const { status, stderr } = spawnSync(node, [...start, ...args], { cwd: PACKAGE_ROOT, env });
+  expect([status, `${stderr}`]).toEqual([1, expect.stringContaining("STYLIST_THREADS: ")]);
+});

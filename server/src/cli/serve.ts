@@ -10,7 +10,7 @@ async function serve({ demo = false }: { demo?: boolean }): Promise<void> {
   const { readSettings } = await import("../settings");
   const settings = readSettings(process.env, demo);
   const [{ loadStylist }, { runServer }] = await Promise.all([import("../stylist/load"), import("../app/run")]);
-  const stylist = await loadStylist({ modelsDir: settings.MODELS_DIR, threads: settings.STYLIST_THREADS });
+  const stylist = await loadStylist();
   await runServer({ settings, stylist, webDir: existsSync(WEB_DIR) ? WEB_DIR : undefined });
 }
 

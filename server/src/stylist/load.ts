@@ -1,12 +1,12 @@
 import { measureComplexion } from "./perception/measureComplexion";
-import { openNetworks, type ModelOptions } from "./perception/networks";
+import { openNetworks } from "./perception/networks";
 import { observe } from "./perception/observe";
 import { estimateSeason } from "./season/estimate";
 import type { Stylist } from "./stylist";
 
 /** Downloads any missing weights first, and rejects if they cannot be had. */
-export async function loadStylist(options: ModelOptions = {}): Promise<Stylist> {
-  const run = await openNetworks(options);
+export async function loadStylist(): Promise<Stylist> {
+  const run = await openNetworks();
   return {
     observe: (photo) => observe(run, photo),
     estimateSeason: async (selfie) => estimateSeason(await measureComplexion(run, selfie)),

@@ -10,7 +10,7 @@ import { openNetworks } from "./networks";
 import { observe } from "./observe";
 import { cutOut, decodePicture } from "./picture";
 
-const run = await openNetworks({});
+const run = await openNetworks();
 const drawing = () => sharp(join(PACKAGE_ROOT, "assets/sample-outfit.svg"));
 const upload = async (image) => (await normalizePhoto(await image.png().toBuffer())).jpeg;
 const blank = (background) => sharp({ create: { width: 600, height: 800, channels: 3, background } });

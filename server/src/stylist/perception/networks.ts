@@ -2,7 +2,9 @@ import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import envPaths from "env-paths";
 import { Piscina } from "piscina";
+import { z } from "zod";
 import WEIGHTS from "../../../models/weights.json";
+import { readVariables, wholeNumber } from "../../environment";
 import { PACKAGE_ROOT } from "../../paths";
 import { ensureWeights } from "./weights";
 
@@ -17,20 +19,18 @@ export type RunNetwork = <Output extends string>(
   inputs: Record<string, Tensor<Uint8Array | Float32Array>>,
 ) => Promise<Record<Output, Tensor>>;
 
-export type ModelOptions = { modelsDir?: string; threads?: number };
-
 // Pictures this small stop gaining from more threads.
 const MOST_THREADS = 8;
 
-export async function openNetworks(
-  options: ModelOptions,
-  networks: readonly Network[] = NETWORKS,
-): Promise<RunNetwork> {
-  const modelsDir = options.modelsDir || process.env.MODELS_DIR || envPaths("outfit-rating", { suffix: "" }).cache;
-  const threads =
-    options.threads || Number(process.env.STYLIST_THREADS) || Math.min(availableParallelism(), MOST_THREADS);
-  for (const weights of WEIGHTS)
-    await ensureWeights(weights, modelsDir, process.env.HF_ENDPOINT || "https://huggingface.co");
+const settingsSchema = z.object({
+  MODELS_DIR: z.string().default(envPaths("outfit-rating", { suffix: "" }).cache),
+  STYLIST_THREADS: wholeNumber(1).default(Math.min(availableParallelism(), MOST_THREADS)),
+  HF_ENDPOINT: z.string().default("https://huggingface.co"),
+});
+
+export async function openNetworks(networks: readonly Network[] = NETWORKS): Promise<RunNetwork> {
+  const { MODELS_DIR: modelsDir, STYLIST_THREADS: threads, HF_ENDPOINT } = readVariables(settingsSchema, process.env);
+  for (const weights of WEIGHTS) await ensureWeights(weights, modelsDir, HF_ENDPOINT);
 
   // Native code reads the process's environment, not the worker's copy.
   process.env.ORT_DISABLE_TELEMETRY = "1";

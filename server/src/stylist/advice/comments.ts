@@ -2,10 +2,8 @@ import type { Category } from "@outfit-rating/contract";
 import { findStrengths, findWeaknesses } from "./findings/find";
 import { HIGH_MARK, SOUND_MARK, type Finding } from "./findings/rule";
 import type { Look } from "./look/look";
-import { paletteOf } from "./look/palette";
 import type { Plan } from "./plan";
 import { fill } from "./words/fill";
-import { listOf } from "./words/grammar";
 import type { Line } from "./words/line";
 import { FINDING_PHRASES } from "./words/phrasebook";
 import { EVENTS } from "./words/terms";
@@ -20,29 +18,20 @@ function accountFor(look: Look, plan: Plan, category: Category): ["high" | "soun
   const fault = plan.weaknesses.find((weakness) => belongs(weakness) && !weakness.mild);
   // Each category has a strength for any mark from SOUND_MARK up, and a weakness for any under it.
   if (mark >= HIGH_MARK || (mark >= SOUND_MARK && !fault)) {
-    return [mark >= HIGH_MARK ? "high" : "sound", plan.merits.find(belongs) ?? findStrengths(look).findLast(belongs)!];
+    const strengths = findStrengths(look).filter(belongs);
+    const isUndisputed = ({ topic }: Finding): boolean =>
+      !plan.weaknesses.some((other) => other.topic === topic || belongs(other));
+    return [
+      mark >= HIGH_MARK ? "high" : "sound",
+      plan.merits.find(belongs) ?? strengths.find(isUndisputed) ?? strengths.at(-1)!,
+    ];
   }
   const reason = fault ?? findWeaknesses(look).find((weakness) => belongs(weakness) && !weakness.mild)!;
   return [mark < LOW_MARK ? "low" : "mixed", reason];
 }
 
-function describePalette(colors: string[]): string {
-  if (colors.length === 0) return "the palette";
-  return colors.length === 1 ? `the mostly ${colors[0]} palette` : `the ${listOf(colors.slice(0, 3))} palette`;
-}
-
 export function commentOn(look: Look, plan: Plan, category: Category): Line {
   const [tone, { id, cast }] = accountFor(look, plan, category);
-  const colors = paletteOf(look.seen).map(({ name }) => name);
-  return {
-    id: `comment.${category}.${tone}`,
-    cast: {
-      why: fill(FINDING_PHRASES[id].gist, {
-        event: EVENTS[look.occasion],
-
-        ...cast,
-      }).text,
-      palette: describePalette(colors),
-    },
-  };
+  const why = fill(FINDING_PHRASES[id].gist, { event: EVENTS[look.occasion], ...cast }).text;
+  return { id: `comment.${category}.${tone}`, cast: { why } };
 }

@@ -2,9 +2,9 @@ import { totalScore } from "@outfit-rating/contract";
 import { consolations } from "./findings/consolations";
 import { findStrengths, findWeaknesses } from "./findings/find";
 import { EXCELLENT, MISMATCH, POOR, TELLING, type Finding, type Weakness } from "./findings/rule";
-import { addAccessory } from "./fixes/additions";
+import { addAccessory, addFocus } from "./fixes/additions";
 import type { Fix } from "./fixes/fix";
-import { tweaksFor } from "./fixes/tweaks";
+import { moveTest, tweaksFor } from "./fixes/tweaks";
 import { overlaps, type Garment } from "./look/garment";
 import type { Look } from "./look/look";
 import { garmentsIn, subjectOf, type Line } from "./words/line";
@@ -86,12 +86,10 @@ function chooseSuggestions(look: Look, weaknesses: AnsweredWeakness[]): Fix[] {
   const leaving = chosen.flatMap(({ removes }) => removes);
   const isNew = (fix: Fix): boolean => !chosen.some(({ id }) => id === fix.id);
   const stays = ({ cast }: Fix): boolean => !shareAny(garmentsIn(cast), leaving);
-  const nextTweak = (): Fix => {
-    const tweaks = tweaksFor(look).filter(isNew);
-    return tweaks.find(stays) ?? tweaks[0]!;
-  };
-  if (!chosen.some(({ effort }) => effort === "now")) chosen.push(nextTweak());
-  if (chosen.length < 2) chosen.push((look.extras.length < 2 && addAccessory(look)) || nextTweak());
+  const nextTweak = (): Fix | undefined => tweaksFor(look).filter(isNew).find(stays);
+  // Even an outfit that has to go gets a change for right now, in case it is worn anyway.
+  if (!chosen.some(({ effort }) => effort === "now")) chosen.push(nextTweak() ?? tweaksFor(look)[0] ?? moveTest(look));
+  if (chosen.length < 2) chosen.push((look.extras.length < 2 && addAccessory(look)) || nextTweak() || addFocus(look));
   return chosen;
 }
 

@@ -19,12 +19,10 @@ test("a piece keeps its photographed color, and is named by its color in dayligh
 });
 
 test("an unsure kind is not guessed", () => {
-  const pieces = [seenPiece("shirt", "#ffffff"), seenPiece("pants", "#1e2b4d"), seenPiece("shoes", "#46301f")];
+  const pieces = [seenPiece("shirt", "#ffffff"), seenPiece("pants", "#1e2b4d"), seenPiece("shoes", "#141416")];
   const review = reviewOutfit(buildObservation({ pieces, marks: { accessories: 90 } }), "everyday", "balanced");
-  expect(review.pieces[2]).toMatchObject({ kind: null, name: "dark brown shoes" });
-  expect(review.categories.find(({ category }) => category === "accessories")?.comment).toMatch(
-    /your dark brown shoes/i,
-  );
+  expect(review.pieces[2]).toMatchObject({ kind: null, name: "black shoes" });
+  expect(review.categories.find(({ category }) => category === "accessories")?.comment).toMatch(/your black shoes/i);
 });
 
 test("a suit jacket with pants is spoken of as one suit", () => {

@@ -9,14 +9,14 @@ import {
   type Voice,
 } from "@outfit-rating/contract";
 import type { Observation } from "../observation";
+import { alternatives } from "./alternatives";
 import { commentOn } from "./comments";
-import { alternatives, silhouetteNotes } from "./insights";
 import { labelOf, toGarment } from "./look/garment";
 import { readLook, scoresFor } from "./look/look";
 import { paletteOf } from "./look/palette";
 import { planReview } from "./plan";
+import { silhouetteNotes } from "./silhouette";
 import { verdictOn } from "./verdict";
-
 import { passage, say } from "./words/speaker";
 import { FRAMING_NOTES } from "./words/terms";
 
@@ -34,7 +34,7 @@ export function reviewOutfit(observation: Observation, occasion: Occasion, voice
   const look = readLook(observation, occasion);
   const plan = planReview(look);
 
-  const [word, wordInsight] = [passage(look, voice), passage(look, voice)];
+  const word = passage(look, voice);
   return {
     occasion,
     voice,
@@ -55,7 +55,7 @@ export function reviewOutfit(observation: Observation, occasion: Occasion, voice
       ...ranked("insight", [
         ...silhouetteNotes(look).map((note) => ({ ...say(note, look, voice), topic: "silhouette" as const })),
         ...alternatives(look, plan.suggestions).map((piece) => ({
-          ...wordInsight(piece),
+          ...word(piece),
           topic: "alternative" as const,
           hex: piece.hex,
         })),

@@ -37,6 +37,8 @@ export function verdictOn(look: Look, { weaknesses }: Plan): Line {
   const fault = weaknesses.find(({ mild }) => !mild);
   if (!fault) return { id: "verdict.sound", cast };
   if (total < POOR) return { id: `verdict.poor.${fault.category}`, cast };
+  // A missing layer is no fault of the pieces that are worn.
+  if (fault.topic === "layers") return { id: "verdict.sound", cast };
   if (fault.category !== "occasion") return { id: `verdict.but.${fault.category}`, cast };
 
   const culprits = subjectOf(fault.cast);

@@ -57,7 +57,13 @@ describe("color names", () => {
     ["#2b2c36", "dark"],
     ["#161b2a", "dark"],
     ["#1b2138", "navy"],
+    ["#323338", "dark"],
     ["#c9cad4", "pale"],
+    ["#95908d", "pale"],
+    ["#bebbe7", "pale"],
+    ["#886c2a", "golden"],
+    ["#675559", "muted"],
+    ["#24241e", "dark"],
     ["#f4f4f2", "white"],
   ])("a sentence calls %s %s", (hex, word) => {
     expect(safeWord(nameColor(hex))).toBe(word);

@@ -24,11 +24,11 @@ const clothHex = fc.oneof(fc.constant(SWATCHES.black), fc.constantFrom(...Object
 function pieceOf(kind: fc.Arbitrary<PieceKind | Exclude<Slot, "extra">>): fc.Arbitrary<SeenPiece> {
   const hexes = mostly(fc.array(clothHex, { minLength: 1, maxLength: 3 }), fc.constant([]));
   return fc
-    .tuple(kind, hexes, mostly(none, fc.constantFrom(...PATTERNS)), share(1, 90))
-    .map(([what, all, pattern, area]) => {
+    .tuple(kind, hexes, mostly(none, fc.constantFrom(...PATTERNS)), share(1, 90), mostly(share(85, 100), share(65, 85)))
+    .map(([what, all, pattern, area, confidence]) => {
       const shown = pattern ? all : all.slice(0, 1);
       const colors = shown.map((hex) => ({ hex, daylightHex: hex, share: 1 / shown.length }));
-      return seenPiece(what, null, { colors, pattern, share: area });
+      return seenPiece(what, null, { colors, pattern, share: area, confidence });
     });
 }
 

@@ -22,6 +22,12 @@ const worn =
     return a && { a, b: upperPiece(look) };
   };
 
+function shoesAdding(look: Look): Cast | undefined {
+  const a = look.shoes;
+  const quality = a?.kind && SHOE_QUALITIES[a.kind];
+  return quality ? { a, b: lowerPiece(look) ?? look.lead, quality } : undefined;
+}
+
 const shoesAgainst =
   (holds: (shoes: NamedColor, above: NamedColor) => boolean): StrengthRule["find"] =>
   (look) => {
@@ -94,13 +100,7 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     id: "accessories.rightShoes",
     topic: "shoes",
     weight: 0.6,
-    find(look) {
-      const { shoes, level } = look;
-      const quality = shoes?.kind && SHOE_QUALITIES[shoes.kind];
-      return quality
-        ? Math.abs(shoes.level! - level) <= 1.5 && { a: shoes, b: lowerPiece(look) ?? look.lead, quality }
-        : undefined;
-    },
+    find: (look) => Math.abs((look.shoes?.level ?? Infinity) - look.level) <= 1.5 && shoesAdding(look),
   },
   {
     id: "accessories.quietShoes",
@@ -112,7 +112,7 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
   { id: "accessories.scarf", topic: "neck", weight: 0.75, find: worn("scarf") },
   { id: "accessories.hat", topic: "hat", weight: 0.7, find: worn("hat") },
   { id: "accessories.necklace", topic: "details", weight: 0.66, find: worn("necklace") },
-  { id: "accessories.wrist", topic: "details", weight: 0.45, find: worn("wrist") },
+  { id: "accessories.wrist", topic: "details", weight: 0.35, find: worn("wrist") },
   { id: "accessories.bag", topic: "bag", weight: 0.6, find: worn("bag") },
   { id: "accessories.belt", topic: "waist", weight: 0.6, find: worn("belt") },
   {
@@ -120,6 +120,12 @@ export const ACCESSORY_STRENGTHS: StrengthRule[] = [
     topic: "details",
     weight: 0.5,
     find: (look) => look.occasion !== "formal" && look.occasion !== "work" && worn("sunglasses")(look),
+  },
+  {
+    id: "accessories.rightShoes",
+    topic: "shoes",
+    weight: 0.3,
+    find: shoesAdding,
   },
   { id: "accessories.inSupport", topic: "details", weight: 0.2, find: (look) => ({ a: upperPiece(look) }) },
 ];

@@ -1,3 +1,4 @@
+import { toneOf } from "../../colors/harmony";
 import { addAccessory, addBelt, addChain, addFocus, addScarf, addWatch } from "../fixes/additions";
 import { fromCloset, type Fix } from "../fixes/fix";
 import { quieten, replace } from "../fixes/swaps";
@@ -87,7 +88,7 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     weight: 0.7,
     below: 58,
     find(look) {
-      const isBare = look.extras.every((piece) => isKind(piece, "glasses"));
+      const isBare = look.seen.pieces.every(({ slot, kind }) => slot !== "extra" || kind === "glasses");
       const { bag, hat, scarf, necklace } = look.seen.mayWear;
       return (
         isBare &&
@@ -106,7 +107,7 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       const { shoes } = look;
       const bag = extra(look, "bag");
-      if (!shoes?.color || !bag?.color || shoes.color.family === bag.color.family) return;
+      if (!shoes?.color || !bag?.color || toneOf(shoes.color) === toneOf(bag.color)) return;
       const match = fromCloset("swap.recolor", { a: bag, color: shoes.color.name }, [bag]);
       return { cast: { a: bag, b: shoes }, fixes: [shoes.color.neutral ? match : quieten(look, shoes)] };
     },
@@ -115,6 +116,23 @@ export const ACCESSORY_WEAKNESSES: WeaknessRule[] = [
   vacancy("accessories.noBelt", addBelt),
   vacancy("accessories.plainCollar", addScarf),
   vacancy("accessories.noMetal", (look) => (surelyLacks(look, "necklace") ? addWatch(look) : undefined)),
+  {
+    id: "accessories.lone",
+    topic: "count",
+    weight: 0.38,
+    below: EXCELLENT,
+    mildFrom: SOUND_MARK,
+    find(look) {
+      const [b] = look.extras;
+      const isAlone = look.seen.pieces.filter(({ slot }) => slot === "extra").length === 1;
+      return (
+        b &&
+        isAlone &&
+        !isOffLimits(b) &&
+        !isKind(b, "wrist") && { cast: { a: look.lead, b }, fixes: [addAccessory(look), addFocus(look)] }
+      );
+    },
+  },
   {
     id: "accessories.idleShoes",
     topic: "shoes",

@@ -1,9 +1,13 @@
-import { hueGap, isAccent, lightnessGap, matches, toneOf } from "../../colors/harmony";
-import { safeWord } from "../../colors/hedge";
+import { hueGap, isAccent, isDark, lightnessGap, matches, toneOf } from "../../colors/harmony";
+import { isFirm } from "../../colors/hedge";
+import type { NamedColor } from "../../colors/names";
 import { isKind, isPlain } from "../look/garment";
 import { extra, mainPieces } from "../look/look";
-import { accentPieces, allPlainClothes, patternedClothes, plainPieces } from "../look/palette";
+import { accentPieces, allPlainClothes } from "../look/palette";
 import type { StrengthRule } from "./rule";
+
+/** A rich tan goes with anything, but it is not quiet. */
+const isStrong = (color: NamedColor): boolean => isAccent(color) || color.chroma >= 33;
 
 export const COLOR_STRENGTHS: StrengthRule[] = [
   {
@@ -16,7 +20,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
       return (
         !second &&
         accent &&
-        look.clothes.includes(accent) &&
+        (look.clothes.includes(accent) || accent.share > 0.15) &&
         accent.color.chroma >= 25 &&
         quiet.length > 0 && { a: accent, b: quiet.slice(0, 2) }
       );
@@ -30,7 +34,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
       const clothes = allPlainClothes(look);
       const [a, second] = clothes.filter(({ color }) => !color.neutral);
       const b = clothes.find(({ color }) => color.neutral);
-      return a && !second && a.color.chroma < 25 && b && { a, b };
+      return a && !second && isFirm(a.color) && a.color.chroma < 25 && b && { a, b };
     },
   },
   {
@@ -39,7 +43,21 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.8,
     find(look) {
       const clothes = allPlainClothes(look);
-      return clothes.length > 1 && clothes.every(({ color }) => color.family === "black") && { a: clothes.slice(0, 2) };
+      return (
+        clothes.length > 1 &&
+        clothes.every(({ color }) => color.family === "black" && isFirm(color)) && { a: clothes.slice(0, 2) }
+      );
+    },
+  },
+  {
+    id: "color.deep",
+    topic: "palette",
+    weight: 0.75,
+    find(look) {
+      const clothes = allPlainClothes(look);
+      return (
+        clothes.length > 1 && clothes.every(({ color }) => color.neutral && isDark(color)) && { a: clothes.slice(0, 2) }
+      );
     },
   },
   {
@@ -52,7 +70,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
         a &&
         b &&
         a.color.family !== "black" &&
-        [a, b].every(({ color }) => safeWord(color) === a.color.name) && { a: [a, b] }
+        [a, b].every(({ color, kind }) => kind && isFirm(color) && color.name === a.color.name) && { a: [a, b] }
       );
     },
   },
@@ -89,14 +107,23 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     find(look) {
       const clothes = allPlainClothes(look);
       const other = clothes.find(({ color }) => color.family !== clothes[0]?.color.family);
-      return clothes.every(({ color }) => color.neutral) && other && { a: clothes[0]!, b: other };
+      return clothes.every(({ color }) => !isAccent(color)) && other && { a: clothes[0]!, b: other };
+    },
+  },
+  {
+    id: "color.leadAndFoil",
+    topic: "palette",
+    weight: 0.55,
+    find(look) {
+      const clothes = allPlainClothes(look).sort((a, b) => b.color.chroma - a.color.chroma);
+      const [a, b] = [clothes[0], clothes.at(-1)];
+      return a && b && !isAccent(b.color) && a.color.chroma - b.color.chroma >= 12 && { a, b };
     },
   },
   {
     id: "color.neighbors",
     topic: "palette",
     weight: 0.95,
-    from: 66,
     find(look) {
       const [a, b] = accentPieces(look);
       return a && b && hueGap(a.color, b.color) <= 45 && { a, b };
@@ -106,7 +133,6 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     id: "color.boldPair",
     topic: "palette",
     weight: 0.95,
-    from: 66,
     find(look) {
       const [a, b] = accentPieces(look);
       return a && b && hueGap(a.color, b.color) > 45 && { a, b };
@@ -118,7 +144,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.8,
     find(look) {
       const [a, second] = allPlainClothes(look);
-      return a && !second && a.share > 0.4 && a.slot !== "bottom" && isAccent(a.color) && { a };
+      return a && !second && a.share > 0.4 && a.slot !== "bottom" && isStrong(a.color) && { a };
     },
   },
   {
@@ -127,58 +153,7 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.6,
     find(look) {
       const [a, second] = allPlainClothes(look);
-      return a && !second && a.share > 0.4 && a.slot !== "bottom" && !isAccent(a.color) && { a };
-    },
-  },
-  {
-    id: "color.framedPattern",
-    topic: "pattern",
-    weight: 0.9,
-    find(look) {
-      const [a, second] = patternedClothes(look);
-      const b = plainPieces(look).find(
-        (piece) =>
-          piece.color.neutral && (look.clothes.includes(piece) || (look.seen.onePiece && piece === look.shoes)),
-      );
-      return a && !second && b && !accentPieces(look).some((piece) => look.clothes.includes(piece)) && { a, b };
-    },
-  },
-  {
-    id: "color.pickedUp",
-    topic: "pattern",
-    weight: 1,
-    find(look) {
-      const [a] = patternedClothes(look);
-      const b = accentPieces(look).find(({ color }) => a?.colors.some((other) => matches(color, other)));
-      return a && a.share > 0.15 && b && { a, b };
-    },
-  },
-  {
-    id: "color.patternMix",
-    topic: "pattern",
-    weight: 0.8,
-    from: 64,
-    find(look) {
-      const [a, b] = patternedClothes(look);
-      return !look.traditional && a && b && { a, b };
-    },
-  },
-  {
-    id: "color.patternLeads",
-    topic: "pattern",
-    weight: 0.55,
-    find(look) {
-      const [a, second] = patternedClothes(look);
-      return a && (!second || look.traditional) && a.pattern !== "graphic" && a.colors.length > 1 && { a };
-    },
-  },
-  {
-    id: "color.patternFocus",
-    topic: "pattern",
-    weight: 0.5,
-    find(look) {
-      const [a, second] = patternedClothes(look);
-      return a && !second && { a };
+      return a && !second && !isStrong(a.color) && { a };
     },
   },
   {
@@ -187,10 +162,10 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     weight: 0.75,
     find(look) {
       const { shoes } = look;
-      if (!isPlain(shoes)) return;
+      if (!isPlain(shoes) || !isFirm(shoes.color)) return;
       const b = [extra(look, "bag"), extra(look, "belt"), look.outer ?? look.top]
         .filter(isPlain)
-        .find(({ color }) => color.name === shoes.color.name);
+        .find(({ color }) => isFirm(color) && color.name === shoes.color.name);
       // Black with black is no echo in an outfit that is black all over.
       const standsOut = look.clothes.some(({ color }) => !color || !matches(color, shoes.color));
       return b && standsOut && (isKind(b, "bag", "belt") || shoes.color.family !== "black") && { a: shoes, b };

@@ -1,21 +1,30 @@
-import { hueGap, isAccent, isDark, lightnessGap, matches } from "../../colors/harmony";
+import { hueGap, isAccent, isDark } from "../../colors/harmony";
 import { addAccent, repeatColor } from "../fixes/additions";
 import { fromCloset } from "../fixes/fix";
 import { addContrast, quieten } from "../fixes/swaps";
 import { takeOff } from "../fixes/tweaks";
-import { isOffLimits, type Garment, type PlainGarment } from "../look/garment";
+import { isOffLimits, toGarment, type Garment, type PlainGarment } from "../look/garment";
 import { mainPieces, sizableClothes, type Look } from "../look/look";
-import { accentPieces, allPlainClothes, isAllNeutral, patternedClothes, plainPieces } from "../look/palette";
+import {
+  accentPieces,
+  allPlainClothes,
+  isAllNeutral,
+  isWhollySeen,
+  patternedClothes,
+  plainPieces,
+} from "../look/palette";
 import { EXCELLENT, type WeaknessRule } from "./rule";
 
 /** Rich color is the point of much traditional dress, so its accents are never faulted. */
 const faultableAccents = (look: Look): PlainGarment[] =>
   look.traditional ? [] : accentPieces(look).filter((piece) => !isOffLimits(piece));
 
-const isEchoed = (look: Look, garment: Garment): boolean =>
-  look.all.some(
-    (other) => other !== garment && other.colors.some((a) => garment.colors.some((b) => a.family === b.family)),
-  );
+/** Counts glimpses and unsure extras too, since the claim is that nothing repeats the color. */
+const isEchoed = ({ seen }: Look, { pieceIds, colors: [main] }: Garment): boolean =>
+  seen.pieces
+    .filter(({ id }) => !pieceIds.includes(id))
+    .flatMap((piece) => toGarment(piece, seen.onePiece).colors)
+    .some((color) => main && (color.family === main.family || (!color.neutral && hueGap(color, main) < 30)));
 
 const loneAccent = (look: Look): PlainGarment | undefined =>
   faultableAccents(look).find((accent) => accent.share < 0.6 && !isEchoed(look, accent));
@@ -23,9 +32,7 @@ const loneAccent = (look: Look): PlainGarment | undefined =>
 function isAllDark(look: Look): boolean {
   const pieces = [...look.clothes, ...plainPieces(look)];
   return (
-    !look.traditional &&
-    look.clothes.length > 0 &&
-    pieces.every(({ color }) => color && isDark(color) && !isAccent(color))
+    !look.traditional && isWhollySeen(look) && pieces.every(({ color }) => color && isDark(color) && !isAccent(color))
   );
 }
 
@@ -81,7 +88,7 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     id: "color.busyPattern",
     topic: "pattern",
     weight: 0.6,
-    below: 54,
+    below: 58,
     find(look) {
       const [a] = patternedClothes(look);
       return !look.traditional && a && { cast: { a }, fixes: [quieten(look, a), repeatColor(a)] };
@@ -117,19 +124,6 @@ export const COLOR_WEAKNESSES: WeaknessRule[] = [
     find: (look) =>
       isAllDark(look) &&
       sizableClothes(look).length > 1 && { cast: { a: mainPieces(look) }, fixes: [addContrast(look), addAccent(look)] },
-  },
-  {
-    id: "color.muddy",
-    topic: "palette",
-    weight: 0.6,
-    below: 58,
-    find(look) {
-      const clothes = allPlainClothes(look);
-      const [a, b] = clothes;
-      if (look.traditional || !a || !b || isDark(a.color) || isDark(b.color) || matches(a.color, b.color)) return;
-      const isOneDepth = clothes.every(({ color }) => color.neutral && lightnessGap(color, a.color) < 18);
-      return isOneDepth && { cast: { a, b }, fixes: [addContrast(look), addAccent(look)] };
-    },
   },
   {
     id: "color.drab",

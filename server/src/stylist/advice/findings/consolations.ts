@@ -9,7 +9,7 @@ import { EVENTS } from "../words/terms";
 export function consolations(look: Look, faulted: Garment[]): Line[] {
   const isClear = (garment: Garment): boolean => !faulted.some((other) => overlaps(garment, other));
   const elsewhere = betterOccasion(look);
-  const welcome = welcomePieces(look).find(isClear);
+  const welcome = welcomePieces(look).find((garment) => isClear(garment) && !garment.pattern);
   const staple = look.all.find(
     (piece) => piece !== welcome && isClear(piece) && !isOffLimits(piece) && piece.color?.neutral,
   );

@@ -10,7 +10,7 @@ import { findStrengths, findWeaknesses } from "./find";
 const { black, white, navy, tan } = SWATCHES;
 const [red, green, blue] = ["#c0222b", "#2f9a4c", "#4a6fa8"];
 const outline = (lowerToUpperWidth: number, topHem = 0.38, outerHem: number | null = null) => ({
-  outline: { lowerToUpperWidth, topHem, outerHem, lowerHem: 0.93 },
+  outline: { lowerToUpperWidth, topHem, outerHem, lowerHem: 0.86 },
 });
 
 /** The finding, the pieces it is about, what is worn, and anything else that it needs. */
@@ -77,6 +77,25 @@ describe.each([
 test("the colors of traditional dress do not clash", () => {
   const pieces = [piece("traditional", red), piece("bag", green)];
   expect(piecesFound(findWeaknesses, 30, ["color.clash", [], pieces])).toBeUndefined();
+});
+
+test("two pieces in one print are a set, not rivals", () => {
+  const pieces = [piece("jacket", red, { pattern: "print" }), piece("skirt", red, { pattern: "print" })];
+  expect(piecesFound(findWeaknesses, 45, ["color.rivalPatterns", [], pieces])).toBeUndefined();
+});
+
+test("shoes do not take all the blame for an outfit that is far from formal", () => {
+  const pieces = [piece("coat", tan), piece("pants", navy), piece("boots", black)];
+  expect(piecesFound(findWeaknesses, 5, ["occasion.casual.formal", [], pieces, { occasion: "formal" }])).toEqual([
+    "outer",
+    "shoes",
+  ]);
+});
+
+test("the whole palette is not judged when half the outfit was not made out", () => {
+  const jacket = piece("leather", black);
+  expect(piecesFound(findWeaknesses, 45, ["color.drab", [], [jacket, piece("pants", black)]])).toBeDefined();
+  expect(piecesFound(findWeaknesses, 45, ["color.drab", [], [jacket]])).toBeUndefined();
 });
 
 test("a top that barely shows takes no blame", () => {

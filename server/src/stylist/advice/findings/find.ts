@@ -8,10 +8,11 @@ import { FIT_STRENGTHS } from "./fitStrengths";
 import { FIT_WEAKNESSES } from "./fitWeaknesses";
 import { OCCASION_STRENGTHS } from "./occasionStrengths";
 import { OCCASION_WEAKNESSES } from "./occasionWeaknesses";
+import { PATTERN_STRENGTHS } from "./patternStrengths";
 import { SOUND_MARK, type Finding, type StrengthRule, type Weakness, type WeaknessRule } from "./rule";
 
 const STRENGTH_RULES: Record<Category, StrengthRule[]> = {
-  color: COLOR_STRENGTHS,
+  color: [...COLOR_STRENGTHS, ...PATTERN_STRENGTHS],
   fit: FIT_STRENGTHS,
   occasion: OCCASION_STRENGTHS,
   accessories: ACCESSORY_STRENGTHS,

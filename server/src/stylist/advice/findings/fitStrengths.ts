@@ -1,8 +1,8 @@
 import type { PieceKind } from "../../labels";
-import { isKind } from "../look/garment";
+import { isKind, type Garment } from "../look/garment";
 import { SHORT_HEMS, SKIRTS } from "../look/kinds";
-import { extra, isSizable, lowerPiece, mainPieces, shownTop } from "../look/look";
-import { isRoomy, outerLength, taper, topLength } from "../look/shape";
+import { extra, isSizable, lowerPiece, mainPieces, shownTop, sizableClothes, type Look } from "../look/look";
+import { isRoomy, lowerHem, outerLength, taper, topLength } from "../look/shape";
 import type { StrengthRule } from "./rule";
 
 /** What a good fit means for each kind. */
@@ -17,7 +17,21 @@ const TRAITS: Partial<Record<PieceKind, string>> = {
   tank: "a spare, clean line",
   coat: "a strong, simple outline",
   jacket: "a firm outline",
+  trench: "a long, clean line",
+  leather: "a firm outline",
+  denim: "a firm, boxy shape",
+  puffer: "a rounded, padded shape",
+  fur: "a full, soft outline",
+  cape: "a wide, easy drape",
+  pants: "a clean line down to the hem",
+  jeans: "a clean line down to the hem",
 };
+
+/** The cut is read for the whole outfit, and a layer is seldom what makes it close. */
+function closeCutPieces(look: Look): Garment[] {
+  const under = sizableClothes(look).filter((garment) => garment !== look.outer || isKind(garment, "suit", "blazer"));
+  return under.length > 0 && !look.traditional ? under.slice(0, 2) : mainPieces(look);
+}
 
 export const FIT_STRENGTHS: StrengthRule[] = [
   {
@@ -93,7 +107,7 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     weight: 0.8,
     find(look) {
       const b = lowerPiece(look);
-      return outerLength(look) === "short" && b && (look.seen.outline?.lowerHem ?? 0) > 0.62 && { a: look.outer!, b };
+      return outerLength(look) === "short" && b && (lowerHem(look) ?? 0) > 0.62 && { a: look.outer!, b };
     },
   },
   {
@@ -136,13 +150,13 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     topic: "cut",
     weight: 0.7,
     from: 62,
-    find: (look) => look.seen.cut === "slim" && { a: mainPieces(look) },
+    find: (look) => look.seen.cut === "slim" && { a: closeCutPieces(look) },
   },
   {
     id: "fit.easy",
     topic: "cut",
     weight: 0.7,
-    find: (look) => isRoomy(look) && { a: look.lead },
+    find: (look) => isRoomy(look) && { a: mainPieces(look) },
   },
   {
     id: "fit.trueToSize",
@@ -188,9 +202,9 @@ export const FIT_STRENGTHS: StrengthRule[] = [
     id: "fit.trueToType",
     topic: "shape",
     weight: 0.4,
-    find({ lead }) {
-      const trait = lead.kind && TRAITS[lead.kind];
-      return trait ? { a: lead, trait } : undefined;
+    find(look) {
+      const a = sizableClothes(look).find(({ kind }) => kind && TRAITS[kind]);
+      return a && { a, trait: TRAITS[a.kind!]! };
     },
   },
   { id: "fit.inProportion", topic: "shape", weight: 0.3, find: (look) => ({ a: mainPieces(look) }) },

@@ -3,7 +3,7 @@ import { addBelt, addLayer } from "../fixes/additions";
 import { fromCloset, type Fix } from "../fixes/fix";
 import { cuff, fasten, fitTweaks, openLayer, press, pushSleeves, takeOff, tuck } from "../fixes/tweaks";
 import { isKind, type Garment } from "../look/garment";
-import { mainPieces, type Look } from "../look/look";
+import { mainPieces, upperPiece, type Look } from "../look/look";
 import { isRoomy, outerLength, taper, topLength } from "../look/shape";
 import { EXCELLENT, HIGH_MARK, type WeaknessRule } from "./rule";
 
@@ -145,7 +145,11 @@ export const FIT_WEAKNESSES: WeaknessRule[] = [
     topic: "volume",
     weight: 1,
     below: HIGH_MARK,
-    find: (look) => look.seen.flaw === flaw && { cast: { a: mainPieces(look) }, fixes: FLAW_FIXES[flaw](look) },
+    find: (look) =>
+      look.seen.flaw === flaw && {
+        cast: { a: flaw === "bulky" ? upperPiece(look) : mainPieces(look) },
+        fixes: FLAW_FIXES[flaw](look),
+      },
   })),
   ...PROPORTIONS.map((rule): WeaknessRule => ({ ...rule, find: (look) => !look.traditional && rule.find(look) })),
   {

@@ -68,5 +68,10 @@ export const OCCASION_STRENGTHS: StrengthRule[] = [
       look.dressCode !== look.occasion &&
       look.seen.dressCode[look.dressCode] > 0.5 && { a: mainPieces(look), code: DRESS_CODE_WORDS[look.dressCode] },
   },
-  { id: "occasion.belongs", topic: "dress code", weight: 0.4, find: (look) => ({ a: mainPieces(look) }) },
+  ...OCCASIONS.map((occasion): StrengthRule => ({
+    id: `occasion.sets.${occasion}`,
+    topic: "dress code",
+    weight: 0.4,
+    find: (look) => look.occasion === occasion && { a: mainPieces(look) },
+  })),
 ];

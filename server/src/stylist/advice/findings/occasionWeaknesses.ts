@@ -1,51 +1,17 @@
 import type { Occasion } from "@outfit-rating/contract";
 import { addAccent, addLayer } from "../fixes/additions";
-import { fromCloset, type Fix } from "../fixes/fix";
+import { answers, FAR_OFF, upgrade } from "../fixes/redress";
 import { quieten, replace } from "../fixes/swaps";
-import { takeOff } from "../fixes/tweaks";
 import { betterOccasion, dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
 import { isKind, type Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";
 import { accentPieces, isAllNeutral } from "../look/palette";
 import type { FindingId } from "../words/phrasebook";
-import { DRESS_CODE_WORDS, EVENTS } from "../words/terms";
-import { EXCELLENT, MISMATCH, type WeaknessRule } from "./rule";
+import { DRESS_CODE_WORDS, EVENTS, WANTED } from "../words/terms";
+import { EXCELLENT, HIGH_MARK, MISMATCH, type WeaknessRule } from "./rule";
 
-/** Under this mark, one swap will not do. */
-const FAR_OFF = 25;
 /** A piece this many points from taking the blame is still worth a word. */
 const NEAR_MISS = 18;
-
-function rethink(look: Look, a: Garment[]): Fix {
-  if (!look.traditional) return fromCloset(`swap.rethink.${look.occasion}`, { a }, a);
-  const needsMore = dressGap(look) === "under" && betterOccasion(look) !== "formal";
-  return fromCloset(needsMore ? "swap.traditional.finer" : "swap.traditional.simpler", { a });
-}
-
-/** A named swap for the first of the pieces, unless it is the right kind already or the whole outfit has to go. */
-function upgrade(look: Look, a: Garment[]): (Fix | false | undefined)[] {
-  const isRightKind = welcomePieces(look).includes(a[0]!);
-  const isWithinReach = !look.traditional && look.scores.occasion >= FAR_OFF;
-  return [
-    isWithinReach && isRightKind && look.occasion === "work" && fromCloset("swap.classic", { a }, a),
-    isWithinReach && !(isRightKind && a.length > 1) && replace(look, a.slice(0, 1)),
-    rethink(look, a),
-  ];
-}
-
-function answers(look: Look, culprits: Garment[]): (Fix | false | undefined)[] {
-  const [worst, second] = culprits;
-  return [
-    look.occasion === "formal" &&
-      look.scores.occasion < FAR_OFF && {
-        ...rethink(look, [...new Set([...culprits, ...mainPieces(look)])].slice(0, 2)),
-        removes: [...look.clothes, ...culprits],
-      },
-    !second && worst?.slot === "extra" && takeOff(look, worst),
-    replace(look, culprits),
-    rethink(look, culprits),
-  ];
-}
 
 const OBJECTIONS: [FindingId, Occasion, Objection][] = [
   ["occasion.dressy", "everyday", "dressy"],
@@ -65,6 +31,15 @@ const OBJECTIONS: [FindingId, Occasion, Objection][] = [
   ["occasion.short", "formal", "short"],
 ];
 
+/** One or two pieces to blame. Shoes and bags alone do not make an outfit far too casual, so a garment joins them. */
+function culpritsFor(look: Look, objection: Objection): Garment[] {
+  const all = offenders(look, objection);
+  const isClothing = (garment: Garment): boolean => look.clothes.includes(garment);
+  const isFarTooCasual = objection === "casual" && look.scores.occasion < FAR_OFF;
+  if (!all[0] || !isFarTooCasual || all.slice(0, 2).some(isClothing)) return all.slice(0, 2);
+  return [all.find(isClothing) ?? look.lead, all[0]];
+}
+
 /** The worn pieces that do least for the occasion. Plain pants go anywhere. */
 function weakLinks(look: Look): Garment[] {
   const welcome = welcomePieces(look);
@@ -74,6 +49,14 @@ function weakLinks(look: Look): Garment[] {
   return others.length > 0 && !look.traditional ? others.slice(0, 2) : mainPieces(look);
 }
 
+const wantedFor = ({ traditional, occasion }: Look): string =>
+  traditional ? "a different take on the same style" : WANTED[occasion];
+
+const couldCommit: WeaknessRule["find"] = (look) => {
+  const a = weakLinks(look).slice(-1);
+  return { cast: { a, wanted: wantedFor(look) }, fixes: upgrade(look, a) };
+};
+
 export const OCCASION_WEAKNESSES: WeaknessRule[] = [
   ...OBJECTIONS.map(([id, occasion, objection]): WeaknessRule => ({
     id,
@@ -81,13 +64,13 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     weight: 1,
     below: EXCELLENT,
     find(look) {
-      const a = look.occasion === occasion ? offenders(look, objection).slice(0, 2) : [];
+      const a = look.occasion === occasion ? culpritsFor(look, objection) : [];
       return a.length > 0 && { cast: { a }, fixes: answers(look, a) };
     },
   })),
   {
     id: "occasion.loud",
-    topic: "pattern",
+    topic: "loud",
     weight: 0.7,
     below: 50,
     find(look) {
@@ -163,6 +146,8 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     find(look) {
       const other = betterOccasion(look);
       const a = weakLinks(look);
+      // An ordinary day and a travel day are too alike to set against each other.
+      if (other === "everyday" && look.occasion === "travel") return;
       return other && { cast: { a, other: EVENTS[other] }, fixes: upgrade(look, a) };
     },
   },
@@ -171,7 +156,7 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
     topic: "dress code",
     weight: 0.3,
     below: 58,
-    find: (look) => ({ cast: { a: weakLinks(look) }, fixes: upgrade(look, weakLinks(look)) }),
+    find: (look) => ({ cast: { a: weakLinks(look), wanted: wantedFor(look) }, fixes: upgrade(look, weakLinks(look)) }),
   },
   {
     id: "occasion.mostCasual",
@@ -184,15 +169,6 @@ export const OCCASION_WEAKNESSES: WeaknessRule[] = [
       return a && { cast: { a }, fixes: [replace(look, [a])] };
     },
   },
-  {
-    id: "occasion.couldCommit",
-    topic: "commitment",
-    weight: 0.1,
-    below: EXCELLENT,
-    mildFrom: 0,
-    find(look) {
-      const a = weakLinks(look).slice(-1);
-      return { cast: { a }, fixes: upgrade(look, a) };
-    },
-  },
+  { id: "occasion.couldCommit", topic: "commitment", weight: 0.45, below: HIGH_MARK, mildFrom: 0, find: couldCommit },
+  { id: "occasion.couldCommit", topic: "commitment", weight: 0.1, below: EXCELLENT, mildFrom: 0, find: couldCommit },
 ];

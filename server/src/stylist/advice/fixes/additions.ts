@@ -1,14 +1,20 @@
+import { isAccent } from "../../colors/harmony";
 import type { SwatchName } from "../../colors/swatches";
 import { isKind, type Garment } from "../look/garment";
 import { DRESSES } from "../look/kinds";
 import { extra, shownTop, surelyLacks, upperPiece, type Look } from "../look/look";
-import { isRoomy } from "../look/shape";
+import { isRoomy, topLength } from "../look/shape";
 import { seedOf } from "../words/speaker";
 import { fromCloset, type Fix } from "./fix";
 import { describeItem, partnerOf, rankColors, safeColor } from "./shopping";
 import { BELT, SCARF, WARDROBE } from "./wardrobe";
 
-const accentFor = (look: Look): SwatchName => rankColors(["burgundy", "dark green", "rust"], partnerOf(look, []))[0]!;
+const ACCENTS: SwatchName[] = ["burgundy", "dark green", "rust"];
+
+function accentFor(look: Look): SwatchName {
+  const isNew = (name: SwatchName): boolean => name !== look.lead.color?.name;
+  return rankColors(ACCENTS.filter(isNew), partnerOf(look, []))[0]!;
+}
 
 export function addAccent(look: Look): Fix {
   const color = accentFor(look);
@@ -19,7 +25,7 @@ export function addAccent(look: Look): Fix {
 }
 
 export const repeatColor = (garment: Garment): Fix | undefined =>
-  garment.colors[0]?.neutral === false ? fromCloset("swap.repeat", { a: garment }) : undefined;
+  garment.colors[0] && isAccent(garment.colors[0]) ? fromCloset("swap.repeat", { a: garment }) : undefined;
 
 export function addBelt(look: Look): Fix | undefined {
   const { top, bottom, shoes, seen } = look;
@@ -28,7 +34,8 @@ export function addBelt(look: Look): Fix | undefined {
     isKind(a, "jeans", "pants") || (isRoomy(look) && isKind(a, "dress", "mididress", "maxidress", "jumpsuit"));
   if (!takesBelt || look.traditional || seen.framing === "upper" || !surelyLacks(look, "belt")) return undefined;
   // A belt under a long top or a coat would not show.
-  if (look.outer || isKind(top, "hoodie", "sweater")) return undefined;
+  const isCovered = topLength(look) === "middle" || topLength(look) === "low";
+  if (look.outer || isCovered || isKind(top, "hoodie", "sweater")) return undefined;
   const color = BELT.colors.find((name) => name === shoes?.color?.name) ?? safeColor(look, BELT, []);
   return fromCloset("swap.belt", { a, item: describeItem(BELT, color) });
 }
@@ -45,14 +52,15 @@ export function addLayer(look: Look): Fix | undefined {
 const metalFor = ({ colors: [color] }: Garment): string =>
   color && color.chroma > 8 && color.hue < 130 ? "gold" : "silver";
 
+/** Not under a coat, whose sleeves would hide it. */
 export const addWatch = (look: Look): Fix | undefined =>
-  look.seen.framing !== "upper" && surelyLacks(look, "wrist")
+  look.seen.framing !== "upper" && !isKind(look.outer, "coat", "trench", "puffer", "fur") && surelyLacks(look, "wrist")
     ? fromCloset("swap.watch", { a: upperPiece(look), metal: metalFor(upperPiece(look)) })
     : undefined;
 
 export function addChain(look: Look): Fix | undefined {
   const top = shownTop(look);
-  const hasPlainNeckline = top?.color && isKind(top, "tee", "sweater", "tank", "blouse", "jumpsuit", ...DRESSES);
+  const hasPlainNeckline = top?.color && isKind(top, "tee", "sweater", "tank", ...DRESSES);
   const isVacant = (["necklace", "scarf", "tie"] as const).every((kind) => surelyLacks(look, kind));
   const suitsJewelry = !look.traditional && look.dressCode !== "athletic" && look.occasion !== "travel";
   return hasPlainNeckline && isVacant && suitsJewelry
@@ -62,7 +70,7 @@ export function addChain(look: Look): Fix | undefined {
 
 export function addScarf(look: Look): Fix | undefined {
   const { outer, occasion } = look;
-  if (!isKind(outer, "coat", "trench", "jacket", "leather", "puffer") || !surelyLacks(look, "scarf")) return undefined;
+  if (!isKind(outer, "coat", "trench", "puffer") || !outer.color || !surelyLacks(look, "scarf")) return undefined;
   const item = describeItem(SCARF, rankColors(SCARF.colors, outer)[0]!);
   return occasion === "party" || occasion === "formal" ? undefined : fromCloset("swap.scarf", { a: outer, item });
 }
@@ -74,8 +82,4 @@ export function addAccessory(look: Look): Fix | undefined {
 }
 
 /** Suits any outfit, since it does not say what kind of accessory. */
-export function addFocus(look: Look): Fix {
-  const { lead } = look;
-  const isQuiet = lead.color?.neutral && look.occasion !== "formal";
-  return fromCloset("swap.oneFocus", { a: lead, finish: isQuiet ? accentFor(look) : metalFor(lead) });
-}
+export const addFocus = ({ lead }: Look): Fix => fromCloset("swap.oneFocus", { a: lead, metal: metalFor(lead) });

@@ -4,7 +4,7 @@ import { PARTNERS, SWATCHES, type SwatchName } from "../../colors/swatches";
 import type { PieceKind } from "../../labels";
 import { isKind, type Garment } from "../look/garment";
 import { DRESSES, SKIRTS } from "../look/kinds";
-import { mayUncover, type Look } from "../look/look";
+import { extra, mayUncover, type Look } from "../look/look";
 import { accentPieces } from "../look/palette";
 import { withArticle } from "../words/grammar";
 import { WARDROBE, type Item, type Rail } from "./wardrobe";
@@ -52,7 +52,8 @@ function railOf({ seen }: Look, garment: Garment): Rail | undefined {
 export function standIns(look: Look, garment: Garment): readonly Item[] {
   const rail = railOf(look, garment);
   const covers = ({ kind }: Item): boolean => mayUncover(look) || !LESS_COVERING.includes(kind);
-  const items = rail ? WARDROBE[look.occasion][rail].filter(covers) : [];
-  const others = items.filter(({ kind }) => kind !== garment.kind || kind === "dress" || kind === "skirt");
+  const takesTie = ({ kind }: Item): boolean => rail !== "top" || kind === "shirt" || !extra(look, "tie");
+  const items = rail ? WARDROBE[look.occasion][rail].filter(covers).filter(takesTie) : [];
+  const others = items.filter(({ kind }) => kind !== garment.likelyKind || kind === "dress" || kind === "skirt");
   return others.length > 0 ? others : items;
 }

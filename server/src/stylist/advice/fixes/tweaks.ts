@@ -3,7 +3,7 @@ import type { ExtraKind } from "../../labels";
 import { isKind, type Garment } from "../look/garment";
 import { LONG_HEMS } from "../look/kinds";
 import { extra, mayUncover, shownTop, sizableClothes, type Look } from "../look/look";
-import { topLength } from "../look/shape";
+import { lowerHem, topLength } from "../look/shape";
 import type { PhraseId } from "../words/phrasebook";
 import { seedOf } from "../words/speaker";
 import { rightNow, type Fix } from "./fix";
@@ -16,11 +16,20 @@ const isDressedUp = ({ occasion, level }: Look): boolean => occasion === "formal
 export const tuck: Tweak = (look) => {
   const { bottom, seen, traditional } = look;
   const top = shownTop(look);
-  if (!top || !bottom || seen.onePiece || traditional || topLength(look) === "high") return;
-  if (isKind(bottom, "leggings", "joggers")) return;
+  if (!top || !bottom || seen.onePiece || traditional || isKind(bottom, "leggings", "joggers")) return;
+  // A top that ends near the waistline, or is worn with a belt or tie on show, is tucked already.
+  if ((seen.outline?.topHem ?? 1) < 0.37 || extra(look, "belt", "tie") || isKind(look.outer, "suit")) return;
   if (isKind(top, "tee", "shirt", "blouse", "polo", "tank")) return rightNow("now.tuck", { a: top, b: bottom });
-  return (isKind(top, "sweater") || !top.kind) && !isDressedUp(look)
-    ? rightNow("now.frontTuck", { a: top, b: bottom })
+  // A top of no known kind may be cropped, unless it was measured.
+  const hangsLoose = isKind(top, "sweater") || (!top.kind && topLength(look) !== undefined);
+  return hangsLoose && bottom.kind && !isDressedUp(look) ? rightNow("now.frontTuck", { a: top, b: bottom }) : undefined;
+};
+
+const loosenTuck: Tweak = (look) => {
+  const { top, bottom, outer, traditional } = look;
+  const isSoft = isKind(top, "shirt", "blouse", "tee") && topLength(look) === "high";
+  return isSoft && bottom && !outer && !traditional && !isDressedUp(look)
+    ? rightNow("now.loosenTuck", { a: top, b: bottom })
     : undefined;
 };
 
@@ -29,10 +38,9 @@ export const pushSleeves: Tweak = (look) => {
   if (isDressedUp(look) || !mayUncover(look)) return;
   if (isKind(layer, "shirt", "denim")) return rightNow("now.rollSleeves", { a: layer });
   if (isKind(layer, "tee")) return rightNow("now.foldSleeves", { a: layer });
-  const isUnsureTop = !look.seen.onePiece && !look.outer && layer?.kind === null;
-  const pushable =
-    isUnsureTop || isKind(layer, "blazer", "jacket", "leather", "cardigan", "sweater", "hoodie", "trench");
-  return layer && pushable ? rightNow("now.pushSleeves", { a: layer }) : undefined;
+  return isKind(layer, "blazer", "jacket", "leather", "cardigan", "sweater", "hoodie", "trench")
+    ? rightNow("now.pushSleeves", { a: layer })
+    : undefined;
 };
 
 export const openLayer: Tweak = (look) => {
@@ -49,7 +57,8 @@ export const fasten: Tweak = ({ outer }) =>
 export const cuff: Tweak = (look) => {
   const { bottom, shoes } = look;
   if (!isKind(bottom, "jeans", "pants") || !shoes || isKind(shoes, "boots", "heels") || isDressedUp(look)) return;
-  return mayUncover(look) ? rightNow("now.cuff", { a: bottom, b: shoes }) : undefined;
+  const isCropped = (lowerHem(look) ?? 1) < 0.88;
+  return mayUncover(look) && !isCropped ? rightNow("now.cuff", { a: bottom, b: shoes }) : undefined;
 };
 
 export function takeOff(look: Look, garment: Garment | undefined): Fix | undefined {
@@ -67,7 +76,6 @@ const checkHem: Tweak = ({ clothes, seen }) => {
 
 const setCollar: Tweak = (look) => {
   const top = shownTop(look);
-  if (isKind(top, "hoodie")) return rightNow("now.hood", { a: top });
   if (!isKind(top, "shirt", "polo") || extra(look, "tie", "scarf")) return;
   const isOffDuty = look.occasion !== "work" && look.occasion !== "formal";
   return rightNow(isOffDuty && mayUncover(look) ? "now.openCollar" : "now.neatCollar", { a: top });
@@ -128,7 +136,10 @@ export const press: Tweak = (look) => {
   return a && rightNow("now.steam", { a });
 };
 
-/** Every tweak that suits the outfit: those that restyle it, then upkeep. The last two suit any outfit. */
+/** Suits any outfit, so it is offered only when nothing else does. */
+export const moveTest = ({ lead }: Look): Fix => rightNow("now.moveTest", { a: lead });
+
+/** Every tweak that suits the outfit: those that restyle it, then upkeep. */
 export function tweaksFor(look: Look): Fix[] {
   const varied = (tweaks: Tweak[]): Fix[] =>
     tweaks.flatMap((tweak) => tweak(look) ?? []).sort((a, b) => seedOf(look, a.id) - seedOf(look, b.id));
@@ -137,6 +148,7 @@ export function tweaksFor(look: Look): Fix[] {
     ...(look.traditional ? [rightNow("now.drape", { a })] : []),
     ...varied([
       tuck,
+      loosenTuck,
       pushSleeves,
       openLayer,
       cuff,
@@ -145,15 +157,15 @@ export function tweaksFor(look: Look): Fix[] {
       checkCoat,
       pocketShades,
       adjust("now.tie", "tie"),
+      adjust("now.belt", "belt"),
     ]),
-    ...varied([fasten, press, brush, cleanShoes, lightenBag, emptyPockets, adjust("now.clasp", "necklace")]),
-    rightNow("now.daylight", { a }),
-    rightNow("now.moveTest", { a }),
+    ...varied([fasten, press, brush, lightenBag, emptyPockets, adjust("now.clasp", "necklace")]),
+    ...varied([cleanShoes]),
   ];
 }
 
 /** The tweaks that bear on how the clothes hang. There is always one. */
 export const fitTweaks = (look: Look): Fix[] => [
   ...[tuck, fasten, pushSleeves, cuff, emptyPockets, press].flatMap((tweak) => tweak(look) ?? []),
-  rightNow(look.traditional ? "now.drape" : "now.moveTest", { a: look.lead }),
+  look.traditional ? rightNow("now.drape", { a: look.lead }) : moveTest(look),
 ];

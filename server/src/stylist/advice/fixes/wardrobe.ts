@@ -74,12 +74,12 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
     pants: [pair("stretch pants", "pants", COTTONS), pair("drawstring pants", "pants", COTTONS)],
     skirt: [one("jersey midi skirt", "midiskirt", COTTONS), one("knit skirt", "skirt", KNITS)],
     dress: [one("jersey midi dress", "mididress", COTTONS), one("knit dress", "dress", KNITS)],
-    shoes: [sneakers, pair("cushioned slip-ons", "flats", LEATHERS)],
+    shoes: [sneakers, pair("cushioned slip-ons", "flats", ["black", "navy", "gray", "tan"])],
     bag: [one("crossbody bag", "bag", LEATHERS)],
   },
   party: {
     outer: [one("leather jacket", "leather", DARK_LEATHERS), one("velvet blazer", "blazer", EVENING)],
-    top: [satinShirt, one("metallic knit", "sweater", KNITS)],
+    top: [satinShirt, one("velvet top", "blouse", EVENING)],
     pants: [tailoredPants, pair("velvet pants", "pants", EVENING)],
     skirt: [one("satin skirt", "skirt", EVENING), one("velvet skirt", "skirt", EVENING)],
     dress: [one("satin dress", "dress", EVENING), one("velvet dress", "dress", EVENING)],
@@ -87,7 +87,7 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
     bag: [smallBag],
   },
   formal: {
-    outer: [one("evening jacket", "blazer", EVENING), one("wool overcoat", "coat", TAILORING)],
+    outer: [one("evening jacket", "suit", EVENING), one("wool overcoat", "coat", TAILORING)],
     top: [one("dress shirt", "shirt", ["white", "cream"]), one("silk shirt", "shirt", ["white", "cream", "black"])],
     pants: [tailoredPants, pair("evening pants", "pants", ["black", "navy", "charcoal"])],
     skirt: [one("satin maxi skirt", "maxiskirt", EVENING), one("velvet maxi skirt", "skirt", EVENING)],
@@ -105,5 +105,4 @@ export const TRADITIONAL_ADDITIONS: readonly Item[] = [
 
 export const BELT = one("belt", "belt", LEATHERS);
 export const SCARF = one("scarf", "scarf", KNITS);
-export const SILK_SCARF = one("silk scarf", "scarf", KNITS);
-export const POCKET_SQUARE = one("pocket square", "scarf", ["white", "burgundy", "cream", "light blue"]);
+export const WATCH = one("leather-strap watch", "wrist", LEATHERS);

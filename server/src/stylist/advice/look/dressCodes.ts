@@ -181,11 +181,12 @@ const onShow = (look: Look): Garment[] =>
 
 /**
  * The worn pieces that an objection applies to, worst first. `slack` adds those that narrowly escape it.
+ * A likely kind is enough, since the mark agrees with it and the sentence stays vague.
  * Traditional dress is not held to these lists.
  */
 export function offenders(look: Look, objection: Objection, slack = 0): Garment[] {
   const limits = EXPECTATIONS[look.occasion].objections[objection] ?? {};
-  const limitOf = ({ kind }: Garment): number => (kind && limits[kind]) ?? -Infinity;
+  const limitOf = ({ likelyKind }: Garment): number => (likelyKind && limits[likelyKind]) ?? -Infinity;
   return onShow(look)
     .filter((garment) => !look.traditional && look.scores.occasion < limitOf(garment) + slack)
     .sort((a, b) => limitOf(b) - limitOf(a));

@@ -3,13 +3,16 @@ import { safeWord } from "../../colors/hedge";
 import { nameColor, type NamedColor } from "../../colors/names";
 import type { Pattern, PieceKind } from "../../labels";
 import type { SeenPiece } from "../../observation";
-import { KINDS, PATTERN_WORDS, UNSURE_KINDS } from "./kinds";
+import { KINDS, PATTERN_WORDS, UNSURE_KINDS, type KindFacts } from "./kinds";
 
 /** A piece as advice speaks of it. A suit is one garment made of two pieces. */
 export type Garment = {
   pieceIds: string[];
   slot: Slot;
+  /** Only as exact as it is sure. */
   kind: PieceKind | null;
+  /** The models' best guess, for uses that a near miss would not make false. */
+  likelyKind: PieceKind | null;
   noun: string;
   short: string;
   plural: boolean;
@@ -24,14 +27,18 @@ export type Garment = {
 
 export type PlainGarment = Garment & { color: NamedColor };
 
+export const factsOf = ({ kind, slot }: SeenPiece, onePiece: boolean): KindFacts =>
+  kind ? KINDS[kind] : UNSURE_KINDS[onePiece && slot === "top" ? "onePiece" : slot];
+
 export function toGarment(piece: SeenPiece, onePiece: boolean): Garment {
   const { id, slot, kind, pattern, share } = piece;
-  const facts = kind ? KINDS[kind] : UNSURE_KINDS[onePiece && slot === "top" ? "onePiece" : slot];
+  const facts = factsOf(piece, onePiece);
   const colors = piece.colors.map(({ daylightHex }) => nameColor(daylightHex, facts.material));
   return {
     pieceIds: [id],
     slot,
     kind,
+    likelyKind: kind,
     noun: facts.noun,
     short: facts.short ?? facts.noun,
     plural: facts.plural ?? false,

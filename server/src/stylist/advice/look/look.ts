@@ -1,9 +1,9 @@
 import { SLOTS, type CategoryScores, type Occasion } from "@outfit-rating/contract";
-import { isClearOnSmallPiece } from "../../colors/hedge";
 import { DRESS_CODES, type DressCode, type ExtraKind } from "../../labels";
-import type { Observation, SeenPiece } from "../../observation";
-import { isKind, toGarment, WHOLE_OUTFIT, type Garment } from "./garment";
+import type { Observation } from "../../observation";
+import { isKind, WHOLE_OUTFIT, type Garment } from "./garment";
 import { DRESSES } from "./kinds";
+import { SLIVER, trustedGarments } from "./trust";
 
 /** One Observation read for one occasion: what every rule is given. */
 export type Look = {
@@ -40,9 +40,6 @@ const DRESS_CODE_LEVELS: Record<DressCode, number> = {
 
 /** Above this, something may be worn already. */
 const MAY_BE_WORN = 0.2;
-/** Shares of the outfit's area under which a top beneath a layer, and any other main garment, are barely seen. */
-const GLIMPSE = 0.1;
-const SLIVER = 0.06;
 
 export const scoresFor = ({ marks }: Observation, occasion: Occasion): CategoryScores => ({
   color: marks.color,
@@ -65,27 +62,8 @@ function joinSuit(garments: Garment[]): Garment[] {
   return [suit, ...garments.filter((garment) => garment !== jacket && garment !== pants)];
 }
 
-/** A glimpse of a garment is measured together with its neighbors, so only its kind is kept, and it needs one. */
-function trustedPieces({ pieces }: Observation): SeenPiece[] {
-  const isLayered = pieces.some(({ slot }) => slot === "outer");
-  return pieces.flatMap((piece) => {
-    const least = { outer: SLIVER, top: isLayered ? GLIMPSE : SLIVER, bottom: SLIVER, shoes: 0, extra: 0 }[piece.slot];
-    if (piece.share >= least) return piece;
-    return piece.kind ? { ...piece, colors: [], pattern: null } : [];
-  });
-}
-
-function withoutBlend(garment: Garment): Garment {
-  const isSmall = garment.slot === "shoes" || garment.slot === "extra";
-  return isSmall && garment.color && !isClearOnSmallPiece(garment.color) ? { ...garment, color: undefined } : garment;
-}
-
 export function readLook(seen: Observation, occasion: Occasion): Look {
-  const garments = joinSuit(
-    trustedPieces(seen)
-      .map((piece) => toGarment(piece, seen.onePiece))
-      .map(withoutBlend),
-  );
+  const garments = joinSuit(trustedGarments(seen));
   const [outer, top, bottom, shoes] = (["outer", "top", "bottom", "shoes"] as const).map((slot) =>
     garments.find((garment) => garment.slot === slot),
   );
@@ -96,7 +74,7 @@ export function readLook(seen: Observation, occasion: Occasion): Look {
     .filter((garment) => garment !== undefined)
     .sort((a, b) => prominence(b) - prominence(a));
   const dressCode = DRESS_CODES.reduce((best, code) => (seen.dressCode[code] > seen.dressCode[best] ? code : best));
-  const traditional = isKind(top, "traditional") || dressCode === "cultural-formal";
+  const traditional = seen.pieces.some(({ kind }) => kind === "traditional") || dressCode === "cultural-formal";
   // Traditional dress is often several cloths, which are better spoken of as a whole than guessed at.
   const whole = { ...WHOLE_OUTFIT, pieceIds: clothes.flatMap(({ pieceIds }) => pieceIds) };
   const lead = traditional ? clothes.find((garment) => isKind(garment, "traditional", ...DRESSES)) : clothes[0];
@@ -132,7 +110,8 @@ export const sizableClothes = (look: Look): Garment[] => look.clothes.filter(isS
 
 /** The one or two garments that stand for the outfit, from the top down. */
 export function mainPieces(look: Look): Garment[] {
-  const clothes = sizableClothes(look);
+  // "The coat and outfit" would not read as two garments.
+  const clothes = sizableClothes(look).filter(({ slot, kind }) => kind || slot !== "top" || !look.seen.onePiece);
   return clothes.length > 1 && !look.traditional
     ? clothes.slice(0, 2).sort((a, b) => SLOTS.indexOf(a.slot) - SLOTS.indexOf(b.slot))
     : [look.lead];
@@ -151,4 +130,5 @@ export const lowerPiece = ({ bottom, top, seen }: Look): Garment | undefined =>
   bottom ?? (seen.onePiece ? top : undefined);
 
 /** Someone in traditional dress or a scarf may be covered on purpose. */
-export const mayUncover = (look: Look): boolean => !look.traditional && !extra(look, "scarf");
+export const mayUncover = (look: Look): boolean =>
+  !look.traditional && !look.seen.pieces.some(({ id }) => id === "scarf");

@@ -1,21 +1,32 @@
 import type { Swatch } from "@outfit-rating/contract";
-import { isAccent } from "../../colors/harmony";
+import { isAccent, matches } from "../../colors/harmony";
 import type { Observation } from "../../observation";
 import { isPatterned, isPlain, toGarment, type Garment, type PlainGarment } from "./garment";
-import { isSizable, sizableClothes, type Look } from "./look";
+import { isSizable, lowerPiece, sizableClothes, type Look } from "./look";
+import { outerLength } from "./shape";
 
 const MAX_SWATCHES = 6;
 
 export const plainPieces = (look: Look): PlainGarment[] => look.all.filter(isSizable).filter(isPlain);
 
-export const patternedClothes = (look: Look): Garment[] => sizableClothes(look).filter(isPatterned);
+const mayBeOneCloth = (a: Garment, b: Garment): boolean =>
+  a.pattern !== "graphic" &&
+  b.pattern !== "graphic" &&
+  !!a.colors[0] &&
+  b.colors.some((color) => matches(color, a.colors[0]!));
 
-/** Every main garment, or none if one is patterned or unmeasured. A top hidden under a layer does not count. */
+/** One garment for each pattern. Two patterns in the same colors are often a matching set, so they count as one. */
+export const patternedClothes = (look: Look): Garment[] =>
+  sizableClothes(look)
+    .filter(isPatterned)
+    .filter((garment, index, all) => !all.slice(0, index).some((other) => mayBeOneCloth(garment, other)));
+
+/** Every main garment, or none if one is patterned or unmeasured. One that is barely seen does not count. */
 export function allPlainClothes(look: Look): PlainGarment[] {
-  const clothes = sizableClothes(look);
-  const isKnown = (garment: Garment): boolean =>
-    isPlain(garment) || (garment === look.top && look.outer !== undefined && !garment.pattern);
-  return look.clothes.every(isKnown) ? clothes.filter(isPlain) : [];
+  const clothes = sizableClothes(look).filter(
+    (garment) => !look.outer || garment === look.outer || garment.colors.length > 0,
+  );
+  return clothes.every(isPlain) ? clothes : [];
 }
 
 /** The first plain piece in each strong color. */
@@ -24,8 +35,16 @@ export const accentPieces = (look: Look): PlainGarment[] =>
     .filter(({ color }) => isAccent(color))
     .filter(({ color }, index, all) => all.findIndex((other) => other.color.family === color.family) === index);
 
+/** Whether the garments found cover all that the photo shows, as a claim about the whole palette needs. */
+export function isWhollySeen(look: Look): boolean {
+  const hasLower = look.seen.framing === "upper" || lowerPiece(look) !== undefined || outerLength(look) === "long";
+  return hasLower && (look.outer ?? look.top) !== undefined;
+}
+
 export const isAllNeutral = (look: Look): boolean =>
-  allPlainClothes(look).length > 0 && look.all.every(({ colors }) => colors.every(({ neutral }) => neutral));
+  isWhollySeen(look) &&
+  allPlainClothes(look).length > 0 &&
+  look.all.every(({ colors }) => colors.every(({ neutral }) => neutral));
 
 /** One swatch for each color name, largest area first. */
 export function paletteOf({ pieces, onePiece }: Observation): Swatch[] {

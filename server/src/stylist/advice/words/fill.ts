@@ -9,10 +9,11 @@ const PLACEHOLDER = /\{(\w+)(?:\.(\w+)|:([\w']+))?\}/g;
 /** "your" owns up to a guess: "your shoes", where a known kind gets "the sneakers". */
 const determiner = ([first]: Garment[]): string => (first?.kind ? "the" : "your");
 
-/** Says a shared color or pattern once: "black coat and pants". */
+/** Says a shared color or pattern once: "black coat and pants". A garment with none goes first, so as not to borrow one. */
 function namesOf(garments: Garment[]): string {
   const looksAlike = new Set(garments.map(adjectivesOf)).size === 1;
-  return listOf(garments.map((garment, index) => (looksAlike && index > 0 ? garment.noun : nameOf(garment))));
+  const ordered = [...garments.filter((g) => !adjectivesOf(g)), ...garments.filter(adjectivesOf)];
+  return listOf(ordered.map((garment, index) => (looksAlike && index > 0 ? garment.noun : nameOf(garment))));
 }
 
 const FORMS: Record<string, (garments: Garment[]) => string> = {
@@ -30,7 +31,11 @@ export function fill(template: string, cast: Cast, known: ReadonlySet<string> = 
     if (typeof role === "string") return role;
     const garments = [role ?? []].flat();
     const isKnown = garments.every((garment) => garment.pieceIds.some((id) => known.has(id)));
-    const named = FORMS[form === "full" && isKnown ? "short" : form];
+    // "A knit dress in place of the dress" needs the old one's full name.
+    const hasNamesake = garments.some(({ short }) =>
+      Object.values(cast).some((other) => typeof other === "string" && other.endsWith(` ${short}`)),
+    );
+    const named = FORMS[form === "full" && isKnown && !hasNamesake ? "short" : form];
     const words = word ? agree(word, garments.length > 1 || garments.some((g) => g.plural)) : named?.(garments);
     if (!words || garments.length === 0) throw new Error(`Nothing fills ${placeholder} in "${template}"`);
     for (const id of garments.flatMap((garment) => garment.pieceIds)) pieceIds.add(id);

@@ -2,12 +2,13 @@ import { CATEGORIES, OCCASIONS, VOICES } from "@outfit-rating/contract";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { anyObservation } from "../../testing/arbitrary";
+import { alternatives } from "../alternatives";
 import { commentOn } from "../comments";
 import { findStrengths, findWeaknesses } from "../findings/find";
 import { tweaksFor } from "../fixes/tweaks";
-import { alternatives, silhouetteNotes } from "../insights";
 import { readLook } from "../look/look";
 import { planReview } from "../plan";
+import { silhouetteNotes } from "../silhouette";
 import { verdictOn } from "../verdict";
 import { fill } from "./fill";
 import { agree, withArticle } from "./grammar";
@@ -70,6 +71,7 @@ describe("the phrasebook", () => {
     const unseen = [
       "tuck",
       "frontTuck",
+      "loosenTuck",
       "rollSleeves",
       "foldSleeves",
       "openCollar",

@@ -11,6 +11,16 @@ export const EVENTS: Record<Occasion, string> = {
   formal: "a formal event",
 };
 
+/** What each occasion asks for. Each comes before "than". */
+export const WANTED: Record<Occasion, string> = {
+  everyday: "something simpler and easier to wear",
+  date: "something softer and more polished",
+  work: "something plainer and more tailored",
+  travel: "something softer and more practical",
+  party: "something more festive",
+  formal: "something more polished",
+};
+
 /** Each follows "reads as". */
 export const DRESS_CODE_WORDS: Record<DressCode, string> = {
   "black-tie": "eveningwear",

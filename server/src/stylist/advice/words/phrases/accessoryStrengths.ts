@@ -47,19 +47,19 @@ export const ACCESSORY_STRENGTH_PHRASES = {
     brutal: ["Hard to say where {b} end and {a} begin. That's the trick.", "{a} blend into {b} like good accomplices."],
   },
   "accessories.shoesAnchor": {
-    gist: "the dark shoes ground the lighter clothes",
+    gist: "{a} ground {b}",
     supportive: ["{a} ground {b} really nicely.", "{a} give {b} a lovely firm finish."],
     balanced: ["{a} anchor the lighter weight of {b}.", "{a} make a firm base under {b}."],
     brutal: ["{a} are what stops {b} from floating away.", "{a} keep {b} from getting ideas."],
   },
   "accessories.shoesLighten": {
-    gist: "the pale shoes lift the darker clothes",
+    gist: "{a} lift {b}",
     supportive: ["{a} brighten up {b} so nicely.", "{a} add a fresh finish under {b}."],
     balanced: ["{a} lift the dark weight of {b}.", "{a} make a crisp break under {b}."],
     brutal: ["{a} are the light at the end of {b}.", "{a} turned the lights on under {b}."],
   },
   "accessories.rightShoes": {
-    gist: "{a} add the right {quality}",
+    gist: "{a} add {quality} under {b.short}",
     supportive: [
       "{a} bring a lovely bit of {quality} to {b.short}.",
       "{a} give {b.short} just the {quality} {b:it} {b:needs}.",
@@ -104,53 +104,47 @@ export const ACCESSORY_STRENGTH_PHRASES = {
     ],
   },
   "accessories.hat": {
-    gist: "the hat gives it character",
+    gist: "{a} {a:gives} {b.short} character",
     supportive: ["{a} {a:brings} real character to {b.short}.", "{a} {a:tops} off {b.short} so nicely."],
     balanced: ["{a} {a:finishes} the outline and {a:suits} {b.short}.", "{a} {a:gives} {b.short} a point of view."],
     brutal: ["{a} {a:works} with {b.short}. I'm as pleased as I ever get.", "{a} {a:gives} {b.short} a plot."],
   },
   "accessories.wrist": {
-    gist: "{a.short} {a:shows} some care",
-    supportive: ["{a} {a:is} a nice little finishing detail.", "{a} {a:shows} you thought about the small things."],
-    balanced: ["{a} {a:adds} one quiet detail.", "{a} {a:finishes} the look without crowding it."],
-    brutal: [
-      "{a}: proof that you got all the way to the end of getting dressed.",
-      "{a} {a:is} a small effort, duly recorded.",
-    ],
+    gist: "{a.short} {a:adds} a small detail to {b.short}",
+    supportive: ["{a} {a:is} a nice little finishing detail with {b.short}."],
+    balanced: ["{a} {a:adds} one small detail to {b.short} without crowding {b:them}."],
+    brutal: ["{a} {a:proves} that you didn't stop at {b.short}."],
   },
   "accessories.necklace": {
-    gist: "the necklace gives the neckline a focus",
+    gist: "the necklace gives {b.short} a focal point",
     supportive: ["{a} {a:is} a lovely little detail with {b.short}.", "{a} {a:gives} the neckline such a nice focus."],
     balanced: ["{a} {a:adds} detail without competing with {b.short}.", "{a} {a:gives} {b.short} a finished look."],
     brutal: [
       "{a} {a:proves} that you didn't stop at {b.short}.",
-      "{a}: small, deliberate, and more than most people manage.",
+      "{a} {a:gives} {b.short} a focal point. More than most people manage.",
     ],
   },
   "accessories.bag": {
     gist: "{a} {a:suits} {b}",
     supportive: [
       "{a} {a:goes} so well with {b.short}.",
-      "{a} {a:makes} the whole thing feel complete.",
+      "{a} {a:looks} chosen with {b.short} in mind.",
       "{a} {a:is} a really good partner for {b.short}.",
     ],
     balanced: [
       "{a} {a:suits} {b.short} and {a:completes} the look.",
-      "{a} {a:reads} as part of the outfit, not an add-on.",
+      "{a} {a:reads} as a partner for {b.short}, not an add-on.",
       "{a} {a:is} in keeping with {b.short}.",
     ],
     brutal: [
-      "{a} {a:looks} chosen, not grabbed on the way out.",
+      "{a} {a:looks} chosen for {b.short}, not grabbed on the way out.",
       "{a} {a:carries} your things and a fair share of the outfit.",
       "{a} {a:earns} {a:its} place next to {b.short}.",
     ],
   },
   "accessories.belt": {
-    gist: "the belt draws a clean dividing line",
-    supportive: [
-      "{a} {a:pulls} everything together so neatly.",
-      "{a} {a:is} a small touch that does a lot for {b.short}.",
-    ],
+    gist: "{a} {a:draws} a clean dividing line",
+    supportive: ["{a} {a:marks} the waistline so neatly.", "{a} {a:is} a small touch that does a lot for {b.short}."],
     balanced: [
       "{a} {a:gives} the outfit a finished dividing line.",
       "{a} {a:adds} a clean point of detail to {b.short}.",
@@ -161,7 +155,7 @@ export const ACCESSORY_STRENGTH_PHRASES = {
     ],
   },
   "accessories.shades": {
-    gist: "the sunglasses add polish",
+    gist: "the sunglasses sharpen {b.short}",
     supportive: ["{a} add an easy bit of cool to {b.short}.", "{a} are a great finishing touch with {b.short}."],
     balanced: ["{a} sharpen {b.short} with no extra effort.", "{a} add a crisp finish to {b.short}."],
     brutal: [
@@ -170,12 +164,15 @@ export const ACCESSORY_STRENGTH_PHRASES = {
     ],
   },
   "accessories.inSupport": {
-    gist: "nothing distracts from {a.short}",
+    gist: "few extras are added, so the focus stays on {a}",
     supportive: [
-      "You've let {a} take the lead, with nothing getting in the way.",
-      "The finishing touches leave {a} room to shine.",
+      "Keeping the extras light leaves {a} room to shine.",
+      "You've let {a} lead, without piling extras on top.",
     ],
-    balanced: ["The finishing stays in support of {a}.", "Nothing distracts from {a}."],
-    brutal: ["Nothing is upstaging {a}. Restraint, or luck.", "You left {a} alone to work. Good management."],
+    balanced: ["Few extras are added, so the focus stays on {a}.", "Light accessorizing leaves the attention on {a}."],
+    brutal: [
+      "Barely an extra in sight to upstage {a}. Restraint, or luck.",
+      "You went easy on the extras and let {a} work. Good management.",
+    ],
   },
 } satisfies Record<string, FindingPhrase>;

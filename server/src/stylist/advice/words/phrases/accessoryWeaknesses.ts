@@ -41,7 +41,7 @@ export const ACCESSORY_WEAKNESS_PHRASES = {
     brutal: ["{a} {a:turns} {b.short} into a school trip.", "{b.short} {b:says} grown-up. {a} {a:says} packed lunch."],
   },
   "accessories.tooMany": {
-    gist: "too many extras compete",
+    gist: "{a.short} crowd each other",
     supportive: [
       "{a} are all nice, but together they crowd each other.",
       "With {a} all at once, no one piece gets to shine.",
@@ -50,11 +50,11 @@ export const ACCESSORY_WEAKNESS_PHRASES = {
     brutal: ["{a}. Was the drawer on fire?", "{a}: you're one item from being a gift shop."],
   },
   "accessories.tooFew": {
-    gist: "there is barely an accessory in sight",
+    gist: "there is barely an accessory to finish {a.short}",
     supportive: [
       "{a} could use one finishing touch.",
       "{a} {a:is} doing it all alone, with no accessory to help.",
-      "One small extra would make {a} feel more like you.",
+      "I can hardly see an accessory, and {a} would love one.",
     ],
     balanced: [
       "{a} {a:has} no accessory to finish {a:them}.",
@@ -62,34 +62,34 @@ export const ACCESSORY_WEAKNESS_PHRASES = {
       "The outfit stops at {a}, with no detail to catch the eye.",
     ],
     brutal: [
-      "{a}, and then you just stopped.",
-      "{a} {a:is} a sentence with no punctuation.",
+      "{a}, and then you stopped. Accessories exist.",
+      "With no accessories, {a} {a:is} a sentence with no punctuation.",
       "{a} came with the accessories sold separately.",
     ],
   },
   "accessories.unmatched": {
-    gist: "the bag and shoes don't relate",
+    gist: "{a} and {b} share no color",
     supportive: ["{a} and {b} aren't quite talking to each other.", "{a} and {b} each go their own way."],
     balanced: ["{a} and {b} share no color, so the finish looks unplanned.", "Nothing connects {a} to {b}."],
     brutal: ["{a} and {b} are not on speaking terms.", "{a} and {b} were hired by different departments."],
   },
   "accessories.plainNeckline": {
-    gist: "the neckline has no focal point",
+    gist: "no necklace finishes the neckline of {a.short}",
     supportive: [
-      "The neckline of {a} has room for a little something.",
-      "{a} {a:is} a lovely blank canvas up top, with nothing on it yet.",
+      "{a} {a:has} room for a necklace, and I can't see one yet.",
+      "A little something at the neckline would finish {a}.",
     ],
     balanced: [
-      "The neckline of {a} has no focal point.",
-      "{a} {a:is} plain at the neckline, where the eye goes first.",
+      "No necklace shows, so the neckline of {a} has nothing added.",
+      "{a} {a:has} no necklace to draw the eye up.",
     ],
     brutal: [
-      "The neckline of {a} is a billboard with no ad.",
-      "Nothing is happening at the neckline of {a}. I waited.",
+      "The neckline of {a} has a vacancy, and no necklace has applied.",
+      "{a}, no necklace. Prime real estate, left empty.",
     ],
   },
   "accessories.noBelt": {
-    gist: "nothing marks the waistline",
+    gist: "no belt finishes {a.short}",
     supportive: [
       "{a} could use a little definition at the waistline.",
       "There's room for one more detail at the waistline of {a}.",
@@ -98,34 +98,43 @@ export const ACCESSORY_WEAKNESS_PHRASES = {
     brutal: ["The waistline of {a} has been left unattended.", "{a}, no belt in sight. An unguarded border."],
   },
   "accessories.plainCollar": {
-    gist: "{a.short} {a:has} nothing at the collar",
+    gist: "no scarf breaks up {a}",
     supportive: [
-      "{a} could use something soft at the collar.",
-      "There's room for a bit of texture at the collar of {a}.",
+      "{a} could use something soft at the collar, like a scarf.",
+      "There's room for a scarf at the collar of {a}.",
     ],
     balanced: [
-      "{a} {a:is} one large surface, with nothing at the collar to break it.",
-      "The collar of {a} has no detail to draw the eye up.",
-    ],
-    brutal: ["{a} {a:is} a lot of wall with no picture on it.", "The collar of {a} is accepting applications."],
-  },
-  "accessories.noMetal": {
-    gist: "no jewelry or watch catches the light",
-    supportive: [
-      "{a} could use a little glint of metal to catch the light.",
-      "I can't see a watch or jewelry, and {a} would suit a touch of {metal}.",
-    ],
-    balanced: [
-      "No watch or jewelry shows, so nothing catches the light against {a}.",
-      "{a} {a:has} no metal in sight to offset the cloth.",
+      "{a} {a:is} a large area of one color, with no scarf to break it up.",
+      "No scarf draws the eye up to the collar of {a}.",
     ],
     brutal: [
-      "Not a glint of metal near {a}. Magpies are flying straight past.",
-      "{a}, and no watch or jewelry in sight. Were you robbed on the way?",
+      "{a} {a:is} a lot of wall with no picture on it.",
+      "The collar of {a} is accepting applications from scarves.",
     ],
   },
+  "accessories.noMetal": {
+    gist: "no watch or bracelet sets off {a.short}",
+    supportive: [
+      "I can't see a watch or bracelet, and {a} would suit a touch of {metal}.",
+      "{a} could use the glint of a watch or bracelet.",
+    ],
+    balanced: [
+      "No watch or bracelet shows, so {a} {a:lacks} a small, bright detail.",
+      "{a} {a:has} no watch or bracelet in sight to offset the cloth.",
+    ],
+    brutal: [
+      "{a}, and no watch or bracelet in sight. Magpies are flying straight past.",
+      "No watch, no bracelet. {a} {a:is} working without a crew.",
+    ],
+  },
+  "accessories.lone": {
+    gist: "{b.short} {b:has} to finish {a.short} almost alone",
+    supportive: ["{b.short} {b:is} doing most of the finishing alone, and {a} could carry one more piece."],
+    balanced: ["{b.short} {b:is} the main accessory, which leaves {a} lightly finished."],
+    brutal: ["{b.short} {b:is} running the accessory department for {a} with no staff."],
+  },
   "accessories.idleShoes": {
-    gist: "{a.short} add little",
+    gist: "{a.short} do little for {b.short}",
     supportive: [
       "{a} aren't adding as much to {b.short} as they could.",
       "{a} don't quite finish what {b.short} started.",
@@ -134,9 +143,15 @@ export const ACCESSORY_WEAKNESS_PHRASES = {
     brutal: ["{a} are here because they were nearest the door.", "{a} contribute attendance and nothing else."],
   },
   "accessories.unfinished": {
-    gist: "no accessory stands out beside {a.short}",
-    supportive: ["No accessory stands out beside {a} yet.", "{a} could use one accessory that really catches the eye."],
-    balanced: ["No accessory gives {a} a focal point.", "Beside {a}, no accessory is strong enough to register."],
+    gist: "no accessory looks chosen for {a}",
+    supportive: [
+      "No accessory quite ties in with {a} yet.",
+      "{a} could use one accessory that feels chosen for {a:them}.",
+    ],
+    balanced: [
+      "No accessory picks up the color or mood of {a}.",
+      "{a} {a:has} no accessory that looks chosen for {a:them}.",
+    ],
     brutal: [
       "No accessory here is pulling its weight next to {a}.",
       "{a} asked the accessories for backup and got an intern.",

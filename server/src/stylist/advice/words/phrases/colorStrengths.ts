@@ -2,7 +2,7 @@ import type { FindingPhrase } from "../phrase";
 
 export const COLOR_STRENGTH_PHRASES = {
   "color.accent": {
-    gist: "the {a.color} gets to stand out against neutrals",
+    gist: "{a} {a:stands} out against {b}",
     supportive: [
       "{a} {a:gets} to shine, because you kept {b} quiet.",
       "You picked one color to lead, and {a} {a:carries} it beautifully.",
@@ -20,7 +20,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.muted": {
-    gist: "the soft {a.color} sits easily beside {b.color}",
+    gist: "{a} {a:adds} soft color beside {b}",
     supportive: ["{a} {a:adds} a gentle bit of color next to {b}.", "{a} {a:is} such a soft, easy shade with {b}."],
     balanced: [
       "{a} {a:is} muted enough to sit beside {b} like a neutral.",
@@ -32,7 +32,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.allBlack": {
-    gist: "black on black reads as one clean line",
+    gist: "{a} read as one dark line",
     supportive: [
       "Keeping {a.short} both black looks sleek and sure of itself.",
       "You can't go far wrong with {a.short} in black, and you haven't.",
@@ -49,8 +49,23 @@ export const COLOR_STRENGTH_PHRASES = {
       "Black on black with {a.short}: no risks taken, no casualties.",
     ],
   },
+  "color.deep": {
+    gist: "{a.short} are both dark, so they read as one line",
+    supportive: [
+      "Keeping {a.short} both dark makes one sleek, calm line.",
+      "The deep shades of {a.short} flow together beautifully.",
+    ],
+    balanced: [
+      "{a.short} are both dark, so they read as one line.",
+      "With {a.short} both dark, shape and texture do the work.",
+    ],
+    brutal: [
+      "{a.short}, both dark. It's cheating, and it works.",
+      "{a.short} agreed to keep the lights off. Very sleek.",
+    ],
+  },
   "color.matching": {
-    gist: "the repeated {a.color} reads as one piece",
+    gist: "{a} read as one piece",
     supportive: ["Matching {a.short} in {a.color} looks so intentional.", "{a} flow together like a set."],
     balanced: [
       "{a} match, so they read as one long line.",
@@ -62,7 +77,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.tonal": {
-    gist: "the main pieces stay in one color family",
+    gist: "{a} and {b} stay in one color family",
     supportive: [
       "{a} and {b} share a color family, so it all looks planned.",
       "Staying tonal with {a} and {b} feels calm and pulled together.",
@@ -77,7 +92,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.contrast": {
-    gist: "{a.color} against {b.color} gives crisp contrast",
+    gist: "{a} {a:makes} a crisp contrast with {b}",
     supportive: [
       "{a} {a:looks} so fresh against {b}.",
       "You've got lovely light and dark going with {a} and {b}.",
@@ -89,13 +104,13 @@ export const COLOR_STRENGTH_PHRASES = {
       "Light against dark keeps {a} and {b} distinct.",
     ],
     brutal: [
-      "{a}, {b}. The oldest trick there is, and it still works.",
+      "{a} against {b}: light on dark. The oldest trick there is, and it still works.",
       "{a} against {b}: hard to get wrong, and you didn't.",
       "{a} {a:is} the light switch that {b} needed.",
     ],
   },
   "color.neutrals": {
-    gist: "the neutrals all get along",
+    gist: "{a} and {b} are neutrals that get along",
     supportive: [
       "{a} and {b} are easy neutrals that really suit each other.",
       "There's a quiet confidence in pairing {a} with {b}.",
@@ -112,8 +127,14 @@ export const COLOR_STRENGTH_PHRASES = {
       "Neutral on neutral with {a} and {b}. Switzerland would be proud.",
     ],
   },
+  "color.leadAndFoil": {
+    gist: "{b} {b:supports} the stronger color of {a}",
+    supportive: ["{b} {b:is} a lovely soft partner for the richer color of {a}."],
+    balanced: ["{a} {a:has} the stronger color, and {b} {b:supports} it."],
+    brutal: ["{a} {a:brings} the color, and {b} {b:has} the manners not to compete."],
+  },
   "color.neighbors": {
-    gist: "the {a.color} and {b.color} are neighbors that blend",
+    gist: "{a} and {b} are neighboring hues",
     supportive: [
       "{a} and {b} are close cousins in color, and they glow together.",
       "Putting {a} with {b} is brave, and the shades flow nicely.",
@@ -128,7 +149,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.boldPair": {
-    gist: "the {a.color} and {b.color} play off each other",
+    gist: "{a} and {b} play off each other",
     supportive: [
       "Wearing {a} with {b} is a bold call, and you pull it off.",
       "{a} and {b} bring out the best in each other.",
@@ -143,7 +164,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.statement": {
-    gist: "one strong color carries the whole look",
+    gist: "the strong color of {a} carries the look",
     supportive: [
       "{a} {a:is} a gorgeous sweep of color with nothing in the way.",
       "You let {a} be the whole story, and the color is up to it.",
@@ -158,16 +179,19 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.canvas": {
-    gist: "one quiet color keeps everything clean",
+    gist: "{a} {a:makes} a calm, quiet base",
     supportive: [
-      "{a} {a:gives} you a clean, elegant base.",
-      "There's something so assured about {a} in one quiet shade.",
+      "{a} {a:gives} you a calm, easy base that any accent would suit.",
+      "There's something so assured about the quiet shade of {a}.",
     ],
-    balanced: ["{a} {a:keeps} the palette to one clean block.", "One quiet color lets the cut of {a} show."],
-    brutal: ["{a}: one color, zero ways to get it wrong.", "{a} {a:refuses} to take part in any color drama. Wise."],
+    balanced: ["{a} {a:is} a quiet base that any accent can sit against.", "The quiet color of {a} lets the cut show."],
+    brutal: [
+      "{a}: a quiet color, with very few ways to get it wrong.",
+      "{a} {a:refuses} to take part in any color drama. Wise.",
+    ],
   },
   "color.framedPattern": {
-    gist: "plain pieces give the pattern room",
+    gist: "{b} {b:gives} {a} room to stand out",
     supportive: [
       "{a} {a:gets} to be the fun part, with {b} keeping things calm.",
       "Pairing {a} with {b} lets the pattern really sing.",
@@ -175,17 +199,17 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
     balanced: [
       "{b} {b:gives} {a} a plain backdrop, so the pattern reads clearly.",
-      "One pattern, {a}, grounded by {b}.",
+      "{a} {a:is} the one busy piece, grounded by {b}.",
       "{a} {a:brings} the interest and {b} {b:steadies} it.",
     ],
     brutal: [
       "{a} {a:is} a lot, so it's lucky {b} came as the designated driver.",
       "{b} {b:is} the responsible adult next to {a}.",
-      "One pattern, {a}, supervised by {b}. Acceptable.",
+      "{a}, supervised by {b}. Acceptable.",
     ],
   },
   "color.pickedUp": {
-    gist: "the {b.color} of the pattern comes back in {b.short}",
+    gist: "{b} {b:repeats} a color from {a}",
     supportive: [
       "{b} {b:picks} up a color from {a}, which is such a smart touch.",
       "You echoed {a} with {b}, and it ties everything together.",
@@ -200,7 +224,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.patternMix": {
-    gist: "the two patterns hold together",
+    gist: "{a} and {b} mix without blurring",
     supportive: [
       "Mixing {a} with {b} takes nerve, and it's paying off.",
       "{a} and {b} make a playful mix that holds together.",
@@ -212,7 +236,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.patternLeads": {
-    gist: "the pattern brings all the color it needs",
+    gist: "{a} {a:brings} all the interest it needs",
     supportive: [
       "{a} {a:brings} so much life all on {a:its} own.",
       "You let {a} set the colors, and that's all it takes.",
@@ -224,12 +248,15 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.patternFocus": {
-    gist: "the design on {a.short} is the one focal point",
+    gist: "the design on {a} is the focal point",
     supportive: [
       "The design on {a} gives the eye one fun place to land.",
       "{a} {a:adds} interest without needing more color.",
     ],
-    balanced: ["The design on {a} is the single focal point.", "{a} {a:adds} interest while the palette stays simple."],
+    balanced: [
+      "The design on {a} is the single focal point.",
+      "{a} {a:supplies} the interest, so the other colors can stay simple.",
+    ],
     brutal: [
       "{a} {a:is} the only thing talking, so at least we can hear {a:them}.",
       "One design, on {a}, and no heckling from the rest.",

@@ -2,7 +2,7 @@ import type { FindingPhrase } from "../phrase";
 
 export const COLOR_WEAKNESS_PHRASES = {
   "color.tooMany": {
-    gist: "three strong colors are competing",
+    gist: "{a} all compete",
     supportive: [
       "{a} are each fun, but together it's hard to know where to look.",
       "With {a}, you've got three stars sharing one stage.",
@@ -11,7 +11,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     brutal: ["{a}. Somewhere a box of crayons is missing its top row.", "{a} all grabbed the microphone at once."],
   },
   "color.clash": {
-    gist: "the {a.color} and the {b.color} pull against each other",
+    gist: "{a} and {b} pull against each other",
     supportive: [
       "{a} and {b} are both strong, and they're tugging in different directions.",
       "{a} and {b} would each be happier with a quieter partner.",
@@ -20,7 +20,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     brutal: ["{a} and {b} are having a loud argument in public.", "{a} and {b} need separate lawyers."],
   },
   "color.rivalPatterns": {
-    gist: "two patterns are competing",
+    gist: "{a} and {b} compete",
     supportive: [
       "{a} and {b} are both asking for attention, so neither quite gets it.",
       "Two patterns is a lot to ask of {a} and {b}.",
@@ -32,7 +32,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     ],
   },
   "color.patternAndAccent": {
-    gist: "the {b.color} competes with the pattern",
+    gist: "{b} {b:competes} with {a}",
     supportive: ["{a} {a:is} already lively, so {b} {b:tips} it into busy.", "{b} {b:steals} a little focus from {a}."],
     balanced: [
       "{b} {b:adds} a strong color beside {a}, and the two compete.",
@@ -44,7 +44,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     ],
   },
   "color.busyPattern": {
-    gist: "the pattern isn't tied to anything else",
+    gist: "{a} {a:isn't} tied to anything else",
     supportive: [
       "{a} {a:is} doing a lot, and the rest hasn't quite caught up.",
       "{a} {a:feels} a little separate from everything else.",
@@ -56,7 +56,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     brutal: ["{a} {a:is} doing a solo nobody requested.", "{a} {a:has} taken the rest of the outfit hostage."],
   },
   "color.stray": {
-    gist: "the {a.color} has nothing to connect to",
+    gist: "{a} {a:has} nothing to connect to",
     supportive: [
       "{a} {a:is} a bit on {a:its} own, with nothing else picking up the color.",
       "The color of {a} could use a friend somewhere else in the look.",
@@ -68,7 +68,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     brutal: ["{a} wandered in from a different outfit.", "{a} {a:knows} nobody else at this party."],
   },
   "color.nearMiss": {
-    gist: "black and {b.color} are close without matching",
+    gist: "{a} and {b} are close without matching",
     supportive: ["{a} and {b} are so close that they look like a near match.", "{a} and {b} blur together a little."],
     balanced: [
       "{a} and {b} are too close to contrast and too far apart to match.",
@@ -80,7 +80,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     ],
   },
   "color.allDark": {
-    gist: "everything is dark, so the pieces merge",
+    gist: "{a} merge into one block",
     supportive: [
       "{a} are both so dark that their details get a bit lost.",
       "With {a} this dark, the look could use a little light.",
@@ -88,20 +88,8 @@ export const COLOR_WEAKNESS_PHRASES = {
     balanced: ["{a} merge into one dark block.", "Nothing lifts {a}, so the outfit reads flat."],
     brutal: ["{a}. The outfit has the tonal range of a cave.", "{a} have absorbed all available light."],
   },
-  "color.muddy": {
-    gist: "the neutrals are too alike in depth",
-    supportive: [
-      "{a} and {b} are so alike in depth that they fade into each other.",
-      "{a} and {b} are both soft, and they'd love some contrast.",
-    ],
-    balanced: [
-      "{a} and {b} sit at the same depth, so neither stands out.",
-      "There's too little contrast between {a} and {b}.",
-    ],
-    brutal: ["{a} and {b} together make the color of a waiting room.", "{a} and {b}: all the contrast of porridge."],
-  },
   "color.drab": {
-    gist: "the neutrals have no focal point",
+    gist: "no accent lifts {a}",
     supportive: [
       "{a} {a:is} easy on the eye, but nothing sparks yet.",
       "With {a} so neutral, the look is a bit quieter than it could be.",
@@ -113,7 +101,7 @@ export const COLOR_WEAKNESS_PHRASES = {
     brutal: ["{a} could put a spreadsheet to sleep.", "{a}, and not one color was consulted."],
   },
   "color.noThread": {
-    gist: "no color runs through the outfit",
+    gist: "no color links {a} to the rest",
     supportive: [
       "The colors around {a} haven't found a common thread yet.",
       "{a} could use more backup from the other colors.",

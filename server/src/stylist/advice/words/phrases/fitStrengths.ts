@@ -14,7 +14,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.suit": {
-    gist: "jacket and pants make one tailored line",
+    gist: "the jacket and pants of {a.short} make one tailored line",
     supportive: [
       "{a} {a:gives} you one sharp line from collar to hem.",
       "{a} {a:sits} so well that everything else falls into place.",
@@ -29,7 +29,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.volumeAbove": {
-    gist: "volume on top is balanced by a narrow line below",
+    gist: "the narrow line of {b.short} balances the volume of {a.short}",
     supportive: [
       "The roominess of {a} over {b.short} is a really nice balance.",
       "You balanced {a} with the slimmer line of {b.short}, and it works.",
@@ -44,7 +44,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.volumeBelow": {
-    gist: "the volume sits below, with a neater top",
+    gist: "{a.short} {a:carries} the volume while {b.short} {b:stays} neat",
     supportive: [
       "The sweep of {a} is lovely under the neater line of {b.short}.",
       "You let {a} have the volume and kept {b.short} simple. It's a great shape.",
@@ -65,14 +65,14 @@ export const FIT_STRENGTH_PHRASES = {
     brutal: ["{a} {a:has} a proper sweep. Doorways have been warned.", "{a} {a:flares} like {a:it} {a:means} it."],
   },
   "fit.waistline": {
-    gist: "the outfit has a clear, high waistline",
+    gist: "{a.short} {a:meets} {b.short} at a clear waistline",
     supportive: [
-      "{a} {a:meets} {b.short} nice and high, which gives the outfit a lovely shape.",
-      "You've got the break between {a} and {b.short} in just the right place.",
+      "{a} {a:ends} right where {b.short} {b:starts}, which gives the outfit a lovely shape.",
+      "You've got a clear break between {a} and {b.short}, in just the right place.",
     ],
     balanced: [
-      "{a} {a:meets} {b.short} high up, which sets a clear waistline.",
-      "A short top half and a long lower half: {a} and {b.short} divide well.",
+      "{a} {a:ends} where {b.short} {b:begins}, which sets a clear waistline.",
+      "{a} {a:stays} short over {b.short}, so the outfit divides at the waistline.",
     ],
     brutal: [
       "{a} {a:knows} where to stop and {b.short} {b:takes} it from there. Teamwork.",
@@ -89,7 +89,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.longLayer": {
-    gist: "the long layer draws one clean line",
+    gist: "{a.short} {a:draws} one long line over {b.short}",
     supportive: [
       "The length of {a} over {b.short} gives you a lovely long line.",
       "{a} {a:sweeps} over {b.short} and {a:pulls} it all together.",
@@ -104,7 +104,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.shortLayer": {
-    gist: "the short layer keeps the proportions crisp",
+    gist: "{a.short} {a:ends} high and {a:leaves} {b.short} a long line",
     supportive: [
       "{a} {a:stops} at just the right point above {b.short}.",
       "The shorter cut of {a} lets {b.short} have {b:its} moment.",
@@ -115,11 +115,11 @@ export const FIT_STRENGTH_PHRASES = {
     ],
     brutal: [
       "{a} {a:quits} early and {b.short} {b:looks} better for it.",
-      "{a} {a:knows} when to stop. Few things do.",
+      "{a} {a:knows} to stop at the waistline and leave {b.short} the long line.",
     ],
   },
   "fit.shortAndCovered": {
-    gist: "a short hem is balanced by more cover on top",
+    gist: "{b.short} {b:balances} the short hem of {a.short}",
     supportive: [
       "{b.short} {b:balances} the short hem of {a} really nicely.",
       "Pairing {a} with {b.short} keeps the proportions fun and easy.",
@@ -178,11 +178,11 @@ export const FIT_STRENGTH_PHRASES = {
     brutal: [
       "{a} {a:hangs} properly. One garment, one job, done.",
       "{a} {a:is} cut well enough to make this look like skill.",
-      "With {a} there was one thing to get right, and you did.",
+      "{a} had one line to hold from top to hem, and held it.",
     ],
   },
   "fit.close": {
-    gist: "the close cut keeps the lines clean",
+    gist: "the close cut of {a.short} keeps the lines clean",
     supportive: [
       "The close cut of {a} looks so neat and polished.",
       "{a} {a:has} a sleek cut that looks made for you.",
@@ -192,21 +192,21 @@ export const FIT_STRENGTH_PHRASES = {
       "There's no spare fabric in {a}, so the lines stay clean.",
     ],
     brutal: [
-      "No fabric was wasted on {a}. Efficient.",
+      "The close cut of {a} leaves no slack to complain about.",
       "{a} {a:is} cut close and sharp. I checked twice for a reason to object.",
     ],
   },
   "fit.easy": {
-    gist: "the roomy cut looks intended",
+    gist: "the relaxed cut of {a.short} looks intended",
     supportive: [
       "The easy cut of {a} looks relaxed in the best way.",
-      "{a} {a:has} room to move and still {a:looks} put together.",
+      "There's room to move in {a}, and it all still looks put together.",
     ],
-    balanced: ["{a} {a:is} roomy but still {a:holds} a shape.", "The relaxed cut of {a} reads as a choice."],
-    brutal: ["{a} {a:is} loose, and it even looks deliberate.", "{a} {a:slouches} like a professional."],
+    balanced: ["The overall cut of {a} is roomy but still holds a shape.", "The relaxed cut of {a} reads as a choice."],
+    brutal: ["The cut of {a} runs loose, and it even looks deliberate.", "{a} {a:slouches} with real professionalism."],
   },
   "fit.trueToSize": {
-    gist: "{a.short} {a:has} just enough ease",
+    gist: "{a.short} {a:is} cut neither tight nor loose",
     supportive: [
       "{a} {a:has} just the right amount of room: easy, and still neat.",
       "{a} {a:looks} comfortable without losing any shape.",
@@ -254,7 +254,7 @@ export const FIT_STRENGTH_PHRASES = {
     ],
   },
   "fit.layered": {
-    gist: "{a.short} {a:frames} the rest",
+    gist: "{a.short} {a:adds} depth over {b.short} without swamping {b:them}",
     supportive: [
       "{a} {a:frames} everything nicely, and the length suits {b.short}.",
       "{a} {a:adds} a lovely bit of depth over {b.short}.",
@@ -267,12 +267,12 @@ export const FIT_STRENGTH_PHRASES = {
     ],
     brutal: [
       "{a} and {b.short} negotiated their lengths like adults.",
-      "{a} {a:stops} at exactly the right point on {b.short}. Suspicious.",
+      "{a} {a:covers} just enough of {b.short}. Suspiciously well measured.",
       "{a} {a:sits} over {b.short} as if it was planned. Was it?",
     ],
   },
   "fit.skirtLine": {
-    gist: "the lengths work together",
+    gist: "the length of {a.short} suits {b.short}",
     supportive: [
       "The length of {a} works really nicely with {b.short}.",
       "{a} and {b.short} make a lovely shape together.",

@@ -2,43 +2,43 @@ import type { FindingPhrase } from "../phrase";
 
 export const FIT_WEAKNESS_PHRASES = {
   "fit.long": {
-    gist: "the lengths run too long",
+    gist: "the lengths of {a.short} run long",
     supportive: ["The lengths on {a} run a little long."],
     balanced: ["The lengths on {a} run long, which drags the line down."],
     brutal: ["{a} came with bonus length, and you kept all of it."],
   },
   "fit.baggy": {
-    gist: "there is more fabric than the shape needs",
+    gist: "there is spare fabric in {a.short}",
     supportive: ["There's a bit more fabric in {a} than the look needs."],
     balanced: ["The spare fabric in {a} blurs the outline."],
     brutal: ["There's enough spare fabric in {a} to sublet."],
   },
   "fit.tight": {
-    gist: "the fabric has too little room to hang",
+    gist: "the cut of {a.short} leaves the fabric no room to hang",
     supportive: ["A little more ease would let {a} hang more smoothly."],
     balanced: ["The cut of {a} leaves the fabric no room to hang."],
     brutal: ["The cut of {a} left no room for the fabric to do its job."],
   },
   "fit.rumpled": {
-    gist: "creases blur the lines",
+    gist: "creases blur the lines of {a.short}",
     supportive: ["A few creases are hiding how nice {a} can look."],
     balanced: ["Creases take the edge off {a}."],
     brutal: ["{a} {a:looks} freshly retrieved from under the bed."],
   },
   "fit.bulky": {
-    gist: "the layers add bulk",
-    supportive: ["The layers around {a} are stacking up a little."],
-    balanced: ["The layers around {a} add bulk and hide the lines."],
-    brutal: ["{a} and company are a laundry pile with ambitions."],
+    gist: "{a.short} {a:adds} bulk",
+    supportive: ["{a} {a:adds} a little more bulk than the look needs."],
+    balanced: ["The bulk of {a} hides the lines of the outfit."],
+    brutal: ["{a} {a:has} the bulk of a duvet with ambitions."],
   },
   "fit.choppy": {
-    gist: "the lengths break up the line",
+    gist: "the lengths of {a.short} break up the line",
     supportive: ["The lengths of {a} break the look up a little."],
     balanced: ["The lengths of {a} cut the outfit into pieces."],
     brutal: ["The lengths of {a} were chosen by a committee that never met."],
   },
   "fit.volumeTwice": {
-    gist: "there is volume both above and below",
+    gist: "{a.short} and {b.short} both carry volume",
     supportive: [
       "{a} and {b.short} are both roomy, so the shape gets a little lost.",
       "There's lovely ease in {a} and {b.short}, just a bit much at once.",
@@ -53,7 +53,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
   },
   "fit.oversized": {
-    gist: "the oversized cut loses its shape",
+    gist: "the oversized cut of {a.short} loses its shape",
     supportive: [
       "{a} {a:is} so roomy that the outfit loses a bit of shape.",
       "The big cut of {a} is taking over a little.",
@@ -65,7 +65,7 @@ export const FIT_WEAKNESS_PHRASES = {
     brutal: ["{a} could sleep four.", "{a} {a:has} {a:its} own postal code."],
   },
   "fit.longTop": {
-    gist: "the top runs long and hides the waistline",
+    gist: "{a.short} {a:runs} long and {a:hides} the waistline",
     supportive: [
       "{a} {a:runs} a little long over {b.short}, so the shape gets hidden.",
       "{a} {a:covers} the top of {b.short}, which softens the proportions.",
@@ -77,7 +77,7 @@ export const FIT_WEAKNESS_PHRASES = {
     brutal: ["{a} {a:is} slowly annexing {b.short}.", "{a} missed {a:its} stop and kept going over {b.short}."],
   },
   "fit.longOnLong": {
-    gist: "long over long weighs it down",
+    gist: "{a.short} over {b.short} is long on long",
     supportive: [
       "Wearing {a} over {b.short} is a lot of length all at once.",
       "With {a} and {b.short} both long, the look feels a little heavy.",
@@ -92,7 +92,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
   },
   "fit.topHeavy": {
-    gist: "the volume all sits on top",
+    gist: "the volume of {a.short} outweighs {b.short}",
     supportive: [
       "{a} {a:has} so much volume that {b.short} {b:gets} a bit lost.",
       "{a} {a:is} cozy, but {a:it} {a:overpowers} {b.short} a little.",
@@ -116,7 +116,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
   },
   "fit.slack": {
-    gist: "everything is loose at once",
+    gist: "{a.short} are both loose at once",
     supportive: [
       "{a} are both easygoing, so the look could use one crisp edge.",
       "With {a} both relaxed, the shape goes a little soft.",
@@ -128,7 +128,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
   },
   "fit.layersApart": {
-    gist: "the layers don't add up to one shape",
+    gist: "{a.short} and {b.short} don't add up to one shape",
     supportive: [
       "{a} and {b.short} haven't quite settled into one shape.",
       "The proportions of {a} over {b.short} are a little off.",
@@ -146,7 +146,7 @@ export const FIT_WEAKNESS_PHRASES = {
     ],
   },
   "fit.halvesApart": {
-    gist: "the top and bottom don't make one shape",
+    gist: "{a.short} and {b.short} don't make one shape",
     supportive: [
       "{a} and {b.short} could use a little more shape between them.",
       "The proportions of {a} and {b.short} aren't quite clicking yet.",

@@ -31,10 +31,12 @@ export const INSIGHT_PHRASES = {
   },
   "silhouette.wide": {
     supportive: [
-      "The outline of {a.short} opens out toward the hem, like an A. Short, neat layers on top will always suit that shape.",
+      "The outline of {a.short} carries its width low down. Short, neat layers on top will always suit that shape.",
     ],
-    balanced: ["The outline of {a.short} is an A, with its width low down. Keep any layer on top short and close."],
-    brutal: ["The outline of {a.short} is a capital A. Keep layers on top short, or it becomes a capital rectangle."],
+    balanced: ["The outline of {a.short} has its volume in the lower half. Keep any layer on top short and close."],
+    brutal: [
+      "The outline of {a.short} keeps its width downstairs. Layers on top stay short, or it all becomes one big rectangle.",
+    ],
   },
   "silhouette.longLayer": {
     supportive: [
@@ -49,12 +51,23 @@ export const INSIGHT_PHRASES = {
   },
   "silhouette.shortLayer": {
     supportive: [
-      "{a.short} {a:ends} high, so the lower half gets the long line. High-rise pieces will always pair well with {a:them}.",
+      "{a.short} {a:ends} high, which keeps the top half neat and compact. High-rise pieces will always pair well with {a:them}.",
     ],
     balanced: [
       "{a.short} {a:ends} near the waistline, about a third of the way down. High-rise pieces keep that split clean.",
     ],
     brutal: ["{a.short} {a:clocks} out near the waistline. Pair {a:them} with a high rise, or mind the gap."],
+  },
+  "silhouette.middleLayer": {
+    supportive: [
+      "{a.short} {a:ends} about halfway down the outfit, which makes an easy, even shape. Narrow pieces below will always keep it from looking boxy.",
+    ],
+    balanced: [
+      "{a.short} {a:ends} about halfway down, so the outline splits into two even blocks. It looks longest when the lower one is narrow.",
+    ],
+    brutal: [
+      "{a.short} {a:stops} about halfway down and {a:cuts} the outline in two. Narrow things below, or you're two stacked boxes.",
+    ],
   },
   "silhouette.highBreak": {
     supportive: [
@@ -65,6 +78,17 @@ export const INSIGHT_PHRASES = {
     ],
     brutal: [
       "{a.short} and {b.short} split one third to two thirds. Painters use that rule. Don't bury it under a mid-length jacket.",
+    ],
+  },
+  "silhouette.middleBreak": {
+    supportive: [
+      "{a.short} {a:ends} a little below the waistline, over {b.short}, which feels easy. A few inches higher, and the lower half would look longer.",
+    ],
+    balanced: [
+      "{a.short} {a:ends} below the waistline, a little short of halfway down. A higher break would give {b.short} a longer line.",
+    ],
+    brutal: [
+      "{a.short} {a:drifts} past the waistline and {a:takes} a bite out of {b.short}. End it higher and the lower half gets longer.",
     ],
   },
   "silhouette.lowBreak": {
@@ -78,63 +102,101 @@ export const INSIGHT_PHRASES = {
       "{a.short} and {b.short} split the outfit fifty-fifty, like a divorce. Raise the break and somebody wins.",
     ],
   },
+  "silhouette.shortHem": {
+    supportive: [
+      "The short hem of {a.short} keeps the outline compact and high. A layer that ends level with it, or at the waistline, would keep that shape.",
+      "{a.short} {a:ends} above the knee, so the shape sits up high. A little volume on top will always balance that.",
+    ],
+    balanced: [
+      "{a.short} {a:ends} above the knee, so the outline's weight sits high. End any layer at the waistline or level with that hem.",
+      "The short hem of {a.short} makes a compact outline. It can take more volume on top than a long hem could.",
+    ],
+    brutal: [
+      "{a.short} {a:clocks} out above the knee, so the whole outline lives upstairs. Layers should stop at the waistline or level with that hem.",
+      "The hem of {a.short} quits early, which makes the outline short and compact. Spend the savings on volume up top.",
+    ],
+  },
+  "silhouette.midiHem": {
+    supportive: [
+      "{a.short} {a:falls} to around the knee or calf, which makes a long, calm shape. Layers that end at the waistline will suit it best.",
+    ],
+    balanced: [
+      "The hem of {a.short} lands around the knee or calf, so the outline is long. A layer should end at the waistline or reach that hem.",
+    ],
+    brutal: [
+      "{a.short} {a:runs} to the knee or calf, so the length is taken care of. Any layer stops at the waistline or goes the distance.",
+    ],
+  },
+  "silhouette.longHem": {
+    supportive: [
+      "{a.short} {a:draws} one long line toward the floor. A short layer on top would show off all that length.",
+    ],
+    balanced: [
+      "{a.short} {a:runs} close to the floor, so the outline is one long vertical. A cropped layer keeps that line; a mid-length one cuts it.",
+    ],
+    brutal: [
+      "{a.short} {a:goes} nearly all the way down, one long vertical. A mid-length jacket would saw it in half.",
+    ],
+  },
+  "silhouette.padded": {
+    supportive: ["{a.short} {a:gives} the outline a full, soft top half. Narrow pieces will always balance that well."],
+    balanced: ["{a.short} {a:rounds} out the top of the outline. That volume reads best over narrow pieces."],
+    brutal: ["{a.short} {a:makes} the top half a cloud. Clouds look best over something narrow."],
+  },
+  "silhouette.tailored": {
+    supportive: [
+      "The tailoring of {a.short} gives the outline a neat, squared top. Smooth, light layers underneath will let that show.",
+    ],
+    balanced: [
+      "{a.short} {a:squares} off the top of the outline, and the lapels draw a V down its center. Flat layers underneath keep both crisp.",
+    ],
+    brutal: ["{a.short} {a:gives} the outline corners, plus a V of lapels. Anything lumpy underneath is sabotage."],
+  },
+  "silhouette.roomy": {
+    supportive: [
+      "The relaxed cut of {a.short} makes a soft, wide outline. One neat, narrow piece will always set it off.",
+    ],
+    balanced: [
+      "The overall cut of {a.short} is loose, so the outline is soft and wide. One narrow piece would sharpen it.",
+    ],
+    brutal: [
+      "The cut of {a.short} runs loose, so the outline is more suggestion than line. One narrow piece would give it an edge.",
+    ],
+  },
+  "silhouette.close": {
+    supportive: [
+      "The close cut of {a.short} makes a narrow, neat outline. One roomy layer would be a lovely contrast.",
+    ],
+    balanced: ["{a.short} {a:is} cut close, so the outline is narrow and sharp. It could carry one oversized layer."],
+    brutal: ["{a.short} {a:draws} the outline with a fine pen. One oversized layer would give it some competition."],
+  },
+  "silhouette.even": {
+    supportive: [
+      "{a.short} {a:is} cut neither close nor loose, so the outline is calm and even. One boxy or cropped layer would give it a twist.",
+    ],
+    balanced: [
+      "The regular cut of {a.short} gives an even outline, with no point of volume. A boxy or cropped layer would supply one.",
+    ],
+    brutal: [
+      "{a.short} {a:is} neither tight nor loose, so the outline is a polite rectangle. One boxy or cropped layer would give it a plot.",
+    ],
+  },
   "silhouette.framed": {
     supportive: [
-      "{a.short} {a:draws} the outline here. Worn open, {a:it} {a:gives} you two long lines; closed, one calm block.",
-      "The outline follows {a.short}. A slim, quiet layer underneath will always let that shape show.",
+      "{a.short} {a:draws} the top of the outline. Worn open, {a:it} {a:gives} you two long lines; closed, one calm block.",
     ],
-    balanced: [
-      "{a.short} {a:sets} the outline: two vertical lines when open, one block when closed.",
-      "{a.short} {a:decides} the outline, so keep what goes under {a:them} close and flat.",
-    ],
-    brutal: [
-      "{a.short} {a:is} the silhouette; the rest are tenants. Open gives two long lines, closed gives a block.",
-      "{a.short} {a:runs} the outline. Anything bulky underneath counts as a coup.",
-    ],
+    balanced: ["{a.short} {a:sets} the upper outline: two vertical lines when open, one block when closed."],
+    brutal: ["{a.short} {a:owns} the top of the silhouette. Open gives two long lines, closed gives a block."],
   },
   "silhouette.twoBlocks": {
-    supportive: [
-      "{a.short} and {b.short} make two blocks. The higher they meet, the longer the lower line will look.",
-      "The shape here comes from where {a.short} {a:meets} {b.short}. Keeping one of them neat lets the other be roomy.",
-    ],
-    balanced: [
-      "{a.short} and {b.short} form two blocks, and the point where they meet sets the proportions. Aim for a third of the way down.",
-      "{a.short} and {b.short} share the outline. Give volume to one of them at a time.",
-    ],
-    brutal: [
-      "{a.short} and {b.short} are two blocks, and the border decides everything. Draw it a third of the way down.",
-      "{a.short} and {b.short} split the outline. Only one of them gets to be roomy at a time.",
-    ],
+    supportive: ["{a} make two blocks, one above the other. Keeping one of them neat lets the other be roomy."],
+    balanced: ["{a} divide the outline into two blocks. Give volume to one of them at a time."],
+    brutal: ["{a} split the outline between them. Only one gets to be roomy at a time."],
   },
-  "silhouette.onePiece": {
-    supportive: [
-      "{a.short} {a:draws} one unbroken line. A short layer on top would divide it into thirds whenever you want a change.",
-      "With {a.short}, the hem sets the whole shape. Layers that end well above it, or right at it, will look best.",
-    ],
-    balanced: [
-      "{a.short} {a:makes} one continuous shape. A cropped layer would split it into thirds; a long one would frame it.",
-      "The hem of {a.short} is the only break in the outline. End any layer well above it or level with it.",
-    ],
-    brutal: [
-      "{a.short} {a:is} the entire silhouette. Add a cropped layer or a long one; anything between just blurs it.",
-      "{a.short} {a:has} one horizontal line, the hem. Any layer you add should end nowhere near it, or exactly on it.",
-    ],
-  },
-  "silhouette.partial": {
-    supportive: [
-      "{a.short} {a:sets} the shape that I can see. A full-length photo, standing straight on, would let me read the whole outline.",
-    ],
-    balanced: ["{a.short} {a:sets} the visible shape. The full outline needs a full-length photo taken straight on."],
-    brutal: ["{a.short} {a:is} all the silhouette I was given. Send a full-length photo, straight on, for the rest."],
-  },
-  "silhouette.unclear": {
-    supportive: [
-      "I couldn't trace the full outline around {a.short} here. A photo straight on, against a plain wall, would show it best.",
-    ],
-    balanced: [
-      "The outline around {a.short} couldn't be measured here. A photo straight on, against a plain wall, would show it.",
-    ],
-    brutal: ["The outline around {a.short} is evading me. Try a plain wall, straight on, and I'll have opinions."],
+  "silhouette.oneBlock": {
+    supportive: ["{a} {a:makes} one unbroken shape. An open layer would frame it with two long lines."],
+    balanced: ["{a} {a:reads} as one unbroken block. An open layer would add two vertical lines to it."],
+    brutal: ["{a} {a:is} one uninterrupted block. An open layer would give it some edges."],
   },
   "silhouette.traditional": {
     supportive: [
@@ -147,22 +209,22 @@ export const INSIGHT_PHRASES = {
   },
   "alternative.swap": {
     supportive: [
-      "Another day, try {item} in place of {a.short}: {color} is lovely with {b}.",
-      "{item} would be a fun change from {a.short}, and so good with {b}.",
-      "You could also pair {b} with {item}, instead of {a.short}.",
-      "For a different mood, {item} could step in for {a.short} next to {b}.",
+      "Another day, try {item} in place of {a}: {color} is lovely with {b}.",
+      "{item} would be a fun change from {a}, and so good with {b}.",
+      "You could also pair {b} with {item}, instead of {a}.",
+      "For a different mood, {item} could step in for {a} next to {b}.",
     ],
     balanced: [
-      "{item} in place of {a.short} would pair well with {b}.",
-      "For a second outfit, keep {b} and trade {a.short} for {item}.",
-      "{b} would also take {item}, instead of {a.short}.",
-      "Rotate {a.short} with {item}; {color} sits well beside {b}.",
+      "{item} in place of {a} would pair well with {b}.",
+      "For a second outfit, keep {b} and trade {a} for {item}.",
+      "{b} would also take {item}, instead of {a}.",
+      "Rotate {a} with {item}; {color} sits well beside {b}.",
     ],
     brutal: [
-      "Give {a.short} a day off and put {item} with {b}.",
-      "{b} could also be seen with {item}. {a.short} will cope.",
-      "Understudy for {a.short}: {item}, already on good terms with {b}.",
-      "If {a.short} ever {a:quits}, {item} will do {b} proud.",
+      "Give {a} a day off and put {item} with {b}.",
+      "{b} could also be seen with {item}. {a} will cope.",
+      "Understudy for {a}: {item}, already on good terms with {b}.",
+      "If {a} ever {a:quits}, {item} will do {b} proud.",
     ],
   },
   "alternative.instead": {
@@ -183,13 +245,19 @@ export const INSIGHT_PHRASES = {
     ],
   },
   "alternative.own": {
-    supportive: ["{item} would be a lovely thing to have for {event}.", "Keep an eye out for {item} for next time."],
-    balanced: ["For {event}, {item} would be a useful piece to own.", "Build the next version around {item}."],
-    brutal: ["For next time, own {item}. Future you says thanks.", "{item} would be worth the closet space."],
+    supportive: ["{item} would be a lovely thing to have for {event}.", "Next time you dress for {event}, try {item}."],
+    balanced: [
+      "For {event}, {item} would be a useful piece to own.",
+      "For {event}, build the next version around {item}.",
+    ],
+    brutal: [
+      "Next time it's {event}, own {item}. Future you says thanks.",
+      "For {event}, {item} would be worth the closet space.",
+    ],
   },
   "alternative.add": {
     supportive: ["{item} would be beautiful with {b}.", "Keep an eye out for {item} to wear with {b}."],
-    balanced: ["{item} would go well with {b}.", "To extend the outfit, put {item} with {b}."],
+    balanced: ["{item} would go well with {b}.", "For another day, put {item} with {b}."],
     brutal: ["{b} would look more expensive next to {item}.", "Get {b} {item}. Call it a promotion."],
   },
 } satisfies Record<string, Phrase>;

@@ -80,7 +80,7 @@ export const MISMATCH_VERDICT_PHRASES = {
     ],
     brutal: [
       "A formal event, in {a}? Enjoy the parking lot.",
-      "Not formal. In {a}, you'll be asked where the restrooms are.",
+      "Not formal. In {a}, you'll be mistaken for a lost tourist.",
       "Wrong event: {a} {a:is} here to deliver the flowers.",
       "Formal, they said. {a}, you replied.",
       "This is not formal, and {a} {a:isn't} even pretending.",

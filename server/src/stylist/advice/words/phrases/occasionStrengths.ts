@@ -146,13 +146,13 @@ export const OCCASION_STRENGTH_PHRASES = {
     brutal: ["Your friends can use {a} as a meeting point.", "{a} {a:is} visible from the bar, which is the point."],
   },
   "occasion.eveningDark": {
-    gist: "the dark palette suits the evening",
+    gist: "{a} {a:suits} evening light",
     supportive: ["The deep shade of {a} feels just right after dark.", "{a} {a:has} a lovely evening mood."],
     balanced: ["The depth of {a} suits evening light.", "{a} {a:is} dark enough to read as evening."],
     brutal: ["{a} will forgive red wine. Strategic.", "{a} {a:does} {a:its} best work after sunset."],
   },
   "occasion.rightCode": {
-    gist: "it reads as {code}, the right level",
+    gist: "{a.short} {a:reads} as {code}, the right level",
     supportive: [
       "{a} {a:comes} across as {code}, which is just what {event} wants.",
       "With {a}, the mood is {code}, which is lovely for {event}.",
@@ -162,11 +162,5 @@ export const OCCASION_STRENGTH_PHRASES = {
       "{a} {a:puts} this at {code}, which suits {event}.",
     ],
     brutal: ["{a} {a:says} {code}, and so does {event}. A rare agreement.", "{a}: {code}, as ordered."],
-  },
-  "occasion.belongs": {
-    gist: "{a.short} {a:strikes} the right note",
-    supportive: ["{a} {a:feels} right at home for {event}.", "You've pitched {a} nicely for {event}."],
-    balanced: ["{a} {a:is} at the right level for {event}.", "{a} {a:suits} {event} without strain."],
-    brutal: ["{a} will raise no eyebrows.", "{a} turned up to the right event. Well done."],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -128,7 +128,7 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.trailing": {
-    gist: "the long hem will get in the way",
+    gist: "the long hem of {a.short} will get in the way",
     supportive: [
       "The long hem of {a} could catch on stairs and suitcases.",
       "{a} {a:is} a lot of fabric to look after on the move.",
@@ -143,7 +143,7 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.shortInTransit": {
-    gist: "a short hem is awkward for hours in a seat",
+    gist: "the short hem of {a.short} is awkward for hours in a seat",
     supportive: [
       "{a} might get chilly and fiddly over hours in a seat.",
       "{a} {a:isn't} the easiest thing for a long, cold cabin.",
@@ -173,7 +173,7 @@ export const OCCASION_WEAKNESS_PHRASES = {
     brutal: ["{a} {a:has} no indoor voice.", "{a} {a:is} the reply-all of clothing."],
   },
   "occasion.noLayer": {
-    gist: "there is no layer for a cold cabin",
+    gist: "there is no layer over {a.short} for a cold cabin",
     supportive: [
       "With just {a}, you might get cold on the way.",
       "{a} could use some company when the cabin turns chilly.",
@@ -185,13 +185,13 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.subdued": {
-    gist: "nothing in it says celebration",
+    gist: "{a} {a:is} too quiet for a celebration",
     supportive: ["{a} {a:is} a little quiet for a celebration.", "{a} could use a spark to feel like a party."],
     balanced: ["{a} {a:has} no color or shine to signal a party.", "{a} {a:is} too subdued for a night out."],
     brutal: ["{a} {a:plans} to stand by the wall and match it.", '{a} heard "party" and prepared for a quiet audit.'],
   },
   "occasion.underdressed": {
-    gist: "it reads as {code}, which is too relaxed",
+    gist: "{a.short} {a:reads} as {code}, which is too relaxed",
     supportive: [
       "{a} {a:feels} a little too relaxed for {event}.",
       "{event} asks for a bit more polish than {a} {a:brings}.",
@@ -203,13 +203,13 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.overdressed": {
-    gist: "it reads as {code}, dressier than the day needs",
+    gist: "{a.short} {a:reads} as {code}, dressier than the day needs",
     supportive: ["{a} {a:is} more dressed up than {event} needs.", "{a} might feel like a lot for {event}."],
     balanced: ["{a} {a:sits} above the level of {event}.", "{a} {a:is} too dressed up to be easy on {event}."],
     brutal: ["{a} {a:is} wildly overqualified for {event}.", "{a} {a:has} much bigger plans than {event}."],
   },
   "occasion.otherPlans": {
-    gist: "it is dressed more for {other}",
+    gist: "{a.short} {a:is} better suited to {other}",
     supportive: ["{a} {a:feels} more like {other} than {event}.", "{a} would be a happier choice for {other}."],
     balanced: ["{a} {a:reads} as dressed for {other}, not {event}.", "{a} {a:suits} {other} better than {event}."],
     brutal: [
@@ -218,13 +218,13 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.offKey": {
-    gist: "{a.short} {a:strikes} a different mood",
+    gist: "it calls for {wanted} than {a.short}",
     supportive: [
-      "{a} {a:has} a slightly different mood from {event}.",
-      "{a} {a:isn't} quite speaking the language of {event}.",
+      "For {event}, you'd feel more at home in {wanted} than {a}.",
+      "{event} usually suits {wanted} than {a}.",
     ],
-    balanced: ["The styling of {a} points somewhere other than {event}.", "{a} {a:misses} the tone of {event}."],
-    brutal: ["{a} {a:is} dressed for something. It isn't {event}.", "{a} walked into the wrong room and stayed."],
+    balanced: ["{event} calls for {wanted} than {a}.", "Most people would expect {wanted} than {a} for {event}."],
+    brutal: ["{event} ordered {wanted} than {a}. Check the ticket.", "The brief for {event} was {wanted} than {a}."],
   },
   "occasion.mostCasual": {
     gist: "{a.short} {a:is} on the casual side",
@@ -242,12 +242,9 @@ export const OCCASION_WEAKNESS_PHRASES = {
     ],
   },
   "occasion.couldCommit": {
-    gist: "it could lean further into the occasion",
-    supportive: [
-      "{a} could lean into {event} just a little more.",
-      "{a} {a:is} the one place to get even closer to {event}.",
-    ],
-    balanced: ["{a} {a:does} the least to signal {event}.", "{a} could be aimed more squarely at {event}."],
-    brutal: ["{a} {a:is} only mildly interested in {event}.", "{a} RSVP'd to {event} with a maybe."],
+    gist: "it could take {wanted} than {a.short}",
+    supportive: ["For {event}, {wanted} than {a} would take this even further."],
+    balanced: ["{a} {a:is} acceptable for {event}, but {wanted} would suit it better."],
+    brutal: ["{a} RSVP'd to {event} with a maybe. A yes would be {wanted}."],
   },
 } satisfies Record<string, FindingPhrase>;

@@ -3,16 +3,12 @@ import type { Phrase } from "../phrase";
 export const SWAP_PHRASES = {
   "swap.replace": {
     supportive: [
-      "Try {items} in place of {a.short}, and you're much closer.",
-      "If you have {items}, that would be a lovely trade for {a.short}.",
-      "Trading {a.short} for {items} would make a real difference.",
+      "Try {items} in place of {a}, and you're much closer.",
+      "If you have {items}, that would be a lovely trade for {a}.",
+      "Trading {a} for {items} would make a real difference.",
     ],
-    balanced: ["Swap {a.short} for {items}.", "Replace {a.short} with {items}.", "Wear {items} instead of {a.short}."],
-    brutal: [
-      "Lose {a.short}. Find {items}.",
-      "Retire {a.short} for the day and send in {items}.",
-      "{a.short}: out. {items}: in.",
-    ],
+    balanced: ["Swap {a} for {items}.", "Replace {a} with {items}.", "Wear {items} instead of {a}."],
+    brutal: ["Lose {a}. Find {items}.", "Retire {a} for the day and send in {items}.", "{a}: out. {items}: in."],
   },
   "swap.recolor": {
     supportive: [
@@ -95,7 +91,7 @@ export const SWAP_PHRASES = {
     ],
     brutal: [
       "Add a {metal} watch, so {a.short} {a:looks} like {a:it} {a:has} somewhere to be.",
-      "One {metal} watch or bracelet. {a.short} can't do this alone.",
+      "Add one {metal} watch or bracelet. {a.short} can't do this alone.",
     ],
   },
   "swap.chain": {
@@ -114,16 +110,16 @@ export const SWAP_PHRASES = {
   },
   "swap.oneFocus": {
     supportive: [
-      "One standout accessory in {finish} would look lovely with {a}.",
-      "Try a single piece in {finish} with {a}, and let it be the star.",
+      "One standout {metal} piece, like a ring or a pin, would look lovely with {a}.",
+      "Try a single bold {metal} accessory with {a}, and let it be the star.",
     ],
     balanced: [
-      "Set one accessory in {finish} against {a}, and keep the rest quiet.",
-      "Give {a} one clear focal point in {finish}.",
+      "Set one {metal} accessory, such as a ring or a pin, against {a}.",
+      "Give {a} one clear focal point in {metal}, such as a ring or a pin.",
     ],
     brutal: [
-      "Get {a} one accessory with an opinion. Try {finish}.",
-      "One good thing in {finish} next to {a}. That's the whole assignment.",
+      "Get {a} one {metal} accessory with an opinion. A ring will do.",
+      "One good {metal} ring or pin next to {a}. That's the whole assignment.",
     ],
   },
   "swap.shoesOn": {
@@ -161,20 +157,17 @@ export const SWAP_PHRASES = {
     brutal: ["Pick a new length for {a.short}. One dividing line per outfit."],
   },
   "swap.classic": {
-    supportive: ["A plainer, more classic version of {a.short} would get you there."],
-    balanced: ["Keep the idea of {a.short}, in a plainer and more classic cut."],
-    brutal: ["Same idea as {a.short}, with the personality turned down two notches."],
+    supportive: ["A more tailored version of {a.short}, in a smooth, plain fabric, would get you there."],
+    balanced: ["Keep the idea of {a.short}, in a more tailored cut and a smooth, plain fabric."],
+    brutal: ["Same idea as {a.short}, but tailored, plain and employable."],
   },
   "swap.tailor": {
     supportive: [
-      "A small alteration to {a.short}, or a crisper cut, would make all the difference.",
       "Next time, try {a.short} in a slightly more structured cut.",
+      "A crisper cut of {a.short} would make all the difference.",
     ],
-    balanced: [
-      "Have {a.short} adjusted, or choose a more structured cut.",
-      "Try {a.short} in a firmer fabric that holds a line.",
-    ],
-    brutal: ['Take {a.short} to a tailor and just say "help."', "Find a version of {a.short} with a backbone."],
+    balanced: ["Choose a more structured cut of {a.short}.", "Try {a.short} in a firmer fabric that holds a line."],
+    brutal: ["Find a version of {a.short} with a backbone.", "Same as {a.short}, in a cut that has made up its mind."],
   },
   "swap.rethink.everyday": {
     supportive: [
@@ -192,16 +185,16 @@ export const SWAP_PHRASES = {
   },
   "swap.rethink.date": {
     supportive: [
-      "Trade {a.short} for something soft and a little special, like a fine knit or satin.",
-      "Try one piece in a richer fabric in place of {a.short}.",
+      "Trade {a.short} for something soft and a little special, in a fine knit or satin.",
+      "Try a richer fabric in place of {a.short}.",
     ],
     balanced: [
-      "Replace {a.short} with one evening piece, such as a fine knit or satin.",
-      "Swap {a.short} for something simple in a richer fabric.",
+      "Replace {a.short} with evening fabrics, such as fine wool or satin.",
+      "Swap {a.short} for simple shapes in a richer fabric.",
     ],
     brutal: [
-      "Trade {a.short} for something that suggests you like this person. A fine knit will do.",
-      "Replace {a.short} with silk or a good knit. Act interested.",
+      "Trade {a.short} for fabrics that suggest you like this person. Fine wool will do.",
+      "Replace {a.short} with silk or fine wool. Act interested.",
     ],
   },
   "swap.rethink.work": {

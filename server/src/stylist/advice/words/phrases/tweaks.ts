@@ -32,6 +32,11 @@ export const TWEAK_PHRASES = {
       "If {a.short} {a:is} untucked, shove the front in. Stylists charge for that.",
     ],
   },
+  "now.loosenTuck": {
+    supportive: ["If {a.short} {a:is} tucked in tight, ease an inch back out for a softer line above {b.short}."],
+    balanced: ["If {a.short} {a:is} tucked tight, pull out an inch so that {a:it} {a:falls} softly over {b.short}."],
+    brutal: ["If {a.short} {a:is} crammed into {b.short}, give an inch back. Parole suits {a:them}."],
+  },
   "now.rollSleeves": {
     supportive: [
       "If the sleeves of {a.short} are long and down, roll them twice for an easy finish.",
@@ -146,6 +151,20 @@ export const TWEAK_PHRASES = {
       "Check the knot on {a.short}. It drifts when unsupervised.",
     ],
   },
+  "now.belt": {
+    supportive: [
+      "If {a.short} {a:sits} loose, take {a:them} in a notch and center the fastening for a neater shape.",
+      "If {a.short} {a:has} slipped, settle {a:them} level again; it sharpens the whole outline.",
+    ],
+    balanced: [
+      "If {a.short} {a:sits} low or loose, raise {a:them} an inch and set {a:them} level.",
+      "If {a.short} {a:has} a loose end, secure it so that the line stays clean.",
+    ],
+    brutal: [
+      "If {a.short} {a:has} wandered off center, march {a:them} back.",
+      "If the end of {a.short} is flapping, secure it. It's not a tail.",
+    ],
+  },
   "now.cleanShoes": {
     supportive: [
       "Give {a.short} a quick wipe before you go; it lifts everything.",
@@ -170,16 +189,16 @@ export const TWEAK_PHRASES = {
   },
   "now.packBag": {
     supportive: [
-      "Move whatever is in your pockets into {a.short}, and security will be a breeze.",
-      "Keep your ticket and phone at the top of {a.short}, so your pockets stay flat.",
+      "Keep your ticket and phone at the top of {a.short}, and security will be a breeze.",
+      "If {a.short} {a:has} a long strap, wear {a:them} across you to keep both hands free.",
     ],
     balanced: [
-      "Empty your pockets into {a.short} before security.",
-      "Carry your phone and documents in {a.short}, so that the pockets lie flat.",
+      "If {a.short} {a:has} a long strap, wear {a:them} crosswise to free your hands for luggage.",
+      "Carry your phone and documents at the top of {a.short}, within reach.",
     ],
     brutal: [
-      "Put your pocket clutter in {a.short} now, not at the front of the security line.",
-      "Pockets into {a.short}. The line behind you says thanks.",
+      "Put your documents at the top of {a.short} now, not at the front of the security line.",
+      "If {a.short} {a:has} a long strap, sling {a:them} across you. Luggage needs both hands.",
     ],
   },
   "now.lint": {
@@ -207,11 +226,6 @@ export const TWEAK_PHRASES = {
       "If there's a wrinkle in {a.short}, steam it. It won't \"fall out on the way.\"",
     ],
   },
-  "now.daylight": {
-    supportive: ["Take {a} to a window for a second; daylight catches marks that a bedroom lamp misses."],
-    balanced: ["Check {a} by a window, since indoor light hides marks."],
-    brutal: ["Inspect {a} in daylight. Your lamp has been covering for {a:them}."],
-  },
   "now.foldSleeves": {
     supportive: [
       "If the sleeves of {a.short} are short, fold each up once for a sharper shape.",
@@ -224,20 +238,6 @@ export const TWEAK_PHRASES = {
     brutal: [
       "If {a.short} {a:has} short sleeves, fold them once. Now it's styling.",
       "If the sleeves of {a.short} are flapping, fold them. It's a tee, not a flag.",
-    ],
-  },
-  "now.hood": {
-    supportive: [
-      "Lay the hood of {a.short} out flat, and it will frame everything nicely.",
-      "Even out the hood of {a.short}, so that it sits neatly at the back.",
-    ],
-    balanced: [
-      "Spread the hood of {a.short} flat, and even out any cords.",
-      "Set the hood of {a.short} so that it lies flat and centered.",
-    ],
-    brutal: [
-      "Flatten the hood of {a.short}. It's not storage.",
-      "If {a.short} {a:has} cords, make them the same length. People can't look away.",
     ],
   },
   "now.openCollar": {

@@ -32,7 +32,7 @@ export const VERDICT_PHRASES = {
       "{a}: sound for {event}, with room to sharpen.",
       "A solid look, built on {a}.",
       "{a} {a:does} the job for {event}.",
-      "Nothing wrong with {a}, and a little more to gain.",
+      "{a} {a:suits} {event}, with a little more to gain.",
     ],
     brutal: [
       "{a}: perfectly fine, and fine is a choice.",
@@ -182,7 +182,7 @@ export const VERDICT_PHRASES = {
     supportive: [
       "It's a good look, though {a} {a:isn't} quite right for {event}.",
       "Nearly there for {event}, once you rethink {a}.",
-      "A small change to {a} and you're ready for {event}.",
+      "Find a stand-in for {a}, and you're ready for {event}.",
       "You're close for {event}; just take another look at {a}.",
     ],
     balanced: [
@@ -194,7 +194,7 @@ export const VERDICT_PHRASES = {
     brutal: [
       "Nice try. {a} just {a:hasn't} heard about {event}.",
       "{a} for {event}: legal, but people will talk.",
-      "You could wear {a} for {event}. You could do a lot of things.",
+      "{a} for {event} is a stretch, and everyone will see you stretching.",
       "{a} {a:is} only loosely following the plan for {event}.",
     ],
   },

@@ -5,9 +5,11 @@ from dataclasses import dataclass
 from io import BytesIO
 from random import Random
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageFilter, ImageOps
 
-from effects import Bounds, backdrop, blur_region, hold_phone, relight
+from effects import Bounds, backdrop, blur_region, hold_phone, relight, seat
+from make_scenes import Scene
+from parts import PART
 
 
 @dataclass
@@ -48,6 +50,17 @@ def in_room(sample: Sample, size: tuple[int, int], share: float, beside: float =
     return room
 
 
+def sit_down(sample: Sample) -> Image.Image:
+    """Takes the wearer to fill the photo from their head down."""
+    figure = (0, sample.face[1], *sample.photo.size)
+    return seat(sample.photo, figure, sample.random.uniform(-1, 1), Image.Resampling.BICUBIC)
+
+
+def deepen_skin(person: Scene) -> Image.Image:
+    skin = person.mask.point(lambda part: 255 * (part in (PART["skin"], PART["face"])))
+    return Image.composite(relight(person.photo, 0.5, 0.3), person.photo, skin.filter(ImageFilter.GaussianBlur(1)))
+
+
 Alterations = dict[str, Callable[[Sample], Image.Image]]
 
 NUDGES: Alterations = {
@@ -61,6 +74,13 @@ NUDGES: Alterations = {
 HOME_PHOTOS: Alterations = {
     "mirror selfie": lambda s: ImageOps.expand(ImageOps.mirror(hold_phone(s.photo, s.face, s.random)), 36, "#4a3626"),
     "dim and warm": lambda s: relight(s.photo, 0.5, 0.8, 4),
+    "seated": sit_down,
     "small in clutter": lambda s: in_room(s, (960, 1280), 0.42),
     "landscape with a bystander": lambda s: in_room(s, (1280, 720), 0.95, beside=0.65),
+}
+
+CUTOUTS: dict[str, Callable[[Scene, Image.Image], Image.Image]] = {
+    "background swapped": lambda person, room: Image.composite(person.photo, room, person.cutout()),
+    "deeper skin": lambda person, _: deepen_skin(person),
+    "a quarter wider": lambda person, _: person.photo.resize((person.photo.width * 5 // 4, person.photo.height)),
 }

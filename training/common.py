@@ -3,6 +3,7 @@
 import json
 import os
 import zlib
+from functools import cache
 from pathlib import Path
 from typing import Any
 
@@ -13,6 +14,10 @@ MODELS = ROOT / "server/models"
 CACHE = ROOT / "training/cache"
 
 FOLDS = 5
+FAMILY = {"suit": "blazer", "trench": "coat", "blouse": "shirt", "gown": "dress"} | {
+    length + kind: kind for length in ("mini", "midi", "maxi") for kind in ("dress", "skirt")
+}
+"""Near kinds count as one name."""
 
 Item = dict[str, Any]
 
@@ -39,8 +44,14 @@ def fold_of(item: Item) -> int:
     return zlib.crc32(item["file"].encode()) % FOLDS
 
 
+def is_held_out(item: Item) -> bool:
+    """Half of the first fold. The parser has too few masks to spare more."""
+    return zlib.crc32(item["file"].encode()) % (2 * FOLDS) == 0
+
+
+@cache
 def vocabulary() -> Any:
-    """The server's label lists, as `extract.ts vocabulary` wrote them."""
+    """The server's label lists, as `extract.mts vocabulary` wrote them."""
     return read_json(CACHE / "vocabulary.json")
 
 

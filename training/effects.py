@@ -55,3 +55,22 @@ def backdrop(photos: list[Image.Image], size: tuple[int, int], random: Random) -
     width, height = size[0] * scale, size[1] * scale
     left, top = random.uniform(0, photo.width - width), random.uniform(0, photo.height - height)
     return photo.resize(size, box=(left, top, left + width, top + height))
+
+
+def seat(picture: Image.Image, figure: Bounds, turn: float, resample: Image.Resampling) -> Image.Image:
+    """Folds a standing figure at the hips and knees. A `turn` of 0 points the thighs at the camera; 1 or -1, aside."""
+    height = figure[3] - figure[1]
+    hips, knees = round(figure[1] + 0.5 * height), round(figure[1] + 0.73 * height)
+    lap, reach = hips + round((knees - hips) * 0.5), 0.75 * turn * (knees - hips)
+    width, floor = picture.width, picture.height - knees + lap
+    # Each band: its rows in the result, then its source rows, each with a sideways shift.
+    bands = [
+        ((0, hips), (0, reach / 2), (hips, reach / 2)),
+        ((hips, lap), (hips, reach / 2), (knees, -reach / 2)),
+        ((lap, floor), (knees, -reach / 2), (picture.height, -reach / 4)),
+    ]
+    mesh = [
+        ((0, start, width, end), (above, top, below, bottom, width + below, bottom, width + above, top))
+        for (start, end), (top, above), (bottom, below) in bands
+    ]
+    return picture.transform((width, floor), Image.Transform.MESH, mesh, resample)

@@ -7,13 +7,16 @@ import numpy as np
 from huggingface_hub import hf_hub_download
 from onnx import TensorProto
 
-from common import MODELS, write_json
+from common import MODELS, vocabulary, write_json
 from graph import Graph
 
 DINO = {"repository": "facebook/dinov2-small", "revision": "ed25f3a31f01632728cabb09d1542f84ab7b0056"}
 SIGLIP = {"repository": "google/siglip2-base-patch16-224", "revision": "75de2d55ec2d0b4efc50b3e9ad70dba96a7b2fa2"}
 DINO_MEAN, DINO_STD = [0.485, 0.456, 0.406], [0.229, 0.224, 0.225]
 DINO_MIDDLE_LAYER = 9
+TILES = 3
+SIGLIP_REGISTERS = [1, 13, 28, 41, 55, 153, 167, 183]
+"""SigLIP uses these patches as scratch space: when blank, they draw 2 to 35 times their share of attention."""
 
 
 def patch_grid(g: Graph, name: str, size: int, mean: list[float], std: list[float]) -> str:
@@ -56,30 +59,47 @@ def siglip_mlp(g: Graph, x: str, norm: str, mlp: str) -> str:
     return g.op("Add", x, g.linear(g.op("FastGelu", g.linear(g.norm(x, norm), f"{mlp}.fc1")), f"{mlp}.fc2"))
 
 
+def share_blank_patches(g: Graph) -> tuple[str, str]:
+    """One patch stands for all the backdrop in its half of a row. Returns the kept patches, and each one's stand-in."""
+    gaps = g.op(
+        "Sub", g.op("Cast", "pixels", to=TensorProto.FLOAT), g.constant(vocabulary()["backdropGray"], np.float32)
+    )
+    gaps = g.op("ReduceMean", g.reshape(g.op("Abs", gaps), -1, 16, 14, 48), g.constant([1, 3]), keepdims=0)
+    blank = g.op("LessOrEqual", g.reshape(gaps, -1), g.constant(2, np.float32))
+    own = np.arange(TILES * 196)
+    shared = np.where(np.isin(own % 196, SIGLIP_REGISTERS), own, len(own) + own // 7)
+    return g.unique(g.op("Where", blank, g.constant(shared), g.constant(own)))
+
+
 def build_siglip(g: Graph) -> None:
-    """A batch of 224-pixel tiles in; each tile's pooled embedding followed by its 196 patches out."""
+    """Three 224-pixel tiles in; each tile's pooled embedding followed by its 196 patches out."""
     grid = patch_grid(g, "embeddings.patch_embedding", 16, [0.5] * 3, [0.5] * 3)
     x = g.op("Transpose", g.reshape(grid, -1, 768, 196), perm=[0, 2, 1])
     x = g.reshape(g.op("Add", x, g.weight("embeddings.position_embedding.weight")), -1, 768)
+    kept, stand_ins = share_blank_patches(g)
+
+    def whole_tiles(y: str) -> str:
+        return g.reshape(g.op("Gather", y, stand_ins), TILES, 196, 768)
+
+    x = g.op("Gather", x, kept)
     for index in range(12):
         layer = f"encoder.layers.{index}"
         y = g.norm(x, f"{layer}.layer_norm1")
-        q, k, v = (g.reshape(g.linear(y, f"{layer}.self_attn.{part}_proj"), -1, 196, 768) for part in "qkv")
-        x = g.op("Add", x, g.linear(attend(g, q, k, v, 768), f"{layer}.self_attn.out_proj"))
+        q, k, v = (whole_tiles(g.linear(y, f"{layer}.self_attn.{part}_proj")) for part in "qkv")
+        x = g.op("Add", x, g.linear(g.op("Gather", attend(g, q, k, v, 768), kept), f"{layer}.self_attn.out_proj"))
         x = siglip_mlp(g, x, f"{layer}.layer_norm2", f"{layer}.mlp")
     x = g.norm(x, "post_layernorm")
 
-    def project(y: str, index: int, length: int) -> str:
+    def project(y: str, index: int) -> str:
         weight = g.weight("head.attention.in_proj_weight", [768, 768], index * 768 * 768)
         bias = g.weight("head.attention.in_proj_bias", [768], index * 768)
-        return g.reshape(g.op("Gemm", y, weight, bias, transB=1), -1, length, 768)
+        return g.op("Gemm", y, weight, bias, transB=1)
 
-    probe_shape = g.op("Concat", g.op("Shape", "pixels", end=1), g.constant([768]), axis=0)
-    probes = g.op("Expand", g.weight("head.probe", [1, 768]), probe_shape)
-    pooled = attend(g, project(probes, 0, 1), project(x, 1, 196), project(x, 2, 196), 768)
+    probes = g.op("Expand", project(g.weight("head.probe", [1, 768]), 0), g.constant([TILES, 1, 768]))
+    pooled = attend(g, probes, whole_tiles(project(x, 1)), whole_tiles(project(x, 2)), 768)
     pooled = siglip_mlp(g, g.linear(pooled, "head.attention.out_proj"), "head.layernorm", "head.mlp")
-    g.op("Concat", g.reshape(pooled, -1, 1, 768), g.reshape(x, -1, 196, 768), axis=1, output="tokens")
-    g.save(MODELS / "siglip2.onnx", ["tiles", 224, 224, 3], ["tokens"])
+    g.op("Concat", g.reshape(pooled, -1, 1, 768), whole_tiles(x), axis=1, output="tokens")
+    g.save(MODELS / "siglip2.onnx", [TILES, 224, 224, 3], ["tokens"])
 
 
 def main() -> None:

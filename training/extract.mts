@@ -1,22 +1,22 @@
 // Runs the server's own preprocessing and encoders over the training examples, so that both see the same numbers.
-// Usage: node --import tsx training/extract.ts vocabulary | scenes | looks [SHARD/SHARDS]
+// Usage: node --import tsx training/extract.mts vocabulary | scenes | looks [SHARD/SHARDS]
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { OCCASIONS, type Box } from "@outfit-rating/contract";
 import { z } from "zod";
 import { normalizePhoto } from "../server/src/photos/normalize";
-import { EXTRA_KINDS, GARMENT_PARTS, PARTS, QUESTIONS } from "../server/src/stylist/labels";
+import { EXTRA_KINDS, GARMENT_PARTS, ONE_PIECE_KINDS, PARTS, QUESTIONS } from "../server/src/stylist/labels";
 import { encodeView, VIEW_SIZES, type View } from "../server/src/stylist/perception/encode";
 import { gatherEvidence } from "../server/src/stylist/perception/evidence";
 import { sightWearer } from "../server/src/stylist/perception/figure";
 import { openNetworks } from "../server/src/stylist/perception/networks";
 import { decodePicture } from "../server/src/stylist/perception/picture";
+import { BACKDROP_GRAY } from "../server/src/stylist/perception/tiles";
 
 const CACHE = join(import.meta.dirname, "cache");
 const [step = "", shard = "1/1"] = process.argv.slice(2);
 const [shardNumber = 1, shardCount = 1] = shard.split("/").map(Number);
-const threads = shardCount > 1 ? 1 : undefined;
 
 /** Rounds to bfloat16, which halves the cache. */
 const halve = (values: Float32Array): Uint16Array =>
@@ -30,7 +30,7 @@ async function examplesOf<Example>(folder: string): Promise<Example[]> {
 }
 
 async function extractScenes(): Promise<void> {
-  const run = await openNetworks({ threads }, ["dinov2"]);
+  const run = await openNetworks(["dinov2"]);
   for (const { name, view, region } of await examplesOf<{ name: string; view: View; region: Box }>("scenes")) {
     const path = join(CACHE, "scenes", name);
     if (existsSync(`${path}.${view}.tokens`)) continue;
@@ -41,7 +41,7 @@ async function extractScenes(): Promise<void> {
 }
 
 async function extractLooks(): Promise<void> {
-  const run = await openNetworks({ threads }, ["dinov2", "parser", "siglip2"]);
+  const run = await openNetworks(["dinov2", "parser", "siglip2"]);
   for (const { name, photo } of await examplesOf<{ name: string; photo: string }>("looks")) {
     const path = join(CACHE, "looks", name);
     if (existsSync(`${path}.parts`)) continue;
@@ -56,9 +56,11 @@ async function writeVocabulary(): Promise<void> {
     parts: PARTS,
     garmentParts: GARMENT_PARTS,
     views: VIEW_SIZES,
+    backdropGray: BACKDROP_GRAY,
     occasions: OCCASIONS,
     questions: QUESTIONS,
     extras: EXTRA_KINDS,
+    onePieces: ONE_PIECE_KINDS,
   };
   await mkdir(CACHE, { recursive: true });
   await writeFile(join(CACHE, "vocabulary.json"), JSON.stringify(vocabulary));

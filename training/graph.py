@@ -51,6 +51,12 @@ class Graph:
         self.nodes.append(helper.make_node(kind, inputs, [output], domain=domain, **attributes))
         return output
 
+    def unique(self, x: str) -> tuple[str, str]:
+        """Where each distinct value first occurs, and which of those each value is."""
+        values, firsts, inverse = (f"n{len(self.nodes)}.{name}" for name in ("values", "firsts", "inverse"))
+        self.nodes.append(helper.make_node("Unique", [x], [values, firsts, inverse]))
+        return firsts, inverse
+
     def reshape(self, x: str, *shape: int, output: str | None = None) -> str:
         return self.op("Reshape", x, self.constant(shape), output=output)
 

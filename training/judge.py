@@ -5,7 +5,7 @@ from torch import Tensor, nn
 from torch.nn import functional
 
 from looks import QUESTIONS, VOCABULARY, pool_parts
-from readers import GROUPS, AttentionReaders, NeighborReader, describe, split, summarize
+from readers import GROUPS, OUTPUTS, NeighborReader, describe, patch_grid, split, summarize, tile_grid
 
 GARMENTS = [VOCABULARY["parts"].index(part) for part in VOCABULARY["garmentParts"]]
 ORDINARY_SCORE = 59
@@ -25,13 +25,14 @@ class Blend(nn.Module):
 
     def __init__(self) -> None:
         super().__init__()
-        self.trust = nn.Parameter(torch.tensor([[0.5, 0.5, 0]] + [[0.5, 2, 2]] * (len(GROUPS) - 1)))
-        self.bias = nn.Parameter(torch.zeros(sum(GROUPS.values())))
+        self.trust = nn.Parameter(torch.tensor([[0.25, 0.25, 0, 0.5]] + [[0.2, 0.5, 0.3, 1]] * (len(GROUPS) - 1)))
+        self.exceptions = nn.Parameter(torch.zeros(OUTPUTS, self.trust.shape[1]))
+        self.bias = nn.Parameter(torch.zeros(OUTPUTS))
         self.dress_code = nn.Parameter(torch.zeros(GROUPS["dressCode"], GROUPS["marks"]))
 
     def forward(self, readings: list[Tensor]) -> dict[str, Tensor]:
         trust = torch.cat([row.expand(size, -1) for row, size in zip(self.trust, GROUPS.values(), strict=True)])
-        groups = split((torch.stack(readings, -1) * trust).sum(-1) + self.bias)
+        groups = split((torch.stack(readings, -1) * (trust + self.exceptions)).sum(-1) + self.bias)
         # Regression pulls a rare dress code, such as black tie, toward the crowd. This pulls it back.
         groups["marks"] = groups["marks"] + groups["dressCode"].softmax(-1).detach() @ self.dress_code
         return groups
@@ -67,26 +68,21 @@ class WearerCheck(nn.Module):
 class Judge(nn.Module):
     def __init__(
         self,
-        attention: AttentionReaders,
+        attentive: list[nn.Module],
         neighbors: NeighborReader,
-        focused: nn.Linear,
         blend: Blend,
         spotter: PatternSpotter,
         wearer_check: WearerCheck,
     ) -> None:
         super().__init__()
-        self.attention, self.neighbors, self.focused = attention, neighbors, focused
+        self.attentive, self.neighbors = nn.ModuleList(attentive), neighbors
         self.blend, self.spotter, self.wearer_check = blend, spotter, wearer_check
 
     def forward(self, tiles: Tensor, patches: Tensor, parts: Tensor) -> tuple[Tensor, ...]:
         features, areas = (pooled[None] for pooled in pool_parts(patches, parts))
-        summary, description = summarize(tiles[None]), describe(features, areas)
-        readings = [
-            self.attention(tiles[None]).mean(0),
-            self.neighbors(summary, description),
-            self.focused(torch.cat([summary, description], 1)),
-        ]
-        groups = self.blend(readings)
+        siglip, dino = tile_grid(tiles[None]), patch_grid(patches[None])
+        readings = [reader(grid).mean(0) for reader, grid in zip(self.attentive, [siglip, siglip, dino], strict=True)]
+        groups = self.blend([*readings, self.neighbors(summarize(tiles[None]), describe(features, areas))])
         groups["view"] = groups["view"] + self.wearer_check(tiles)
         marks, *answers, extras = groups.values()
         patterned = self.spotter(features, areas).sigmoid()

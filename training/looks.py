@@ -37,6 +37,7 @@ def read_evidence(name: str) -> dict[str, Tensor]:
 @dataclass
 class Looks:
     tiles: Tensor
+    patches: Tensor
     part_features: Tensor
     part_areas: Tensor
     marks: Tensor
@@ -60,13 +61,15 @@ def load_looks() -> Looks:
     index = [look for look in read_json(FOLDER / "index.json") if (FOLDER / f"{look['name']}.parts").exists()]
     row = {look["name"]: position for position, look in enumerate(index)}
     labels = [look["labels"] | {"dressCode": look["labels"].get("dress_code")} for look in index]
-    tiles, pooled = torch.empty(len(index), 3, 197, 768, dtype=torch.bfloat16), []
+    first, pooled = read_evidence(index[0]["name"]), []
+    tiles, patches = (first[name].new_empty(len(index), *first[name].shape) for name in ("tiles", "patches"))
     for position, look in enumerate(index):
         evidence = read_evidence(look["name"])
-        tiles[position] = evidence["tiles"]
+        tiles[position], patches[position] = evidence["tiles"], evidence["patches"]
         pooled.append(pool_parts(evidence["patches"].float(), evidence["parts"].float()))
     return Looks(
         tiles=tiles,
+        patches=patches,
         part_features=torch.stack([features for features, _ in pooled]),
         part_areas=torch.stack([areas for _, areas in pooled]),
         marks=torch.tensor([marks_of(each) for each in labels], dtype=torch.float32),

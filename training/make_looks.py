@@ -1,22 +1,24 @@
-"""Lists the judge's examples: every photo as it is, then some of them again as they might be taken at home."""
+"""Lists the judge's examples: every photo as it is, then each outfit again as they might be taken at home."""
 
 from random import Random
 
-from PIL import ImageOps
+from PIL import Image, ImageOps
 
 from common import CACHE, Item, data_dir, fold_of, open_photo, read_labels, write_json
-from effects import soften, vary_light
+from effects import seat, soften, vary_light
 
 FOLDER = CACHE / "looks"
-STREET_STYLE_RETAKES = 520
 CUT_OFF = {"knee": (0.68, 0.8), "upper": (0.48, 0.56)}
 
 
 def retake(item: Item, name: str, random: Random) -> Item:
-    """Keeps the photo's ratings, so the judge learns that light, framing and mirrors do not change them."""
+    """Keeps the photo's ratings, so the judge learns that light, framing, pose and mirrors do not change them."""
     photo, labels, bottom = ImageOps.mirror(open_photo(item)), item["stylist"], 1.0
     # Only street style is framed head to toe, so only there is it known what a cut leaves.
-    if item["source"] == "ccp" and labels["view"] == "full" and random.random() < 0.35:
+    posable = item["source"] == "ccp" and labels["view"] == "full"
+    if posable and random.random() < 0.08:
+        photo = seat(photo, (0, 0, *photo.size), random.uniform(-1, 1), Image.Resampling.BICUBIC)
+    elif posable and random.random() < 0.18:
         view = random.choice(["knee", "knee", "upper"])
         bottom = random.uniform(*CUT_OFF[view])
         labels = labels | {"view": view, "shoes": "unseen", "bottom": None if view == "upper" else labels["bottom"]}
@@ -38,10 +40,9 @@ def main() -> None:
         {"name": str(index), "photo": str(data_dir() / item["file"]), "labels": item["stylist"], "fold": fold_of(item)}
         for index, item in enumerate(items)
     ]
-    rated = [index for index, item in enumerate(items) if "suits" in item["stylist"]]
-    street = [index for index in rated if items[index]["source"] == "ccp"]
-    for index in sorted(set(rated) - set(street[STREET_STYLE_RETAKES:])):
-        looks.append(looks[index] | retake(items[index], f"{index}-retake", random) | {"original": index})
+    for index, item in enumerate(items):
+        if "suits" in item["stylist"]:
+            looks.append(looks[index] | retake(item, f"{index}-retake", random) | {"original": index})
     write_json(FOLDER / "index.json", looks)
 
 

@@ -6,9 +6,9 @@ from random import Random
 import numpy as np
 from PIL import Image, ImageFilter, ImageOps
 
-from common import CACHE, Item, fold_of, open_photo, read_labels, write_json
-from effects import Bounds, backdrop, blur_region, hold_phone, soften, vary_light
-from parts import PART, masked_items, read_parts
+from common import CACHE, Item, is_held_out, open_photo, read_labels, write_json
+from effects import Bounds, backdrop, blur_region, hold_phone, seat, soften, vary_light
+from parts import PART, masked_items, possible_parts, read_parts, read_silhouette, silhouette_path
 
 FOLDER = CACHE / "scenes"
 CANVASES = [(540, 720), (540, 720), (420, 746), (800, 600), (880, 496), (640, 640)]
@@ -40,6 +40,16 @@ def pose(scene: Scene, random: Random, tilt: float) -> Scene:
         photo, mask = ImageOps.mirror(photo), ImageOps.mirror(mask)
     angle = random.gauss(0, tilt)
     return Scene(photo.rotate(angle, Image.Resampling.BICUBIC, fillcolor="gray"), mask.rotate(angle))
+
+
+def sit(scene: Scene, random: Random, chance: float) -> Scene:
+    if random.random() >= chance:
+        return scene
+    figure, turn = scene.bounds() or (0, 0, 1, 1), random.uniform(-1, 1)
+    return Scene(
+        seat(scene.photo, figure, turn, Image.Resampling.BICUBIC),
+        seat(scene.mask, figure, turn, Image.Resampling.NEAREST),
+    )
 
 
 def zoom(scene: Scene, random: Random) -> Scene:
@@ -92,7 +102,9 @@ def save(scene: Scene, name: str, item: Item, views: list[str], random: Random) 
     vary_light(photo, random).save(FOLDER / f"{name}.jpg", quality=random.randint(65, 95))
     scene.mask.save(FOLDER / f"{name}.png")
     regions = {"wide": [0, 0, 1, 1], "close": close_region(scene, random)}
-    return [{"name": name, "view": view, "region": regions[view], "fold": fold_of(item)} for view in views]
+    possible = possible_parts(item) if silhouette_path(item).exists() else {}
+    shared = {"name": name, "heldOut": is_held_out(item), "possible": possible}
+    return [shared | {"view": view, "region": regions[view]} for view in views]
 
 
 def main() -> None:
@@ -107,11 +119,17 @@ def main() -> None:
         scenes = {
             "plain": (pose(person, random, 2), ["close", "wide"][: 1 + index % 2]),
             "zoom": (zoom(pose(person, random, 5), random), ["wide", "close"]),
-            "near": (stage(pose(person, random, 10), people, rooms, random, 0.7), ["wide", "close"]),
-            "far": (stage(pose(person, random, 6), people, rooms, random, 0.22), ["wide"]),
+            "near": (stage(pose(sit(person, random, 0.4), random, 10), people, rooms, random, 0.7), ["wide", "close"]),
+            "far": (stage(pose(sit(person, random, 0.25), random, 6), people, rooms, random, 0.22), ["wide"]),
         }
         for kind, (scene, views) in scenes.items():
             examples += save(scene, f"{index}-{kind}", item, views, random)
+    for index, item in enumerate(item for item in labels["items"] if silhouette_path(item).exists()):
+        person = Scene(open_photo(item), Image.fromarray(read_silhouette(item)))
+        examples += save(pose(person, random, 3), f"{index}-outlined", item, ["wide", "close"], random)
+        if item["stylist"]["view"] == "full":
+            scene = stage(pose(person, random, 8), people, rooms, random, 0.4)
+            examples += save(scene, f"{index}-outlined-staged", item, ["wide", "close"], random)
     for index, item in enumerate(empty):
         photo = open_photo(item)
         examples += save(Scene(photo, Image.new("L", photo.size)), f"{index}-empty", item, ["wide"], random)

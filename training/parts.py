@@ -1,11 +1,13 @@
 """Turns Clothing Co-Parsing masks into the parser's parts."""
 
+from pathlib import Path
+
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image
 from scipy import ndimage
 
-from common import Item, data_dir, vocabulary
+from common import CACHE, Item, data_dir, vocabulary
 
 Mask = NDArray[np.uint8]
 
@@ -28,6 +30,8 @@ TAGS = {
     "trinket": "accessories bracelet earrings gloves necklace ring tie watch",
 }
 FACE_SHARE_OF_HEIGHT = 0.098
+SOME_PART = len(PART)
+"""The mask value inside a silhouette, which says that a pixel is the wearer's and no more."""
 
 
 def part_of_tags(item: Item, present: set[str]) -> dict[str, str]:
@@ -69,3 +73,32 @@ def read_parts(item: Item, tag_names: list[str]) -> Mask:
 def masked_items(labels: Item) -> list[Item]:
     """Leaves out masks that are blank."""
     return [item for item in labels["items"] if "mask" in item and Image.open(data_dir() / item["mask"]).getbbox()]
+
+
+def silhouette_path(item: Item) -> Path:
+    return CACHE / "silhouettes" / f"{Path(item['file']).stem}.png"
+
+
+def read_silhouette(item: Item) -> Mask:
+    return np.asarray(Image.open(silhouette_path(item)), np.uint8).clip(0, 1) * np.uint8(SOME_PART)
+
+
+def possible_parts(item: Item) -> dict[int, list[int]]:
+    """For the mask values of a silhouette, the parts that each can be, going by the photo's labels."""
+    labels = item["stylist"]
+    extras, one_piece = set(labels["extras"]), labels["top"] in vocabulary()["onePieces"]
+    worn = {
+        "outer": labels["outer"] != "none",
+        "top": not one_piece or labels["top"] == "traditional",
+        "onePiece": one_piece,
+        "bottom": labels["bottom"] != "none",
+        "legwear": labels["bottom"] not in ("jeans", "pants", "joggers"),
+        "shoes": labels["shoes"] not in ("unseen", "barefoot"),
+        "bag": bool(extras & {"bag", "backpack"}),
+        "hat": "hat" in extras or labels["top"] == "hoodie",
+        "scarf": "scarf" in extras,
+        "background": False,
+    }
+    # SAM's outline of a person often leaves out what they carry.
+    outside = ["background", "bag"] if worn["bag"] else ["background"]
+    return {0: [PART[name] for name in outside], SOME_PART: [PART[name] for name in PART if worn.get(name, True)]}

@@ -7,12 +7,13 @@ cd "$(dirname "$0")"
 
 # One single-threaded process a core is faster than one process on all cores.
 extract() {
-  seq "$(nproc)" | xargs -P 0 -I SHARD node --import tsx extract.mts "$1" "SHARD/$(nproc)"
+  seq "$(nproc)" | STYLIST_THREADS=1 xargs -P 0 -I SHARD node --import tsx extract.mts "$1" "SHARD/$(nproc)"
 }
 
 rm -rf cache
-python export_encoders.py
 node --import tsx extract.mts vocabulary
+python export_encoders.py
+python make_silhouettes.py
 python make_scenes.py
 extract scenes
 python train_parser.py

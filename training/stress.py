@@ -16,17 +16,14 @@ from random import Random
 import numpy as np
 from PIL import Image
 
-from alterations import HOME_PHOTOS, NUDGES, Sample
-from common import CACHE, ROOT, Item, fold_of, open_photo, read_json, read_labels
+from alterations import CUTOUTS, HOME_PHOTOS, NUDGES, Sample
+from common import CACHE, FAMILY, ROOT, Item, is_held_out, open_photo, read_json, read_labels
 from effects import backdrop
 from make_scenes import Scene
 from parts import masked_items, read_parts
 
 FOLDER = CACHE / "stress"
 PHOTOS_FOR_EACH = 60
-FAMILY = {"suit": "blazer", "trench": "coat", "blouse": "shirt", "gown": "dress"} | {
-    length + kind: kind for length in ("mini", "midi", "maxi") for kind in ("dress", "skirt")
-}
 
 Reviews = dict[str, list[Item]]
 
@@ -53,9 +50,10 @@ def rate_all() -> Reviews:
 
 
 def print_moves(name: str, pairs: list[tuple[list[Item], list[Item]]]) -> None:
-    moves = [abs(a["totalScore"] - b["totalScore"]) for pair in pairs if all(pair) for a, b in zip(*pair, strict=True)]
+    moves = [b["totalScore"] - a["totalScore"] for pair in pairs if all(pair) for a, b in zip(*pair, strict=True)]
+    median, most = np.quantile(np.abs(moves), [0.5, 0.95])
     refused = sum(not all(pair) for pair in pairs)
-    print(f"{name}: median {np.median(moves):.0f}, 95% within {np.quantile(moves, 0.95):.0f}, {refused} refused")
+    print(f"{name}: median {median:.0f}, 95% within {most:.0f}, mean {np.mean(moves):+.1f}, {refused} refused")
 
 
 def print_naming(name: str, results: list[tuple[list[Item], Item]]) -> None:
@@ -100,17 +98,19 @@ def main() -> None:
             alter(sample).save(FOLDER / f"{name} {Path(file).stem}.jpg", quality=92)
 
     # Only training photos have masks to cut a person out with, and to say where the face is.
-    masked = [item for item in masked_items(training) if fold_of(item) == 0][:PHOTOS_FOR_EACH]
+    masked = [item for item in masked_items(training) if is_held_out(item)]
     people = [Scene(open_photo(item), Image.fromarray(read_parts(item, training["mask_values"]))) for item in masked]
     for index, person in enumerate(people):
         person.photo.save(FOLDER / f"street {index}.jpg", quality=92)
         room = backdrop(rooms, person.photo.size, random)
-        Image.composite(person.photo, room, person.cutout()).save(FOLDER / f"room {index}.jpg", quality=92)
+        for name, change in CUTOUTS.items():
+            change(person, room).save(FOLDER / f"{name} {index}.jpg", quality=92)
 
     altered = rate_all()
     for name in NUDGES:
         print_moves(name, [(clean[Path(f).stem], altered[f"{name} {Path(f).stem}"]) for f in chosen[name]])
-    print_moves("background swapped", [(altered[f"street {i}"], altered[f"room {i}"]) for i in range(len(people))])
+    for name in CUTOUTS:
+        print_moves(name, [(altered[f"street {i}"], altered[f"{name} {i}"]) for i in range(len(people))])
     results = {name: [(altered[f"{name} {Path(f).stem}"], labels[f]) for f in chosen[name]] for name in HOME_PHOTOS}
     for name, result in (results | {"all home photos": [row for rows in results.values() for row in rows]}).items():
         print_naming(name, result)

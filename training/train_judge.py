@@ -9,7 +9,6 @@ from torch.nn import functional
 from common import CACHE, MODELS
 from cross_validation import report
 from fit_attention import fit_attention
-from fit_focused import fit_focused
 from fit_neighbors import fit_neighbors
 from judge import Blend, Judge, PatternSpotter, WearerCheck
 from looks import MIDDLE_MARK, QUESTIONS, Looks, load_looks, read_evidence
@@ -33,8 +32,9 @@ def fit_blend(unseen: list[Tensor], looks: Looks) -> Blend:
     def loss() -> Tensor:
         groups: dict[str, Tensor] = blend(unseen)
         total = (groups["marks"] + MIDDLE_MARK - looks.marks)[looks.rated].square().mean()
-        total += 1e-4 * blend.dress_code.square().sum()
-        total += functional.binary_cross_entropy_with_logits(groups["extras"][looks.rated], looks.extras[looks.rated])
+        total += 1e-4 * blend.dress_code.square().sum() + 3e-3 * blend.exceptions.square().sum()
+        extras = groups["extras"][looks.rated], looks.extras[looks.rated]
+        total += functional.binary_cross_entropy_with_logits(*extras) * GROUPS["extras"]
         for question in QUESTIONS:
             total += functional.cross_entropy(groups[question], looks.answers[question])
         return total
@@ -61,14 +61,13 @@ def fit_spotter(looks: Looks) -> PatternSpotter:
 def main() -> None:
     torch.manual_seed(0)
     looks = load_looks()
-    attention, unseen_attention = fit_attention(looks)
+    attentive, unseen_attentive = zip(*fit_attention(looks), strict=True)
     neighbors, unseen_neighbors = fit_neighbors(looks, word_directions())
-    focused, unseen_focused = fit_focused(looks)
-    unseen = [unseen_attention, unseen_neighbors, unseen_focused]
+    unseen = [*unseen_attentive, unseen_neighbors]
     blend = fit_blend(unseen, looks)
     report(blend(unseen), looks)
     wearer_check = WearerCheck(embed(WEARERS), embed(NOT_WEARERS))
-    judge = Judge(attention, neighbors, focused, blend, fit_spotter(looks), wearer_check)
+    judge = Judge(list(attentive), neighbors, blend, fit_spotter(looks), wearer_check)
     evidence = {name: tensor.float() for name, tensor in read_evidence("0").items()}
     export_head(judge, evidence, [*GROUPS, "patterned"], MODELS / "judge.onnx", {})
     torch.save(judge, CACHE / "judge.pt")

@@ -9,8 +9,8 @@ from transformers import Dinov2Model, SiglipVisionModel
 
 from common import CACHE, ROOT
 from export_encoders import DINO, DINO_MEAN, DINO_MIDDLE_LAYER, DINO_STD, SIGLIP
+from parsing import Parser
 from readers import GROUPS
-from train_parser import Parser
 
 FIXTURES = ROOT / "server/src/stylist/perception/fixtures"
 TILE_TOPS = (0, 98, 196)

@@ -6,7 +6,7 @@ export type SeenColor = {
   hex: string;
   /** With dim or tinted light undone: the one to name. */
   daylightHex: string;
-  /** Of the piece's area. */
+  /** Of the piece's area. It is low for a plain piece whose one color is only a blend of several. */
   share: number;
 };
 

@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { nameColor } from "../colors/names";
 import { measureColors } from "./garmentColors";
 import { inDaylight } from "./light";
+import { hairColor } from "./measureComplexion";
 
 const DAYLIGHT = { highlight: [250, 250, 248], average: [128, 126, 124] };
 const BULB = { highlight: [130, 112, 84], average: [66, 56, 42] };
@@ -12,7 +13,16 @@ const namesOf = (colors) => colors.map(({ daylightHex }) => nameColor(daylightHe
 
 test("a plain piece has its median color, whatever a few stray pixels say", () => {
   const pixels = [...cloth([30, 42, 84], 80), ...cloth([255, 255, 255], 20)];
-  expect(measureColors(pixels, false, DAYLIGHT)).toEqual([{ hex: "#1e2a54", daylightHex: "#1e2a54", share: 1 }]);
+  expect(measureColors(pixels, false, DAYLIGHT)).toEqual([{ hex: "#1e2a54", daylightHex: "#1e2a54", share: 0.8 }]);
+});
+
+test("the median of color blocks has a low share", () => {
+  const pixels = [
+    [200, 20, 40],
+    [20, 140, 130],
+    [30, 60, 200],
+  ].flatMap((color) => cloth(color, 50));
+  expect(measureColors(pixels, false, DAYLIGHT)[0].share).toBe(0);
 });
 
 test("stripes have two colors, not their average", () => {
@@ -48,4 +58,9 @@ test("any pattern gets one to three colors whose shares sum to 1", () => {
     }),
     { seed: 1 },
   );
+});
+
+test("the shine on black hair is left out, and the light in blond hair is kept", () => {
+  expect(hairColor([...cloth([14, 1, 0], 40), ...cloth([38, 0, 0], 60)])).toEqual([14, 1, 0]);
+  expect(hairColor([...cloth([30, 3, 9], 40), ...cloth([55, 3, 14], 60)])).toEqual([55, 3, 14]);
 });

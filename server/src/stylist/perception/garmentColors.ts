@@ -11,12 +11,13 @@ const SMALLEST_SHARE = 0.15;
 /** Folds and shade change lightness, so it counts for less than hue does. */
 const LIGHTNESS_WEIGHT = 0.55;
 const DISTINCT = 17;
+const ALIKE = 12;
 
 const discountShade = ([l, a, b]: Lab): Lab => [l * LIGHTNESS_WEIGHT, a, b];
 
-function areDistinct(one: Lab[], other: Lab[]): boolean {
-  const [a, b] = [discountShade(medianLab(one)), discountShade(medianLab(other))];
-  return Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]) >= DISTINCT;
+function gap(one: Lab, other: Lab): number {
+  const [a, b] = [discountShade(one), discountShade(other)];
+  return Math.hypot(a[0] - b[0], a[1] - b[1], a[2] - b[2]);
 }
 
 /** Groups a pattern's pixels into its main colors, largest first. */
@@ -28,7 +29,7 @@ function clusterPattern(colors: Lab[]): Lab[][] {
   const groups: Lab[][] = [];
   for (const cluster of new Set(clusters)) {
     const members = samples.filter((_, index) => clusters[index] === cluster);
-    const twin = groups.find((group) => !areDistinct(group, members));
+    const twin = groups.find((group) => gap(medianLab(group), medianLab(members)) < DISTINCT);
     if (twin) twin.push(...members);
     else groups.push(members);
   }
@@ -37,13 +38,16 @@ function clusterPattern(colors: Lab[]): Lab[][] {
 
 export function measureColors(pixels: Rgb[], patterned: boolean, light: Light): SeenColor[] {
   if (pixels.length === 0) return [];
-  const groups = patterned ? clusterPattern(pixels.map(toLab)) : [pixels.map(toLab)];
-  return groups.map((group) => {
-    const color = toRgb(medianLab(group));
-    return {
-      hex: toHex(color),
-      daylightHex: toHex(inDaylight(color, light)),
-      share: group.length / groups.flat().length,
-    };
+  const seen = (color: Lab, share: number): SeenColor => ({
+    hex: toHex(toRgb(color)),
+    daylightHex: toHex(inDaylight(toRgb(color), light)),
+    share,
   });
+  const colors = pixels.map(toLab);
+  if (patterned) {
+    const groups = clusterPattern(colors);
+    return groups.map((group) => seen(medianLab(group), group.length / groups.flat().length));
+  }
+  const middle = medianLab(colors);
+  return [seen(middle, colors.filter((color) => gap(color, middle) < ALIKE).length / colors.length)];
 }

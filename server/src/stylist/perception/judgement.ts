@@ -15,6 +15,8 @@ export type Judgement = { [Q in Question]: Chances<(typeof QUESTIONS)[Q][number]
   patterned: Chances<GarmentPart>;
 };
 
+export const LIKELY = 0.5;
+
 const byName = <Name extends string>(names: readonly Name[], values: ArrayLike<number>): Record<Name, number> =>
   Object.fromEntries(names.map((name, index) => [name, values[index]])) as Record<Name, number>;
 
@@ -45,10 +47,8 @@ export const chanceOfAny = <Answer extends string>(
   answers: readonly NoInfer<Answer>[],
 ): number => answers.reduce((sum, answer) => sum + chances[answer], 0);
 
-export const likeliest = <Answer extends string>(
-  chances: Chances<NoInfer<Answer>>,
-  answers: readonly Answer[],
-): Answer => answers.reduce((best, answer) => (chances[answer] > chances[best] ? answer : best));
+export const likeliest = <Answer>(answers: readonly Answer[], chanceOf: (answer: Answer) => number): Answer =>
+  answers.reduce((best, answer) => (chanceOf(answer) > chanceOf(best) ? answer : best));
 
 /** The likeliest of `answers`, if it reaches `confidence`. */
 export function sureOf<Answer extends string>(
@@ -56,6 +56,6 @@ export function sureOf<Answer extends string>(
   answers: readonly Answer[],
   confidence: number,
 ): Answer | null {
-  const best = likeliest(chances, answers);
+  const best = likeliest(answers, (answer) => chances[answer]);
   return chances[best] >= confidence ? best : null;
 }

@@ -1,6 +1,6 @@
 import { quantile } from "simple-statistics";
 import { PhotoRefusal } from "../../photos/refusal";
-import type { Complexion } from "../season/complexion";
+import { chroma, type Complexion, type Lab } from "../season/complexion";
 import { showsPerson, sightWearer } from "./figure";
 import { findFace } from "./head";
 import { measureLight } from "./light";
@@ -14,9 +14,17 @@ const FEWEST_HAIR_CELLS = 80;
 /** Down the face: below the eyes, above a beard. */
 const CHEEKS = [0.42, 0.66] as const;
 const BLOWN_OUT = 253;
+const COLORLESS = 5;
 
 const noFace = (): PhotoRefusal =>
   new PhotoRefusal("no_face", "We couldn't see a face clearly. Take a close selfie, looking at the camera.");
+
+/** Black hair shines gray, so colorless hair is measured in its darkest third. Gray hair is light there too. */
+export function hairColor(pixels: Lab[]): Lab {
+  const middle = medianLab(pixels);
+  const darkest = [...pixels].sort((a, b) => a[0] - b[0]).slice(0, Math.ceil(pixels.length / 3));
+  return chroma(middle) < COLORLESS ? medianLab(darkest) : middle;
+}
 
 export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<Complexion> {
   const sighting = await sightWearer(run, await decodePicture(jpeg));
@@ -35,7 +43,7 @@ export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<
   const lightness = skin.map((pixel) => toLab(pixel)[0]);
   return {
     skin: medianLab(pixelsAt(close, cheeks).map(toLab)),
-    hair: hair.length < FEWEST_HAIR_CELLS ? null : medianLab(pixelsAt(close, hair).map(toLab)),
+    hair: hair.length < FEWEST_HAIR_CELLS ? null : hairColor(pixelsAt(close, hair).map(toLab)),
     skinLightnessRange: [quantile(lightness, 0.1), quantile(lightness, 0.9)],
     clippedShare: skin.filter((pixel) => Math.max(...pixel) >= BLOWN_OUT).length / skin.length,
     highlight: toLab(measureLight(wide.picture).highlight),

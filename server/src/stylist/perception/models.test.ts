@@ -9,6 +9,7 @@ import { measureComplexion } from "./measureComplexion";
 import { openNetworks } from "./networks";
 import { observe } from "./observe";
 import { cutOut, decodePicture } from "./picture";
+import { BACKDROP_GRAY } from "./tiles";
 
 const run = await openNetworks();
 const drawing = () => sharp(join(PACKAGE_ROOT, "assets/sample-outfit.svg"));
@@ -37,6 +38,29 @@ test("all four networks give PyTorch's outputs", async () => {
     // Marks run to 100.
     expect(Math.max(...gaps), name).toBeLessThan(name === "marks" ? 0.1 : 0.005);
   }
+});
+
+test("skipping the backdrop's patches barely changes what SigLIP sees", async () => {
+  const figure = await drawing().resize(112, 224, { fit: "fill" }).png().toBuffer();
+  async function encodeOn(gray) {
+    const tile = await blank({ r: gray, g: gray, b: gray })
+      .resize(224, 224)
+      .composite([{ input: figure }])
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+    const { tokens } = await run("siglip2", {
+      pixels: { data: Buffer.concat([tile, tile, tile]), dims: [3, 224, 224, 3] },
+    });
+    return (token) => tokens.data.subarray(token * 768, (token + 1) * 768);
+  }
+  const dot = (a, b) => a.reduce((sum, value, index) => sum + value * b[index], 0);
+  const [skipped, whole] = [await encodeOn(BACKDROP_GRAY), await encodeOn(BACKDROP_GRAY + 3)];
+  const [first, beside] = [1 + 7 * 14, 2 + 7 * 14];
+
+  expect(skipped(first)).toEqual(skipped(beside));
+  expect(whole(first)).not.toEqual(whole(beside));
+  expect(dot(skipped(0), whole(0)) / Math.hypot(...skipped(0)) / Math.hypot(...whole(0))).toBeGreaterThan(0.95);
 });
 
 describe("a drawing of a navy blazer, a white tee, blue jeans and white sneakers", async () => {

@@ -41,3 +41,8 @@ test("lists a doubtful piece, with no name, when the parser sees much of it", ()
   const outer = { none: 0.4, coat: 0.3, jacket: 0.3 };
   expect(worn({ outer }, { outer: [3, 4] })).toEqual([{ slot: "outer", kind: null, confidence: 0.6 }]);
 });
+
+test("lists cloth on the upper half as a top when no layer is likely", () => {
+  const torn = { outer: { none: 0.6, cape: 0.4 }, top: { hidden: 0.6, sweater: 0.4 } };
+  expect(worn(torn, { top: [3, 4] })).toEqual([{ slot: "top", kind: null, confidence: 0.4 }]);
+});

@@ -8,7 +8,7 @@ import {
   TOP_KINDS,
   type PieceKind,
 } from "../labels";
-import { chanceOfAny, type Chances, type Judgement } from "./judgement";
+import { chanceOfAny, LIKELY, type Chances, type Judgement } from "./judgement";
 import type { Regions } from "./regions";
 
 export type Worn = { slot: Slot; kind: PieceKind | null; confidence: number };
@@ -34,7 +34,7 @@ function nameSlot<Kind extends PieceKind>(
   slot: Slot,
   chances: Chances<NoInfer<Kind>>,
   kinds: readonly Kind[],
-  prominent: boolean,
+  sureEnough: number,
 ): Worn[] {
   const chanceOf = (members: readonly PieceKind[]): number =>
     chanceOfAny(
@@ -44,24 +44,27 @@ function nameSlot<Kind extends PieceKind>(
   const names = [...kinds.map((kind): Family => [kind, [kind]]), ...FAMILIES];
   const [kind, members] = names.find(([, each]) => chanceOf(each) >= SURE_OF_KIND) ?? [null, kinds];
   const confidence = chanceOf(members);
-  return kind || confidence >= (prominent ? 0.5 : SURE_OF_WEARING) ? [{ slot, kind, confidence }] : [];
+  return kind || confidence >= sureEnough ? [{ slot, kind, confidence }] : [];
 }
 
 /** When the judge is torn, the parser decides. */
 export function isOnePiece({ top }: Judgement, regions: Regions): boolean {
-  return chanceOfAny(top, ONE_PIECE_KINDS) > (regions.onePiece.length > regions.top.length ? 1 - SURE_OF_KIND : 0.5);
+  return chanceOfAny(top, ONE_PIECE_KINDS) > (regions.onePiece.length > regions.top.length ? 1 - SURE_OF_KIND : LIKELY);
 }
 
 /** Lists only what is surely worn, and names only what is surely recognized. */
 export function nameWorn(judgement: Judgement, regions: Regions): Worn[] {
   const sizeOf = (areas: number[][]): number => areas.reduce((sum, { length }) => sum + length, 0);
-  const isProminent = (...areas: number[][]): boolean =>
-    sizeOf(areas) > PROMINENT_SHARE * sizeOf(Object.values(regions));
+  const ifProminent = (least: number, ...areas: number[][]): number =>
+    sizeOf(areas) > PROMINENT_SHARE * sizeOf(Object.values(regions)) ? least : SURE_OF_WEARING;
+  const outer = nameSlot("outer", judgement.outer, OUTER_KINDS, ifProminent(LIKELY, regions.outer));
+  // With no layer over it, cloth on the upper half is a top, whatever the judge makes of it.
+  const sureOfTop = ifProminent(outer.length > 0 ? LIKELY : 0, regions.top, regions.onePiece);
   return [
-    ...nameSlot("outer", judgement.outer, OUTER_KINDS, isProminent(regions.outer)),
-    ...nameSlot("top", judgement.top, [...TOP_KINDS, ...ONE_PIECE_KINDS], isProminent(regions.top, regions.onePiece)),
-    ...nameSlot("bottom", judgement.bottom, BOTTOM_KINDS, isProminent(regions.bottom)),
-    ...nameSlot("shoes", judgement.shoes, SHOE_KINDS, false),
+    ...outer,
+    ...nameSlot("top", judgement.top, [...TOP_KINDS, ...ONE_PIECE_KINDS], sureOfTop),
+    ...nameSlot("bottom", judgement.bottom, BOTTOM_KINDS, ifProminent(LIKELY, regions.bottom)),
+    ...nameSlot("shoes", judgement.shoes, SHOE_KINDS, SURE_OF_WEARING),
     ...EXTRA_KINDS.filter((kind) => judgement.extras[kind] >= SURE_OF_KIND).map((kind): Worn => ({
       slot: "extra",
       kind,

@@ -11,7 +11,8 @@ import { isOnePiece } from "./naming";
 import type { RunNetwork } from "./networks";
 import { measureOutline } from "./outline";
 import { decodePicture, type Picture } from "./picture";
-import { describePieces, garmentBelief } from "./pieces";
+import { describePieces } from "./pieces";
+import { reconcile } from "./reconcile";
 import { splitFigure } from "./regions";
 
 /** Low, because a real outfit almost never raises any doubt. */
@@ -25,9 +26,8 @@ const noOutfit = (): PhotoRefusal => new PhotoRefusal("no_outfit", NO_OUTFIT_MES
 /** Everything that follows the models. */
 function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement): Observation {
   const face = findFace(close);
-  if (judgement.view.none > DOUBT_OF_OUTFIT || (face && isPortrait(close, face))) throw noOutfit();
-  const regions = splitFigure(close, garmentBelief(judgement));
-  const framing = likeliest(judgement.view, ["full", "knee", "upper"]);
+  const regions = splitFigure(close, judgement);
+  const framing = likeliest(["full", "knee", "upper"] as const, (view) => judgement.view[view]);
   return {
     version: 1,
     framing,
@@ -47,6 +47,8 @@ function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgeme
 export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observation> {
   const photo = await decodePicture(jpeg);
   const sighting = await sightWearer(run, photo);
-  if (!showsPerson(sighting)) throw noOutfit();
-  return interpret(photo, sighting, await judge(run, await gatherEvidence(run, photo, sighting.close)));
+  if (!showsPerson(sighting) || isPortrait(sighting.close)) throw noOutfit();
+  const judgement = await judge(run, await gatherEvidence(run, photo, sighting.close));
+  if (judgement.view.none > DOUBT_OF_OUTFIT) throw noOutfit();
+  return interpret(photo, sighting, reconcile(judgement));
 }

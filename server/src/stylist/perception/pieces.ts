@@ -1,17 +1,20 @@
 import type { Point } from "@outfit-rating/contract";
-import { GARMENT_PARTS, ONE_PIECE_KINDS, PATTERNS, type Part, type Pattern } from "../labels";
+import { GARMENT_PARTS, PATTERNS, type Part, type Pattern } from "../labels";
 import type { SeenPiece } from "../observation";
 import type { Figure } from "./figure";
 import { measureColors } from "./garmentColors";
-import { chanceOfAny, sureOf, type GarmentPart, type Judgement } from "./judgement";
+import { sureOf, type Judgement } from "./judgement";
 import type { Light } from "./light";
 import { isOnePiece, nameWorn, type Worn } from "./naming";
-import { boxOf, centerOf, islands, type PartMap } from "./partMap";
+import { boxOf, centerOf, chanceOf, islands, type PartMap } from "./partMap";
 import { pixelsAt } from "./pixels";
 import type { Regions } from "./regions";
 
 const FEWEST_CELLS = 8;
 const SURE_OF_PATTERN = 0.7;
+const SURE_OF_SECOND_PATTERN = 0.9;
+/** Of the parser's highest probability for a piece. */
+const SURE_ENOUGH_TO_MEASURE = 0.6;
 
 /** Jewelry and ties are too small for the parser to outline. */
 const EXTRA_PARTS: Record<string, Part[]> = {
@@ -24,28 +27,23 @@ const EXTRA_PARTS: Record<string, Part[]> = {
   glasses: ["eyewear"],
 };
 
-/** How far to trust the parser on each garment, given what the judge thinks is worn. */
-export function garmentBelief({ outer, top, bottom }: Judgement): Record<GarmentPart, number> {
-  const onePiece = chanceOfAny(top, ONE_PIECE_KINDS);
-  const firmly = (chance: number): number => Math.max(0, chance) ** 3;
-  return {
-    outer: firmly(1 - outer.none),
-    top: firmly(1 - onePiece - top.hidden),
-    bottom: firmly(1 - bottom.none - bottom.hidden),
-    onePiece: firmly(onePiece),
-  };
-}
-
 function partsOf({ slot, kind }: Worn, onePiece: boolean): Part[] {
   if (slot === "extra") return EXTRA_PARTS[kind!] ?? [];
   return slot === "top" && onePiece ? ["onePiece", "top"] : [slot];
 }
 
-/** Cells with the piece on all four sides, since edges bleed into their neighbors. A thin piece keeps them all. */
+/** Cells with the piece on all four sides. A thin piece keeps them all. */
 function interior({ columns }: PartMap, cells: number[]): number[] {
   const own = new Set(cells);
   const inner = cells.filter((cell) => [-1, 1, -columns, columns].every((step) => own.has(cell + step)));
   return inner.length >= FEWEST_CELLS ? inner : cells;
+}
+
+/** The cells to take colors from. The doubtful ones are edges, or a neighboring garment. */
+function surest(map: PartMap, parts: Part[], cells: number[]): number[] {
+  const chances = chanceOf(map, parts);
+  const best = Math.max(...cells.map((cell) => chances[cell]!));
+  return cells.filter((cell) => chances[cell]! >= best * SURE_ENOUGH_TO_MEASURE);
 }
 
 /** The cell nearest the middle. The middle itself may be off the piece, as with an open coat. */
@@ -59,28 +57,22 @@ function anchorOf(map: PartMap, cells: number[]): Point {
 
 function patternOf(parts: Part[], judgement: Judgement): Pattern | null {
   const garment = GARMENT_PARTS.find((part) => part === parts[0]);
-  if (!garment || Math.min(judgement.patterned[garment], 1 - judgement.pattern.solid) < SURE_OF_PATTERN) return null;
-  // The judge names one pattern a photo: the boldest garment's.
+  if (!garment) return null;
+  // The judge names one pattern a photo: the boldest garment's. Any other may only have caught some of that.
   const isBoldest = GARMENT_PARTS.every((part) => judgement.patterned[part] <= judgement.patterned[garment]);
+  const chance = Math.min(judgement.patterned[garment], 1 - judgement.pattern.solid);
+  if (chance < (isBoldest ? SURE_OF_PATTERN : SURE_OF_SECOND_PATTERN)) return null;
   return (isBoldest && sureOf(judgement.pattern, PATTERNS, SURE_OF_PATTERN)) || "print";
-}
-
-/** Where the judge is sure of an outer layer and the parser sees none, the parser has taken it for the top. */
-function findOuter(regions: Regions, worn: Worn[]): Regions {
-  const isMissing = regions.outer.length < FEWEST_CELLS && worn.some(({ slot }) => slot === "outer");
-  return isMissing ? { ...regions, outer: regions.top, top: [] } : regions;
 }
 
 /**
  * Joins what the judge says is worn to where the parser sees it, and measures its colors there.
  * A garment that the parser cannot find is left out.
  */
-export function describePieces(figure: Figure, parsed: Regions, judgement: Judgement, light: Light): SeenPiece[] {
+export function describePieces(figure: Figure, regions: Regions, judgement: Judgement, light: Light): SeenPiece[] {
   const { map } = figure;
-  const everything = nameWorn(judgement, parsed);
-  const regions = findOuter(parsed, everything);
-  const located = everything.flatMap((worn) => {
-    const parts = partsOf(worn, isOnePiece(judgement, parsed));
+  const located = nameWorn(judgement, regions).flatMap((worn) => {
+    const parts = partsOf(worn, isOnePiece(judgement, regions));
     const found = islands(
       map,
       parts.flatMap((part) => regions[part]),
@@ -97,7 +89,7 @@ export function describePieces(figure: Figure, parsed: Regions, judgement: Judge
       slot,
       kind,
       confidence,
-      colors: isOpaque ? measureColors(pixelsAt(figure, interior(map, cells)), pattern !== null, light) : [],
+      colors: isOpaque ? measureColors(pixelsAt(figure, surest(map, parts, cells)), pattern !== null, light) : [],
       pattern,
       share: cells.length / area,
       box: largest ? boxOf(map, cells) : null,

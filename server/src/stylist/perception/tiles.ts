@@ -6,7 +6,8 @@ import { cutOut, WHOLE, type Picture } from "./picture";
 
 const TILE = { width: 224, height: 224 };
 const PORTRAIT = { width: 224, height: 384 };
-const BACKDROP_GRAY = 176;
+/** SigLIP's graph skips most patches of this gray, so it must be exported again if this changes. */
+export const BACKDROP_GRAY = 176;
 /** A frame that always hugged the figure would make every cut look alike. */
 const NARROWEST_FRAME = 0.42;
 /** Keeps hems and edges that the parser was unsure of. */

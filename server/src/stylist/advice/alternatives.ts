@@ -47,7 +47,7 @@ export function alternatives(look: Look, suggestions: Fix[]): Alternative[] {
   return optionsFor(look, leaving, needsLayer).map(({ item, replaces }, index) => {
     const partner = partnerOf(look, replaces ? [replaces, ...leaving] : leaving);
     const isFresh = (name: SwatchName): boolean =>
-      ![...used, replaces?.color?.name].includes(name) &&
+      ![...used, replaces?.colors[0]?.name].includes(name) &&
       !(replaces?.color && matches(nameColor(SWATCHES[name]), replaces.color)) &&
       (isNeutralSwatch(name) || (!hasColor && used.every(isNeutralSwatch)));
     const ranked = rankColors(item.colors, partner);

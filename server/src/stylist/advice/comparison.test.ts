@@ -10,7 +10,7 @@ const swapLetters = (text: string) => text.replace(/\b[AB]\b/g, (letter) => (let
 
 test("names the winner first, and the pieces on both sides", () => {
   const reason = explainComparison(hoodieAndShorts, blazerAndJeans, "work", "balanced");
-  expect(reason).toMatch(/^B .*B's navy blazer.*A's .*pale hoodie/);
+  expect(reason).toMatch(/^B .*B's navy blazer.*A's .*pale sweatshirt/);
 });
 
 test("says so when the winner is wrong for the occasion too", () => {

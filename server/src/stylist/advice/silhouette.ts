@@ -1,4 +1,4 @@
-import { isKind } from "./look/garment";
+import { isKind, isPatterned, isPlain, type Garment } from "./look/garment";
 import { LONG_HEMS, SHORT_HEMS } from "./look/kinds";
 import { lowerPiece, mainPieces, type Look } from "./look/look";
 import { isRoomy, lowerHem, outerLength, taper, topLength } from "./look/shape";
@@ -18,6 +18,17 @@ function measuredNotes(look: Look): Line[] {
   return notes.filter((note) => note !== undefined);
 }
 
+const CLEAR_CONTRAST = 25;
+
+/** Which of two garments draws the eye. */
+function weightNote(pair: Garment[]): Line | undefined {
+  const [lighter, darker] = pair.filter(isPlain).sort((a, b) => b.color.lightness - a.color.lightness);
+  if (lighter && darker && lighter.color.lightness - darker.color.lightness >= CLEAR_CONTRAST)
+    return { id: "silhouette.lightAndDark", cast: { a: lighter, b: darker } };
+  const busy = pair.find(isPatterned);
+  return busy && lighter && { id: "silhouette.busyHalf", cast: { a: busy, b: lighter } };
+}
+
 /** What the kinds and the cut say of the outline, where it could not be measured. */
 function inferredNote(look: Look): Line {
   const { outer, seen } = look;
@@ -32,6 +43,8 @@ function inferredNote(look: Look): Line {
   if (isKind(outer, "suit", "blazer")) return { id: "silhouette.tailored", cast: { a: outer } };
   if (isRoomy(look)) return { id: "silhouette.roomy", cast: { a } };
   if (outer) return { id: "silhouette.framed", cast: { a: outer } };
+  const weight = weightNote(a);
+  if (weight) return weight;
   if (seen.cut === "slim") return { id: "silhouette.close", cast: { a } };
   if (seen.cut === "regular") return { id: "silhouette.even", cast: { a } };
   return { id: a.length > 1 ? "silhouette.twoBlocks" : "silhouette.oneBlock", cast: { a } };

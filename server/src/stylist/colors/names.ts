@@ -38,15 +38,21 @@ function within(value: number, range: ColorRegion["h"]): boolean {
   return from <= below ? value >= from && value < below : value >= from || value < below;
 }
 
+const holding =
+  (l: number, c: number, h: number) =>
+  (region: ColorRegion): boolean =>
+    within(l, region.l) && within(c, region.c) && within(h, region.h);
+
+/** The last region is unbounded, so one always matches. */
+export const regionAt = (l: number, c: number, h: number): ColorRegion => COLOR_REGIONS.find(holding(l, c, h))!;
+
 /** The everyday name of a garment's color. */
 export function nameColor(hex: string, material?: Material): NamedColor {
   const lch = toLch(hex);
   if (!lch) throw new Error(`Not a color: ${hex}`);
   const { l, c, h = 0 } = lch;
-  const holds = (region: ColorRegion): boolean => within(l, region.l) && within(c, region.c) && within(h, region.h);
-  const ofMaterial = material && MATERIAL_REGIONS[material].find(holds);
-  // The last region is unbounded, so one always matches.
-  const { name, family } = ofMaterial ?? COLOR_REGIONS.find(holds)!;
+  const ofMaterial = material && MATERIAL_REGIONS[material].find(holding(l, c, h));
+  const { name, family } = ofMaterial ?? regionAt(l, c, h);
   const neutral = Boolean(ofMaterial) || NEUTRAL_FAMILIES.includes(family);
   return { name, family, neutral, lightness: l, chroma: c, hue: h };
 }

@@ -72,6 +72,7 @@ export const COLOR_REGIONS: readonly ColorRegion[] = [
   { name: "rust", family: "orange", l: [25, 52], c: [31, 44], h: [34, 48] },
   { name: "pale pink", family: "pink", l: [79, 101], c: [7, 20], h: [340, 54] },
   { name: "peach", family: "orange", l: [70, 101], c: [20, 50], h: [42, 66] },
+  { name: "peach", family: "orange", l: [62, 70], c: [28, 50], h: [42, 56] },
   { name: "khaki", family: "beige", l: [45, 70], c: [12, 40], h: [84, 118] },
   { name: "camel", family: "beige", l: [50, 70], c: [28, 50], h: [58, 84] },
   { name: "beige", family: "beige", l: [62, 101], h: WARMS },
@@ -81,6 +82,7 @@ export const COLOR_REGIONS: readonly ColorRegion[] = [
   { name: "dark brown", family: "brown", l: [0, 24], h: [38, 118] },
   { name: "dark brown", family: "brown", l: [0, 24], c: [0, 12], h: [10, 38] },
   { name: "brown", family: "brown", h: WARMS },
+  { name: "brown", family: "brown", l: [24, 36], c: [0, 35], h: [41, 45] },
   { name: "brown", family: "brown", l: [24, 48], c: [0, 27], h: [25, 45] },
 
   { name: "burgundy", family: "red", l: [0, 31], c: [0, 42] },

@@ -29,7 +29,9 @@ const TRAITS: Partial<Record<PieceKind, string>> = {
 
 /** The cut is read for the whole outfit, and a layer is seldom what makes it close. */
 function closeCutPieces(look: Look): Garment[] {
-  const under = sizableClothes(look).filter((garment) => garment !== look.outer || isKind(garment, "suit", "blazer"));
+  const under = sizableClothes(look).filter((garment) =>
+    garment === look.outer ? isKind(garment, "suit", "blazer") : !isKind(garment, "hoodie", ...SKIRTS),
+  );
   return under.length > 0 && !look.traditional ? under.slice(0, 2) : mainPieces(look);
 }
 

@@ -146,7 +146,8 @@ export const FIT_WEAKNESSES: WeaknessRule[] = [
     weight: 1,
     below: HIGH_MARK,
     find: (look) =>
-      look.seen.flaw === flaw && {
+      look.seen.flaw === flaw &&
+      (flaw !== "choppy" || mainPieces(look).length > 1) && {
         cast: { a: flaw === "bulky" ? upperPiece(look) : mainPieces(look) },
         fixes: FLAW_FIXES[flaw](look),
       },

@@ -66,6 +66,7 @@ export const OCCASION_STRENGTHS: StrengthRule[] = [
     find: (look) =>
       !dressGap(look) &&
       look.dressCode !== look.occasion &&
+      (look.dressCode !== "party" || look.occasion === "date") &&
       look.seen.dressCode[look.dressCode] > 0.5 && { a: mainPieces(look), code: DRESS_CODE_WORDS[look.dressCode] },
   },
   ...OCCASIONS.map((occasion): StrengthRule => ({

@@ -2,7 +2,7 @@ import type { Occasion } from "@outfit-rating/contract";
 import { addAccent, addLayer } from "../fixes/additions";
 import { answers, FAR_OFF, upgrade } from "../fixes/redress";
 import { quieten, replace } from "../fixes/swaps";
-import { betterOccasion, dressGap, offenders, welcomePieces, type Objection } from "../look/dressCodes";
+import { betterOccasion, dressGap, offenders, wantsFinery, welcomePieces, type Objection } from "../look/dressCodes";
 import { isKind, type Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";
 import { accentPieces, isAllNeutral } from "../look/palette";
@@ -49,8 +49,10 @@ function weakLinks(look: Look): Garment[] {
   return others.length > 0 && !look.traditional ? others.slice(0, 2) : mainPieces(look);
 }
 
-const wantedFor = ({ traditional, occasion }: Look): string =>
-  traditional ? "a different take on the same style" : WANTED[occasion];
+const wantedFor = (look: Look): string =>
+  look.traditional
+    ? `something ${wantsFinery(look) ? "more festive" : "lighter"} in the same style`
+    : WANTED[look.occasion];
 
 const couldCommit: WeaknessRule["find"] = (look) => {
   const a = weakLinks(look).slice(-1);

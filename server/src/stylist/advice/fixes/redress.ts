@@ -1,4 +1,4 @@
-import { betterOccasion, dressGap, welcomePieces } from "../look/dressCodes";
+import { wantsFinery, welcomePieces } from "../look/dressCodes";
 import type { Garment } from "../look/garment";
 import { mainPieces, type Look } from "../look/look";
 import { fromCloset, type Fix } from "./fix";
@@ -12,8 +12,7 @@ const isFarFromFormal = ({ occasion, scores }: Look): boolean => occasion === "f
 
 function rethink(look: Look, a: Garment[]): Fix {
   if (!look.traditional) return fromCloset(`swap.rethink.${look.occasion}`, { a }, a);
-  const needsMore = dressGap(look) === "under" && betterOccasion(look) !== "formal";
-  return fromCloset(needsMore ? "swap.traditional.finer" : "swap.traditional.simpler", { a });
+  return fromCloset(wantsFinery(look) ? "swap.traditional.finer" : "swap.traditional.simpler", { a });
 }
 
 /** A named swap for the first of the pieces, unless it is the right kind already or the whole outfit has to go. */

@@ -2,7 +2,7 @@ import { isDark } from "../../colors/harmony";
 import type { ExtraKind } from "../../labels";
 import { isKind, type Garment } from "../look/garment";
 import { LONG_HEMS } from "../look/kinds";
-import { extra, mayUncover, shownTop, sizableClothes, type Look } from "../look/look";
+import { extra, mayUncover, shownTop, sizableClothes, upperPiece, type Look } from "../look/look";
 import { lowerHem, topLength } from "../look/shape";
 import type { PhraseId } from "../words/phrasebook";
 import { seedOf } from "../words/speaker";
@@ -38,9 +38,9 @@ export const pushSleeves: Tweak = (look) => {
   if (isDressedUp(look) || !mayUncover(look)) return;
   if (isKind(layer, "shirt", "denim")) return rightNow("now.rollSleeves", { a: layer });
   if (isKind(layer, "tee")) return rightNow("now.foldSleeves", { a: layer });
-  return isKind(layer, "blazer", "jacket", "leather", "cardigan", "sweater", "hoodie", "trench")
-    ? rightNow("now.pushSleeves", { a: layer })
-    : undefined;
+  const isUnnamedLayer = layer?.slot === "outer" && !layer.likelyKind && layer.share > 0.3;
+  const pushes = isKind(layer, "blazer", "jacket", "leather", "cardigan", "sweater", "hoodie", "trench", "blouse");
+  return layer && (pushes || isUnnamedLayer) ? rightNow("now.pushSleeves", { a: layer }) : undefined;
 };
 
 export const openLayer: Tweak = (look) => {
@@ -103,7 +103,28 @@ const adjust =
 const cleanShoes: Tweak = ({ shoes }) =>
   shoes && !isKind(shoes, "sandals") ? rightNow("now.cleanShoes", { a: shoes }) : undefined;
 
-const lightenBag: Tweak = (look) => adjust(look.occasion === "travel" ? "now.packBag" : "now.lightenBag", "bag")(look);
+const carryBag: Tweak = (look) => {
+  const [a, b] = [extra(look, "bag"), upperPiece(look)];
+  if (!a) return;
+  if (look.occasion === "travel") return rightNow("now.packBag", { a });
+  if (look.occasion !== "everyday") return rightNow("now.bagInHand", { a, b });
+  return b.pattern ? undefined : rightNow("now.bagAcross", { a, b });
+};
+
+const capeLayer: Tweak = (look) => {
+  const [{ outer, occasion }, b] = [look, shownTop(look)];
+  const drapes = isKind(outer, "blazer", "jacket", "leather", "denim", "cardigan", "coat", "trench");
+  const isEvening = occasion === "date" || occasion === "party";
+  return drapes && isEvening && b && mayUncover(look) ? rightNow("now.capeLayer", { a: outer, b }) : undefined;
+};
+
+const sitDown: Tweak = ({ clothes, occasion, traditional }) => {
+  const a = clothes.find((garment) =>
+    isKind(garment, "minidress", "miniskirt", "mididress", "midiskirt", "dress", "skirt"),
+  );
+  const isSeated = occasion !== "everyday" && occasion !== "party";
+  return a && isSeated && !traditional ? rightNow("now.sitDown", { a }) : undefined;
+};
 
 const emptyPockets: Tweak = ({ clothes, occasion }) => {
   const a = clothes.find((garment) => isKind(garment, "suit", "jeans", "pants", "shorts", "joggers"));
@@ -155,12 +176,14 @@ export function tweaksFor(look: Look): Fix[] {
       checkHem,
       setCollar,
       checkCoat,
+      capeLayer,
       pocketShades,
       adjust("now.tie", "tie"),
       adjust("now.belt", "belt"),
     ]),
-    ...varied([fasten, press, brush, lightenBag, emptyPockets, adjust("now.clasp", "necklace")]),
-    ...varied([cleanShoes]),
+    ...varied([fasten, carryBag, sitDown, adjust("now.clasp", "necklace")]),
+    ...varied([brush, emptyPockets]),
+    ...varied([press, cleanShoes]),
   ];
 }
 

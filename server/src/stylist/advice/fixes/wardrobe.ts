@@ -93,7 +93,7 @@ export const WARDROBE: Record<Occasion, Record<Rail, readonly Item[]>> = {
     skirt: [one("satin maxi skirt", "maxiskirt", EVENING), one("velvet maxi skirt", "skirt", EVENING)],
     dress: [one("floor-length dress", "gown", EVENING), one("velvet gown", "dress", EVENING)],
     shoes: [pair("dress shoes", "dress-shoes", DARK_LEATHERS), pair("patent evening shoes", "flats", ["black"])],
-    bag: [one("evening bag", "bag", DARK_LEATHERS)],
+    bag: [one("slim leather pouch", "bag", DARK_LEATHERS)],
   },
 };
 

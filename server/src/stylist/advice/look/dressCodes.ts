@@ -203,6 +203,11 @@ export function dressGap({ level, occasion }: Look): "under" | "over" | undefine
   return level > highest ? "over" : undefined;
 }
 
+/** Which way traditional dress should move for the occasion. */
+export const wantsFinery = (look: Look): boolean =>
+  (dressGap(look) === "under" && betterOccasion(look) !== "formal") ||
+  (dressGap(look) !== "over" && (look.occasion === "formal" || look.occasion === "party"));
+
 /** The occasion that the outfit suits best, if it suits that well and clearly better than this one. */
 export function betterOccasion({ seen: { marks }, scores }: Look): Occasion | undefined {
   const best = OCCASIONS.reduce((a, b) => (marks.suits[b] > marks.suits[a] + 3 ? b : a));

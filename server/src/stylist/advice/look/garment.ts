@@ -1,5 +1,5 @@
 import type { Slot } from "@outfit-rating/contract";
-import { safeWord } from "../../colors/hedge";
+import { isBlend, safeWord } from "../../colors/hedge";
 import { nameColor, type NamedColor } from "../../colors/names";
 import type { Pattern, PieceKind } from "../../labels";
 import type { SeenPiece } from "../../observation";
@@ -27,6 +27,8 @@ export type Garment = {
 
 export type PlainGarment = Garment & { color: NamedColor };
 
+const ONE_COLOR_SHARE = 0.5;
+
 export const factsOf = ({ kind, slot }: SeenPiece, onePiece: boolean): KindFacts =>
   kind ? KINDS[kind] : UNSURE_KINDS[onePiece && slot === "top" ? "onePiece" : slot];
 
@@ -34,6 +36,10 @@ export function toGarment(piece: SeenPiece, onePiece: boolean): Garment {
   const { id, slot, kind, pattern, share } = piece;
   const facts = factsOf(piece, onePiece);
   const colors = piece.colors.map(({ daylightHex }) => nameColor(daylightHex, facts.material));
+  const isOneColor =
+    (pattern === null || pattern === "shine") &&
+    colors[0] &&
+    !isBlend(colors[0], piece.colors[0]!.share, ONE_COLOR_SHARE);
   return {
     pieceIds: [id],
     slot,
@@ -44,7 +50,7 @@ export function toGarment(piece: SeenPiece, onePiece: boolean): Garment {
     plural: facts.plural ?? false,
     level: facts.level,
     colors,
-    color: pattern === null || pattern === "shine" ? colors[0] : undefined,
+    color: isOneColor ? colors[0] : undefined,
     pattern,
     share,
   };

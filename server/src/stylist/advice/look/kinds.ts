@@ -29,7 +29,8 @@ export const KINDS: Record<PieceKind, KindFacts> = {
   shirt: { noun: "shirt", level: 3 },
   blouse: { noun: "blouse", level: 3 },
   sweater: { noun: "sweater", level: 2.5 },
-  hoodie: { noun: "hoodie", level: 1 },
+  // The training labels call any sweatshirt a hoodie, hood or not.
+  hoodie: { noun: "sweatshirt", level: 1 },
   tank: { noun: "tank top", short: "tank", level: 2 },
   polo: { noun: "polo", level: 2.5 },
   dress: { noun: "dress" },

@@ -27,9 +27,12 @@ export function taper(look: Look): "narrow" | "straight" | "wide" | undefined {
   const [hem = 0, lower] = [lowerHem(look), look.bottom ?? look.top];
   if (!reachesCalf(look)) return undefined;
   const ratio = outlineOf(look)!.lowerToUpperWidth;
-  // Pants that reach over the shoes are seldom narrow, however wide the top half is.
-  if (ratio <= 0.48) return hem <= 0.88 ? "narrow" : undefined;
-  if (isKind(lower, ...SKIRTS, ...DRESSES)) return ratio >= 0.92 ? "wide" : undefined;
+  // So little is left at the knee only when a bag hides it.
+  if (ratio < 0.25) return undefined;
+  // Pants that reach over the shoes are seldom narrow, and a roomy outfit may only be gathered at the knee.
+  const mayBeNarrow = hem <= 0.88 && (!isRoomy(look) || isKind(lower, "jeans", "leggings"));
+  if (ratio <= 0.48) return mayBeNarrow ? "narrow" : undefined;
+  if (isKind(lower, ...SKIRTS, ...DRESSES)) return ratio >= 1.1 ? "wide" : undefined;
   // Over pants, a layer's own width and whatever is carried in front of it spoil the ratio.
   if (look.outer) return undefined;
   // Pants are never much wider than the top half, so something else was measured.

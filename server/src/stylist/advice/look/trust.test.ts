@@ -43,12 +43,12 @@ describe("an unsure kind", () => {
 
   test("keeps its label, and is in no sentence", () => {
     const seen = buildObservation({
-      pieces: [unsure("hoodie"), unsure("joggers"), unsure("heels"), unsure("necklace")],
+      pieces: [unsure("blouse"), unsure("joggers"), unsure("heels"), unsure("necklace")],
     });
     expect(reviewOutfit(seen, "work", "balanced").pieces.map(({ kind, name }) => [kind, name])).toEqual(
       seen.pieces.map(({ kind }) => [kind, `navy ${kind}`]),
     );
-    expect(everythingSaid(seen)).not.toMatch(/hoodie|joggers|heels|necklace|chain/);
+    expect(everythingSaid(seen)).not.toMatch(/blouse|joggers|heels|necklace|chain/);
   });
 
   test("still takes the blame for a low occasion mark", () => {
@@ -80,4 +80,18 @@ test("tan is named on boots, but on open shoes it may be the foot", () => {
     "tan boots",
     "sandals",
   ]);
+});
+
+test("a blend of colors is not named, on a label or in a sentence", () => {
+  const sweater = (hex: string) => seenPiece("sweater", null, { colors: [{ hex, daylightHex: hex, share: 0.3 }] });
+  expect([namesIn(sweater("#808080")), namesIn(sweater("#c81923"))]).toEqual([["sweater"], ["red sweater"]]);
+  expect(reviewOutfit(buildObservation({ pieces: [sweater("#808080")] }), "work", "balanced").pieces[0].name).toBe(
+    "sweater",
+  );
+});
+
+test("a layer that may not be there is left to the top under it", () => {
+  const layer = (confidence: number) => ({ ...seenPiece("coat", tan), kind: null, confidence });
+  expect(namesIn(layer(0.7), seenPiece("shirt", navy))).toEqual(["navy shirt"]);
+  expect(namesIn(layer(0.95), seenPiece("shirt", navy))).toHaveLength(2);
 });

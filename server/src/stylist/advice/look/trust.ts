@@ -1,4 +1,4 @@
-import { isClearOnSmallPiece } from "../../colors/hedge";
+import { isBlend, isClearOnSmallPiece } from "../../colors/hedge";
 import type { NamedColor } from "../../colors/names";
 import type { PieceKind } from "../../labels";
 import type { Observation, SeenPiece } from "../../observation";
@@ -7,6 +7,8 @@ import type { KindFacts } from "./kinds";
 
 /** A label needs less, since a wrong label is one mistake and a wrong noun is repeated all through a review. */
 const SURE = 0.85;
+const SURE_OF_LAYER = 0.8;
+const ONE_COLOR_SHARE = 0.7;
 /** Shares of the outfit's area under which a garment beneath a layer, and any other, are barely seen. */
 const GLIMPSE = 0.1;
 export const SLIVER = 0.06;
@@ -19,6 +21,12 @@ const WIDER_KINDS: [PieceKind, members: PieceKind[]][] = [
   ["pants", ["pants", "jeans", "leggings", "joggers"]],
   ["skirt", ["miniskirt"]],
 ];
+
+/** The training labels stretch these over sports bras and casual lace-ups. */
+const LOOSE_KINDS: Partial<Record<PieceKind, KindFacts>> = {
+  tank: { noun: "sleeveless top", short: "top" },
+  "dress-shoes": { noun: "shoes" },
+};
 
 /** Reads better in a sentence than the label's "outerwear". */
 const OUTER_LAYER: KindFacts = { noun: "outer layer" };
@@ -33,23 +41,30 @@ function trustedKind(piece: SeenPiece, { outline }: Observation): PieceKind | nu
   return WIDER_KINDS.find(([, members]) => members.some((member) => member === piece.kind))?.[0] ?? null;
 }
 
-function trustedColor({ slot, kind, color }: Garment): NamedColor | undefined {
+function trustedColor({ slot, kind, color }: Garment, { colors }: SeenPiece): NamedColor | undefined {
+  if (!color || isBlend(color, colors[0]!.share, ONE_COLOR_SHARE)) return undefined;
   const isSmall = slot === "shoes" || slot === "extra";
   const isOpen = slot === "shoes" && kind !== "boots" && kind !== "dress-shoes" && kind !== "sneakers";
-  return isSmall && color && !isClearOnSmallPiece(color, isOpen) ? undefined : color;
+  return isSmall && !isClearOnSmallPiece(color, isOpen) ? undefined : color;
 }
 
 function spokenOf(piece: SeenPiece, seen: Observation): Garment {
   const garment = toGarment(piece, seen.onePiece);
   const kind = trustedKind(piece, seen);
   const facts = piece.slot === "outer" && !kind ? OUTER_LAYER : factsOf({ ...piece, kind }, seen.onePiece);
-  const { noun, short = noun, plural = false, level } = facts;
-  return { ...garment, color: trustedColor(garment), kind, noun, short, plural, level };
+  const { noun, short = noun, plural = false, level } = { ...facts, ...(kind && LOOSE_KINDS[kind]) };
+  return { ...garment, color: trustedColor(garment, piece), kind, noun, short, plural, level };
 }
 
-/** An unsure extra may not be there, and what seems to be under a dress is usually tights or its own hem. */
-function isDoubtful(piece: SeenPiece, { onePiece }: Observation): boolean {
+/** An unsure extra or layer may not be there, and what seems to be under a dress is usually tights or its own hem. */
+function isDoubtful(piece: SeenPiece, { onePiece, pieces }: Observation): boolean {
   if (piece.slot === "bottom" && onePiece) return !isSure(piece) || piece.kind === "leggings";
+  if (piece.slot === "outer")
+    return (
+      !piece.kind &&
+      (piece.confidence ?? 1) < SURE_OF_LAYER &&
+      pieces.some(({ slot, share }) => slot === "top" && share >= GLIMPSE)
+    );
   return piece.slot === "extra" && !isSure(piece);
 }
 

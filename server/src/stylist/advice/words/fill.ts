@@ -19,6 +19,7 @@ function namesOf(garments: Garment[]): string {
 const FORMS: Record<string, (garments: Garment[]) => string> = {
   full: (garments) => `${determiner(garments)} ${namesOf(garments)}`,
   short: (garments) => `${determiner(garments)} ${listOf(garments.map(shortNameOf))}`,
+  bare: (garments) => `${determiner(garments)} ${listOf(garments.map(({ short }) => short))}`,
   name: namesOf,
   color: (garments) => listOf([...new Set(garments.flatMap(({ colors }) => colors[0]?.name ?? []))]),
 };

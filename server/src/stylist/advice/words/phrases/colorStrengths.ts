@@ -281,7 +281,7 @@ export const COLOR_STRENGTH_PHRASES = {
     ],
   },
   "color.settled": {
-    gist: "nothing competes with {a}",
+    gist: "the other colors make room for {a}",
     supportive: ["The colors around {a} sit happily together.", "You've kept the colors easy around {a}."],
     balanced: ["Nothing in the palette competes with {a}.", "The colors hold together around {a}."],
     brutal: ["No color here is attacking {a}. Take the win.", "The colors around {a} have agreed to a ceasefire."],

@@ -112,16 +112,16 @@ export const COLOR_WEAKNESS_PHRASES = {
   "color.couldEcho": {
     gist: "the {a.color} appears only once",
     supportive: [
-      "The {a.color} of {a.short} is too nice to use only once.",
+      "The {a.color} of {a.bare} is too nice to use only once.",
       "{a} would love one little echo somewhere else.",
     ],
     balanced: [
-      "The {a.color} of {a.short} appears only once, so it isn't tied in.",
-      "Nothing else picks up the {a.color} of {a.short}.",
+      "The {a.color} of {a.bare} appears only once, so it isn't tied in.",
+      "Nothing else picks up the {a.color} of {a.bare}.",
     ],
     brutal: [
       "{a} {a:is} the only {a.color} thing for miles. Lonely work.",
-      "The {a.color} of {a.short} is a solo act with no encore.",
+      "The {a.color} of {a.bare} is a solo act with no encore.",
     ],
   },
   "color.couldLift": {

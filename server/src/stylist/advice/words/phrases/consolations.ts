@@ -31,8 +31,8 @@ export const CONSOLATION_PHRASES = {
     brutal: ["{a} can be salvaged.", "There's a future for {a}, in different company."],
   },
   "keep.bestPart": {
-    supportive: ["Your {part} score is the closest to working, so build on that with {a}."],
-    balanced: ["Of the four scores, {part} needs the least work around {a}."],
-    brutal: ["With {a}, the {part} score is the least of your problems."],
+    supportive: ["With {a}, the {part} side is closest to working, so build on that."],
+    balanced: ["The {part} side of {a} needs the least work, so change it last."],
+    brutal: ["With {a}, the {part} side is the least of your problems."],
   },
 } satisfies Record<string, Phrase>;

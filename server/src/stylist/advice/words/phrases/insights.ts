@@ -8,11 +8,11 @@ export const INSIGHT_PHRASES = {
     ],
     balanced: [
       "The outline of {a.short} is a V: wide above, narrow at the knee. A straight cut below would turn it into a column.",
-      "{a.short} {a:tapers} toward the floor, so the outline can take more volume on top.",
+      "{a.short} {a:tapers} toward the floor, so the outline's weight sits in the top half.",
     ],
     brutal: [
       "The outline of {a.short} is an ice cream cone: wide above, narrow below. Go straighter below if you'd like a second shape.",
-      "{a.short} {a:tapers} like a carrot. Useful: it means you can pile volume on top.",
+      "{a.short} {a:tapers} like a carrot. All the action is at the top.",
     ],
   },
   "silhouette.straight": {
@@ -187,6 +187,16 @@ export const INSIGHT_PHRASES = {
     ],
     balanced: ["{a.short} {a:sets} the upper outline: two vertical lines when open, one block when closed."],
     brutal: ["{a.short} {a:owns} the top of the silhouette. Open gives two long lines, closed gives a block."],
+  },
+  "silhouette.lightAndDark": {
+    supportive: ["Next to {b}, {a} {a:is} the half of the outline that catches the eye, so put any detail there."],
+    balanced: ["{a} {a:comes} forward and {b} {b:recedes}, so the outline is read from the lighter half first."],
+    brutal: ["{a} {a:gets} looked at and {b} {b:gets} away with things. Spend your effort on the lighter half."],
+  },
+  "silhouette.busyHalf": {
+    supportive: ["The eye goes to {a} first, so that half leads the outline. Keep any layer as simple as {b}."],
+    balanced: ["{a} {a:carries} the outline's visual weight, and {b} {b:stays} flat. Add any layer in a solid."],
+    brutal: ["{a} {a:runs} the outline and {b} just {b:works} here. Any layer you add should be plain."],
   },
   "silhouette.twoBlocks": {
     supportive: ["{a} make two blocks, one above the other. Keeping one of them neat lets the other be roomy."],

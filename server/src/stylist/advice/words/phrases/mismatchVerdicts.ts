@@ -94,6 +94,8 @@ export const MISMATCH_VERDICT_PHRASES = {
       "This is more arrival than journey, mostly because of {a}.",
       "A long trip calls for something easier than {a}.",
       "Too much work for a travel day, with {a} to look after.",
+      "Save {a} for the destination, and travel in something easier.",
+      "You'd enjoy the journey more without {a}.",
     ],
     balanced: [
       "Impractical for travel, starting with {a}.",
@@ -101,6 +103,8 @@ export const MISMATCH_VERDICT_PHRASES = {
       "Not a travel look while {a} {a:is} in it.",
       "A day in transit needs something easier than {a}.",
       "Built for arriving, not traveling: {a} {a:is} the issue.",
+      "Unsuited to travel: pack {a} instead.",
+      "Hours in transit rule out {a}.",
     ],
     brutal: [
       "A travel day, in {a}? I hope the jet is private.",
@@ -108,6 +112,8 @@ export const MISMATCH_VERDICT_PHRASES = {
       "Wrong for a trip. {a} {a:has} never flown economy.",
       "This is no travel outfit. {a} will miss the connection.",
       "Travel will be a hostage situation with {a}.",
+      "You will be apologizing for {a} by the second gate.",
+      "Wrong for travel. {a} {a:belongs} in the suitcase.",
     ],
   },
   "verdict.mismatch.over": {

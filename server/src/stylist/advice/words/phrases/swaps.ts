@@ -42,15 +42,15 @@ export const SWAP_PHRASES = {
   },
   "swap.repeat": {
     supportive: [
-      "Echo the {a.color} of {a.short} in one small accessory, and it will look planned.",
-      "Pick up the {a.color} from {a.short} somewhere else, even in something tiny.",
+      "Echo the {a.color} of {a.bare} in one small accessory, and it will look planned.",
+      "Pick up the {a.color} from {a.bare} somewhere else, even in something tiny.",
     ],
     balanced: [
-      "Repeat the {a.color} of {a.short} in one accessory.",
+      "Repeat the {a.color} of {a.bare} in one accessory.",
       "Add one small piece that picks up the {a.color} in {a.short}.",
     ],
     brutal: [
-      "Repeat the {a.color} of {a.short} once, so it looks like a plan.",
+      "Repeat the {a.color} of {a.bare} once, so it looks like a plan.",
       "Get {a.short} an accomplice: one more thing in {a.color}.",
     ],
   },
@@ -166,7 +166,10 @@ export const SWAP_PHRASES = {
       "Next time, try {a.short} in a slightly more structured cut.",
       "A crisper cut of {a.short} would make all the difference.",
     ],
-    balanced: ["Choose a more structured cut of {a.short}.", "Try {a.short} in a firmer fabric that holds a line."],
+    balanced: [
+      "Choose a more structured cut of {a.short}.",
+      "Try {a.short} in a trimmer cut, with less cloth to manage.",
+    ],
     brutal: ["Find a version of {a.short} with a backbone.", "Same as {a.short}, in a cut that has made up its mind."],
   },
   "swap.rethink.everyday": {

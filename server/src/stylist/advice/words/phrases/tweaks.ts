@@ -144,7 +144,7 @@ export const TWEAK_PHRASES = {
     ],
     balanced: [
       "Tighten the knot of {a.short} and center it in the collar.",
-      "Check that {a.short} {a:hangs} straight, with the knot right up.",
+      "Check that {a.short} {a:sits} straight, with the knot right up.",
     ],
     brutal: [
       "Center the knot of {a.short}. Everyone notices and nobody tells you.",
@@ -173,19 +173,34 @@ export const TWEAK_PHRASES = {
     balanced: ["Wipe down {a.short} before you leave.", "If {a.short} are scuffed, give them a minute with a cloth."],
     brutal: ["Wipe {a.short}. People look down.", "If {a.short} are scuffed, clean them. They're not a diary."],
   },
-  "now.lightenBag": {
+  "now.bagInHand": {
     supportive: [
-      "If {a.short} {a:is} full, take a few things out so that {a:it} {a:keeps} {a:its} shape.",
-      "If {a.short} {a:has} a long strap, try it a little shorter for a neater line.",
+      "If {a} {a:is} on a strap, carry {a:them} by hand for {event}, so that nothing cuts across {b}.",
+      "For {event}, try holding {a} low at your side, where {a:it} won't pull at {b}.",
     ],
     balanced: [
-      "If {a.short} {a:is} full, empty {a:them} by half so that {a:it} {a:holds} {a:its} shape.",
-      "If the strap of {a.short} adjusts, shorten it a notch.",
+      "If {a} {a:is} on a strap, carry {a:them} by hand: for {event}, {b} {b:looks} dressier with no line across {b:them}.",
+      "For {event}, hold {a} at your side, clear of the front of {b}.",
     ],
     brutal: [
-      "If {a.short} {a:is} stuffed, evict the receipts.",
-      "If {a.short} {a:is} bulging, unpack. You're not moving house.",
+      "If {a} {a:is} strapped across {b}, carry {a:them} instead. You're off to {event}, not a paper route.",
+      "For {event}, keep {a} down at your side. {b} didn't come here to be a coat hook.",
     ],
+  },
+  "now.bagAcross": {
+    supportive: ["If {a} {a:has} a long strap, wear {a:them} crosswise: the diagonal gives {b} an easy daytime line."],
+    balanced: ["If {a} {a:has} a long strap, wear {a:them} crosswise, so that the diagonal breaks up {b}."],
+    brutal: ["If {a} {a:has} a long strap, sling {a:them} across {b}. That expanse could use an event."],
+  },
+  "now.capeLayer": {
+    supportive: ["For {event}, try {a} draped on like a cape, with the sleeves empty, so that more of {b} shows."],
+    balanced: ["For {event}, drape {a} on with the sleeves empty. It reads dressier, and shows more of {b}."],
+    brutal: ["For {event}, wear {a} like a cape, sleeves empty. Useless for doors, excellent for {b}."],
+  },
+  "now.sitDown": {
+    supportive: ["There's a lot of sitting ahead for {event}, so try a chair in {a} and see where the hem lands."],
+    balanced: ["Expect a lot of sitting for {event}: try a chair in {a}, and check where the hem lands."],
+    brutal: ["Chairs come with {event}. Introduce {a} to one now, and see what the hem does."],
   },
   "now.packBag": {
     supportive: [

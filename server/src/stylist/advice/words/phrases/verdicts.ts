@@ -202,7 +202,7 @@ export const VERDICT_PHRASES = {
     supportive: [
       "{a} {a:is} a good start, and the colors just need tying together.",
       "A little color editing around {a}, and you're there.",
-      "Get the colors behind {a}, and this really works.",
+      "Settle the colors around {a}, and this really works.",
     ],
     balanced: [
       "{a} could work, but the colors hold it back.",

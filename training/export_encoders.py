@@ -30,11 +30,22 @@ def attend(g: Graph, query: str, key: str, value: str, width: int) -> str:
     return g.reshape(g.op("MultiHeadAttention", query, key, value, num_heads=width // 64), -1, width)
 
 
+def resize_positions(g: Graph, positions: str, grid: str) -> str:
+    """Bicubic resizing as two matrix products. Resizing all 384 planes directly takes a quarter of DINOv2's time."""
+    identity, sides = g.constant(np.eye(37), np.float32), g.constant([37])
+    rows, columns = (g.op("Shape", grid, start=axis, end=axis + 1) for axis in (2, 3))
+    down, across = (
+        g.op("Resize", identity, "", "", g.op("Concat", *size, axis=0), mode="cubic")
+        for size in ((rows, sides), (sides, columns))
+    )
+    return g.op("MatMul", down, g.op("MatMul", positions, across))
+
+
 def build_dino(g: Graph) -> None:
     """One picture of any size in; each patch's middle and last features out."""
     grid = patch_grid(g, "embeddings.patch_embeddings.projection", 14, DINO_MEAN, DINO_STD)
     positions = g.op("Transpose", g.weight("embeddings.position_embeddings", [1, 37, 37, 384], 384), perm=[0, 3, 1, 2])
-    grid = g.op("Add", grid, g.op("Resize", positions, "", "", g.op("Shape", grid), mode="cubic"))
+    grid = g.op("Add", grid, resize_positions(g, positions, grid))
     summary = g.op("Add", *(g.weight(f"embeddings.{name}", [1, 384]) for name in ("cls_token", "position_embeddings")))
     x = g.op("Concat", summary, g.op("Transpose", g.reshape(grid, 384, -1)), axis=0)
     kept = []

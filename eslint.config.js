@@ -3,7 +3,10 @@ const expo = require("eslint-config-expo/flat");
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.venv/", ".expo/", ".data/", "coverage/", "ios/", "android/", "training/cache/"]),
-  expo,
+  // Expo's TypeScript rules leave out .mts, which the scripts use.
+  expo.map((config) =>
+    config.files?.includes("**/*.ts") ? { ...config, files: [...config.files, "**/*.mts"] } : config,
+  ),
   {
     settings: { "import/ignore": ["node_modules"] },
     rules: {

@@ -80,7 +80,7 @@ def silhouette_path(item: Item) -> Path:
 
 
 def read_silhouette(item: Item) -> Mask:
-    return np.asarray(Image.open(silhouette_path(item)), np.uint8).clip(0, 1) * np.uint8(SOME_PART)
+    return np.where(np.asarray(Image.open(silhouette_path(item))), SOME_PART, 0).astype(np.uint8)
 
 
 def possible_parts(item: Item) -> dict[int, list[int]]:

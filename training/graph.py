@@ -57,8 +57,8 @@ class Graph:
         self.nodes.append(helper.make_node("Unique", [x], [values, firsts, inverse]))
         return firsts, inverse
 
-    def reshape(self, x: str, *shape: int, output: str | None = None) -> str:
-        return self.op("Reshape", x, self.constant(shape), output=output)
+    def reshape(self, x: str, *shape: int) -> str:
+        return self.op("Reshape", x, self.constant(shape))
 
     def linear(self, x: str, name: str) -> str:
         # Gemm reads the published layout as it is, so no transposed copy stays in memory.

@@ -80,7 +80,8 @@ def silhouette_path(item: Item) -> Path:
 
 
 def read_silhouette(item: Item) -> Mask:
-    return np.where(np.asarray(Image.open(silhouette_path(item))), SOME_PART, 0).astype(np.uint8)
+    mask: Mask = np.where(np.asarray(Image.open(silhouette_path(item))), SOME_PART, 0).astype(np.uint8)
+    return mask
 
 
 def possible_parts(item: Item) -> dict[int, list[int]]:

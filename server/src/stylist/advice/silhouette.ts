@@ -1,3 +1,4 @@
+import { lightnessGap } from "../colors/harmony";
 import { isKind, isPatterned, isPlain, type Garment } from "./look/garment";
 import { LONG_HEMS, SHORT_HEMS } from "./look/kinds";
 import { lowerPiece, mainPieces, type Look } from "./look/look";
@@ -23,7 +24,7 @@ const CLEAR_CONTRAST = 25;
 /** Which of two garments draws the eye. */
 function weightNote(pair: Garment[]): Line | undefined {
   const [lighter, darker] = pair.filter(isPlain).sort((a, b) => b.color.lightness - a.color.lightness);
-  if (lighter && darker && lighter.color.lightness - darker.color.lightness >= CLEAR_CONTRAST)
+  if (lighter && darker && lightnessGap(lighter.color, darker.color) >= CLEAR_CONTRAST)
     return { id: "silhouette.lightAndDark", cast: { a: lighter, b: darker } };
   const busy = pair.find(isPatterned);
   return busy && lighter && { id: "silhouette.busyHalf", cast: { a: busy, b: lighter } };

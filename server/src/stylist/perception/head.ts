@@ -16,9 +16,7 @@ export function findFace({ map, cells }: Figure): number[] | undefined {
   return faces.find((face) => own.has(face[0]!)) ?? faces[0];
 }
 
-export function isPortrait(figure: Figure): boolean {
-  const [{ map, box }, face] = [figure, findFace(figure)];
-  if (!face) return false;
+export function isPortrait({ map, box }: Figure, face: number[]): boolean {
   const [, top, , height] = boxOf(map, face);
   return height > PORTRAIT_SHARE * (box[1] + box[3] - Math.min(top, box[1]));
 }

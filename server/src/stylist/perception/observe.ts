@@ -24,8 +24,7 @@ const SURE_OF_BARE_FEET = 0.7;
 const noOutfit = (): PhotoRefusal => new PhotoRefusal("no_outfit", NO_OUTFIT_MESSAGE);
 
 /** Everything that follows the models. */
-function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement): Observation {
-  const face = findFace(close);
+function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgement, face?: number[]): Observation {
   const regions = splitFigure(close, judgement);
   const framing = likeliest(["full", "knee", "upper"] as const, (view) => judgement.view[view]);
   return {
@@ -47,8 +46,9 @@ function interpret(photo: Picture, { wide, close }: Sighting, judgement: Judgeme
 export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observation> {
   const photo = await decodePicture(jpeg);
   const sighting = await sightWearer(run, photo);
-  if (!showsPerson(sighting) || isPortrait(sighting.close)) throw noOutfit();
+  const face = findFace(sighting.close);
+  if (!showsPerson(sighting) || (face && isPortrait(sighting.close, face))) throw noOutfit();
   const judgement = await judge(run, await gatherEvidence(run, photo, sighting.close));
   if (judgement.view.none > DOUBT_OF_OUTFIT) throw noOutfit();
-  return interpret(photo, sighting, reconcile(judgement));
+  return interpret(photo, sighting, reconcile(judgement), face);
 }

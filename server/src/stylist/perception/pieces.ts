@@ -71,8 +71,9 @@ function patternOf(parts: Part[], judgement: Judgement): Pattern | null {
  */
 export function describePieces(figure: Figure, regions: Regions, judgement: Judgement, light: Light): SeenPiece[] {
   const { map } = figure;
+  const onePiece = isOnePiece(judgement, regions);
   const located = nameWorn(judgement, regions).flatMap((worn) => {
-    const parts = partsOf(worn, isOnePiece(judgement, regions));
+    const parts = partsOf(worn, onePiece);
     const found = islands(
       map,
       parts.flatMap((part) => regions[part]),

@@ -9,6 +9,13 @@ import type { StrengthRule } from "./rule";
 /** A rich tan goes with anything, but it is not quiet. */
 const isStrong = (color: NamedColor): boolean => isAccent(color) || color.chroma >= 33;
 
+const allClothesAre =
+  (holds: (color: NamedColor) => boolean): StrengthRule["find"] =>
+  (look) => {
+    const clothes = allPlainClothes(look);
+    return clothes.length > 1 && clothes.every(({ color }) => holds(color)) && { a: clothes.slice(0, 2) };
+  };
+
 export const COLOR_STRENGTHS: StrengthRule[] = [
   {
     id: "color.accent",
@@ -41,24 +48,13 @@ export const COLOR_STRENGTHS: StrengthRule[] = [
     id: "color.allBlack",
     topic: "palette",
     weight: 0.8,
-    find(look) {
-      const clothes = allPlainClothes(look);
-      return (
-        clothes.length > 1 &&
-        clothes.every(({ color }) => color.family === "black" && isFirm(color)) && { a: clothes.slice(0, 2) }
-      );
-    },
+    find: allClothesAre((color) => color.family === "black" && isFirm(color)),
   },
   {
     id: "color.deep",
     topic: "palette",
     weight: 0.75,
-    find(look) {
-      const clothes = allPlainClothes(look);
-      return (
-        clothes.length > 1 && clothes.every(({ color }) => color.neutral && isDark(color)) && { a: clothes.slice(0, 2) }
-      );
-    },
+    find: allClothesAre((color) => color.neutral && isDark(color)),
   },
   {
     id: "color.matching",

@@ -3,7 +3,7 @@ import type { NamedColor } from "../../colors/names";
 import type { PieceKind } from "../../labels";
 import type { Observation, SeenPiece } from "../../observation";
 import { factsOf, toGarment, type Garment } from "./garment";
-import type { KindFacts } from "./kinds";
+import { DRESSES, type KindFacts } from "./kinds";
 
 /** A label needs less, since a wrong label is one mistake and a wrong noun is repeated all through a review. */
 const SURE = 0.85;
@@ -14,10 +14,10 @@ const GLIMPSE = 0.1;
 export const SLIVER = 0.06;
 
 /** Wider kinds, each still true of what its members are mistaken for. Any other unsure kind leaves only its slot. */
-const WIDER_KINDS: [PieceKind, members: PieceKind[]][] = [
+const WIDER_KINDS: [PieceKind, members: readonly PieceKind[]][] = [
   ["jacket", ["jacket", "blazer", "suit", "leather", "denim", "puffer"]],
   ["coat", ["coat", "trench"]],
-  ["dress", ["dress", "minidress", "mididress", "maxidress", "gown"]],
+  ["dress", DRESSES],
   ["pants", ["pants", "jeans", "leggings", "joggers"]],
   ["skirt", ["miniskirt"]],
 ];

@@ -1,5 +1,9 @@
 export * from "./limits";
 export * from "./vocabulary";
+export * from "./garments/colors";
+export * from "./garments/fields";
+export * from "./garments/name";
+export * from "./garments/types";
 export * from "./rules/allowance";
 export * from "./rules/badges";
 export * from "./rules/stats";
@@ -11,6 +15,7 @@ export * from "./schemas/capabilities";
 export * from "./schemas/check";
 export * from "./schemas/colorSeason";
 export * from "./schemas/comparison";
+export * from "./schemas/details";
 export * from "./schemas/error";
 export * from "./schemas/primitives";
 export * from "./schemas/progress";

@@ -4,6 +4,7 @@ export const REFERRAL_BONUS_CHECKS = 5;
 export const REFERRAL_WINDOW_DAYS = 7;
 export const COLOR_SEASON_INTERVAL_DAYS = 7;
 export const CHALLENGE_PASS_SCORE = 60;
+export const MOST_CORRECTIONS = 30;
 
 export const PHOTO_LONG_EDGE = 1280;
 export const PHOTO_MAX_BYTES = 8 * 1024 * 1024;

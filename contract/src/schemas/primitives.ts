@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { CATEGORIES, OCCASIONS, VOICES } from "../vocabulary";
+import { CATEGORIES, OCCASIONS, PLANS, VOICES } from "../vocabulary";
 
 /** Accepts a choice as people type it: any letter case, stray spaces. */
 export const typedChoice = <Choice extends z.ZodType<string, string> & { options: string[] }>(choice: Choice) =>
   z.string().trim().toLowerCase().pipe(choice).meta({ enum: choice.options });
 
 export const occasionSchema = z.enum(OCCASIONS);
+export const planSchema = z.enum(PLANS);
 export const voiceSchema = z.enum(VOICES);
 export const categorySchema = z.enum(CATEGORIES);
 export const scoreSchema = z.int().min(0).max(100);

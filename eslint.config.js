@@ -1,6 +1,32 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 
+/** The backend's folders, as docs/architecture.md lists them. A folder imports only from the rows under its own. */
+const BACKEND_ORDER = [
+  ["cli"],
+  ["app"],
+  ["compare"],
+  ["checks", "color-season"],
+  ["auth", "billing", "challenge", "referrals", "stats"],
+  ["account", "reviews"],
+  ["quota", "media"],
+  ["users", "rate-limits"],
+  ["db"],
+  ["stylist", "http"],
+  ["photos"],
+];
+
+const backendZones = BACKEND_ORDER.flatMap((row, index) =>
+  row.map((folder) => ({
+    target: `server/src/${folder}/**/!(*.test).ts`,
+    from: BACKEND_ORDER.slice(0, index + 1)
+      .flat()
+      .filter((other) => other !== folder)
+      .map((other) => `server/src/${other}`),
+    message: "See the import order in docs/architecture.md.",
+  })),
+).filter(({ from }) => from.length > 0);
+
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.venv/", ".expo/", ".data/", "coverage/", "ios/", "android/", "training/cache/"]),
   // Expo's TypeScript rules leave out .mts, which the scripts use.
@@ -21,6 +47,7 @@ module.exports = defineConfig([
             { target: "src", from: "server" },
             { target: "server", from: "src" },
             { target: "contract", from: ["src", "server"] },
+            ...backendZones,
           ],
         },
       ],

@@ -3,8 +3,8 @@ import { later } from "../calendar";
 import { formerAccounts, identities, photos, users } from "../db/schema";
 import { eraseSoon } from "../media/erasure";
 import type { Services } from "../services";
+import { withUserLock } from "../users/users";
 import { allowanceOf, fingerprintsOf } from "./signUp";
-import { withUserLock } from "./users";
 
 /** Leaves a day's margin on the promise that everything is gone within 30. */
 const FORMER_ACCOUNT_DAYS = 29;

@@ -1,7 +1,7 @@
 import { userSchema, type User } from "@outfit-rating/contract";
 import type { UserRow } from "../db/schema";
+import { referralStanding } from "../quota/bonus";
 import { dailyChecksLeft } from "../quota/day";
-import { referralStanding } from "../referrals/rewards";
 import type { Services } from "../services";
 
 /** Parsing leaves out the columns that are the server's own business. */

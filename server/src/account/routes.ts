@@ -1,9 +1,9 @@
 import { userChangesSchema, userSchema } from "@outfit-rating/contract";
 import { NO_CONTENT, replies, type Api } from "../http/api";
 import type { Services } from "../services";
+import { updateUser } from "../users/users";
 import { deleteAccount } from "./deletion";
 import { presentUser } from "./present";
-import { updateUser } from "./users";
 
 export function accountRoutes(api: Api, services: Services): void {
   const response = replies(userSchema);

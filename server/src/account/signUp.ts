@@ -1,13 +1,13 @@
-import { REFERRAL_WINDOW_DAYS } from "@outfit-rating/contract";
+import { REFERRAL_WINDOW_DAYS, type IdentityProvider } from "@outfit-rating/contract";
 import { and, eq, inArray, sql } from "drizzle-orm";
-import type { Keys } from "../auth/keys";
-import type { Identity } from "../auth/providers";
 import { later } from "../calendar";
 import { theRow, type Db } from "../db/database";
 import { formerAccounts, identities, users, type UserRow } from "../db/schema";
 import { UNSTARTED_DAY } from "../quota/day";
-import { newReferralCode } from "../referrals/code";
 import type { Services } from "../services";
+import { newReferralCode } from "./referralCode";
+
+export type Identity = { provider: IdentityProvider; subject: string };
 
 /** What someone has proved: an address, a provider's identity, or both. */
 export type Credentials = { email?: string; identity?: Identity };
@@ -22,7 +22,11 @@ export const allowanceOf = ({ dayEndsAt, dayZone, checksUsed, lastSeasonAt, rede
   redeemBy,
 });
 
-export const fingerprintsOf = (keys: Keys, email: string | null | undefined, known: Identity[]): string[] => [
+export const fingerprintsOf = (
+  keys: Services["keys"],
+  email: string | null | undefined,
+  known: Identity[],
+): string[] => [
   ...(email ? [keys.fingerprint("email", email)] : []),
   ...known.map(({ provider, subject }) => keys.fingerprint(provider, subject)),
 ];

@@ -1,6 +1,7 @@
 import type { IdentityProvider } from "@outfit-rating/contract";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import { z } from "zod";
+import type { Identity } from "../account/signUp";
 import { ApiError } from "../http/errors";
 
 export const PROVIDERS = {
@@ -13,7 +14,6 @@ export const PROVIDERS = {
 } as const;
 
 export type ProviderKeys = Record<IdentityProvider, JWTVerifyGetKey>;
-export type Identity = { provider: IdentityProvider; subject: string };
 
 /** Nothing is fetched until someone signs in with that provider. */
 export const publishedProviderKeys = (): ProviderKeys => ({

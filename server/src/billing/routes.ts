@@ -1,9 +1,9 @@
 import { LOCAL_RECEIPT_PREFIX, receiptRequestSchema, userSchema } from "@outfit-rating/contract";
 import { presentUser } from "../account/present";
-import { updateUser } from "../account/users";
 import { replies, type Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
+import { updateUser } from "../users/users";
 
 export function billingRoutes(api: Api, services: Services): void {
   api.post(

@@ -7,7 +7,6 @@ import {
   type Review,
   type Voice,
 } from "@outfit-rating/contract";
-import { updateUser, withUserLock } from "../account/users";
 import { localDay } from "../calendar";
 import type { Db } from "../db/database";
 import { checks, type CheckRow } from "../db/schema";
@@ -18,6 +17,7 @@ import { spendCheck } from "../quota/spend";
 import { rewardReferral } from "../referrals/rewards";
 import { checkedReview, reviewPhoto } from "../reviews/review";
 import type { Services } from "../services";
+import { updateUser, withUserLock } from "../users/users";
 import { findCheck, isCheck, presentCheck } from "./lookup";
 
 export async function createCheck(

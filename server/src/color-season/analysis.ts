@@ -1,6 +1,5 @@
 import { COLOR_SEASON_INTERVAL_DAYS, seasonEstimateSchema, type ColorAnalysis } from "@outfit-rating/contract";
 import { eq } from "drizzle-orm";
-import { withUserLock } from "../account/users";
 import { later } from "../calendar";
 import type { Db } from "../db/database";
 import { users, type UserRow } from "../db/schema";
@@ -11,6 +10,7 @@ import { idAlreadyUsed, type Order } from "../quota/order";
 import { spendCheck } from "../quota/spend";
 import { withOneRetry } from "../reviews/review";
 import type { Services } from "../services";
+import { withUserLock } from "../users/users";
 
 /** When a free user's weekly limit ends, or null if an analysis can run now. */
 export function nextAnalysisAt({ isPremium, lastSeasonAt }: UserRow, now: Date): Date | null {

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
-import { updateUser } from "../account/users";
 import { reservations } from "../db/schema";
 import { heldStep, noOutfit } from "../testing";
 import { countOutcomes, outcome, serverForSuite, times } from "../testing/suite";
+import { updateUser } from "../users/users";
 
 const server = serverForSuite();
 const reservationsOf = ({ session }) =>

@@ -1,14 +1,14 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { PREMIUM_CHECKS_PER_DAY } from "@outfit-rating/contract";
 import { and, eq, gt } from "drizzle-orm";
-import { updateUser, withUserLock } from "../account/users";
 import { later } from "../calendar";
 import { theRow, type Db } from "../db/database";
 import { charges, reservations, type UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { countUse } from "../rate-limits/limits";
-import { referralStanding } from "../referrals/rewards";
 import type { Services } from "../services";
+import { updateUser, withUserLock } from "../users/users";
+import { referralStanding } from "./bonus";
 import { countCheck, dailyChecksLeft } from "./day";
 import type { Order } from "./order";
 

@@ -1,18 +1,6 @@
-import { REFERRAL_BONUS_CHECKS, type User } from "@outfit-rating/contract";
-import { and, count, eq, isNotNull, isNull, or, sql } from "drizzle-orm";
-import { theRow, type Db } from "../db/database";
-import { referrals, type UserRow } from "../db/schema";
-
-/** Bonuses are counted from the referrals themselves, so no race can credit one twice. */
-export async function referralStanding(db: Db, user: UserRow): Promise<Pick<User, "bonusChecks" | "invitesCounted">> {
-  const invited = eq(referrals.inviterId, user.id);
-  const rows = await db
-    .select({ rewards: count(), invitesCounted: count(sql`case when ${invited} then 1 end`) })
-    .from(referrals)
-    .where(and(or(invited, eq(referrals.inviteeId, user.id)), isNotNull(referrals.rewardedAt)));
-  const { rewards, invitesCounted } = theRow(rows);
-  return { bonusChecks: rewards * REFERRAL_BONUS_CHECKS - user.bonusSpent, invitesCounted };
-}
+import { and, eq, isNull } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { referrals } from "../db/schema";
 
 export async function rewardReferral(tx: Db, inviteeId: string, now: Date): Promise<void> {
   await tx

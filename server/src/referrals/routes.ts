@@ -1,13 +1,13 @@
 import { redeemRequestSchema, REFERRAL_WINDOW_DAYS, userSchema } from "@outfit-rating/contract";
 import { eq } from "drizzle-orm";
 import { presentUser } from "../account/present";
-import { updateUser, withUserLock } from "../account/users";
 import type { Db } from "../db/database";
 import { referrals, users, type UserRow } from "../db/schema";
 import { replies, type Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import { countUse } from "../rate-limits/limits";
 import type { Services } from "../services";
+import { updateUser, withUserLock } from "../users/users";
 import { rewardReferral } from "./rewards";
 
 async function redeem(tx: Db, invitee: UserRow, code: string, now: Date): Promise<UserRow> {

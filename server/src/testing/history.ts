@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { OCCASIONS, tallyCheck } from "@outfit-rating/contract";
-import { updateUser, withUserLock } from "../account/users";
 import { later, localDay } from "../calendar";
 import { checks, photos } from "../db/schema";
 import { fileNameOf, findPhoto, PHOTO_SIZES, photoIdOf, readPhoto } from "../media/photos";
 import { checkedReview } from "../reviews/review";
 import type { Services } from "../services";
+import { updateUser, withUserLock } from "../users/users";
 import { scoring } from "./scriptedStylist";
 
 /** Gives a user `count` past checks, three a day up to now, each with its own copy of an upload of theirs. */

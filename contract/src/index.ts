@@ -6,6 +6,7 @@ export * from "./garments/name";
 export * from "./garments/types";
 export * from "./rules/allowance";
 export * from "./rules/badges";
+export * from "./rules/difference";
 export * from "./rules/stats";
 export * from "./rules/streak";
 export * from "./rules/total";

@@ -1,6 +1,8 @@
 import { createContext, use } from "react";
 
-type ShowToast = (message: string) => void;
+export type ToastAction = { label: string; onPress(): void };
+
+type ShowToast = (message: string, action?: ToastAction) => void;
 
 export const ToastContext = createContext<ShowToast>(() => undefined);
 

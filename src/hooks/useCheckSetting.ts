@@ -1,17 +1,17 @@
-import type { Check, CheckChanges } from "@outfit-rating/contract";
+import type { Check } from "@outfit-rating/contract";
 import { useMutation } from "@tanstack/react-query";
 import { useServices } from "../contexts/ServicesContext";
 import { useToast } from "../contexts/ToastContext";
 import { messageOf } from "../services/errors";
 import { CHECK_LISTS_KEY } from "../services/store/dataCache";
 
-const FAILURES: Record<keyof CheckChanges, string> = {
+const FAILURES = {
   favorite: "Your favorites didn't change.",
   voice: "The voice didn't change.",
 };
 
 /** A check's favorite mark or voice. A new value shows at once, and goes back with a message if the server refuses. */
-export function useCheckSetting<Name extends keyof CheckChanges>(
+export function useCheckSetting<Name extends keyof typeof FAILURES>(
   check: Check,
   name: Name,
 ): [Check[Name], (value: Check[Name]) => void] {

@@ -1,4 +1,4 @@
-import type { Occasion, Voice } from "@outfit-rating/contract";
+import type { Occasion, Outing, Plan, Voice } from "@outfit-rating/contract";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { LocalPhoto } from "../services/photos/types";
@@ -14,30 +14,38 @@ export type TabRoutes = {
   Stats: undefined;
 };
 
+/** What is chosen so far for a new check. It travels with the photo, so that a retake keeps it. */
+export type CheckChoices = {
+  occasion?: Occasion;
+  plan?: Plan | null;
+  voice?: Voice;
+  challengeId?: string;
+  /** The id of the check that this photo follows. */
+  after?: string;
+};
+
 /** What a photo is for, which decides Capture's guide and where the photo goes. */
 export type CaptureGoal =
-  | { goal: "check"; challengeId?: string; occasion?: Occasion }
-  | { goal: "compare"; slot: "a" | "b" }
-  | { goal: "colorSeason" };
+  ({ goal: "check" } & CheckChoices) | { goal: "compare"; slot: "a" | "b" } | { goal: "colorSeason" };
 
-export type CheckOrder = {
+export type CheckOrder = CheckChoices & {
   /** Made once for an order, so that sending it again never charges twice. */
   id: string;
   /** A photo to upload, or the `imageUrl` of one that the server already has. */
   source: { photo: LocalPhoto } | { imageUrl: string };
   occasion: Occasion;
   voice: Voice;
-  challengeId?: string;
 };
 
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Capture: CaptureGoal;
-  Occasion: { photo: LocalPhoto; challengeId?: string; occasion?: Occasion };
+  Occasion: { photo: LocalPhoto } & CheckChoices;
   Analyzing: CheckOrder;
   /** `fresh` marks a check that has just finished. */
   Result: { checkId: string; fresh?: boolean };
-  Share: { checkId: string };
+  /** `outing` shares the review for another occasion or plan than the check's own. */
+  Share: { checkId: string; outing?: Outing };
   /** Capture hands its photo back in `captured`. */
   Compare: { captured: { slot: "a" | "b"; photo: LocalPhoto } } | undefined;
   ColorSeason: { selfie: LocalPhoto } | undefined;

@@ -7,6 +7,7 @@ import { Button } from "../components/common/Button";
 import { Screen } from "../components/common/Screen";
 import { TopBar } from "../components/common/TopBar";
 import { useCheckOrder } from "../hooks/useCheckOrder";
+import { choicesOf } from "../navigation/choicesOf";
 import type { ScreenProps } from "../navigation/routes";
 import { showFreshResult } from "../navigation/showFreshResult";
 import { hasStatus } from "../services/errors";
@@ -33,9 +34,7 @@ export function AnalyzingScreen({ navigation, route: { params: order } }: Screen
       <CheckFailure
         error={error}
         onBack={navigation.goBack}
-        onRetake={() =>
-          navigation.popTo("Capture", { goal: "check", challengeId: order.challengeId, occasion: order.occasion })
-        }
+        onRetake={() => navigation.popTo("Capture", { goal: "check", ...choicesOf(order) })}
         onRetry={() => {
           setRetried(true);
           send();

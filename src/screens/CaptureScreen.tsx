@@ -11,6 +11,7 @@ import { TipsCard } from "../components/common/TipsCard";
 import { TopBar } from "../components/common/TopBar";
 import { useCameraAccess } from "../hooks/useCameraAccess";
 import { usePhotoSource } from "../hooks/usePhotoSource";
+import { choicesOf } from "../navigation/choicesOf";
 import type { CaptureGoal, ScreenProps } from "../navigation/routes";
 import { messageOf } from "../services/errors";
 
@@ -31,7 +32,7 @@ export function CaptureScreen({ navigation, route: { params } }: ScreenProps<"Ca
   const source = usePhotoSource((photo) => {
     if (params.goal === "compare") navigation.popTo("Compare", { captured: { slot: params.slot, photo } });
     else if (params.goal === "colorSeason") navigation.popTo("ColorSeason", { selfie: photo });
-    else navigation.navigate("Occasion", { photo, challengeId: params.challengeId, occasion: params.occasion });
+    else navigation.navigate("Occasion", { photo, ...choicesOf(params) });
   });
 
   return (

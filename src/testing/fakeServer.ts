@@ -42,6 +42,7 @@ export class FakeServer {
     "POST /checks": ({ body }) => this.find(body.id) ?? this.createCheck(body),
     "GET /checks": () => ({ items: this.checks, nextCursor: null }),
     "GET /checks/:id": (_, id) => this.find(id),
+    "GET /checks/:id/review": ({ query }, id) => this.find(id) && { ...this.find(id), ...Object.fromEntries(query) },
     "PATCH /checks/:id": ({ body }, id) => this.find(id) && Object.assign(this.find(id)!, body),
     "DELETE /checks/:id": (_, id) => (this.checks = this.checks.filter((check) => check.id !== id)),
   };

@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ToastContext } from "../../contexts/ToastContext";
+import { ToastContext, type ToastAction } from "../../contexts/ToastContext";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { color, radius, size, space } from "../../styles/tokens";
 import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
 
 type Props = { children: ReactNode };
 
@@ -15,8 +16,8 @@ const LIFT = 88;
 export function ToastHost({ children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // An object, so that the same message twice restarts the timer.
-  const [toast, setToast] = useState<{ message: string }>();
-  const show = useCallback((message: string) => setToast({ message }), []);
+  const [toast, setToast] = useState<{ message: string; action?: ToastAction }>();
+  const show = useCallback((message: string, action?: ToastAction) => setToast({ message, action }), []);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -25,15 +26,27 @@ export function ToastHost({ children }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  function act(): void {
+    setToast(undefined);
+    toast?.action?.onPress();
+  }
+
   return (
     <ToastContext value={show}>
       {children}
       {toast && (
         <View style={[styles.layer, { bottom: bottom + LIFT }]}>
-          <View style={styles.toast}>
-            <AppText role="alert" variant="label" tint={color.onDark}>
+          <View style={[styles.toast, toast.action && styles.pressable]}>
+            <AppText role="alert" variant="label" tint={color.onDark} style={styles.message}>
               {toast.message}
             </AppText>
+            {toast.action && (
+              <Touchable onPress={act} style={styles.action}>
+                <AppText variant="label" tint={color.accent}>
+                  {toast.action.label}
+                </AppText>
+              </Touchable>
+            )}
           </View>
         </View>
       )}
@@ -45,9 +58,12 @@ const styles = StyleSheet.create({
   layer: { position: "absolute", left: space.gutter, right: space.gutter, alignItems: "center", pointerEvents: "none" },
   toast: {
     maxWidth: size.column,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    flexDirection: "row",
+    alignItems: "center",
     borderRadius: radius.card,
     backgroundColor: color.toggle,
   },
+  pressable: { pointerEvents: "auto" },
+  message: { flexShrink: 1, paddingHorizontal: space.gutter, paddingVertical: space.md },
+  action: { minHeight: size.touch, justifyContent: "center", paddingLeft: space.xs, paddingRight: space.gutter },
 });

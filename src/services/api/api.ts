@@ -17,6 +17,8 @@ export type Api = {
   listChecks(query: Partial<contract.CheckQuery>, signal?: AbortSignal): Promise<contract.CheckPage>;
   getCheck(id: string, signal?: AbortSignal): Promise<contract.Check>;
   updateCheck(id: string, changes: contract.CheckChanges): Promise<contract.Check>;
+  getReview(id: string, query: contract.ReviewQuery, signal?: AbortSignal): Promise<contract.Review>;
+  estimate(id: string, request: contract.EstimateRequest, signal?: AbortSignal): Promise<contract.Review>;
   deleteCheck(id: string): Promise<unknown>;
   compare(request: contract.ComparisonRequest, signal?: AbortSignal): Promise<contract.Comparison>;
   getColorSeason(signal?: AbortSignal): Promise<contract.ColorSeasonStatus>;
@@ -63,6 +65,10 @@ export function createApi({ bytes, json }: Http): Api {
     listChecks: (query, signal) => json(contract.checkPageSchema, { path: `/checks?${toSearch(query)}`, signal }),
     getCheck: (id, signal) => json(contract.checkSchema, { path: `/checks/${id}`, signal }),
     updateCheck: (id, body) => json(contract.checkSchema, { method: "PATCH", path: `/checks/${id}`, body }),
+    getReview: (id, query, signal) =>
+      json(contract.reviewSchema, { path: `/checks/${id}/review?${toSearch(query)}`, signal }),
+    estimate: (id, request, signal) =>
+      json(contract.reviewSchema, { ...post(`/checks/${id}/estimate`, request), signal }),
     deleteCheck: (id) => bytes({ method: "DELETE", path: `/checks/${id}` }),
     compare: (request, signal) => json(contract.comparisonSchema, slowPost("/compare", request, signal)),
     getColorSeason: (signal) => json(contract.colorSeasonStatusSchema, { path: "/color-season", signal }),

@@ -7,8 +7,11 @@ export const CHALLENGE_PASS_SCORE = 60;
 export const MOST_CORRECTIONS = 30;
 
 export const PHOTO_LONG_EDGE = 1280;
+/** For an upload, which the app has already shrunk. */
 export const PHOTO_MAX_BYTES = 8 * 1024 * 1024;
-export const PHOTO_MAX_PIXELS = 64_000_000;
+/** These two are for a photo as a camera saved it. The largest phone sensors have 200 megapixels. */
+export const PHOTO_FILE_MAX_BYTES = 100 * 1024 * 1024;
+export const PHOTO_MAX_PIXELS = 210_000_000;
 /** Fills transparency. Against white or black, a cutout's clothes of that color would vanish and its edges glare. */
 export const PHOTO_BACKDROP = "#808080";
 export const DISPLAY_NAME_MAX_LENGTH = 40;

@@ -1,3 +1,4 @@
+export * from "./brand";
 export * from "./limits";
 export * from "./vocabulary";
 export * from "./garments/colors";
@@ -6,6 +7,7 @@ export * from "./garments/name";
 export * from "./garments/types";
 export * from "./rules/allowance";
 export * from "./rules/badges";
+export * from "./rules/invite";
 export * from "./rules/difference";
 export * from "./rules/stats";
 export * from "./rules/streak";

@@ -3,9 +3,17 @@ import { readVariables, settingsError, wholeNumber, type Variables } from "./env
 
 const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()));
 
+const ORIGIN_ADVICE = "Use an address such as https://outfits.example.com, with no path";
+const originSchema = z
+  .url({ protocol: /^https?$/, error: ORIGIN_ADVICE })
+  .transform((address) => new URL(address))
+  .refine(({ href, origin }) => href === `${origin}/`, ORIGIN_ADVICE)
+  .transform(({ origin }) => origin);
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: wholeNumber(0).max(65_535).default(8080),
+  PUBLIC_URL: originSchema.optional(),
   TRUST_PROXY: listSchema.default([]),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).optional(),
   DATA_DIR: z.string().default(".data"),

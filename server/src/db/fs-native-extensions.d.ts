@@ -1,4 +1,5 @@
 // Pinned to 1.5.1, which has no types of its own: 1.6.0 crashes Node 20 as it loads.
 declare module "fs-native-extensions" {
   export function tryLock(fd: number): boolean;
+  export function waitForLock(fd: number): Promise<void>;
 }

@@ -35,7 +35,7 @@ export async function openNetworks(networks: readonly Network[] = NETWORKS): Pro
   // Native code reads the process's environment, not the worker's copy.
   process.env.ORT_DISABLE_TELEMETRY = "1";
   const worker = new Piscina({
-    filename: join(PACKAGE_ROOT, "server/src/stylist/perception/inference.worker.mjs"),
+    filename: new URL("inference.worker.mjs", import.meta.url).href,
     workerData: { graphsDir: join(PACKAGE_ROOT, "server/models"), modelsDir, threads },
     minThreads: 1,
     maxThreads: 1,

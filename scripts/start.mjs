@@ -1,7 +1,11 @@
-// package.json starts this with `exec`, since a shell left in between would swallow the signals that npm forwards.
-// Windows has no `exec`, and takes the command after `||`.
 import { becomeCli } from "./lib/cli.mjs";
 import { buildWeb } from "./lib/targets.mjs";
+
+// npm forwards a signal to the shell that runs this script. Debian's shell dies of it without passing it on.
+const shell = process.ppid;
+setInterval(() => {
+  if (process.ppid !== shell) process.kill(process.pid, "SIGTERM");
+}, 100).unref();
 
 await buildWeb();
 await becomeCli("serve", "--demo");

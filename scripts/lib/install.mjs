@@ -1,9 +1,10 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { readJson, ROOT, runSetupStep } from "./run.mjs";
+import { requireSupportedSystem } from "./system.mjs";
 
 /** npm writes this last, so it is missing after an install that was cut short. */
-const INSTALLED = "node_modules/.package-lock.json";
+export const INSTALLED = "node_modules/.package-lock.json";
 
 /** @returns {boolean} */
 function matchesLock() {
@@ -19,6 +20,7 @@ function matchesLock() {
  * @returns {Promise<void>}
  */
 export async function installPackages() {
+  requireSupportedSystem();
   if (matchesLock()) return;
   const npm = process.env.npm_execpath;
   if (!npm) throw new Error("Packages are missing. Run this through its npm script, or run `npm ci` first.");

@@ -1,21 +1,27 @@
-import { readdirSync } from "node:fs";
-import { installPackages } from "./install.mjs";
+import { cpSync, readdirSync } from "node:fs";
+import { join } from "node:path";
 import { readJson, ROOT, runSetupStep } from "./run.mjs";
 import { buildIfStale } from "./stale.mjs";
 
-const COMMON_SOURCES = ["package.json", "package-lock.json", "contract/src", "scripts/lib/targets.mjs"];
 const APP_SOURCES = ["App.tsx", "index.ts", "app.json", "babel.config.js", "assets", "src"];
+const CLI_SOURCES = ["server/src", "server/models", "scripts/command.mjs"];
+const COMMON_SOURCES = ["contract/src", "scripts/lib"];
+
+/** These are hundreds of small files, which Node is slow to load. The type provider has to share the bundle's zod. */
+const BUNDLED_LIBRARIES = ["culori", "ml-kmeans", "simple-statistics", "zod", "fastify-type-provider-zod"];
+const RUNTIME = ["onnxruntime-node", "onnxruntime-common"];
 
 /**
  * Exports the app for browsers to dist/web.
  * @returns {Promise<void>}
  */
 export async function buildWeb() {
-  await installPackages();
   const envFiles = readdirSync(ROOT).filter((name) => /^\.env(\.|$)/.test(name));
   const sources = [...COMMON_SOURCES, ...APP_SOURCES, ...envFiles];
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
-  await buildIfStale({ output: "dist/web", sources, settings: settings.sort() }, (folder) =>
+  const settings = Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .map((setting) => setting.join("="));
+  await buildIfStale({ output: "dist/web", sources, settings }, (folder) =>
     runSetupStep("Building the web app", [
       "node_modules/expo/bin/cli",
       "export",
@@ -32,13 +38,15 @@ export async function buildWeb() {
  * @returns {Promise<void>}
  */
 export async function buildCli() {
-  await installPackages();
-  const sources = [...COMMON_SOURCES, "server/src", "server/models/weights.json"];
-  await buildIfStale({ output: "dist/cli", sources }, async (folder) => {
+  await buildIfStale({ output: "dist/cli", sources: [...COMMON_SOURCES, ...CLI_SOURCES] }, async (folder) => {
     const { build, stop } = await import("esbuild");
+    const libraries = [...Object.keys(readJson("package.json").dependencies), ...RUNTIME];
     await build({
       absWorkingDir: ROOT,
-      entryPoints: ["server/src/cli/main.ts"],
+      entryPoints: {
+        main: "scripts/command.mjs",
+        "inference.worker": "server/src/stylist/perception/inference.worker.mjs",
+      },
       outdir: folder,
       outExtension: { ".js": ".mjs" },
       bundle: true,
@@ -47,10 +55,22 @@ export async function buildCli() {
       format: "esm",
       platform: "node",
       target: "node20",
-      external: Object.keys(readJson("package.json").dependencies),
+      external: libraries.filter((name) => !BUNDLED_LIBRARIES.includes(name)),
       banner: { js: "#!/usr/bin/env node" },
     });
     // Its helper process would otherwise live as long as the server.
     await stop();
   });
+}
+
+/**
+ * Builds all that a tarball holds. That includes ONNX Runtime: as a dependency it would download CUDA libraries on
+ * Linux x64, and fail the install if it could not. Only the user can turn that off, and the stylist runs on the CPU.
+ * @returns {Promise<void>}
+ */
+export async function buildPackage() {
+  await buildWeb();
+  await buildCli();
+  for (const name of RUNTIME)
+    cpSync(join(ROOT, "node_modules", name), join(ROOT, "dist/cli/node_modules", name), { recursive: true });
 }

@@ -18,7 +18,7 @@ export const imageUrlSchema = z.string().min(1).max(200);
 export const uploadSchema = z.object({ imageUrl: imageUrlSchema });
 export type Upload = z.infer<typeof uploadSchema>;
 
-const photoFields = {
+export const photoFields = {
   imageUrl: imageUrlSchema,
   thumbnailUrl: imageUrlSchema,
   imageWidth: z.int().positive(),
@@ -84,12 +84,16 @@ export const estimateRequestSchema = z
   .superRefine(planFitsOccasion);
 export type EstimateRequest = z.infer<typeof estimateRequestSchema>;
 
-export const checkQuerySchema = z.object({
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(100).default(30),
+  cursor: z.string().max(200).optional(),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const checkQuerySchema = pageQuerySchema.extend({
   occasion: typedChoice(occasionSchema).optional(),
   favorite: z.stringbool().optional(),
   sort: z.enum(["date", "score"]).default("date"),
-  limit: z.coerce.number().int().min(1).max(100).default(30),
-  cursor: z.string().max(200).optional(),
 });
 export type CheckQuery = z.infer<typeof checkQuerySchema>;
 

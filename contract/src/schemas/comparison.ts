@@ -1,7 +1,9 @@
 import { z } from "zod";
-import { imageUrlSchema } from "./check";
-import { categorySchema, instantSchema, occasionSchema, scoreSchema, typedChoice, voiceSchema } from "./primitives";
-import { categoryScoreSchema } from "./review";
+import { imageUrlSchema, photoFields } from "./check";
+import { categorySchema, instantSchema, occasionSchema, typedChoice, voiceSchema } from "./primitives";
+import { reviewSchema } from "./review";
+
+export const SAME_OUTFIT_MESSAGE = "Both slots hold the same outfit. Choose a different one for A or B.";
 
 const entrySchema = z.union(
   [z.strictObject({ imageUrl: imageUrlSchema }), z.strictObject({ checkId: z.uuid() })],
@@ -17,12 +19,10 @@ export const comparisonRequestSchema = z.object({
 });
 export type ComparisonRequest = z.infer<typeof comparisonRequestSchema>;
 
-const contenderSchema = z.object({
-  imageUrl: imageUrlSchema,
-  totalScore: scoreSchema,
-  verdict: z.string(),
-  categories: z.array(categoryScoreSchema),
-});
+const contenderSchema = reviewSchema
+  .pick({ totalScore: true, verdict: true, categories: true, pieces: true, headBox: true, otherHeads: true })
+  .extend({ ...photoFields, checkId: z.uuid().optional().describe("Given when this side is a past check") });
+export type Contender = z.infer<typeof contenderSchema>;
 
 export const comparisonSchema = z.object({
   id: z.uuid(),
@@ -36,3 +36,6 @@ export const comparisonSchema = z.object({
   createdAt: instantSchema,
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
+
+export const comparisonPageSchema = z.object({ items: z.array(comparisonSchema), nextCursor: z.string().nullable() });
+export type ComparisonPage = z.infer<typeof comparisonPageSchema>;

@@ -43,7 +43,7 @@ test("no route lets one user read, use or delete what is another's", async () =>
   await owner.goPremium();
   const { id, imageUrl } = await owner.check();
   const unused = await owner.upload();
-  const compare = { id: randomUUID(), a: { checkId: id }, b: { imageUrl }, occasion: "date" };
+  const compare = { id: randomUUID(), a: { checkId: id }, b: { imageUrl: await owner.upload() }, occasion: "date" };
   const comparison = await owner.ok("POST /compare", compare);
   const season = await owner.ok("POST /color-season", { imageUrl: await owner.upload() });
   const ownerSees = () =>
@@ -53,6 +53,7 @@ test("no route lets one user read, use or delete what is another's", async () =>
   const before = await ownerSees();
 
   const own = { imageUrl: await other.upload() };
+  const second = { imageUrl: await other.upload() };
   const photoId = imageUrl.slice(-36);
   const notFound = { status: 404 };
   const attempts = [
@@ -64,6 +65,9 @@ test("no route lets one user read, use or delete what is another's", async () =>
     ["POST /checks", "", { id, imageUrl, occasion: "work" }, notFound],
     ["POST /compare", "", compare, notFound],
     ["POST /compare", "", { ...compare, a: own }, notFound],
+    ["GET /comparisons/{id}", compare.id, undefined, notFound],
+    ["DELETE /comparisons/{id}", compare.id, undefined, notFound],
+    ["GET /comparisons", "", undefined, { body: { items: [] } }],
     ["POST /color-season", "", { id: season.id, imageUrl: unused }, notFound],
     ["GET /checks", "", undefined, { body: { items: [] } }],
     ["GET /me/stats", "", undefined, { body: { checkCount: 0, trend: [] } }],
@@ -72,7 +76,7 @@ test("no route lets one user read, use or delete what is another's", async () =>
     ["GET /me", "", undefined, { body: { id: other.session.user.id, checksLeft: 3 } }],
     ["PATCH /me", "", { id: owner.session.user.id, displayName: "Other" }, { body: { id: other.session.user.id } }],
     ["POST /checks", "", { id, ...own, occasion: "party" }, { body: { id, ...own } }],
-    ["POST /compare", "", { ...compare, a: own, b: own }, { body: { a: own, b: own } }],
+    ["POST /compare", "", { ...compare, a: own, b: second }, { body: { a: own, b: second } }],
     ["POST /billing/receipt", "", { receipt: "local:test" }, { body: { id: other.session.user.id } }],
     ["DELETE /me", "", undefined, { status: 204 }],
   ];

@@ -163,10 +163,15 @@ export const comparisons = pgTable(
     id: uuid().notNull(),
     photoIdA: photo(),
     photoIdB: photo(),
+    /** Null for a side that was a new photo, or that release 0.1.0 stored. */
+    checkIdA: uuid(),
+    checkIdB: uuid(),
     result: json().$type<Comparison>().notNull(),
+    createdAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
+    index("comparisons_by_date").on(table.userId, table.createdAt, table.id),
     index("comparisons_by_photo_a").on(table.photoIdA),
     index("comparisons_by_photo_b").on(table.photoIdB),
   ],

@@ -7,7 +7,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
-    // uuid ships as an ES module only, so Babel has to transform it.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(uuid|")),
+    // These ship as ES modules only, so Babel has to transform them.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(uuid|p-timeout|")),
   })),
 };

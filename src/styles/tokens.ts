@@ -12,6 +12,9 @@ export const color = {
   onDark: "#FCFAF7",
   danger: "#B3261E",
   success: "#2E6B3F",
+  successTint: "#DFEBDD",
+  /** The ring of a low score, on its dark ground. */
+  low: "#F08A6C",
   /** Outlines a garment color, which may be as pale as the ground or as dark as a chip. */
   swatchEdge: "rgba(128, 122, 110, 0.4)",
   scrim: "rgba(30, 30, 30, 0.6)",

@@ -14,6 +14,7 @@ import type { Api } from "../http/api";
 import { drainOnClose } from "../http/drain";
 import { sendError } from "../http/errors";
 import { mediaRoutes } from "../media/routes";
+import { invitePageRoutes } from "../referrals/invitePageRoutes";
 import { referralRoutes } from "../referrals/routes";
 import type { Services } from "../services";
 import type { Settings } from "../settings";
@@ -24,7 +25,7 @@ import { statusRoutes } from "./statusRoutes";
 const JSON_MAX_BYTES = 32 * 1024;
 const RECEIVE_TIMEOUT_MS = 60_000;
 
-const OPEN_ROUTES = [statusRoutes, authRoutes];
+const OPEN_ROUTES = [statusRoutes, authRoutes, invitePageRoutes];
 const USER_ROUTES = [
   accountRoutes,
   mediaRoutes,

@@ -1,7 +1,7 @@
 import { readFile, stat } from "node:fs/promises";
-import { OCCASIONS, PHOTO_MAX_BYTES, type Occasion, type Voice } from "@outfit-rating/contract";
-import { fileTooLarge, normalizePhoto } from "../photos/normalize";
-import { PhotoRefusal } from "../photos/refusal";
+import { OCCASIONS, PHOTO_FILE_MAX_BYTES, type Occasion, type Voice } from "@outfit-rating/contract";
+import { normalizePhoto } from "../photos/normalize";
+import { fileTooLarge, PhotoRefusal } from "../photos/refusal";
 import { reviewOutfit } from "../stylist/advice/review";
 import { loadStylist } from "../stylist/load";
 import { formatReview } from "./formatReview";
@@ -13,12 +13,19 @@ async function readPhoto(file: string): Promise<Buffer> {
     const cause = { ENOENT: "There is no such file.", EISDIR: "That is a folder. Name the photos in it." }[code ?? ""];
     throw new PhotoRefusal("unreadable_file", cause ?? `That file could not be opened (${code}).`);
   };
-  if ((await stat(file).catch(unreadable)).size > PHOTO_MAX_BYTES) throw fileTooLarge();
+  if ((await stat(file).catch(unreadable)).size > PHOTO_FILE_MAX_BYTES) throw fileTooLarge(PHOTO_FILE_MAX_BYTES);
   return readFile(file).catch(unreadable);
+}
+
+/** A reader such as `head` leaves once it has enough, which is no failure. */
+function stopIfUnread(error: NodeJS.ErrnoException): void {
+  if (error.code !== "EPIPE") throw error;
+  process.exit();
 }
 
 /** Prints each photo's reviews or its refusal, and says whether the run succeeded. */
 export async function ratePhotos(files: string[], { occasion, voice, json }: RateOptions): Promise<boolean> {
+  for (const output of [process.stdout, process.stderr]) output.on("error", stopIfUnread);
   const stylist = await loadStylist();
   const refusals: PhotoRefusal[] = [];
   for (const file of files) {

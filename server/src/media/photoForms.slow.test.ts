@@ -4,7 +4,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { loadStylist } from "../stylist/load";
 import { startTestServer } from "../testing";
 
-const NOT_COMPARABLE = ["greyscale.jpg", "photo.heic", "truncated.jpg", "zero-bytes.jpg"];
+const NOT_COMPARABLE = ["greyscale.jpg", "truncated.jpg", "zero-bytes.jpg"];
 
 test("every form of one photo, uploaded, scores within 3 of the clean one with the real models", async ({ skip }) => {
   skip(!process.env.TEST_PHOTOS_DIR, "TEST_PHOTOS_DIR is not set");

@@ -4,7 +4,7 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { idParams, replies, type Api } from "../http/api";
 import { ApiError } from "../http/errors";
-import { fileTooLarge } from "../photos/normalize";
+import { fileTooLarge } from "../photos/refusal";
 import { countUse } from "../rate-limits/limits";
 import type { Services } from "../services";
 import { findPhoto, PHOTO_SIZES, readPhoto, storeUpload, urlOf } from "./photos";
@@ -14,12 +14,13 @@ const FORM_OVERHEAD_BYTES = 16 * 1024;
 const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
 
 async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers["content-length"]) > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES) throw fileTooLarge();
+  if (Number(request.headers["content-length"]) > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
+    throw fileTooLarge(PHOTO_MAX_BYTES);
   const badForm = new ApiError(400, "invalid_request", "Send the photo as multipart form data, in the field `file`.");
   const part = await request.file().catch(() => undefined);
   if (part?.fieldname !== "file") throw badForm;
   const bytes = await part.toBuffer().catch(() => undefined);
-  if (part.file.truncated) throw fileTooLarge();
+  if (part.file.truncated) throw fileTooLarge(PHOTO_MAX_BYTES);
   if (!bytes) throw badForm;
   return bytes;
 }

@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
+import { PHOTO_MAX_BYTES } from "@outfit-rating/contract";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { uniquePhoto } from "../testing/photos";
@@ -9,6 +10,7 @@ import { normalizePhoto } from "./normalize";
 
 const TEST_PHOTOS_DIR = process.env.TEST_PHOTOS_DIR;
 const clean = await uniquePhoto();
+const sample = (name) => readFile(join(import.meta.dirname, "samples", name));
 
 /** The mean difference of two pictures, in levels out of 255. */
 async function distance(first, second) {
@@ -48,7 +50,7 @@ test("transparency becomes mid-gray, and grayscale gets three channels", async (
 });
 
 test.each([
-  ["HEIC", Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic")],
+  ["BMP", Buffer.from("BM".padEnd(64, "\0"))],
   ["SVG", Buffer.from('<?xml version="1.0"?><svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
 ])("%s is refused by name", async (format, bytes) => {
   await expect(normalizePhoto(bytes)).rejects.toMatchObject({
@@ -57,8 +59,33 @@ test.each([
   });
 });
 
-test("a file cut short is refused", async () => {
-  await expect(normalizePhoto(clean.subarray(0, -300))).rejects.toMatchObject({ code: "corrupt_image" });
+// Both are upright.png as a phone stores it: on its side, in Display P3. One is a padded grid, the other has a crop.
+test.each(["tiled.heic", "cropped.heic"])("%s comes out upright, in its true colors", async (name) => {
+  const { jpeg, width, height } = await normalizePhoto(await sample(name));
+  expect([width, height]).toEqual([151, 201]);
+  expect(await distance(jpeg, await sample("upright.png"))).toBeLessThan(3);
+});
+
+test.each([
+  ["JPEG", clean.subarray(0, -300)],
+  ["HEIC", (await sample("tiled.heic")).subarray(0, -300)],
+])("a %s cut short is refused", async (_, bytes) => {
+  await expect(normalizePhoto(bytes)).rejects.toMatchObject({ code: "corrupt_image" });
+});
+
+test("a 64-megapixel JPEG of over 8 MB is read", async () => {
+  const photo = await sharp({ create: { width: 6936, height: 9248, channels: 3, background: "teal" } })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer();
+  // Phones append a motion clip to the picture.
+  const withClip = Buffer.concat([photo, Buffer.alloc(PHOTO_MAX_BYTES)]);
+  expect(await normalizePhoto(withClip)).toMatchObject({ width: 960, height: 1280 });
+});
+
+test("an AVIF too large for memory is refused by its header, with its limit", async () => {
+  const bomb = await sharp(clean).avif({ effort: 0 }).toBuffer();
+  for (const offset of [8, 12]) bomb.writeUInt32BE(8000, bomb.indexOf("ispe") + offset);
+  await expect(normalizePhoto(bomb)).rejects.toThrow("over 25 megapixels");
 });
 
 test.runIf(process.platform === "linux")("a decompression bomb is refused under a memory cap", async () => {
@@ -78,7 +105,7 @@ test("every real form of one photo gives the same picture, or names its problem"
   skip(!TEST_PHOTOS_DIR, "TEST_PHOTOS_DIR is not set");
   const folder = join(TEST_PHOTOS_DIR, "files");
   const normalize = async (name) => normalizePhoto(await readFile(join(folder, name)));
-  const refusals = { "photo.heic": "HEIC", "truncated.jpg": "cut short", "zero-bytes.jpg": "empty" };
+  const refusals = { "truncated.jpg": "cut short", "zero-bytes.jpg": "empty" };
   // These three differ by design: no color, no background, and another shape.
   const altered = ["greyscale.jpg", "alpha.png", "48-megapixel.jpg"];
   const reference = await normalize("orientation-1.jpg");

@@ -18,3 +18,15 @@ export class PhotoRefusal extends Error {
     super(message);
   }
 }
+
+export const corruptImage = (): PhotoRefusal =>
+  new PhotoRefusal("corrupt_image", "That file is damaged, cut short or not a photo. Choose another one.");
+
+export const fileTooLarge = (mostBytes: number): PhotoRefusal =>
+  new PhotoRefusal("file_too_large", `That file is over ${mostBytes / 2 ** 20} MB. Choose a smaller photo.`);
+
+export const tooManyPixels = (mostPixels: number): PhotoRefusal =>
+  new PhotoRefusal(
+    "too_many_pixels",
+    `That photo is over ${Math.floor(mostPixels / 1e6)} megapixels, the most for its kind of file. Choose a smaller one.`,
+  );

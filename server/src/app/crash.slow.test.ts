@@ -43,7 +43,8 @@ async function expectNothingLost({ user, photos, checks }) {
 }
 
 test("kill -9 at 30 moments under load loses nothing acknowledged and charges nothing unfinished", async () => {
-  const { env } = await storageForTest();
+  // Only here does a kill take the database down too. cluster.slow.test.ts kills a server that is on PostgreSQL.
+  const { env } = await storageForTest({ embedded: true });
   const everyone = [];
   let server = await processForTest(env);
   for (const delay of KILL_AFTER_MS) {

@@ -32,7 +32,7 @@ export const TEST_ENV = { PORT: "0", RATE_LIMIT_SCALE: "1000" };
 /** The real backend in demo mode, on a free port, with empty storage. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { env, demo = true, storage: givenStorage, ...overrides } = options;
-  const storage = givenStorage ?? (await createTestStorage());
+  const storage = givenStorage ?? (await createTestStorage({ warm: true }));
   const script = new ScriptedStylist();
   const clock = new TestClock();
   const codes = new Map<string, string>();

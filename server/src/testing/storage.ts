@@ -3,6 +3,7 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import pg from "pg";
+import { copyMigratedDatabase } from "./migratedDatabase";
 
 export type TestStorage = {
   /** The settings that point a server at it. */
@@ -16,13 +17,17 @@ export async function runSql(databaseUrl: string, statements: string): Promise<v
   await client.query(statements).finally(() => client.end());
 }
 
-/** An empty place for a server's data: on PostgreSQL and S3 where the TEST_ variables name them, else embedded. */
-export async function createTestStorage({ embedded = false } = {}): Promise<TestStorage> {
+/**
+ * An empty place for a server's data: on PostgreSQL and S3 where the TEST_ variables name them, else embedded.
+ * `warm` spares an embedded database its slow first start.
+ */
+export async function createTestStorage({ embedded = false, warm = false } = {}): Promise<TestStorage> {
   const postgresUrl = embedded ? undefined : process.env.TEST_DATABASE_URL;
   const bucketUrl = embedded ? undefined : process.env.TEST_S3_URL;
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   const folder = await mkdtemp(join(tmpdir(), "outfit-rating-"));
   if (postgresUrl) await runSql(postgresUrl, `create database ${name}`);
+  else if (warm) await copyMigratedDatabase(folder);
   return {
     env: {
       DATA_DIR: folder,

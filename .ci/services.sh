@@ -26,10 +26,19 @@ as_postgres_owner() {
   if [ "$(id -u)" = 0 ]; then (cd / && runuser -u postgres -- "$@"); else "$@"; fi
 }
 
+apt_install() {
+  apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "$@"
+}
+
+install_postgres() {
+  compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || apt_install postgresql
+}
+
+install_seaweedfs() {
+  [ -x "$SEAWEEDFS_DIR/bin/weed" ] || micromamba create -y -q -p "$SEAWEEDFS_DIR" -c conda-forge seaweedfs
+}
+
 start_postgres() {
-  if ! compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null; then
-    apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql || return
-  fi
   POSTGRES_BIN="$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -1)"
   POSTGRES_DIR="$(as_postgres_owner mktemp -d -p /tmp)"
   local port
@@ -41,9 +50,6 @@ start_postgres() {
 }
 
 start_seaweedfs() {
-  if [ ! -x "$SEAWEEDFS_DIR/bin/weed" ]; then
-    micromamba create -y -q -p "$SEAWEEDFS_DIR" -c conda-forge seaweedfs || return
-  fi
   SEAWEEDFS_DATA="$(mktemp -d)"
   local ports
   read -ra ports <<<"$(free_ports 8)"
@@ -70,7 +76,7 @@ start_seaweedfs() {
 }
 
 start_services() {
-  start_postgres && start_seaweedfs
+  install_postgres && install_seaweedfs && start_postgres && start_seaweedfs
 }
 
 stop_services() {

@@ -86,6 +86,15 @@ describe.each([
     expect(await cli(...args)).toMatchObject({ exitCode, [stream]: expect.stringContaining(words) });
   });
 
+  test("on a Node that is too old, it says what is needed", async () => {
+    // This takes away what those versions lack.
+    const args = ["--no-experimental-require-module", command, "serve", "--demo"];
+    expect(await run(home, process.execPath, ...args)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringMatching(/^Outfit Rating needs Node 20.19/),
+    });
+  });
+
   test("rate reviews a photo", async () => {
     const { exitCode, stdout, stderr } = await cli("rate", "my outfit.jpg", "--occasion", "work", "--json");
     expect(exitCode, stderr).toBe(0);

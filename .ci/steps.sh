@@ -1,0 +1,38 @@
+# shellcheck shell=bash
+# Runs named steps side by side. Each one's output is printed whole when it ends, so that none is mixed with another's.
+
+STEP_COUNT=0
+STEPS_DIR="$(mktemp -d)"
+chmod 755 "$STEPS_DIR"
+touch "$STEPS_DIR/results"
+
+run_step() {
+  local title="$1" start="$SECONDS" outcome=ok
+  # Its own, since a web build clears Metro's cache there while other exports would be reading it.
+  local -x TMPDIR="$STEPS_DIR/$BASHPID"
+  mkdir -m 1777 "$TMPDIR"
+  ("${@:2}") >"$TMPDIR.log" 2>&1 </dev/null || outcome=FAILED
+  printf '%-6s %4d s  %s\n' "$outcome" "$((SECONDS - start))" "$title" | tee -a "$STEPS_DIR/results" |
+    flock "$STEPS_DIR" cat <(printf '\n==== ') - "$TMPDIR.log"
+}
+
+# step TITLE COMMAND...: starts it once there are fewer steps than cores, so that none is starved into a timeout.
+# A failure does not stop the others, so one run shows every fault.
+step() {
+  while (($(jobs -rp | wc -l) >= $(nproc))); do sleep 0.2; done
+  echo "Starting at $SECONDS s: $1"
+  STEP_COUNT=$((STEP_COUNT + 1))
+  run_step "$@" &
+}
+
+# Waits for the steps so far, and fails if any did.
+await_steps() {
+  wait
+  # Counting what passed also catches a step that was killed before it could report.
+  (($(grep -c ^ok "$STEPS_DIR/results") == STEP_COUNT))
+}
+
+report_steps() {
+  printf '\n%s\n%11d s  in all, on %d cores\n' "$(<"$STEPS_DIR/results")" "$SECONDS" "$(nproc)"
+  rm -rf "$STEPS_DIR"
+}

@@ -27,7 +27,7 @@ as_postgres_owner() {
 }
 
 apt_install() {
-  apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "$@"
+  apt-get update -qq && DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-upgrade "$@"
 }
 
 install_postgres() {

@@ -10,7 +10,7 @@ type CheckJob = StylistJob<void, Check> & { uploaded: boolean; photoUri: string 
 
 /** Uploads an order's photo and has it reviewed. Running it again repeats only the steps that are missing. */
 export function useCheckOrder({ source, ...request }: CheckOrder): CheckJob {
-  const { api, cache, photos } = useServices();
+  const { api, cache, invites, photos } = useServices();
   const [uploadedUrl, setUploadedUrl] = useState<string>();
   const isNewPhoto = "photo" in source;
   const storedPhoto = useQuery({ ...photos.query(isNewPhoto ? "" : source.imageUrl), enabled: !isNewPhoto });
@@ -30,6 +30,7 @@ export function useCheckOrder({ source, ...request }: CheckOrder): CheckJob {
       throw error;
     });
     cache.putChecks([check]);
+    invites.dropChallenge();
     if (isNewPhoto) photos.keep(check.imageUrl, source.photo);
     return check;
   });

@@ -10,7 +10,9 @@ import { TopBar } from "../components/common/TopBar";
 import { ChallengeCard } from "../components/home/ChallengeCard";
 import { CheckInvitation } from "../components/home/CheckInvitation";
 import { TodayFigures } from "../components/home/TodayFigures";
+import { FriendInvite } from "../components/invite/FriendInvite";
 import { useUser } from "../contexts/UserContext";
+import { useInvite } from "../hooks/useInvite";
 import { useRefreshOnFocus } from "../hooks/useRefreshOnFocus";
 import { useStats } from "../hooks/useStats";
 import { space } from "../styles/tokens";
@@ -29,6 +31,7 @@ const WAYS_ON = [
 export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
+  const invite = useInvite();
   const { data: stats, error } = useStats();
   useRefreshOnFocus();
 
@@ -42,9 +45,10 @@ export function HomeScreen(): ReactNode {
       }
     >
       <StaleNotice error={error} />
+      {invite && <FriendInvite key={invite.code} invite={invite} />}
       <CheckInvitation
         isFirst={stats?.checkCount === 0}
-        onStart={() => navigation.navigate("Capture", { goal: "check" })}
+        onStart={() => navigation.navigate("Capture", { goal: "check", occasion: invite?.occasion })}
       />
       <TodayFigures user={user} streak={stats?.currentStreak} />
       <ChallengeCard onPress={() => navigation.navigate("Challenge")} />

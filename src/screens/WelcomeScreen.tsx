@@ -5,6 +5,7 @@ import { Button } from "../components/common/Button";
 import { OutfitArt } from "../components/common/OutfitArt";
 import { Screen } from "../components/common/Screen";
 import { TextField } from "../components/common/TextField";
+import { InviteNotice } from "../components/invite/InviteNotice";
 import { DemoHint } from "../components/welcome/DemoHint";
 import { ProviderButtons } from "../components/welcome/ProviderButtons";
 import { useSendCode } from "../hooks/useSignIn";
@@ -31,6 +32,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">): Rea
           One photo, an honest score, and what to change before you head out.
         </AppText>
       </View>
+      <InviteNotice />
       <TextField
         label="E-mail"
         placeholder="name@example.com"

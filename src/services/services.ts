@@ -4,6 +4,7 @@ import { createHttp, type Connection } from "./api/http";
 import type { BillingService } from "./billing/billing";
 import { createLocalBilling } from "./billing/localBilling";
 import { hasStatus } from "./errors";
+import { createInviteInbox, type InviteInbox } from "./invites/inviteInbox";
 import { createPhotoLibrary, type PhotoLibrary } from "./photos/photoLibrary";
 import { createDeviceReminders } from "./reminders/deviceReminders";
 import type { Reminders } from "./reminders/reminders";
@@ -15,9 +16,12 @@ export type Services = {
   api: Api;
   billing: BillingService;
   cache: DataCache;
+  invites: InviteInbox;
   photos: PhotoLibrary;
   queryClient: QueryClient;
   reminders: Reminders;
+  /** The address at which the app reaches the server. */
+  serverUrl: string;
   session: SessionStore;
   store: LocalStore;
 };
@@ -47,5 +51,16 @@ export async function createServices(connection: Connection): Promise<Services> 
   session.subscribe(() => {
     if (!session.tokens()) void reminders.cancel();
   });
-  return { api, billing: createLocalBilling(store), cache, photos, queryClient, reminders, session, store };
+  return {
+    api,
+    billing: createLocalBilling(store),
+    cache,
+    invites: createInviteInbox(store, session),
+    photos,
+    queryClient,
+    reminders,
+    serverUrl: connection.baseUrl || globalThis.location?.origin || "",
+    session,
+    store,
+  };
 }

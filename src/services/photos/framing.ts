@@ -12,7 +12,7 @@ const MAX_ZOOM = 1.5;
 /** Added on each side of the head, as a share of its longer side. */
 const FACE_MARGIN = 0.1;
 
-const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
+export const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
 
 function withMargin(start: number, end: number): [start: number, length: number] {
   const margin = (end - start) * MARGIN;

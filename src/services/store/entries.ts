@@ -2,6 +2,7 @@ import {
   challengeSchema,
   checkSchema,
   colorSeasonStatusSchema,
+  inviteSchema,
   receiptRequestSchema,
   sessionSchema,
   statsSchema,
@@ -10,6 +11,7 @@ import {
 import type { Check } from "@outfit-rating/contract";
 import { z } from "zod";
 import { shareChoicesSchema } from "../sharing/card";
+import { stickerSchema } from "../sharing/stickers";
 import type { Entry } from "./localStore";
 
 const tokensSchema = sessionSchema.omit({ user: true });
@@ -22,6 +24,8 @@ export const entries = {
   stats: { key: "stats", schema: statsSchema },
   challenge: { key: "challenge", schema: challengeSchema },
   shareChoices: { key: "shareChoices", schema: shareChoicesSchema },
+  stickers: { key: "stickers", schema: z.array(z.object({ imageUrl: z.string(), stickers: z.array(stickerSchema) })) },
+  invite: { key: "invite", schema: inviteSchema },
   colorSeason: { key: "color-season", schema: colorSeasonStatusSchema },
   localPurchase: { key: "local-purchase", schema: receiptRequestSchema },
   resultsSinceAd: { key: "results-since-ad", schema: z.array(z.string()) },

@@ -5,9 +5,11 @@ import { FakeServer } from "../../testing/fakeServer";
 import { startServices } from "../../testing/startServices";
 import { photoFiles } from "../photos/photoFiles";
 import { CHECK_KEY_PREFIX, entries } from "./entries";
-import version1 from "./fixtures/version-1.json";
+import additions from "./fixtures/version-1-additions.json";
+import released from "./fixtures/version-1.json";
 import { CHECKS_BUDGET } from "./savedChecks";
 
+const version1 = { ...released, ...additions };
 const restart = () => startServices(new FakeServer(), { signIn: false });
 const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
 

@@ -1,68 +1,86 @@
-import type { Box, Occasion, Point, Slot } from "@outfit-rating/contract";
-import type { Cut, DressCode, ExtraKind, Flaw, Pattern, PieceKind } from "./labels";
+import {
+  boxSchema,
+  EXTRAS,
+  FIELDS,
+  hexSchema,
+  MAIN_PARTS,
+  occasionSchema,
+  PARTS,
+  pointSchema,
+  scoreSchema,
+  STYLES,
+} from "@outfit-rating/contract";
+import { z } from "zod";
 
-export type SeenColor = {
-  /** As photographed. */
-  hex: string;
-  /** With dim or tinted light undone: the one to name. */
-  daylightHex: string;
-  /** Of the piece's area. It is low for a plain piece whose one color is only a blend of several. */
-  share: number;
-};
+export const FRAMINGS = ["full", "knee", "upper"] as const;
+export const DRESS_CODES = [
+  "black-tie",
+  "business",
+  "smart-casual",
+  "casual",
+  "party",
+  "athletic",
+  "lounge",
+  "cultural-formal",
+] as const;
+export const FLAWS = ["long", "baggy", "tight", "rumpled", "bulky", "choppy"] as const;
+/** The part whose change would help most, or "all" when no one change would do. */
+export const CHANGE_TARGETS = [...PARTS, "all"] as const;
 
-export type SeenPiece = {
-  /** The slot's name, or an extra's kind. */
-  id: string;
-  slot: Slot;
-  /** Null when something is surely worn in the slot but its kind is unclear. Never null for an extra. */
-  kind: PieceKind | null;
-  /** The probability that `kind` is right or, with no kind, that the slot is filled. Release 0.1.0 stored none. */
-  confidence?: number;
-  /** Largest first. One for a plain piece, up to three for a patterned one, none when not measured. */
-  colors: SeenColor[];
-  /** "print" when it is surely patterned but the pattern is unclear; null when plain or unknown. */
-  pattern: Pattern | null;
+export type Framing = (typeof FRAMINGS)[number];
+export type DressCode = (typeof DRESS_CODES)[number];
+export type Flaw = (typeof FLAWS)[number];
+export type ChangeTarget = (typeof CHANGE_TARGETS)[number];
+
+/** Calibrated probabilities. Negligible ones are left out, and what is short of 1 is the chance of none of them. */
+export type Chances<Answer extends string = string> = Partial<Record<Answer, number>>;
+
+const chanceSchema = z.number().min(0).max(1);
+const chancesOf = <Answer extends string>(answers: readonly Answer[]): z.ZodType<Chances<Answer>> =>
+  z.partialRecord(z.enum(answers), chanceSchema) as z.ZodType<Chances<Answer>>;
+
+const placeSchema = z.object({
+  box: boxSchema,
+  anchor: pointSchema,
   /** Of the outfit's visible area. */
-  share: number;
-  box: Box | null;
-  anchor: Point | null;
-};
+  share: chanceSchema,
+  /** As photographed. Null for lenses. */
+  hex: hexSchema.nullable(),
+});
+export type Place = z.infer<typeof placeSchema>;
 
-/** The clothes' outline. Measured only on a full, upright view. */
-export type Outline = {
-  /** The clothes' width at the knee over their width at the chest: about 0.65 is straight, 0.5 narrow, 0.9 wide. */
-  lowerToUpperWidth: number;
-  /** Where the top meets the bottom, from 0 at the shoulders to 1 at the floor: about 0.33 is the waist. */
-  topHem: number | null;
-  /** Where the outer layer ends, on the same scale: about 0.45 is the hip, 0.7 the knee. */
-  outerHem: number | null;
-  /** Where the bottom or the one-piece ends, on the same scale. */
-  lowerHem: number | null;
-};
+const sightingSchema = z.object({
+  worn: chanceSchema,
+  /** Supposing that it is worn. */
+  fields: z.partialRecord(z.enum(FIELDS), z.record(z.string(), chanceSchema)),
+  place: placeSchema.nullable(),
+});
+export type Sighting = z.infer<typeof sightingSchema>;
 
-/**
- * Everything seen in one photo, as plain JSON, before any occasion or voice.
- * The server stores these, so any change but a new optional field needs a new `version` and a migration.
- */
-export type Observation = {
-  version: 1;
-  /** How far down the photo shows the outfit. */
-  framing: "full" | "knee" | "upper";
-  /** Calibrated integers from 0 to 100, where about 60 is ordinary. */
-  marks: { fit: number; color: number; accessories: number; suits: Record<Occasion, number> };
-  /** Probabilities that sum to 1. */
-  dressCode: Record<DressCode, number>;
-  /** Null when unsure. */
-  cut: Cut | null;
-  /** Null when there is none or it is unsure. */
-  flaw: Flaw | null;
-  /** A slot with no piece is empty, hidden, out of frame or unclear. */
-  pieces: SeenPiece[];
-  /** The top is a dress, jumpsuit or traditional garment, even where its kind is unclear. */
-  onePiece: boolean;
-  barefoot: boolean;
-  /** The probability that each is worn, so that advice never adds what may be there already. */
-  mayWear: Record<ExtraKind | "outer", number>;
-  outline: Outline | null;
-  headBox: Box | null;
-};
+/** From 0 to 100, where about 60 is ordinary. */
+const marksSchema = z.object({
+  fit: scoreSchema,
+  color: scoreSchema,
+  accessories: scoreSchema,
+  suits: z.record(occasionSchema, scoreSchema),
+});
+export type Marks = z.infer<typeof marksSchema>;
+
+/** Everything seen in one photo, with its doubt. The server stores these, so a change needs a new `version`. */
+export const observationSchema = z.object({
+  version: z.literal(2),
+  /** A digest of the models that made it. */
+  models: z.string(),
+  framing: z.enum(FRAMINGS),
+  marks: marksSchema,
+  parts: z.record(z.enum(MAIN_PARTS), sightingSchema),
+  extras: z.record(z.enum(EXTRAS), sightingSchema),
+  style: chancesOf(STYLES),
+  hero: chancesOf(PARTS),
+  dressCode: chancesOf(DRESS_CODES),
+  flaw: chancesOf(FLAWS),
+  change: z.record(occasionSchema, chancesOf(CHANGE_TARGETS)),
+  headBox: boxSchema.nullable(),
+  otherHeads: z.array(boxSchema),
+});
+export type Observation = z.infer<typeof observationSchema>;

@@ -1,85 +1,81 @@
-import type { Box, Slot } from "@outfit-rating/contract";
 import {
-  BOTTOM_KINDS,
-  DRESS_CODES,
-  EXTRA_KINDS,
-  ONE_PIECE_KINDS,
-  OUTER_KINDS,
-  SHOE_KINDS,
-  TOP_KINDS,
-  type DressCode,
-  type PieceKind,
-} from "../labels";
-import type { Observation, SeenPiece } from "../observation";
+  EXTRAS,
+  FIELDS,
+  MAIN_PARTS,
+  OCCASIONS,
+  SWATCHES,
+  type Box,
+  type Details,
+  type Part,
+} from "@outfit-rating/contract";
+import type { Marks, Observation, Place, Sighting } from "../observation";
 
-export const KINDS_BY_SLOT: Record<Slot, readonly PieceKind[]> = {
-  outer: OUTER_KINDS,
-  top: [...TOP_KINDS, ...ONE_PIECE_KINDS, "dress"],
-  bottom: [...BOTTOM_KINDS, "skirt"],
-  shoes: SHOE_KINDS,
-  extra: EXTRA_KINDS,
-};
-
-const PLACES: Record<Slot, { share: number; box: Box }> = {
+const PLACES: Record<Part, { share: number; box: Box }> = {
   outer: { share: 0.35, box: [0.3, 0.19, 0.4, 0.33] },
-  top: { share: 0.2, box: [0.42, 0.2, 0.16, 0.28] },
+  top: { share: 0.2, box: [0.42, 0.2, 0.16, 0.2] },
+  onePiece: { share: 0.8, box: [0.28, 0.2, 0.44, 0.66] },
   bottom: { share: 0.35, box: [0.36, 0.48, 0.28, 0.4] },
   shoes: { share: 0.05, box: [0.36, 0.88, 0.28, 0.08] },
-  extra: { share: 0.04, box: [0.66, 0.46, 0.14, 0.14] },
+  bag: { share: 0.04, box: [0.66, 0.46, 0.14, 0.14] },
+  extra: { share: 0.02, box: [0.4, 0.12, 0.2, 0.08] },
 };
 
-/** A plain piece in its usual place. Give a slot in place of a kind for a piece whose kind is unclear. */
-export function seenPiece(
-  kindOrSlot: PieceKind | Exclude<Slot, "extra">,
-  hex: string | null,
-  overrides: Partial<SeenPiece> = {},
-): SeenPiece {
-  const kind = kindOrSlot in PLACES ? null : (kindOrSlot as PieceKind);
-  const slots = Object.keys(PLACES) as Slot[];
-  const slot = kind ? slots.find((candidate) => KINDS_BY_SLOT[candidate].includes(kind))! : (kindOrSlot as Slot);
-  const { share, box } = PLACES[slot];
+const SURE = 0.97;
+
+export type SeenPiece = Details & { place?: Partial<Place> | null };
+
+function sightingOf(piece: SeenPiece | undefined): Sighting {
+  if (!piece) return { worn: 0.01, fields: {}, place: null };
+  const { share, box } = { ...PLACES[piece.part], ...piece.place };
+  const anchor: Place["anchor"] = [box[0] + box[2] / 2, box[1] + box[3] / 2];
   return {
-    id: slot === "extra" ? kindOrSlot : slot,
-    slot,
-    kind,
-    colors: hex ? [{ hex, daylightHex: hex, share: 1 }] : [],
-    pattern: null,
-    share,
-    box,
-    anchor: [box[0] + box[2] / 2, box[1] + box[3] / 2],
-    ...overrides,
+    worn: SURE,
+    fields: Object.fromEntries(FIELDS.flatMap((field) => (piece[field] ? [[field, { [piece[field]]: SURE }]] : []))),
+    place:
+      piece.place === null
+        ? null
+        : { share, box, anchor, hex: piece.color ? SWATCHES[piece.color] : null, ...piece.place },
   };
 }
 
-export const dressedAs = (code: DressCode): Observation["dressCode"] =>
-  Object.fromEntries(DRESS_CODES.map((other) => [other, other === code ? 0.86 : 0.02])) as Observation["dressCode"];
+const byName = <Name extends string, Value>(
+  names: readonly Name[],
+  valueOf: (name: Name) => Value,
+): Record<Name, Value> => Object.fromEntries(names.map((name) => [name, valueOf(name)])) as Record<Name, Value>;
 
-export type ObservationOverrides = Partial<Omit<Observation, "marks" | "mayWear">> & {
-  marks?: Partial<Omit<Observation["marks"], "suits">> & { suits?: Partial<Observation["marks"]["suits"]> };
-  mayWear?: Partial<Observation["mayWear"]>;
+export type ObservationOverrides = Partial<Omit<Observation, "marks" | "change" | "parts" | "extras">> & {
+  pieces?: SeenPiece[];
+  marks?: Partial<Omit<Marks, "suits">> & { suits?: Partial<Marks["suits"]> };
+  change?: Partial<Observation["change"]>;
 };
 
-/** An ordinary casual outfit, seen in full. `mayWear` and `onePiece` follow the pieces unless given. */
-export function buildObservation({ marks, mayWear, ...overrides }: ObservationOverrides = {}): Observation {
-  const pieces = overrides.pieces ?? [
-    seenPiece("tee", "#ecebe6"),
-    seenPiece("jeans", "#46607f"),
-    seenPiece("sneakers", "#e6e5e1"),
-  ];
-  const worn = [...EXTRA_KINDS, "outer"].map((id) => [id, pieces.some((piece) => piece.id === id) ? 0.95 : 0.03]);
+const EVERYDAY_PIECES: SeenPiece[] = [
+  { part: "top", type: "tee", color: "white", sleeves: "shortsleeve", neck: "crew", hem: "untucked" },
+  { part: "bottom", type: "jeans", color: "blue", fabric: "denim", shape: "straight", length: "toshoe" },
+  { part: "shoes", type: "sneakers", color: "white" },
+];
+
+/** An outfit seen in full, and surely. With no overrides, an ordinary casual one. */
+export function buildObservation({
+  pieces = EVERYDAY_PIECES,
+  marks,
+  change,
+  ...overrides
+}: ObservationOverrides = {}): Observation {
   return {
-    version: 1,
+    version: 2,
+    models: "sample",
     framing: "full",
-    dressCode: dressedAs("casual"),
-    cut: null,
-    flaw: null,
-    onePiece: pieces.some(({ kind }) => [...ONE_PIECE_KINDS, "dress"].includes(kind ?? "")),
-    barefoot: false,
-    outline: null,
+    parts: byName(MAIN_PARTS, (part) => sightingOf(pieces.find((piece) => piece.part === part))),
+    extras: byName(EXTRAS, (type) => sightingOf(pieces.find((piece) => piece.type === type))),
+    style: { basic: SURE },
+    hero: {},
+    dressCode: { casual: SURE },
+    flaw: {},
     headBox: [0.42, 0.04, 0.16, 0.14],
+    otherHeads: [],
     ...overrides,
-    pieces,
-    mayWear: { ...Object.fromEntries(worn), ...mayWear },
+    change: byName(OCCASIONS, (occasion) => change?.[occasion] ?? {}),
     marks: {
       fit: 62,
       color: 64,

@@ -1,68 +1,103 @@
 import type { Observation } from "../observation";
-import { buildObservation, dressedAs, seenPiece } from "./build";
+import { buildObservation } from "./build";
 
 export const blazerAndJeans: Observation = buildObservation({
   pieces: [
-    seenPiece("blazer", "#1f2a48"),
-    seenPiece("tee", "#ecebe6"),
-    seenPiece("jeans", "#46607f"),
-    seenPiece("sneakers", "#e6e5e1"),
+    {
+      part: "outer",
+      type: "blazer",
+      color: "navy",
+      worn: "open",
+      length: "hip",
+      sleeves: "fullsleeve",
+      place: { box: [0.3, 0.19, 0.4, 0.33], anchor: [0.35, 0.4] },
+    },
+    { part: "top", type: "tee", color: "white", neck: "crew", hem: "untucked" },
+    { part: "bottom", type: "jeans", color: "blue", fabric: "denim", shape: "straight", length: "toshoe" },
+    { part: "shoes", type: "sneakers", color: "white" },
   ],
-  dressCode: dressedAs("smart-casual"),
-  cut: "regular",
+  style: { classic: 0.8 },
+  hero: { outer: 0.9 },
+  dressCode: { "smart-casual": 0.9 },
+  change: {
+    date: { shoes: 0.2 },
+    work: { shoes: 0.7, top: 0.15 },
+    party: { shoes: 0.4, top: 0.3 },
+    formal: { all: 0.9 },
+  },
   marks: {
     fit: 76,
     color: 78,
     accessories: 56,
     suits: { everyday: 88, date: 76, work: 62, travel: 80, party: 55, formal: 20 },
   },
-  outline: { lowerToUpperWidth: 0.62, topHem: 0.4, outerHem: 0.45, lowerHem: 0.93 },
 });
 
 export const hoodieAndShorts: Observation = buildObservation({
   pieces: [
-    seenPiece("hoodie", "#8b8c90", { share: 0.6 }),
-    seenPiece("shorts", "#b3262d", { share: 0.28 }),
-    seenPiece("sneakers", "#2f8a4c"),
+    { part: "top", type: "hoodie", color: "gray", cut: "loose", sleeves: "fullsleeve", place: { share: 0.6 } },
+    { part: "bottom", type: "shorts", color: "red", length: "knee" },
+    { part: "shoes", type: "runners", color: "green" },
   ],
-  dressCode: dressedAs("athletic"),
-  cut: "oversized",
+  style: { sporty: 0.9 },
+  dressCode: { athletic: 0.9 },
+  change: {
+    everyday: { shoes: 0.3 },
+    date: { all: 0.8 },
+    work: { all: 0.95 },
+    party: { all: 0.8 },
+    formal: { all: 0.99 },
+  },
   marks: {
     fit: 42,
     color: 40,
     accessories: 38,
     suits: { everyday: 68, date: 20, work: 10, travel: 74, party: 16, formal: 5 },
   },
-  outline: { lowerToUpperWidth: 0.6, topHem: 0.5, outerHem: null, lowerHem: 0.68 },
 });
 
 export const eveningGown: Observation = buildObservation({
   pieces: [
-    seenPiece("gown", "#0f5a40", { share: 0.9, box: [0.28, 0.2, 0.44, 0.72], anchor: [0.5, 0.45] }),
-    seenPiece("heels", "#17171a", { box: [0.42, 0.92, 0.16, 0.05], anchor: [0.5, 0.94] }),
-    seenPiece("bag", "#17171a"),
-    seenPiece("necklace", null, { share: 0, box: null, anchor: null }),
+    {
+      part: "onePiece",
+      type: "gown",
+      color: "green",
+      fabric: "satin",
+      length: "maxi",
+      neck: "vneck",
+      sleeves: "nosleeve",
+    },
+    { part: "shoes", type: "heelsandals", color: "black" },
+    { part: "bag", type: "clutch", color: "black" },
+    { part: "extra", type: "necklace", place: null },
   ],
-  dressCode: dressedAs("black-tie"),
-  cut: "slim",
+  style: { glam: 0.9 },
+  hero: { onePiece: 0.95 },
+  dressCode: { "black-tie": 0.9 },
+  change: {
+    everyday: { onePiece: 0.5, all: 0.45 },
+    date: { onePiece: 0.5 },
+    work: { onePiece: 0.5, all: 0.45 },
+    travel: { all: 0.9 },
+  },
   marks: {
     fit: 92,
     color: 90,
     accessories: 86,
     suits: { everyday: 10, date: 52, work: 9, travel: 5, party: 82, formal: 96 },
   },
-  outline: { lowerToUpperWidth: 1.05, topHem: null, outerHem: null, lowerHem: 0.96 },
 });
 
-/** Cut off at the knee, with a layer whose kind is unclear. */
+/** Cut off at the knee, with a layer whose type is unclear. */
 export const mirrorSelfie: Observation = buildObservation({
   framing: "knee",
   pieces: [
-    seenPiece("outer", "#5b5c3a"),
-    seenPiece("sweater", "#e9dfc8", { pattern: "stripe" }),
-    seenPiece("pants", "#18181b"),
-    seenPiece("scarf", "#6a1f2c", { box: [0.4, 0.17, 0.2, 0.1], anchor: [0.5, 0.22] }),
+    { part: "outer", color: "olive", worn: "open" },
+    { part: "top", type: "sweater", color: "cream", pattern: "stripe", fabric: "knit" },
+    { part: "bottom", type: "pants", color: "black" },
+    { part: "extra", type: "scarf", color: "burgundy" },
   ],
+  change: { party: { top: 0.6 }, formal: { all: 0.9 } },
   marks: {
     fit: 64,
     color: 72,

@@ -9,6 +9,7 @@ export * from "./rules/allowance";
 export * from "./rules/badges";
 export * from "./rules/invite";
 export * from "./rules/difference";
+export * from "./rules/followed";
 export * from "./rules/stats";
 export * from "./rules/streak";
 export * from "./rules/total";

@@ -1,7 +1,7 @@
 import type { Box } from "@outfit-rating/contract";
 import sharp from "sharp";
 import type { Observation } from "../../server/src/stylist/observation";
-import { buildObservation, seenPiece } from "../../server/src/stylist/testing/build";
+import { buildObservation } from "../../server/src/stylist/testing/build";
 
 type Patch = { x: number; y: number; width: number; height: number; pixels: number };
 
@@ -26,7 +26,10 @@ export async function testPattern(width: number, height: number): Promise<{ phot
     photo: await sharp(Buffer.from(svg)).flatten({ background: "#999" }).jpeg({ quality: 95 }).toBuffer(),
     seen: buildObservation({
       headBox: boxes.head,
-      pieces: [seenPiece("tee", "#1f2a48", at(boxes.top)), seenPiece("sneakers", "#e6e5e1", at(boxes.shoes))],
+      pieces: [
+        { part: "top", type: "tee", color: "navy", place: at(boxes.top) },
+        { part: "shoes", type: "sneakers", color: "white", place: at(boxes.shoes) },
+      ],
     }),
   };
 }

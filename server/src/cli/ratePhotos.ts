@@ -33,7 +33,7 @@ export async function ratePhotos(files: string[], { occasion, voice, json }: Rat
     try {
       const observation = await stylist.observe((await normalizePhoto(await readPhoto(file))).jpeg);
       const reviews = (occasion === "all" ? OCCASIONS : [occasion]).map((each) =>
-        reviewOutfit(observation, each, voice),
+        reviewOutfit(observation, { occasion: each, voice }),
       );
       const ms = Math.round(performance.now() - start);
       for (const review of reviews)

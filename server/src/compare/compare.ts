@@ -53,7 +53,7 @@ function judge(a: Side, b: Side, brief: Brief, id: string, now: Date): Compariso
     a: present(a),
     b: present(b),
     winner: pickWinner(a.review.totalScore, b.review.totalScore),
-    reason: explainComparison(a.observation, b.observation, brief.occasion, brief.voice),
+    reason: explainComparison(a, b, brief),
     differences: Object.fromEntries(CATEGORIES.map((category) => [category, scoresA[category] - scoresB[category]])),
     createdAt: now.toISOString(),
   });

@@ -22,7 +22,7 @@ export type ReviewedPhoto = { photoId: string; observation: Observation; review:
 
 /** Throws unless the review has the contract's shape. The total is ours, whatever the stylist says. */
 export function checkedReview(observation: Observation, { occasion, voice }: Brief): Review {
-  const review = reviewSchema.parse(reviewOutfit(observation, occasion, voice));
+  const review = reviewSchema.parse(reviewOutfit(observation, { occasion, voice }));
   return { ...review, totalScore: totalScore(scoresByCategory(review.categories)) };
 }
 

@@ -1,19 +1,62 @@
-import type { Garment } from "../look/garment";
-import type { PhraseId } from "./phrasebook";
+import { colorWord, nameOf, nounOf } from "@outfit-rating/contract";
+import type { Worn } from "../clothes";
+import { agree, capitalize, isPlural, listOf, withArticle } from "./grammar";
 
-/** What fills a phrase's placeholders: garments, which the line then points at, or plain words. */
-export type Cast = Record<string, Garment | Garment[] | string>;
+export type Cast = Record<string, Worn | Worn[] | string | undefined>;
 
-/** Something to say, before it has a voice. */
-export type Line = {
-  id: PhraseId;
-  cast: Cast;
-  /** Tells apart uses of one phrase in a review, so that each gets other words. */
-  turn?: number;
-};
+/**
+ * Ways to say one thing, and who is in it. A way that names someone absent from the cast is passed over.
+ *
+ * `{a}` is "the navy blazer", `{a.short}` "the blazer", `{a.any}` "a navy blazer", `{a.bare}` "navy blazer",
+ * `{a.noun}` "blazer" and `{a.color}` "navy". `[is]` agrees with `a`, and `[b:is]` with `b`.
+ */
+export type Line = { words: readonly string[]; cast: Cast };
+export type Said = { text: string; pieceIds: string[] };
 
-export const garmentsIn = (cast: Cast): Garment[] =>
-  Object.values(cast).flatMap((role) => (typeof role === "string" ? [] : role));
+const SLOT = /\{(\w+)(?:\.(\w+))?\}/g;
+const VERB = /\[(?:(\w+):)?([\w']+)\]/g;
 
-/** What a line is chiefly about: by convention, its role `a`. */
-export const subjectOf = ({ a = [] }: Cast): Garment[] => garmentsIn({ a });
+const piecesIn = (role: Cast[string]): Worn[] => (typeof role === "object" ? [role].flat() : []);
+export const castPieces = (cast: Cast): Worn[] => Object.values(cast).flatMap(piecesIn);
+
+function refer(pieces: Worn[], form: string | undefined): string {
+  const nouns = listOf(pieces.map((piece) => nounOf(piece, piece.family)));
+  const names = listOf(pieces.map((piece) => nameOf(piece, piece.family)));
+  if (form === "color") return listOf([...new Set(pieces.map(({ color, part }) => colorWord(color!, part)))]);
+  if (form === "any") return listOf(pieces.map((piece) => withArticle(nameOf(piece, piece.family))));
+  return form === "noun" ? nouns : form === "short" ? `the ${nouns}` : form === "bare" ? names : `the ${names}`;
+}
+
+const canSay = (template: string, cast: Cast): boolean =>
+  [...template.matchAll(SLOT)].every(([, role, form]) => {
+    const pieces = piecesIn(cast[role!]);
+    if (pieces.length === 0) return typeof cast[role!] === "string";
+    return form !== "color" || pieces.every(({ color }) => color);
+  });
+
+/** Words for part of a sentence. `pick` chooses among so many ways. */
+export function fill({ words, cast }: Line, pick: (ways: number) => number = () => 0): Said {
+  const ways = words.filter((template) => canSay(template, cast));
+  const template = ways[pick(ways.length)];
+  if (!template) throw new Error(`Nobody is cast for "${words[0]}".`);
+  const pieceIds = new Set<string>();
+  const text = template
+    .replace(SLOT, (_, name: string, form?: string) => {
+      const role = cast[name];
+      if (typeof role === "string") return role;
+      for (const { id } of piecesIn(role)) pieceIds.add(id);
+      return refer(piecesIn(role), form);
+    })
+    .replace(VERB, (_, name: string | undefined, word: string) => {
+      const subject = piecesIn(cast[name ?? "a"]);
+      return agree(word, subject.length > 1 || subject.some((piece) => isPlural(nounOf(piece, piece.family))));
+    });
+  return { text, pieceIds: [...pieceIds] };
+}
+
+export function sentences(...parts: Said[]): Said {
+  return {
+    text: capitalize(parts.map(({ text }) => text).join(" ")),
+    pieceIds: [...new Set(parts.flatMap(({ pieceIds }) => pieceIds))],
+  };
+}

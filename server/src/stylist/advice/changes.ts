@@ -1,0 +1,110 @@
+// The weaknesses and suggestions of a review. The first of each, and `firstChange`, are one point.
+import type { Correction, Voice } from "@outfit-rating/contract";
+import type { Worn } from "./clothes";
+import { faultsOf, type Fault } from "./faults";
+import type { Look } from "./look";
+import { gistOf, lineOf } from "./rules/rule";
+import { breachesOf } from "./rules/plans";
+import { startOver } from "./startOver";
+import { courseFor, firstFixable, type Step } from "./steps";
+import { makeDo, optionalTouch, suggest, suggestOptionally, type Suggestion } from "./suggestions";
+import { jokesAbout } from "./words/jokes";
+import type { Line, Said } from "./words/line";
+import { say } from "./words/say";
+
+export type Changes = {
+  firstChange: string | null;
+  /** What is wrong, for the verdict. Absent when the outfit is ready. */
+  gist?: Line;
+  faults: Fault[];
+  weaknesses: Said[];
+  suggestions: Suggestion[];
+};
+
+const MOST_POINTS = 3;
+
+/** Someone with no brown loafers is not then offered black ones. */
+function sameAsk(look: Look, change: Correction, other: Correction): boolean {
+  const askOf = ({ pieceId, details }: Correction): string => {
+    const type = details?.type ?? (details?.color && look.pieces.find(({ id }) => id === pieceId)?.type);
+    return JSON.stringify([pieceId, type ?? (details && Object.entries(details).sort())]);
+  };
+  return askOf(change) === askOf(other);
+}
+
+/** One step for each piece that is worth a mention, on the outfit as it stands. */
+function stepsOn(look: Look, course: Step[]): Step[] {
+  const [first, ...later] = course;
+  const named = [...breachesOf(look.plan, look), ...later.map(({ fault }) => fault)].map(({ cast }) => cast.a.id);
+  const rank = ({ id }: Worn): number => (named.includes(id) ? named.indexOf(id) : named.length);
+  const others = look.pieces
+    .filter(({ id }) => id !== first?.fault.cast.a.id)
+    .flatMap((piece) => {
+      const faults = faultsOf(piece, look).filter(({ rule }) => rule.evident || named.includes(piece.id));
+      return firstFixable(faults, look) ?? [];
+    })
+    .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
+  // Two pieces that clash are one point.
+  return [first ?? [], others]
+    .flat()
+    .filter((step, index, all) =>
+      all.slice(0, index).every(({ fault }) => fault.rule !== step.fault.rule || fault.rule.category === "occasion"),
+    );
+}
+
+function jokeOn(look: Look, { rule, cast }: Fault, voice: Voice): Line[] {
+  const words = rule.joke ? [rule.joke] : jokesAbout(cast.a, look.occasion);
+  return voice === "brutal" && words.length > 0 ? [{ words, cast }] : [];
+}
+
+/** Only the first fault gets a joke. */
+const wordFaults = (look: Look, steps: Step[], voice: Voice): Said[] =>
+  steps.map(({ fault }, index) => say(look, lineOf(fault), ...(index === 0 ? jokeOn(look, fault, voice) : [])));
+
+export function changesFor(look: Look, voice: Voice, declined: readonly Correction[]): Changes {
+  const isDeclined = (change: Correction): boolean => declined.some((other) => sameAsk(look, change, other));
+  const course = courseFor(look);
+  const all = stepsOn(look, course === "start over" ? [] : course).map(({ fault, fixes }) => ({
+    fault,
+    fixes: fixes.filter(({ change }) => !isDeclined(change)),
+  }));
+  const open = all.filter(({ fixes }) => fixes.length > 0);
+  const told = (steps: Step[]): Pick<Changes, "faults" | "weaknesses"> => ({
+    faults: steps.map(({ fault }) => fault),
+    weaknesses: wordFaults(look, steps, voice),
+  });
+
+  if (course === "start over") {
+    const { gist, weakness, suggestion } = startOver(look);
+    const steps = open.slice(0, MOST_POINTS - 1);
+    const { faults, weaknesses } = told(steps);
+    const stopgaps = steps.map(({ fault: { cast }, fixes }, index) =>
+      suggest(look, cast.a, fixes[0]!, voice, cast.a.part === "extra" || index > 0 ? "" : "Short of that, "),
+    );
+    return {
+      firstChange: "all",
+      gist,
+      faults,
+      weaknesses: [say(look, weakness), ...weaknesses],
+      suggestions: [suggestion, ...stopgaps],
+    };
+  }
+
+  if (course.length === 0) {
+    const [step] = open;
+    const touch = step
+      ? suggestOptionally(look, step.fault.cast.a, step.fixes[0]!, voice)
+      : optionalTouch(look, voice, isDeclined);
+    return { firstChange: null, ...told(open.slice(0, 1)), suggestions: [touch] };
+  }
+
+  const steps = (open.length > 0 ? open : all.slice(0, 1)).slice(0, MOST_POINTS);
+  return {
+    firstChange: steps[0]!.fault.cast.a.id,
+    gist: gistOf(steps[0]!.fault),
+    ...told(steps),
+    suggestions: steps.map(({ fault: { cast }, fixes: [fix] }) =>
+      fix ? suggest(look, cast.a, fix, voice) : makeDo(look, cast.a),
+    ),
+  };
+}

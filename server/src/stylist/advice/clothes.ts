@@ -1,0 +1,58 @@
+import { type Details, type Extra, type Family, type MainPart } from "@outfit-rating/contract";
+import type { Outfit, OutfitPiece } from "../outfit/outfit";
+import { isGarment } from "../wardrobe/traits";
+
+/** A piece as the rules read it: only what may be said. */
+export type Worn = Details & { id: string; family: Family; plain: boolean };
+
+/** An outfit, laid out by part. */
+export type Clothes = Partial<Record<MainPart, Worn>> & {
+  outfit: Outfit;
+  pieces: Worn[];
+  /** No shoes, bag or extras. */
+  garments: Worn[];
+  extras: Partial<Record<Extra, Worn>>;
+  /** The top, or the one-piece that stands in for it. */
+  upper?: Worn;
+  lower?: Worn;
+  hero?: Worn;
+};
+
+export const wornOf = ({ id, details, family, plain }: OutfitPiece): Worn => ({ ...details, id, family, plain });
+
+export function layOut(outfit: Outfit): Clothes {
+  const pieces = outfit.pieces.map(wornOf);
+  const clothes: Clothes = { outfit, pieces, garments: pieces.filter(isGarment), extras: {} };
+  for (const piece of pieces) {
+    if (piece.part === "extra") clothes.extras[piece.type as Extra] = piece;
+    else clothes[piece.part] = piece;
+  }
+  clothes.upper = clothes.top ?? clothes.onePiece;
+  clothes.lower = clothes.bottom ?? clothes.onePiece;
+  clothes.hero = pieces.find(({ id }) => id === outfit.heroId);
+  return clothes;
+}
+
+/** Surely not worn, so that it may be suggested or called missing. */
+export const lacks = ({ outfit, pieces }: Clothes, what: MainPart | Extra): boolean =>
+  !outfit.maybeWorn.includes(what) && !pieces.some(({ part, type }) => part === what || type === what);
+
+export const othersThan = (pieces: Worn[], piece: Worn): Worn[] => pieces.filter(({ id }) => id !== piece.id);
+
+export const isTraditional = ({ onePiece, outfit }: Clothes): boolean =>
+  onePiece?.type === "traditional" || outfit.dressCode === "cultural-formal" || outfit.style === "traditional";
+
+/** It may be religious or cultural dress, or a medical need, so it is never faulted. */
+export const isOffLimits = (piece: Worn, clothes: Clothes): boolean =>
+  ["headwrap", "scarf", "glasses"].includes(piece.type!) ||
+  (isTraditional(clothes) && (isGarment(piece) || piece.part === "extra" || piece.type === "barefoot"));
+
+/** Nothing is taken off or rolled up for someone who may be covering up on purpose. */
+export const keepsCovered = (clothes: Clothes): boolean => isTraditional(clothes) || !lacks(clothes, "headwrap");
+
+/** The one or two garments that an onlooker would name first. */
+export function mainPieces({ hero, outer, top, onePiece, bottom, pieces }: Clothes): Worn[] {
+  const main = [hero && isGarment(hero) ? hero : undefined, onePiece, outer ?? top, bottom, top];
+  const named = [...new Set(main)].filter((piece) => piece !== undefined);
+  return (named.length > 0 ? named : pieces).slice(0, 2);
+}

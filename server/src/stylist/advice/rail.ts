@@ -1,0 +1,150 @@
+// What to offer in place of a piece: what well-marked outfits of this style wear, in a color that goes with the rest.
+import { PART_FIELDS, type Color, type Details, type MainPart, type PieceType } from "@outfit-rating/contract";
+import { areKin, isAccent, isDark, sameColor } from "../wardrobe/colors";
+import { colorsFor, railFor } from "../wardrobe/model";
+import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
+import type { Worn } from "./clothes";
+import { FAIR, isFor, type Look } from "./look";
+
+type Form = Omit<Details, "part" | "type">;
+
+const LAYER: Form = { sleeves: "fullsleeve", cut: "regular", length: "hip", worn: "open" };
+const SLEEVED: Form = { sleeves: "fullsleeve", cut: "regular" };
+const LEGS: Form = { shape: "straight", length: "toshoe" };
+
+/** The types that may be suggested, each in its plainest form. Garments cover the arms or the legs. */
+const FORMS: Partial<Record<PieceType, Form>> = {
+  blazer: LAYER,
+  overcoat: { ...LAYER, length: "knee" },
+  trench: { ...LAYER, length: "knee" },
+  biker: { ...LAYER, fabric: "leather" },
+  bomber: LAYER,
+  trucker: { ...LAYER, fabric: "denim" },
+  overshirt: LAYER,
+  cardigan: { ...LAYER, fabric: "knit" },
+  shirt: { ...SLEEVED, neck: "collaropen", hem: "tucked" },
+  blouse: { ...SLEEVED, hem: "tucked" },
+  sweater: { ...SLEEVED, fabric: "knit", neck: "crew" },
+  turtleneck: { ...SLEEVED, fabric: "knit", neck: "highneck", cut: "fitted" },
+  tee: { sleeves: "shortsleeve", cut: "regular", neck: "crew" },
+  polo: { sleeves: "shortsleeve", cut: "regular", neck: "collaropen" },
+  dress: { sleeves: "fullsleeve", neck: "crew", length: "midi" },
+  gown: { length: "maxi" },
+  jumpsuit: { sleeves: "fullsleeve", length: "maxi" },
+  jeans: { ...LEGS, fabric: "denim" },
+  trousers: LEGS,
+  chinos: LEGS,
+  joggers: {},
+  skirt: { length: "midi" },
+  sneakers: {},
+  loafers: {},
+  laceups: {},
+  flats: {},
+  ankleboots: {},
+  pumps: {},
+  heelsandals: {},
+  tote: {},
+  shoulder: {},
+  crossbody: {},
+  clutch: {},
+  backpack: {},
+  briefcase: {},
+};
+
+const wearsDressOrHeels = ({ pieces }: Look): boolean =>
+  pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || piece.type === "blouse");
+
+/** Gendered pieces are offered only for their like, and nothing covers less than what it replaces. */
+function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
+  switch (type) {
+    case "skirt":
+      return isA(old, "skirt");
+    case "dress":
+    case "gown":
+      return isA(old, "dress");
+    case "jumpsuit":
+      return old?.type === "jumpsuit" || isA(old, "dress");
+    case "pumps":
+      return !!old && isHeeled(old);
+    case "heelsandals":
+      return isA(old, "heels") && !isFor(look, "work");
+    case "blouse":
+    case "flats":
+    case "clutch":
+    case "shoulder":
+      return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch");
+    case "laceups":
+    case "briefcase":
+      return !isA(look.lower, "dress", "skirt");
+    case "tee":
+    case "polo":
+      return has(old, "sleeves", "nosleeve", "shortsleeve");
+    case "overcoat":
+    case "trench":
+      return isA(old, "coat") || old?.type === "puffer";
+    default:
+      return true;
+  }
+}
+
+/** Worth of a color that another piece has, of one kept from the old piece, and of one that darkens an evening look. */
+const ECHO = 0.8;
+const KEPT = 0.7;
+const AFTER_DARK = 0.7;
+const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05 };
+const RAREST_COLOR = 0.04;
+
+/** Best first. A strong color comes only as an echo, or into an outfit that has none. */
+export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
+  const rest = look.pieces.filter((piece) => piece.id !== old?.id);
+  const isQuiet = rest.every((piece) => piece.part === "extra" || (piece.color && !isAccent(piece) && !piece.pattern));
+  const shares = { ...ON_ANY_RAIL, ...(item.type && colorsFor(look.occasion, item.type)) };
+  // Shoes and bags answer each other. A garment in its neighbor's color would only merge with it.
+  const partners = rest.filter((piece) => !isGarment(item) && (piece.part !== "bottom" || isDark(piece)));
+  const worthOf = (piece: Details): number =>
+    Math.log(shares[piece.color!]!) +
+    (partners.some((other) => sameColor(piece, other)) ? ECHO : 0) +
+    (partners.some((other) => !isGarment(other) && areKin(piece, other)) ? ECHO : 0) +
+    (old && isGarment(old) && look.scores.color >= FAIR && sameColor(piece, old) ? KEPT : 0) +
+    (isFor(look, "party", "formal") && isDark(piece) && item.part !== "top" ? AFTER_DARK : 0);
+  return (Object.keys(shares) as Color[])
+    .map((color): Details => ({ ...item, color }))
+    .filter((piece) => shares[piece.color!]! >= RAREST_COLOR && !has(piece, "color", "gold", "silver"))
+    .filter(
+      (piece) => !isAccent(piece) || (isQuiet && isGarment(piece)) || rest.some((other) => sameColor(piece, other)),
+    )
+    .map((piece) => ({ color: piece.color!, worth: worthOf(piece) }))
+    .sort((x, y) => y.worth - x.worth)
+    .map(({ color }) => color);
+}
+
+function formOf(part: MainPart, type: PieceType, old: Worn | undefined, look: Look): Details {
+  const isDraped = ["dress", "skirt", "blouse"].includes(type);
+  const staysLong = old?.length === "maxi" && isDraped;
+  return {
+    part,
+    type,
+    ...FORMS[type],
+    ...(isDraped && isFor(look, "party", "formal") && { fabric: "satin" }),
+    ...((staysLong || (isDraped && part !== "top" && look.plan === "black-tie")) && { length: "maxi" }),
+  };
+}
+
+/** `share` is how much of that part's rail the type takes. */
+export type Offer = { item: Details; share: number };
+
+const MOST_OFFERS = 5;
+
+/** The commonest first, without a color yet. */
+export function offersFor(look: Look, part: MainPart, old?: Worn): Offer[] {
+  const rail = railFor(look.occasion, look.outfit.style);
+  const types: readonly PieceType[] = PART_FIELDS[part].type;
+  // One dress or skirt differs from the next far more than two pairs of loafers do.
+  const isAChange = (type: PieceType): boolean =>
+    type !== old?.type || !!old.pattern || ["dress", "skirt", "jumpsuit"].includes(type);
+  return types
+    .filter((type) => FORMS[type] && rail[type] && isAChange(type) && mayOffer(type, old, look))
+    .map((type) => ({ item: formOf(part, type, old, look), share: rail[type]! }))
+    .sort((x, y) => y.share - x.share)
+    .slice(0, MOST_OFFERS);
+}

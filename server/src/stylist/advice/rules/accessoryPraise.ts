@@ -1,0 +1,119 @@
+// Shoes, bags and extras that work, in the order that a stylist would notice them.
+import { areKin, isAccent, isDark, isDenim, isNeutral, sameColor } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, isHeeled, SMART } from "../../wardrobe/traits";
+import type { Look } from "../look";
+import type { Rule } from "./rule";
+
+export const ACCESSORY_PRAISE = {
+  accent: {
+    category: "accessories",
+    find: (a, { garments }) =>
+      !isGarment(a) &&
+      (isAccent(a) || !!a.pattern) &&
+      garments.length > 0 &&
+      garments.every((piece) => isNeutral(piece) && !piece.pattern) && { b: garments.slice(0, 2) },
+    gist: "{a.short} [wakes] up the neutrals",
+    words: ["{a} [is] the accent that wakes up {b}."],
+  },
+  bootsToughen: {
+    category: "accessories",
+    find: (a, { lower }) =>
+      has(a, "type", "workboots", "ankleboots", "tallboots") && isA(lower, "dress", "skirt") && { b: lower },
+    gist: "{a.short} ground {b.short}",
+    words: ["{a} add weight under {b} and keep it from looking too sweet."],
+  },
+  sneakersRelax: {
+    category: "accessories",
+    find(a, { garments }) {
+      const b = garments.find(
+        (piece) => has(piece, "type", "blazer", "trousers", "overcoat", "trench") || isA(piece, "dress", "skirt"),
+      );
+      return isA(a, "sneakers") && b && { b };
+    },
+    gist: "{a.short} relax {b.short}",
+    words: ["{a} take the formality out of {b}, which keeps the outfit current."],
+  },
+  shoesLiftDenim: {
+    category: "accessories",
+    find: (a, { bottom }) =>
+      a.part === "shoes" && (isHeeled(a) || dressiness(a) >= SMART) && bottom && isDenim(bottom) && { b: bottom },
+    gist: "{a.short} dress up the denim",
+    words: ["{a} dress up {b} and make denim look like a choice."],
+  },
+  statementNecklace: {
+    category: "accessories",
+    find: (a, { upper }) => a.type === "bignecklace" && upper?.plain && { b: upper },
+    gist: "the necklace lifts {b.short}",
+    words: ["{a} gives {b} a focal point at the neckline."],
+  },
+  tie: {
+    category: "accessories",
+    find: (a, { top }) => has(a, "type", "tie", "bowtie") && top && { b: top },
+    gist: "{a.short} finishes the collar",
+    words: ["{a} finishes the collar of {b} and makes the outfit look complete."],
+  },
+  beltMatchesShoes: {
+    category: "accessories",
+    find: (a, { shoes }) => a.type === "belt" && shoes && areKin(a, shoes) && { b: shoes },
+    gist: "the belt answers {b.short}",
+    words: ["{a} answers {b}, a small match that makes the outfit look planned."],
+  },
+  bagMatchesShoes: {
+    category: "accessories",
+    find: (a, { shoes }) => a.part === "bag" && shoes && sameColor(a, shoes) && { b: shoes },
+    gist: "{a.short} and {b.short} match",
+    words: ["{a} matches {b}, which ties the accessories together."],
+  },
+  headwrap: {
+    category: "accessories",
+    find(a, { garments }) {
+      const b = garments.find((piece) => areKin(a, piece));
+      return has(a, "type", "headwrap", "scarf") && b && { b };
+    },
+    gist: "{a.short} picks up {b.short}",
+    words: ["{a} picks up the color of {b}, so the outfit reads as one piece of work."],
+  },
+  hat: {
+    category: "accessories",
+    find: (a, { outer, upper }) => isA(a, "hat") && (outer ?? upper) && { b: outer ?? upper },
+    gist: "{a.short} gives it character",
+    words: ["{a} tops off {b} and gives the outfit some character."],
+  },
+  scarf: {
+    category: "accessories",
+    find: (a, { outer, upper }) => a.type === "scarf" && (outer ?? upper) && { b: outer ?? upper },
+    gist: "the scarf adds a soft layer",
+    words: ["{a} adds a soft layer of texture to {b}."],
+  },
+  necklaceInNeckline: {
+    category: "accessories",
+    find: (a, { upper }) =>
+      a.type === "necklace" && has(upper, "neck", "vneck", "scoop", "collaropen", "bareshoulder") && { b: upper },
+    gist: "the necklace fills the neckline",
+    words: ["{a} fills the open neckline of {b} without crowding it."],
+  },
+  tightsIntoShoes: {
+    category: "accessories",
+    find: (a, { shoes, lower }) => a.type === "tights" && shoes && isDark(shoes) && lower && { b: shoes, c: lower },
+    gist: "the tights carry the line into {b.short}",
+    words: ["{a} carry the line from {c.short} down into {b}."],
+  },
+  echo: {
+    category: "accessories",
+    find(a, { garments }) {
+      const b = garments.find((piece) => sameColor(a, piece));
+      return (a.part === "shoes" || a.part === "bag") && b && { b };
+    },
+    gist: "{a.short} [picks] up {b.short}",
+    words: [
+      "{a} [picks] up the {b.color} of {b.short}, so [it] [looks] chosen for this outfit.",
+      "{a} [repeats] the {b.color} of {b.short} and [ties] the outfit together.",
+    ],
+  },
+  beltFinishes: {
+    category: "accessories",
+    find: (a, { top, bottom }) => a.type === "belt" && top && bottom && { b: top, c: bottom },
+    gist: "the belt finishes the waist",
+    words: ["{a} draws a clean line between {b} and {c}."],
+  },
+} satisfies Record<string, Rule<Look>>;

@@ -1,0 +1,149 @@
+// Shape and styling that work, in the order that a stylist would notice them.
+import { has, isA, isRoomy, isSlim } from "../../wardrobe/traits";
+import { lacks } from "../clothes";
+import { GOOD, type Look } from "../look";
+import type { Rule } from "./rule";
+
+export const FIT_PRAISE = {
+  suit: {
+    category: "fit",
+    find: (a, { extras, bottom }) => a.part === "outer" && !!extras.suit && bottom && { b: bottom },
+    gist: "the matching suit makes one sharp line",
+    words: ["{a} and matching {b.noun} make one tailored line from shoulder to hem."],
+  },
+  draped: {
+    category: "fit",
+    find: (a) => a.worn === "draped",
+    gist: "draping {a.short} looks effortless",
+    words: ["Wearing {a} over the shoulders adds a layer without hiding what is under it."],
+  },
+  slimOverWide: {
+    category: "fit",
+    find: (a, { top }) =>
+      a.part === "bottom" &&
+      has(a, "shape", "wide", "flare", "full") &&
+      (isSlim(top) || has(top, "hem", "tucked", "cropped")) && {
+        b: top,
+        how: isSlim(top) ? "close-fitting" : top!.hem,
+      },
+    gist: "{a.short} [has] volume in the right place",
+    words: ["The volume of {a} is balanced by the {how} {b.noun}, which keeps the waistline clear."],
+  },
+  roomyOverSlim: {
+    category: "fit",
+    find: (a, { bottom, outer }) =>
+      a === (outer ?? a) && a.cut === "loose" && (isSlim(bottom) || has(bottom, "length", "mini")) && { b: bottom },
+    gist: "a roomy {a.noun} over {b.short} is well balanced",
+    words: ["{a} [is] roomy and {b} [b:is] not, so the volume looks chosen and the outfit keeps its shape."],
+  },
+  belted: {
+    category: "fit",
+    find: (a, { extras }) => a.part === "onePiece" && extras.belt && { b: extras.belt },
+    gist: "the belt gives {a.short} its shape",
+    words: ["{b} marks the waist of {a} and gives [them] shape."],
+  },
+  longLayer: {
+    category: "fit",
+    find: (a, { lower }) =>
+      a.part === "outer" && has(a, "length", "knee", "long") && a.worn === "open" && lower && { b: lower },
+    gist: "{a.short} draws one long line",
+    words: ["Worn open, {a} draws two long lines that frame {b} and pull the layers together."],
+  },
+  croppedLayer: {
+    category: "fit",
+    find: (a, { lower }) => a.part === "outer" && a.length === "cropped" && lower && { b: lower },
+    gist: "the short {a.noun} sets good proportions",
+    words: ["{a} stops at the waist, which leaves {b} a long, unbroken line."],
+  },
+  blazerStructure: {
+    category: "fit",
+    find: (a, { upper }) => a.type === "blazer" && upper && { b: upper },
+    gist: "{a.short} gives it structure",
+    words: ["{a} puts a sharp shoulder over {b}, and that structure pulls the outfit together."],
+  },
+  swing: {
+    category: "fit",
+    find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "aline", "pleated", "full", "flared"),
+    gist: "{a.short} has shape and movement",
+    words: ["{a} swings out toward the hem, which gives the outfit shape and movement."],
+  },
+  column: {
+    category: "fit",
+    find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "pencil", "narrow"),
+    gist: "{a.short} holds a sleek line",
+    words: ["{a} is cut close and holds one sleek line to the hem."],
+  },
+  tucked: {
+    category: "fit",
+    find: (a, { bottom }) => a.hem === "tucked" && bottom && { b: bottom },
+    gist: "the tuck keeps it sharp",
+    words: [
+      "Tucking {a} into {b} marks the waist and keeps the proportions tidy.",
+      "{a} is tucked in, so {b} [b:starts] at a clear waistline and the outfit looks finished.",
+    ],
+  },
+  rolledSleeves: {
+    category: "fit",
+    find: (a) => a.sleeves === "pushed" && has(a, "type", "shirt", "blazer", "overshirt", "trucker"),
+    gist: "the shortened sleeves keep {a.short} relaxed",
+    words: ["The sleeves of {a} stop short of the wrist, which keeps it from looking stiff."],
+  },
+  cropped: {
+    category: "fit",
+    find: (a, { bottom }) => a.hem === "cropped" && bottom && { b: bottom },
+    gist: "the cropped {a.noun} sets a high waistline",
+    words: ["{a} is cropped, which sets a high waistline and gives {b} [b:its] full length."],
+  },
+  relaxedOnPurpose: {
+    category: "fit",
+    find: (a, { bottom, scores }) => a.cut === "loose" && isRoomy(bottom) && scores.fit >= GOOD && { b: bottom },
+    gist: "the relaxed cut looks deliberate",
+    words: ["{a} and {b} are both cut roomy, and they hang well enough to look deliberate."],
+  },
+  ankleHem: {
+    category: "fit",
+    find: (a, { shoes }) =>
+      has(a, "length", "ankle", "cuffed") &&
+      shoes?.type !== "barefoot" &&
+      shoes && { b: shoes, how: a.length === "cuffed" ? "are cuffed" : "end" },
+    gist: "the hem shows off {b.short}",
+    words: ["{a} {how} at the ankle, with no bunching, which shows off {b}."],
+  },
+  longSweep: {
+    category: "fit",
+    find: (a) => isA(a, "dress", "skirt") && has(a, "length", "maxi", "midi"),
+    gist: "{a.short} falls in one long line",
+    words: ["{a} falls in one long, fluid line."],
+  },
+  bareNeckline: {
+    category: "fit",
+    find: (a, look) => a.neck === "bareshoulder" && lacks(look, "outer"),
+    gist: "the neckline of {a.short} is the feature",
+    words: ["The open-shoulder neckline of {a} is a feature in itself."],
+  },
+  openLayer: {
+    category: "fit",
+    find: (a, { upper }) => a.worn === "open" && upper && { b: upper },
+    gist: "{a.short} over {b.short} is easy layering",
+    words: ["Leaving {a} open frames {b} and adds depth without bulk."],
+  },
+  closeCut: {
+    category: "fit",
+    find: (a, { top }) =>
+      a.part === "bottom" &&
+      has(a, "shape", "skinny", "straight") &&
+      a.length !== "pooling" &&
+      top && { b: top, how: a.shape === "skinny" ? "slim" : "straight" },
+    gist: "{a.short} keep a clean line",
+    words: ["{a} keep a clean, {how} line under {b}."],
+  },
+  shortAndCovered: {
+    category: "fit",
+    find(a, { outer, upper }) {
+      const b = outer ?? upper;
+      return a.length === "mini" && b?.sleeves === "fullsleeve" && { b };
+    },
+    gist: "long sleeves balance the short hem",
+    words: ["The long sleeves balance the short hem of {a}."],
+  },
+} satisfies Record<string, Rule<Look>>;

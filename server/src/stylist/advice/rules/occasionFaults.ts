@@ -1,0 +1,338 @@
+// Why a piece is wrong for the occasion. Of those that fit a piece, the first is the one that is said.
+import type { Occasion, PieceType } from "@outfit-rating/contract";
+import { isBright } from "../../wardrobe/colors";
+import {
+  baresShoulders,
+  CASUAL,
+  dressiness,
+  has,
+  isA,
+  isGarment,
+  isHeeled,
+  isLoud,
+  isShiny,
+  NEAT,
+  SPORTY,
+} from "../../wardrobe/traits";
+import { lacks, othersThan, type Worn } from "../clothes";
+import { isFor, type Look } from "../look";
+import type { FaultRule } from "./rule";
+
+const DRESSED_UP: Occasion[] = ["work", "date", "party", "formal"];
+
+const SHINES: Partial<Record<string, string>> = { sequin: "Sequins are", satin: "Satin is", velvet: "Velvet is" };
+const OUTDOOR_LAYERS: PieceType[] = ["parka", "puffer", "utility", "overshirt"];
+
+/** A dressier garment that shows this piece up. */
+const smarterThan = (a: Worn, { garments }: Look): Worn | undefined =>
+  othersThan(garments, a)
+    .filter((piece) => piece.type && dressiness(piece) > Math.max(dressiness(a), NEAT))
+    .at(0);
+
+export const OCCASION_FAULTS = {
+  noShoes: {
+    category: "accessories",
+    evident: true,
+    remedies: ["swap"],
+    find: (a) => a.type === "barefoot",
+    gist: "it still needs shoes",
+    words: ["With {a.bare}, the outfit isn't finished yet."],
+  },
+  hatIndoors: {
+    category: "accessories",
+    evident: true,
+    remedies: ["remove"],
+    find: (a, look) => isA(a, "hat") && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] for outdoors",
+    words: [
+      "{a} [is] the first thing people will see, and [it] [reads] as off duty at {event}.",
+      "{a} [belongs] outdoors. At {event} [it] [looks] like you aren't staying.",
+    ],
+  },
+  sportswear: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) => dressiness(a) === SPORTY && a.type !== "slides" && isFor(look, ...DRESSED_UP),
+    gist: "{a.short} [is] gym wear",
+    words: [
+      "{a} [is] gym wear, so at {event} [it] [looks] like you had no time to change.",
+      "{a} [says] workout or couch, not {event}.",
+    ],
+  },
+  beachShoes: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) =>
+      isA(a, "sandals") && isFor(look, ...(a.type === "slides" ? DRESSED_UP : ["work" as const, "formal" as const])),
+    gist: "{a.short} [is] too beachy",
+    words: ["{a} [is] vacation footwear, too open and too casual for {event}."],
+  },
+  heelsOnTheMove: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) => isHeeled(a) && isFor(look, "travel"),
+    gist: "{a.short} won't last the walking",
+    words: [
+      "{a} will hurt long before the gate: a travel day is mostly walking and standing in line.",
+      "{a} [is] not made for terminals, stairs and hauling luggage.",
+    ],
+  },
+  shorts: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) => isA(a, "shorts") && isFor(look, "work", "formal"),
+    gist: "shorts don't pass at {event}",
+    words: ["{a} are a day-off piece, and nothing worn above them makes shorts pass at {event}."],
+  },
+  gownByDay: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) => a.type === "gown" && isFor(look, "everyday", "work", "travel", "date"),
+    gist: "a gown is far too grand",
+    words: ["{a} is made for a ballroom, and is far grander than {event} calls for."],
+  },
+  midriff: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap"],
+    find: (a, look) => has(a, "hem", "cropped") && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] cropped",
+    words: ["{a} [is] cropped above the waistband, which is too casual for {event}."],
+  },
+  shortHem: {
+    category: "occasion",
+    evident: true,
+    remedies: ["lengthen", "swap"],
+    find: (a, look) => has(a, "length", "mini") && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] too short for {event}",
+    words: ["{a} [stops] well above the knee, which reads as a night out rather than {event}."],
+  },
+  bareShoulders: {
+    category: "occasion",
+    evident: true,
+    remedies: ["cover", "swap"],
+    find: (a, look) => baresShoulders(a) && lacks(look, "outer") && isFor(look, "work"),
+    gist: "{a.short} [needs] a layer over [them]",
+    words: ["With nothing over [them], {a} [is] barer at the shoulders than most offices expect."],
+  },
+  graphic: {
+    category: "occasion",
+    evident: true,
+    remedies: ["swap", "plain"],
+    find: (a, look) => isGarment(a) && has(a, "pattern", "graphic", "camo") && isFor(look, "work", "formal"),
+    gist: "the print on {a.short} is too casual",
+    words: ["The print on {a} is what people will read first, and it is too casual for {event}."],
+  },
+  shineByDay: {
+    category: "occasion",
+    remedies: ["swap", "plain"],
+    find: (a, look) => isShiny(a) && isFor(look, "work", "everyday", "travel") && { shine: SHINES[a.fabric!] },
+    gist: "{a.short} [is] evening wear",
+    words: ["{shine} for after dark, so {a} [looks] overdressed for {event}."],
+  },
+  seeThrough: {
+    category: "occasion",
+    remedies: ["swap", "plain"],
+    find: (a, look) => isGarment(a) && has(a, "fabric", "sheer", "lace") && isFor(look, "work", "travel"),
+    gist: "{a.short} [is] too delicate",
+    words: ["{a} [is] a delicate evening fabric, out of place for {event}."],
+  },
+  fur: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => (a.type === "furcoat" || a.fabric === "fur") && isFor(look, "work", "everyday", "travel"),
+    gist: "{a.short} [is] too showy",
+    words: ["{a} [is] big and showy, more of an entrance than {event} needs."],
+  },
+  sneakers: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => isA(a, "sneakers") && isFor(look, ...DRESSED_UP) && { b: smarterThan(a, look) },
+    gist: "{a.short} are too casual",
+    words: [
+      "{a} pull {b.short} down to weekend level.",
+      "{a} keep this at errand level, a step too casual for {event}.",
+    ],
+  },
+  denim: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) =>
+      (has(a, "type", "jeans", "trucker") || a.fabric === "denim") && isFor(look, "work", "party", "formal"),
+    gist: "denim is too casual here",
+    words: ["Denim is weekend cloth, so {a} [keeps] this too casual for {event}."],
+  },
+  loudPrint: {
+    category: "occasion",
+    remedies: ["plain", "swap"],
+    find: (a, look) => a.part !== "extra" && isLoud(a) && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] too loud for {event}",
+    words: ["{a} [is] louder than {event} expects: the pattern gets noticed before you do."],
+  },
+  toughLeather: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => isGarment(a) && (a.type === "biker" || a.fabric === "leather") && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] too tough for {event}",
+    words: ["{a} [has] a night-out edge, where {event} wants cleaner tailoring."],
+  },
+  outdoorLayer: {
+    category: "occasion",
+    remedies: ["swap", "remove"],
+    find: (a, look) => has(a, "type", ...OUTDOOR_LAYERS) && isFor(look, ...DRESSED_UP),
+    gist: "{a.short} [is] too outdoorsy",
+    words: ["{a} [is] practical outdoor gear, and [it] [sets] the tone for everything under [them]."],
+  },
+  collarless: {
+    category: "occasion",
+    remedies: ["swap", "cover"],
+    find: (a, look) => has(a, "type", "tee", "tank", "sweatshirt") && isFor(look, "work", "formal"),
+    gist: "{a.short} [is] too casual",
+    words: ["{a} [has] no collar and no structure, so [it] [reads] as a day off at {event}."],
+  },
+  heavyBoots: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => (a.type === "workboots" ? isFor(look, ...DRESSED_UP) : isA(a, "boots") && isFor(look, "formal")),
+    gist: "{a.short} are too heavy",
+    words: ["{a} are street shoes, heavier than {event} calls for."],
+  },
+  partyShoes: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => has(a, "type", "heelsandals", "wedges") && isFor(look, "work"),
+    gist: "{a.short} are going-out shoes",
+    words: ["{a} are going-out shoes. A plain closed pair looks more like business."],
+  },
+  heelsByDay: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => isHeeled(a) && isFor(look, "everyday"),
+    gist: "{a.short} are a lot for errands",
+    words: ["{a} tip this into evening, and are a lot to walk in all day."],
+  },
+  awkwardShoes: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => (isA(a, "sandals") || a.type === "tallboots") && isFor(look, "travel"),
+    gist: "{a.short} aren't travel shoes",
+    words: ["{a} are awkward on a travel day, which wants a light, closed shoe with some cushion."],
+  },
+  hemOnTheMove: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) =>
+      isFor(look, "travel") && (has(a, "length", "mini") || has(a, "shape", "pencil", "narrow") || a.type === "corset"),
+    gist: "{a.short} won't be easy to sit in",
+    words: ["{a} [is] hard to relax in through hours of sitting, bending and lifting bags."],
+  },
+  sweepingHem: {
+    category: "occasion",
+    remedies: ["shorten", "swap"],
+    find: (a, look) => has(a, "length", "maxi") && isFor(look, "travel", "work", "everyday"),
+    gist: "{a.short} [is] too long to be practical",
+    words: ["The long hem of {a} will catch on stairs and wheels, which is a nuisance for {event}."],
+  },
+  dayBag: {
+    category: "accessories",
+    remedies: ["swap", "remove"],
+    find: (a, look) =>
+      has(a, "type", "tote", "backpack", "briefcase")
+        ? isFor(look, "date", "party", "formal")
+        : a.type === "handbag" && isFor(look, "party", "formal"),
+    gist: "{a.short} is a daytime bag",
+    words: ["{a} is a daytime bag, and makes it look as though you came straight from somewhere else."],
+  },
+  clutchOnTheMove: {
+    category: "accessories",
+    remedies: ["swap"],
+    find: (a, look) => a.type === "clutch" && isFor(look, "travel"),
+    gist: "a clutch takes a hand you will need",
+    words: ["{a} takes up a hand that you will need for luggage."],
+  },
+  casualHat: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, look) => isA(a, "hat") && isFor(look, "date", "party"),
+    gist: "{a.short} [keeps] it in daytime",
+    words: ["{a} [is] a daytime piece, and [makes] the rest look less dressed up than it is."],
+  },
+  brimOnTheMove: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, look) => a.type === "brimhat" && isFor(look, "travel", "everyday"),
+    gist: "{a.short} will get in the way",
+    words: ["{a} is one more thing to hold every time you sit down."],
+  },
+  stiffTie: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, look) => has(a, "type", "tie", "bowtie") && isFor(look, "everyday", "date", "travel", "party"),
+    gist: "{a.short} makes it stiff",
+    words: ["{a} makes this look like business, which is stiffer than {event} needs."],
+  },
+  socksShow: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, { shoes }) => a.type === "socks" && isA(shoes, "heels", "sandals", "shoes") && { b: shoes },
+    gist: "the socks distract",
+    words: ["{a} show above {b} and cut the line at the ankle."],
+  },
+  outdoorExtras: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, look) => has(a, "type", "gloves", "sunglasses") && isFor(look, ...DRESSED_UP),
+    gist: "{a.short} are for outside",
+    words: ["{a} are for the way there. Kept on at {event}, they look standoffish."],
+  },
+  bigJewelry: {
+    category: "accessories",
+    remedies: ["remove"],
+    find: (a, look) => a.type === "bignecklace" && isFor(look, "work", "travel", "everyday"),
+    gist: "{a.short} is a lot for daytime",
+    words: ["{a} is party jewelry, and more than {event} needs."],
+  },
+  cozyKnit: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => (isA(a, "sweater") || a.type === "cardigan") && isFor(look, "party", "formal"),
+    gist: "{a.short} [is] too cozy",
+    words: ["{a} [is] cozy daywear, with none of the sharpness or shine that {event} asks for."],
+  },
+  coatOverIt: {
+    category: "occasion",
+    remedies: ["remove", "swap"],
+    find: (a, look) => isA(a, "coat") && isFor(look, "party", "formal"),
+    gist: "{a.short} hides the outfit",
+    words: ["{a} is for getting there. Kept on, it is most of what people see."],
+  },
+  dayLength: {
+    category: "occasion",
+    remedies: ["lengthen", "swap"],
+    find: (a, look) => isA(a, "dress", "skirt") && has(a, "length", "knee") && isFor(look, "formal"),
+    gist: "{a.short} [is] a daytime length",
+    words: ["{a} [ends] at the knee, a daytime length beside the long hems at {event}."],
+  },
+  brightAtWork: {
+    category: "occasion",
+    remedies: ["recolor", "swap"],
+    find: (a, look) => isGarment(a) && (isBright(a) || has(a, "color", "gold", "silver")) && isFor(look, "work"),
+    gist: "that much {a.color} is loud for {event}",
+    words: ["{a} [is] a lot of strong color for {event}."],
+  },
+  tooCasual: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => a.part !== "extra" && dressiness(a) <= CASUAL && isFor(look, ...DRESSED_UP),
+    gist: "{a.short} [is] too casual",
+    words: [
+      "{a} [is] what you would wear on any day off, so [it] [doesn't] look chosen for {event}.",
+      "{a} [keeps] this in daytime, a step too casual for {event}.",
+    ],
+  },
+} satisfies Record<string, FaultRule<Look>>;

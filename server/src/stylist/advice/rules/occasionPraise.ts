@@ -1,0 +1,134 @@
+// Why a piece is right for the occasion.
+import { isDark } from "../../wardrobe/colors";
+import { CASUAL, dressiness, has, isA, isGarment, isHeeled, isShiny, SMART, SPORTY } from "../../wardrobe/traits";
+import { isTraditional, othersThan } from "../clothes";
+import { FAIR, isFor, type Look } from "../look";
+import type { Rule } from "./rule";
+
+export const OCCASION_PRAISE = {
+  ceremonial: {
+    category: "occasion",
+    find: (a, look) =>
+      a === look.upper &&
+      (isTraditional(look) || a.type === "gown") &&
+      isFor(look, "formal", "party") &&
+      look.scores.occasion >= FAIR,
+    gist: "{a.short} has all the ceremony it needs",
+    words: ["{a} has the ceremony that {event} calls for."],
+  },
+  tailored: {
+    category: "occasion",
+    find(a, look) {
+      const b = othersThan(look.garments, a).filter((piece) => dressiness(piece) >= SMART);
+      return (
+        isGarment(a) && dressiness(a) >= SMART && b.length > 0 && isFor(look, "work", "formal") && { b: b.slice(0, 2) }
+      );
+    },
+    gist: "{a.short} with {b.short} is properly dressed",
+    words: ["{a} with {b} is the tailoring that people expect at {event}."],
+  },
+  smartWithCasual: {
+    category: "occasion",
+    find(a, look) {
+      const b = look.garments.find((piece) => dressiness(piece) === CASUAL);
+      return isGarment(a) && dressiness(a) === SMART && isFor(look, "date", "everyday", "work") && b && { b };
+    },
+    gist: "{a.short} [smartens] up {b.short}",
+    words: ["{a} [smartens] up {b}: for {event}, that shows effort without looking formal."],
+  },
+  festiveFabric: {
+    category: "occasion",
+    find: (a, look) =>
+      isGarment(a) &&
+      (isShiny(a) || has(a, "fabric", "lace", "sheer", "fur") || has(a, "color", "gold", "silver")) &&
+      isFor(look, "party", "date", "formal"),
+    gist: "{a.short} [is] made for the evening",
+    words: ["{a} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
+  },
+  nightEdge: {
+    category: "occasion",
+    find: (a, look) => isGarment(a) && (a.type === "biker" || a.fabric === "leather") && isFor(look, "party", "date"),
+    gist: "{a.short} [has] the edge for a night out",
+    words: ["{a} [has] an after-dark edge that suits {event}."],
+  },
+  dressAndHeels: {
+    category: "occasion",
+    find: (a, look) =>
+      isA(a, "dress", "skirt") &&
+      look.shoes &&
+      isHeeled(look.shoes) &&
+      isFor(look, "party", "date", "formal") && { b: look.shoes },
+    gist: "{a.short} with {b.short} looks dressed up",
+    words: ["{a} with {b} is clearly dressed up, as {event} invites."],
+  },
+  officeHem: {
+    category: "occasion",
+    find: (a, look) => isA(a, "dress", "skirt") && has(a, "length", "knee", "midi") && isFor(look, "work"),
+    gist: "{a.short} is an office length",
+    words: ["{a} reaches the knee, a length that looks at home in a meeting."],
+  },
+  officePiece: {
+    category: "occasion",
+    find: (a, look) => a.part !== "extra" && dressiness(a) === SMART && isFor(look, "work"),
+    gist: "{a.short} [means] business",
+    words: ["{a} [sets] a professional tone for {event}."],
+  },
+  walkable: {
+    category: "occasion",
+    find: (a, look) =>
+      (isA(a, "sneakers") || has(a, "type", "loafers", "flats", "ankleboots", "workboots")) &&
+      isFor(look, "travel", "everyday") && { b: look.lower },
+    gist: "{a.short} will go the distance",
+    words: [
+      "{a} are flat and walkable, so they will last through {event}.",
+      "{b} with {a} will take all the walking that {event} brings.",
+    ],
+  },
+  layerToShed: {
+    category: "occasion",
+    find: (a, look) => a.part === "outer" && isFor(look, "travel") && look.upper && { b: look.upper },
+    gist: "{a.short} comes on and off as needed",
+    words: ["{a} over {b.short} covers both a cold cabin and a warm terminal."],
+  },
+  softToSitIn: {
+    category: "occasion",
+    find: (a, look) =>
+      isGarment(a) && (dressiness(a) === SPORTY || isA(a, "sweater") || a.shape === "wide") && isFor(look, "travel"),
+    gist: "{a.short} [is] easy to sit in",
+    words: ["{a} [is] easy to sit in for hours."],
+  },
+  handsFree: {
+    category: "occasion",
+    find: (a, look) => has(a, "type", "backpack", "crossbody") && isFor(look, "travel", "everyday"),
+    gist: "{a.short} leaves your hands free",
+    words: ["{a} leaves both hands free, which counts on {event}."],
+  },
+  afterDark: {
+    category: "occasion",
+    find: (a, look) =>
+      a === look.upper &&
+      look.garments.every(isDark) &&
+      isFor(look, "party", "date") && { b: look.garments.slice(0, 2) },
+    gist: "{b.color} moves easily into the evening",
+    words: ["The {b.color} of {b.short} moves easily into the evening, which suits {event}."],
+  },
+  oneStepDress: {
+    category: "occasion",
+    find: (a, look) =>
+      a.part === "onePiece" &&
+      a.type !== "overalls" &&
+      isFor(look, "date", "party", "everyday") &&
+      look.scores.occasion >= FAIR,
+    gist: "{a.short} looks dressed with no fuss",
+    words: ["{a} [is] a whole outfit in one piece, and [looks] dressed for {event} with no fuss."],
+  },
+  softForADate: {
+    category: "occasion",
+    find: (a, look) =>
+      has(a, "type", "sweater", "turtleneck", "cardigan", "blouse", "shirt") &&
+      isFor(look, "date") &&
+      look.lower && { b: look.lower },
+    gist: "{a.short} is relaxed but considered",
+    words: ["{a} with {b} is relaxed but considered, a good level for {event}."],
+  },
+} satisfies Record<string, Rule<Look>>;

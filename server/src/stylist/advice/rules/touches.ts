@@ -1,0 +1,159 @@
+// Optional touches for an outfit that is ready, the most telling first.
+import type { Correction } from "@outfit-rating/contract";
+import { isAccent, isNeutral } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, NEAT } from "../../wardrobe/traits";
+import { isTraditional, keepsCovered, lacks, type Worn } from "../clothes";
+import { isFor, type Look } from "../look";
+import type { Cast } from "../words/line";
+
+export type Touch = {
+  find(a: Worn, look: Look): Cast | boolean | undefined;
+  effort: "now" | "swap";
+  /** Where it alters the description. */
+  change?(a: Worn, look: Look): Correction;
+  words: string[];
+};
+
+const addBelt = (_: Worn, { shoes }: Look): Correction => ({
+  details: { part: "extra", type: "belt", ...(shoes?.color && { color: shoes.color }) },
+});
+const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color", "black", "brown", "camel");
+const isUncovered = (look: Look): boolean => lacks(look, "outer") && lacks(look, "scarf");
+const hasBareNeck = (look: Look): boolean =>
+  (["necklace", "bignecklace", "scarf", "tie", "bowtie", "headwrap"] as const).every((extra) => lacks(look, extra));
+
+export const TOUCHES = {
+  press: {
+    effort: "now",
+    find: (a, look) => look.outfit.flaw === "rumpled" && a === (look.outer ?? look.upper),
+    words: ["run a steamer over {a}, since the outfit looks creased."],
+  },
+  tuck: {
+    effort: "now",
+    find: (a, look) =>
+      a.hem === "untucked" &&
+      a.cut !== "fitted" &&
+      has(a, "type", "tee", "shirt", "blouse", "polo", "sweater") &&
+      !keepsCovered(look) &&
+      look.outer?.worn !== "closed" &&
+      look.bottom &&
+      look.bottom.type !== "leggings" && { b: look.bottom },
+    change: (a) => ({ pieceId: a.id, details: { hem: "tucked" } }),
+    words: ["tuck the front of {a} into {b.short} to mark the waist."],
+  },
+  layerForTheCabin: {
+    effort: "swap",
+    find: (a, look) => isFor(look, "travel") && has(a, "sleeves", "nosleeve", "shortsleeve") && lacks(look, "outer"),
+    words: ["pack a cardigan or light jacket to put over {a}, since cabins run cold."],
+  },
+  beltTheDress: {
+    effort: "swap",
+    find: (a, look) =>
+      a.type === "dress" &&
+      a.shape === "straight" &&
+      lacks(look, "belt") &&
+      lacks(look, "outer") &&
+      !keepsCovered(look),
+    change: addBelt,
+    words: ["belt {a} to give its straight cut a waist."],
+  },
+  beltTheTuck: {
+    effort: "swap",
+    find: (a, look) =>
+      has(a, "type", "jeans", "trousers", "chinos") &&
+      look.top?.hem === "tucked" &&
+      look.outer?.worn !== "closed" &&
+      lacks(look, "belt") &&
+      hasLeatherTone(look.shoes) && { b: look.shoes, c: look.top },
+    change: addBelt,
+    words: ["add a {b.color} belt where {c.short} meets {a.short}, to answer {b.short}."],
+  },
+  blazerOn: {
+    effort: "swap",
+    find: (a, look) =>
+      a === look.upper &&
+      isFor(look, "work", "formal") &&
+      lacks(look, "outer") &&
+      !isTraditional(look) &&
+      a.type !== "gown" &&
+      !isA(a, "sweater"),
+    change: () => ({ details: { part: "outer", type: "blazer" } }),
+    words: ["put a blazer over {a} for a sharper shoulder."],
+  },
+  pushSleeves: {
+    effort: "now",
+    find: (a, look) =>
+      a === (look.outer ?? look.top) &&
+      a.sleeves === "fullsleeve" &&
+      has(a, "type", "shirt", "overshirt", "trucker", "blazer") &&
+      isFor(look, "everyday", "date", "party") &&
+      !keepsCovered(look) &&
+      !look.extras.tie,
+    change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
+    words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
+  },
+  fillTheNeckline: {
+    effort: "swap",
+    find: (a, look) =>
+      has(a, "neck", "vneck", "scoop", "bareshoulder") &&
+      hasBareNeck(look) &&
+      isFor(look, "date", "party", "formal", "everyday"),
+    change: () => ({ details: { part: "extra", type: "necklace" } }),
+    words: ["the open neckline of {a} has room for one fine necklace."],
+  },
+  oneColor: {
+    effort: "swap",
+    find: (a, look) =>
+      a === look.upper &&
+      !isFor(look, "formal") &&
+      look.pieces.every((piece) => piece.part === "extra" || (isNeutral(piece) && !piece.pattern)) &&
+      look.garments.every((piece) => has(piece, "color", "black", "charcoal", "gray", "white")) && {
+        b: look.garments.slice(0, 2),
+        thing: look.bag ? "bag" : "scarf or bag",
+      },
+    words: ["a burgundy or tan {thing} would warm up the {b.color} of {b.short}."],
+  },
+  openTheLayer: {
+    effort: "now",
+    find: (a, look) =>
+      a.worn === "closed" && look.top && !isFor(look, "formal") && !keepsCovered(look) && { b: look.top },
+    change: (a) => ({ pieceId: a.id, details: { worn: "open" } }),
+    words: ["undo {a} once you are indoors, so that {b} shows."],
+  },
+  echoTheAccent: {
+    effort: "swap",
+    find: (a, look) =>
+      isGarment(a) &&
+      isAccent(a) &&
+      !isTraditional(look) &&
+      look.garments.length > 1 &&
+      look.pieces.every((piece) => piece === a || piece.color !== a.color),
+    words: ["repeat the {a.color} of {a.short} in one small accessory, so that it looks planned."],
+  },
+  layerForLater: {
+    effort: "swap",
+    find: (a, look) =>
+      has(a, "sleeves", "nosleeve", "shortsleeve") &&
+      isUncovered(look) && {
+        layer:
+          isFor(look, "formal") || isTraditional(look)
+            ? "a fine wrap"
+            : dressiness(a) >= NEAT
+              ? "a short jacket"
+              : "an open overshirt",
+      },
+    words: ["take {layer} to wear over {a} when it cools down."],
+  },
+  cuff: {
+    effort: "now",
+    find: (a, look) =>
+      has(a, "type", "jeans", "chinos") &&
+      a.length === "toshoe" &&
+      has(a, "shape", "straight", "skinny") &&
+      !isFor(look, "formal", "work") &&
+      !keepsCovered(look) &&
+      look.shoes?.type && { b: look.shoes },
+    change: (a) => ({ pieceId: a.id, details: { length: "cuffed" } }),
+    words: ["cuff {a} once to show off {b}."],
+  },
+} satisfies Record<string, Touch>;

@@ -1,0 +1,85 @@
+import type { MainPart, Occasion } from "@outfit-rating/contract";
+import { CASUAL, dressiness, EVENING, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
+import { isOffLimits, type Worn } from "./clothes";
+import { faultsOf, WANTED } from "./faults";
+import { isFor, withChanges, type Look } from "./look";
+import { standIns } from "./remedies";
+import type { Suggestion } from "./suggestions";
+import { listOf } from "./words/grammar";
+import type { Line } from "./words/line";
+import { phrase, say } from "./words/say";
+
+const AT_HOME_BETWEEN: Record<Occasion, [number, number]> = {
+  everyday: [SPORTY, NEAT],
+  travel: [SPORTY, NEAT],
+  date: [CASUAL, SMART],
+  party: [NEAT, EVENING],
+  work: [NEAT, SMART],
+  formal: [SMART, EVENING],
+};
+
+function canStay(piece: Worn, look: Look): boolean {
+  const [least, most] = AT_HOME_BETWEEN[look.occasion];
+  const level = dressiness(piece);
+  const isTooBusy = isFor(look, "formal") && !!piece.pattern;
+  return !!piece.type && level >= least && level <= most && !isTooBusy && faultsOf(piece, look).length === 0;
+}
+
+/** The garments and shoes that have to go. When none is plainly wrong, it is the garments as a set. */
+function leavingOf(look: Look): Worn[] {
+  const clothes = look.pieces.filter(
+    (piece) => (isGarment(piece) || piece.part === "shoes") && !isOffLimits(piece, look),
+  );
+  const wrong = clothes.filter((piece) => !canStay(piece, look));
+  return wrong.some(isGarment) ? wrong : clothes.filter((piece) => isGarment(piece) || wrong.includes(piece));
+}
+
+/** Dresses the wearer again, a part at a time, so that each color goes with the last. */
+function redress(look: Look, leaving: Worn[]): Worn[] {
+  const goes = (part: MainPart): boolean => !look[part] || leaving.includes(look[part]);
+  const keepsItsForm = look.onePiece && (isA(look.onePiece, "dress") || !goes("onePiece"));
+  const parts: MainPart[] = keepsItsForm ? ["onePiece", "shoes"] : ["bottom", "top", "shoes"];
+  if (!keepsItsForm && isFor(look, "work", "formal")) parts.push("outer");
+  const dropped = leaving.filter(({ part }) => !parts.includes(part as MainPart));
+  let dressed = withChanges(
+    look,
+    dropped.map(({ id }) => ({ pieceId: id, details: null })),
+  );
+  return parts.filter(goes).flatMap((part) => {
+    const [fix] = standIns(dressed, part, dressed[part]);
+    dressed = fix?.after ?? dressed;
+    return fix?.item ?? [];
+  });
+}
+
+const ORDER: MainPart[] = ["onePiece", "outer", "top", "bottom", "shoes"];
+
+function describe(look: Look, items: Worn[]): string {
+  const trousers = items.find(({ type }) => type === "trousers");
+  const isSuit = isFor(look, "formal") && trousers && items.some(({ type }) => type === "blazer");
+  const suit = look.plan === "black-tie" ? "a black tuxedo" : "a dark suit";
+  const named = ORDER.flatMap((part) => items.filter((item) => item.part === part)).flatMap((a) => {
+    if (isSuit && a === trousers) return [];
+    return isSuit && a.type === "blazer" ? suit : phrase(look, { words: ["{a.any}"], cast: { a } }).text;
+  });
+  return listOf(named);
+}
+
+export type FreshStart = { gist: Line; weakness: Line; suggestion: Suggestion };
+
+/** For an outfit that no one change would save. */
+export function startOver(look: Look): FreshStart {
+  const a = leavingOf(look);
+  const b = look.pieces.filter((piece) => piece.part !== "extra" && piece.part !== "bag" && !a.includes(piece));
+  const isUnderdressed = a.every((piece) => dressiness(piece) < AT_HOME_BETWEEN[look.occasion][0]);
+  const why = isUnderdressed ? "[is] too casual" : "[is] meant for another kind of day";
+  const outfit = describe(look, redress(look, a)) || `something ${WANTED[look.occasion]}`;
+  const cast = { a: a.length > 0 ? a : "this outfit", b, outfit, wanted: WANTED[look.occasion] };
+  const keep = b.length > 0 ? [{ words: ["{b} can stay."], cast }] : [];
+  const suggestion = say(look, { words: ["Start again with {outfit}."], cast }, ...keep);
+  return {
+    gist: { words: [`{a.short} ${why}`], cast: { a: a.length > 0 ? a.slice(0, 3) : "this" } },
+    weakness: { words: [`No single change will do: {a} ${why}, and {event} calls for something {wanted}.`], cast },
+    suggestion: { ...suggestion, pieceIds: [...a, ...b].map(({ id }) => id), effort: "swap" },
+  };
+}

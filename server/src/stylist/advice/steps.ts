@@ -1,0 +1,91 @@
+// What to change, and in which order.
+import type { Occasion } from "@outfit-rating/contract";
+import { CHANGE_TARGETS, type ChangeTarget } from "../observation";
+import { chanceOfAny } from "../outfit/chances";
+import { logOddsOfChange } from "../wardrobe/model";
+import { isTraditional, type Worn } from "./clothes";
+import { faultsOf, weakestLink, type Fault } from "./faults";
+import type { Look } from "./look";
+import { fixesFor, type Fix } from "./remedies";
+import { breachesOf, RELAXES_TO } from "./rules/plans";
+
+/** A fault and its fixes, of which there is at least one. */
+export type Step = { fault: Fault; fixes: Fix[] };
+
+/** No steps means that the outfit is ready. */
+export type Course = Step[] | "start over";
+
+/** How the evidence adds up to the log-odds that a part should change. Chosen by cross-validation on the training photos. */
+const BLEND = { photo: 0.6, description: 0.4, perPointShort: 0.02, evidentFault: 0.5, part: 0.4, all: 0 };
+const PASS_MARK = 55;
+const LEAST_CHANCE = 0.01;
+/** Below this occasion mark, an outfit that no one change helps is not ready. */
+const HOPELESS = 35;
+const MOST_STEPS = 5;
+
+function logOddsAt(look: Look, occasion: Occasion, target: ChangeTarget): number {
+  const chances = look.seen.change[occasion];
+  const photo = Math.log(
+    ((chances[target] ?? 0) + LEAST_CHANCE) / (Math.max(1 - chanceOfAny(chances), 0) + LEAST_CHANCE),
+  );
+  const description = logOddsOfChange(look.terms, occasion, target);
+  // The photo's opinion is of the outfit as seen, so it moves as far as corrections move the description's.
+  const corrected = photo + description - logOddsOfChange(look.seenTerms, occasion, target);
+  return BLEND.photo * corrected + BLEND.description * description;
+}
+
+const piecesAt = (look: Look, target: ChangeTarget): Worn[] => look.pieces.filter(({ part }) => part === target);
+
+function urgency(look: Look, target: ChangeTarget): number {
+  const relaxed = look.plan && RELAXES_TO[look.plan];
+  const learned = logOddsAt(look, look.occasion, target);
+  const isEvident = piecesAt(look, target).some((piece) => faultsOf(piece, look).some(({ rule }) => rule.evident));
+  return (
+    (relaxed ? (learned + logOddsAt(look, relaxed, target)) / 2 : learned) +
+    BLEND.perPointShort * (PASS_MARK - look.scores.occasion) +
+    (isEvident ? BLEND.evidentFault : 0) +
+    (target === "all" ? BLEND.all : BLEND.part)
+  );
+}
+
+/** What is likelier to need changing than not, the likeliest first. */
+const targetsOf = (look: Look): ChangeTarget[] =>
+  CHANGE_TARGETS.filter((target) => (target === "all" ? !isTraditional(look) : piecesAt(look, target).length > 0))
+    .map((target) => ({ target, odds: urgency(look, target) }))
+    .filter(({ odds }) => odds > 0)
+    .sort((x, y) => y.odds - x.odds)
+    .map(({ target }) => target);
+
+/** The first of these faults that can be put right. */
+export function firstFixable(faults: Fault[], look: Look): Step | undefined {
+  for (const fault of faults) {
+    const fixes = fixesFor(fault, look);
+    if (fixes.length > 0) return { fault, fixes };
+  }
+  return undefined;
+}
+
+function nextStep(look: Look): Step | "start over" | undefined {
+  const targets = targetsOf(look);
+  const breach = targets[0] !== "all" && firstFixable(breachesOf(look.plan, look), look);
+  if (breach) return breach;
+  for (const target of targets) {
+    if (target === "all") return "start over";
+    const pieces = piecesAt(look, target);
+    const faults = pieces.flatMap((piece) => faultsOf(piece, look));
+    faults.sort((x, y) => Number(!x.rule.evident) - Number(!y.rule.evident));
+    const step = firstFixable([...faults, ...pieces.flatMap((piece) => weakestLink(piece, look))], look);
+    if (step) return step;
+  }
+  return look.scores.occasion < HOPELESS && !isTraditional(look) ? "start over" : undefined;
+}
+
+/** Follows its own advice to the end. Each step raises the total, so it cannot loop. */
+export function courseFor(look: Look): Course {
+  const steps: Step[] = [];
+  for (let step = nextStep(look); step; step = nextStep(step.fixes[0]!.after)) {
+    if (step === "start over") return steps.length > 0 ? steps : step;
+    if (steps.push(step) > MOST_STEPS) return "start over";
+  }
+  return steps;
+}

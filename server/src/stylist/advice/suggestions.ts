@@ -1,0 +1,92 @@
+import type { Correction, FeedbackItem, Voice } from "@outfit-rating/contract";
+import { sameColor } from "../wardrobe/colors";
+import { isGarment } from "../wardrobe/traits";
+import { mainPieces, othersThan, type Worn } from "./clothes";
+import { withChanges, type Look } from "./look";
+import { effortOf, type Fix } from "./remedies";
+import type { Remedy } from "./rules/rule";
+import { TOUCHES, type Touch } from "./rules/touches";
+import type { Line, Said } from "./words/line";
+import { say } from "./words/say";
+import { virtueOf } from "./words/virtues";
+
+export type Suggestion = Said & Pick<FeedbackItem, "effort" | "change" | "gain">;
+
+const SWAP: Record<Voice, string[]> = {
+  supportive: ["try {item.any} in place of {a}", "trade {a} for {item.any}"],
+  balanced: ["swap {a} for {item.any}", "change {a} for {item.any}"],
+  brutal: ["lose {a} and wear {item.any}", "bench {a} in favor of {item.any}"],
+};
+
+const HOW: Record<Exclude<Remedy, "swap">, string[]> = {
+  remove: ["leave {a} at home", "take {a} off before you arrive"],
+  cover: ["put {item.any} over {a}"],
+  plain: ["wear a plain {item.color} version of {a.short}"],
+  recolor: ["wear {a.short} in {item.color} instead"],
+  lengthen: ["wear a longer {a.noun}, {hem}"],
+  shorten: ["wear a {a.noun} that stops at mid-calf"],
+  tuck: ["tuck {a} in"],
+  hem: ["turn the hems of {a} under, so that they just meet the shoe"],
+  trim: ["wear {a.short} in a closer cut, or a size down"],
+  bowtie: ["swap {a} for a black bow tie"],
+};
+
+const OPTIONAL: Record<Voice, string> = {
+  supportive: "Only for fun:",
+  balanced: "One optional touch:",
+  brutal: "To show off:",
+};
+
+/** What the new piece does: it answers something that is worn, or has a virtue of its own. */
+export function reasonFor({ item, after }: Fix): Line[] {
+  if (!item) return [];
+  const b = othersThan(after.pieces, item).find(
+    (other) => sameColor(item, other) && !(isGarment(item) && isGarment(other)),
+  );
+  const virtue = virtueOf(item);
+  const reasons = [virtue ?? [], b && item.color !== "black" ? "[picks] up {b.short}" : []].flat();
+  return reasons.length > 0 ? [{ words: [`[it] ${reasons.join(", and ")}.`], cast: { a: item, b } }] : [];
+}
+
+/** `opening` leads into the sentence. */
+export function suggest(look: Look, a: Worn, fix: Fix, voice: Voice, opening = ""): Suggestion {
+  const { remedy, change, gain, item } = fix;
+  const ways = remedy === "swap" ? SWAP[voice] : HOW[remedy];
+  const hem = item?.length === "maxi" ? "down to the ankle" : "one that passes the knee";
+  const line = { words: ways.map((way) => `${opening}${way}.`), cast: { a, item, hem } };
+  const reason = remedy === "swap" || remedy === "cover" ? reasonFor(fix) : [];
+  return { ...say(look, line, ...reason), pieceIds: [a.id], effort: effortOf(remedy), change, gain };
+}
+
+export const suggestOptionally = (look: Look, a: Worn, fix: Fix, voice: Voice): Suggestion =>
+  suggest(look, a, fix, voice, `${OPTIONAL[voice]} `);
+
+/** When the wearer owns none of the fixes. */
+export const makeDo = (look: Look, a: Worn): Suggestion => ({
+  ...say(look, {
+    words: ["Look for whatever you own that is closer to {event} than {a}, or keep [them] for today."],
+    cast: { a },
+  }),
+  effort: "swap",
+});
+
+const ALL_TOUCHES: Touch[] = Object.values(TOUCHES);
+
+/** One touch that costs no points. It carries a gain only where the wardrobe model sees one. */
+export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Correction) => boolean): Suggestion {
+  const opening = { words: [OPTIONAL[voice]], cast: {} };
+  for (const touch of ALL_TOUCHES) {
+    for (const a of look.pieces) {
+      const found = touch.find(a, look);
+      if (!found) continue;
+      const change = touch.change?.(a, look);
+      const gain = change ? withChanges(look, [change]).total - look.total : 0;
+      if (gain < 0 || (change && isDeclined(change))) continue;
+      const said = say(look, opening, { words: touch.words, cast: { ...(found === true ? {} : found), a } });
+      return { ...said, effort: touch.effort, ...(gain > 0 && { change, gain }) };
+    }
+  }
+  const words = ["Add nothing: {a} [is] enough as [it] [is].", "Wear it as it is."];
+  const a = mainPieces(look);
+  return { ...say(look, { words: a.length > 0 ? words.slice(0, 1) : words.slice(1), cast: { a } }), effort: "now" };
+}

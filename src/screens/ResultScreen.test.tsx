@@ -28,7 +28,6 @@ test("shows the whole review, and how its total was reached", async () => {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   expect(screen.getByLabelText(/^Fit: 80 out of 100\. The blazer/)).toBeOnTheScreen();
-  expect(screen.getByRole("radio", { name: "Formal: 58 out of 100" })).toBeOnTheScreen();
   expect(screen.getByText("77.5, rounded to 78")).toBeOnTheScreen();
 });
 
@@ -67,17 +66,6 @@ test("another voice rewords the check without making a new one, and the device k
   await screen.findByText("The sneakers called in sick.");
   expect(server.calls("POST /checks")).toHaveLength(0);
   expect(services.cache.savedChecks()).toMatchObject([{ voice: "brutal" }]);
-});
-
-test("advice for another occasion names its cost first, and reuses the upload", async () => {
-  const { server, check } = await openResult();
-  await press("Date: 74 out of 100", "radio");
-  expect(server.calls("POST /checks")).toHaveLength(0);
-  await press("Get advice for Date · 1 check");
-  await waitFor(() => expect(server.checks).toHaveLength(2));
-  await screen.findByRole("radio", { name: "Date: 74 out of 100", checked: true });
-  expect(server.calls("POST /checks")[0].body).toMatchObject({ imageUrl: check.imageUrl, occasion: "date" });
-  expect(server.calls("POST /media")).toHaveLength(0);
 });
 
 test("delete asks first, and keeps the check when it fails", async () => {

@@ -9,7 +9,6 @@ import { Section } from "../common/Section";
 import { VoicePicker } from "../common/VoicePicker";
 import { Advice } from "./Advice";
 import { CategoryCard } from "./CategoryCard";
-import { OtherOccasions } from "./OtherOccasions";
 import { PaletteStrip } from "./PaletteStrip";
 import { ScoringNote } from "./ScoringNote";
 
@@ -41,7 +40,6 @@ export function ReviewDetails({ check, highlight }: Props): ReactNode {
           <PaletteStrip palette={check.palette} />
         </Section>
       )}
-      <OtherOccasions check={check} />
       <ScoringNote check={check} />
     </View>
   );

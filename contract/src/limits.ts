@@ -1,7 +1,12 @@
 export const FREE_CHECKS_PER_DAY = 3;
-export const PREMIUM_CHECKS_PER_DAY = 100;
+/** Holds everyone: premium users, and free ones with bonus checks. */
+export const FAIR_USE_CHECKS_PER_DAY = 100;
 export const REFERRAL_BONUS_CHECKS = 5;
 export const REFERRAL_WINDOW_DAYS = 7;
+/** How many invites pay their inviter in any 30 days. */
+export const PAID_INVITES_PER_MONTH = 10;
+/** How long a deleted account's usage is remembered: a day short of the promise that everything is gone within 30. */
+export const FORMER_ACCOUNT_DAYS = 29;
 export const COLOR_SEASON_INTERVAL_DAYS = 7;
 export const CHALLENGE_PASS_SCORE = 60;
 export const MOST_CORRECTIONS = 30;
@@ -21,3 +26,5 @@ export const CHECK_TIMEOUT_MS = 45_000;
 
 /** Carries the device's IANA zone, which decides the local day. UTC when absent. */
 export const TIME_ZONE_HEADER = "x-time-zone";
+/** Minutes east of UTC. It stands in for a zone that the server does not know. */
+export const UTC_OFFSET_HEADER = "x-utc-offset";

@@ -19,6 +19,8 @@ export type Services = {
   deadlineMs: number;
   keys: Keys;
   providerKeys: ProviderKeys;
+  /** Where Apple trades and revokes tokens. */
+  appleUrl: string;
   sendCode: SendCode;
   now(): Date;
   log: FastifyBaseLogger;

@@ -1,3 +1,4 @@
+import { createPrivateKey } from "node:crypto";
 import { z } from "zod";
 import { readVariables, settingsError, wholeNumber, type Variables } from "./environment";
 
@@ -9,6 +10,16 @@ const originSchema = z
   .transform((address) => new URL(address))
   .refine(({ href, origin }) => href === `${origin}/`, ORIGIN_ADVICE)
   .transform(({ origin }) => origin);
+
+// Where a variable must be one line, people write the PEM's line breaks as \n.
+const privateKeySchema = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll("\\n", "\n"));
+  } catch {
+    context.addIssue("Use the text of the .p8 file");
+    return z.NEVER;
+  }
+});
 
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
@@ -26,6 +37,9 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Use an smtp:// or smtps:// address" }).optional(),
   MAIL_FROM: z.string().optional(),
   APPLE_CLIENT_IDS: listSchema.optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: privateKeySchema.optional(),
   GOOGLE_CLIENT_IDS: listSchema.optional(),
   STYLIST_CONCURRENCY: wholeNumber(1).default(2),
   STYLIST_QUEUE: wholeNumber(1).default(24),
@@ -37,10 +51,14 @@ export type Settings = Environment & { demo: boolean };
 
 function missingSettings(settings: Settings): string[] {
   const { demo, SMTP_URL, S3_URL } = settings;
+  const revokesApple = settings.APPLE_TEAM_ID ?? settings.APPLE_KEY_ID ?? settings.APPLE_PRIVATE_KEY;
   const needs: [name: keyof Environment, needed: unknown, purpose: string][] = [
     ["AUTH_SECRET", !demo, "a random secret that signs tokens, such as the output of `openssl rand -hex 32`"],
     ["SMTP_URL", !demo, "the mail server that sends sign-in codes (or pass --demo to try it without one)"],
     ["MAIL_FROM", !demo || SMTP_URL, "the sender of sign-in mail"],
+    ["APPLE_TEAM_ID", revokesApple, "needed to revoke Apple sign-ins"],
+    ["APPLE_KEY_ID", revokesApple, "needed to revoke Apple sign-ins"],
+    ["APPLE_PRIVATE_KEY", revokesApple, "needed to revoke Apple sign-ins"],
     ["S3_ACCESS_KEY_ID", S3_URL, "needed with S3_URL"],
     ["S3_SECRET_ACCESS_KEY", S3_URL, "needed with S3_URL"],
   ];

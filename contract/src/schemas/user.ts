@@ -7,6 +7,7 @@ export const reminderTimeSchema = z
   .trim()
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Use a 24-hour time such as 08:30.");
 
+// A field with a default may be missing from a user that a device has stored.
 export const userSchema = z.object({
   id: z.string(),
   email: z.string().nullable(),
@@ -16,10 +17,17 @@ export const userSchema = z.object({
   onboarded: z.boolean(),
   isPremium: z.boolean(),
   checksLeft: countSchema.nullable().describe("Today's free checks left; null for premium"),
+  checksResetAt: instantSchema.nullable().default(null).describe("When today's count of checks ends"),
   bonusChecks: countSchema,
   referralCode: z.string().length(8),
   referredBy: z.string().nullable().describe("The code that this user redeemed"),
+  referralPaid: z.boolean().default(false).describe("Whether that code has given its bonus"),
+  redeemBy: instantSchema.nullable().default(null).describe("The last moment to redeem a code; null once one is"),
   invitesCounted: countSchema,
+  publicUrl: z
+    .string()
+    .nullish()
+    .describe("Where links to this server point; null for the address that the client uses"),
   createdAt: instantSchema,
 });
 export type User = z.infer<typeof userSchema>;

@@ -8,14 +8,17 @@ import { presentUser } from "./present";
 export function accountRoutes(api: Api, services: Services): void {
   const response = replies(userSchema);
 
-  api.get("/me", { schema: { summary: "Read the user", response } }, ({ user }) => presentUser(services, user));
+  api.get("/me", { schema: { summary: "Read the user", response } }, (request) =>
+    presentUser(services, request, request.user),
+  );
 
   api.patch(
     "/me",
     { schema: { summary: "Change the user's settings", body: userChangesSchema, response } },
-    async ({ user, body }) => {
+    async (request) => {
+      const { user, body } = request;
       const displayName = body.displayName === "" ? null : body.displayName;
-      return presentUser(services, await updateUser(services.db, user.id, { ...body, displayName }));
+      return presentUser(services, request, await updateUser(services.db, user.id, { ...body, displayName }));
     },
   );
 

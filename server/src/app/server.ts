@@ -1,7 +1,8 @@
 import { CHECK_TIMEOUT_MS } from "@outfit-rating/contract";
+import { revokeAppleGrants } from "../auth/appleGrants";
 import { loadKeys } from "../auth/keys";
 import { createMailer } from "../auth/mailer";
-import { publishedProviderKeys } from "../auth/providers";
+import { APPLE_URL, publishedProviderKeys } from "../auth/providers";
 import type { Database } from "../db/database";
 import { createPhotoStore } from "../media/photoStore";
 import { createStylistQueue } from "../reviews/queue";
@@ -17,7 +18,7 @@ const SWEEP_PAUSE_MS = 60_000;
 const TIDY_PAUSE_MS = 3_600_000;
 
 export type ServerOptions = Pick<Services, "settings" | "stylist"> &
-  Partial<Pick<Services, "now" | "sendCode" | "providerKeys" | "deadlineMs">> & { webDir?: string };
+  Partial<Pick<Services, "now" | "sendCode" | "providerKeys" | "appleUrl" | "deadlineMs">> & { webDir?: string };
 
 export type RunningServer = {
   url: string;
@@ -47,6 +48,7 @@ export async function startServer({ webDir, ...given }: ServerOptions): Promise<
       now: given.now ?? (() => new Date()),
       sendCode: given.sendCode ?? createMailer(settings),
       providerKeys: given.providerKeys ?? publishedProviderKeys(),
+      appleUrl: given.appleUrl ?? APPLE_URL,
       deadlineMs: given.deadlineMs ?? DEADLINE_MS,
     };
     addRoutes(api, services);
@@ -54,6 +56,9 @@ export async function startServer({ webDir, ...given }: ServerOptions): Promise<
     const url = await api.listen({ host: settings.HOST, port: settings.PORT });
 
     const stops = [repeat(services, SWEEP_PAUSE_MS, () => sweep(services))];
+    if (settings.APPLE_PRIVATE_KEY) stops.push(repeat(services, SWEEP_PAUSE_MS, () => revokeAppleGrants(services)));
+    else if (settings.APPLE_CLIENT_IDS)
+      api.log.warn("Set APPLE_PRIVATE_KEY: Apple requires that deletion revokes its sign-in");
     if (database.tidy) stops.push(repeat(services, TIDY_PAUSE_MS, database.tidy));
     const close = async (): Promise<void> => {
       await Promise.all([api.close(), ...stops.map((stop) => stop())]);

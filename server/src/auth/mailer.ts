@@ -1,4 +1,5 @@
 import { createTransport } from "nodemailer";
+import { readableAddress } from "../account/address";
 import type { Settings } from "../settings";
 
 export const CODE_LIFE_MINUTES = 10;
@@ -8,7 +9,7 @@ export type SendCode = (email: string, code: string) => Promise<void>;
 
 /** Only demo mode can lack a mail server. There the code goes to the log. */
 export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): SendCode {
-  if (!SMTP_URL) return async (email, code) => console.log(`Sign-in code for ${email}: ${code}`);
+  if (!SMTP_URL) return async (email, code) => console.log(`Sign-in code for ${readableAddress(email)}: ${code}`);
 
   const transport = createTransport({
     url: SMTP_URL,

@@ -1,12 +1,12 @@
-import type { UserRow } from "../db/schema";
 import type { Api } from "../http/api";
 import type { Services } from "../services";
+import { hasPremium, type SignedInUser } from "../users/premium";
 import { userOfToken } from "./sessions";
 
 declare module "fastify" {
   interface FastifyRequest {
     /** The signed-in user as the request began. Set on the routes behind `requireUser`. */
-    user: UserRow;
+    user: SignedInUser;
   }
 }
 
@@ -17,6 +17,7 @@ export function requireUser(api: Api, services: Services): void {
     route.schema = { ...route.schema, security: [{ bearer: [] }] };
   });
   api.addHook("onRequest", async (request) => {
-    request.user = await userOfToken(services, request.headers.authorization?.replace(/^Bearer +/i, "") ?? "");
+    const user = await userOfToken(services, request.headers.authorization?.replace(/^Bearer +/i, "") ?? "");
+    request.user = { ...user, isPremium: hasPremium(services.settings, user) };
   });
 }

@@ -6,33 +6,33 @@ import {
   sessionSchema,
   type Session,
 } from "@outfit-rating/contract";
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
+import { canonicalAddress } from "../account/address";
 import { presentUser } from "../account/present";
-import { findOrCreateUser, type Credentials } from "../account/signUp";
+import { findOrCreateUser } from "../account/signUp";
+import type { UserRow } from "../db/schema";
 import { NO_CONTENT, replies, type Api } from "../http/api";
 import { ApiError } from "../http/errors";
 import { clientOf, countUse } from "../rate-limits/limits";
 import type { Services } from "../services";
-import { issueCode, redeemCode } from "./codes";
+import { keepAppleGrant, tradeAppleCode } from "./appleGrants";
+import { mailCode, redeemCode } from "./codes";
 import { PROVIDERS, verifyIdentityToken } from "./providers";
 import { endSession, refreshSession, startSession, userOfToken } from "./sessions";
 
 export function authRoutes(api: Api, services: Services): void {
   const response = replies(sessionSchema);
 
-  async function signIn(credentials: Credentials): Promise<Session> {
-    const user = await findOrCreateUser(services, credentials);
-    return { ...(await startSession(services, user.id)), user: await presentUser(services, user) };
+  async function signIn(request: FastifyRequest, user: UserRow): Promise<Session> {
+    return { ...(await startSession(services, user.id)), user: await presentUser(services, request, user) };
   }
 
   api.post(
     "/auth/email/start",
     { schema: { summary: "Send a sign-in code", body: emailStartSchema, response: replies(z.object({})) } },
     async (request) => {
-      await countUse(services, "codesFromClient", clientOf(request));
-      await countUse(services, "codesToAddress", request.body.email);
-      await countUse(services, "dailyCodesToAddress", request.body.email);
-      await issueCode(services, request.body.email);
+      await mailCode(services, { email: canonicalAddress(request.body.email), client: clientOf(request) });
       return {};
     },
   );
@@ -41,10 +41,10 @@ export function authRoutes(api: Api, services: Services): void {
     "/auth/email/verify",
     { schema: { summary: "Sign in with a code", body: emailVerifySchema, response } },
     async (request) => {
-      const { email, code } = request.body;
-      await countUse(services, "signInsFromClient", clientOf(request));
-      await redeemCode(services, email, code);
-      return signIn({ email });
+      const [email, client] = [canonicalAddress(request.body.email), clientOf(request)];
+      await countUse(services, "signInsFromClient", client);
+      await redeemCode(services, { email, client }, request.body.code, request.body.attemptId);
+      return signIn(request, await findOrCreateUser(services, { email }));
     },
   );
 
@@ -60,7 +60,13 @@ export function authRoutes(api: Api, services: Services): void {
         }
         await countUse(services, "signInsFromClient", clientOf(request));
         const expected = { keys: services.providerKeys[provider], audience, now: services.now() };
-        return signIn(await verifyIdentityToken(provider, request.body.identityToken, expected));
+        const { clientId, ...credentials } = await verifyIdentityToken(provider, request.body, expected);
+        const code = provider === "apple" && services.settings.APPLE_PRIVATE_KEY && request.body.authorizationCode;
+        const token = code && (await tradeAppleCode(services, clientId, code));
+        const user = await findOrCreateUser(services, credentials);
+        if (token)
+          await keepAppleGrant(services, { subject: credentials.identity.subject, clientId, token, userId: user.id });
+        return signIn(request, user);
       },
     );
   }
@@ -68,9 +74,9 @@ export function authRoutes(api: Api, services: Services): void {
   api.post(
     "/auth/refresh",
     { schema: { summary: "Trade a refresh token for new tokens", body: refreshRequestSchema, response } },
-    async ({ body }) => {
-      const tokens = await refreshSession(services, body.refreshToken);
-      return { ...tokens, user: await presentUser(services, await userOfToken(services, tokens.accessToken)) };
+    async (request) => {
+      const tokens = await refreshSession(services, request.body.refreshToken);
+      return { ...tokens, user: await presentUser(services, request, await userOfToken(services, tokens.accessToken)) };
     },
   );
 

@@ -9,15 +9,15 @@ export function billingRoutes(api: Api, services: Services): void {
   api.post(
     "/billing/receipt",
     { schema: { summary: "Become premium with a receipt", body: receiptRequestSchema, response: replies(userSchema) } },
-    async ({ user, body }) => {
+    async (request) => {
       // Anyone can write a local receipt, and no store's receipt can be verified.
       if (!services.settings.demo) {
         throw new ApiError(501, "purchases_unavailable", "Purchases aren't available on this server.");
       }
-      if (!body.receipt.startsWith(LOCAL_RECEIPT_PREFIX)) {
+      if (!request.body.receipt.startsWith(LOCAL_RECEIPT_PREFIX)) {
         throw new ApiError(400, "invalid_receipt", "We couldn't verify that purchase.");
       }
-      return presentUser(services, await updateUser(services.db, user.id, { isPremium: true }));
+      return presentUser(services, request, await updateUser(services.db, request.user.id, { demoPurchase: true }));
     },
   );
 }

@@ -17,6 +17,7 @@ import { spendCheck } from "../quota/spend";
 import { rewardReferral } from "../referrals/rewards";
 import { checkedReview, reviewPhoto } from "../reviews/review";
 import type { Services } from "../services";
+import type { SignedInUser } from "../users/premium";
 import { updateUser, withUserLock } from "../users/users";
 import { findCheck, isCheck, presentCheck } from "./lookup";
 
@@ -57,14 +58,14 @@ async function reword(db: Db, { userId, photoId, review }: CheckRow, voice: Voic
   };
 }
 
-export function changeCheck(db: Db, userId: string, id: string, { favorite, voice }: CheckChanges): Promise<Check> {
-  return withUserLock(db, userId, async (tx, user) => {
-    const found = await findCheck(tx, userId, id);
+export function changeCheck(db: Db, user: SignedInUser, id: string, { favorite, voice }: CheckChanges): Promise<Check> {
+  return withUserLock(db, user.id, async (tx) => {
+    const found = await findCheck(tx, user.id, id);
     const changes = {
       favorite: favorite ?? found.check.favorite,
       review: voice ? await reword(tx, found.check, voice) : found.check.review,
     };
-    await tx.update(checks).set(changes).where(isCheck(userId, id));
+    await tx.update(checks).set(changes).where(isCheck(user.id, id));
     return presentCheck({ ...found, check: { ...found.check, ...changes } }, user);
   });
 }

@@ -2,9 +2,10 @@ import type { Check, CheckPage, CheckQuery } from "@outfit-rating/contract";
 import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../db/database";
-import { checks, photos, type CheckRow, type UserRow } from "../db/schema";
+import { checks, photos, type CheckRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { urlOf } from "../media/photos";
+import type { SignedInUser } from "../users/premium";
 
 type FoundCheck = { check: CheckRow; imageWidth: number; imageHeight: number };
 
@@ -18,7 +19,7 @@ export const isCheck = (userId: string, id: string): SQL | undefined =>
   and(eq(checks.userId, userId), eq(checks.id, id));
 
 /** Every check leaves the server through here, which is where free users' insights are left out. */
-export function presentCheck({ check, ...size }: FoundCheck, { isPremium }: UserRow): Check {
+export function presentCheck({ check, ...size }: FoundCheck, { isPremium }: SignedInUser): Check {
   const { id, photoId, review, challengeId, favorite, createdAt } = check;
   return {
     ...review,
@@ -54,7 +55,7 @@ function after(cursor: string, sort: CheckQuery["sort"]): SQL {
     : sql`(${checks.createdAt}, ${checks.id}) < (${createdAt}, ${id})`;
 }
 
-export async function listChecks(db: Db, user: UserRow, query: CheckQuery): Promise<CheckPage> {
+export async function listChecks(db: Db, user: SignedInUser, query: CheckQuery): Promise<CheckPage> {
   const { occasion, favorite, sort, limit, cursor } = query;
   const rows = await selectChecks(db)
     .where(

@@ -40,7 +40,7 @@ export function checkRoutes(api: Api, services: Services): void {
   api.patch(
     "/checks/:id",
     { schema: { summary: "Favorite or reword a check", params: idParams, body: checkChangesSchema, response } },
-    ({ user, params, body }) => changeCheck(db, user.id, params.id, body),
+    ({ user, params, body }) => changeCheck(db, user, params.id, body),
   );
 
   api.delete(

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
+import { sweep } from "../app/sweep";
 import { PhotoRefusal } from "../photos/refusal";
-import { SAMPLE_SEASON } from "../testing";
+import { heldStep, SAMPLE_SEASON } from "../testing";
 import { countOutcomes, outcome, serverForSuite, storedFiles, times } from "../testing/suite";
 
 const server = serverForSuite();
@@ -45,13 +46,47 @@ test("simultaneous tries give a free user one analysis and a premium user all", 
 test.each([
   ["422 no_face", new PhotoRefusal("no_face", "Face the camera.")],
   ["422 poor_light", new PhotoRefusal("poor_light", "Stand by a window.")],
-  ["502 stylist_failed", { ...SAMPLE_SEASON, bestHex: [] }],
 ])("%s uses neither a check nor the week", async (expected, step) => {
   const user = await server.signIn();
   server.script.nextSeasons(step, step);
   expect(outcome(await analyze(user))).toBe(expected);
   expect((await user.me()).checksLeft).toBe(3);
   expect((await user.ok("GET /color-season")).availableAt).toBeNull();
+});
+
+const BROKEN = { ...SAMPLE_SEASON, bestHex: [] };
+
+test("a failure costs nothing, and the same request then works and erases the selfie", async () => {
+  const user = await server.signIn();
+  const request = { id: randomUUID(), imageUrl: await user.upload() };
+  server.script.nextSeasons(BROKEN, BROKEN);
+  expect(outcome(await user.send("POST /color-season", request))).toBe("502 stylist_failed");
+  const analysis = await user.ok("POST /color-season", request);
+  expect(await storedFiles(server, request.imageUrl)).toBe(0);
+  expect(await user.ok("POST /color-season", request)).toEqual(analysis);
+  expect((await user.me()).checksLeft).toBe(2);
+});
+
+test("a cancelled request can be sent again", async () => {
+  const [user, slow, cancel] = [await server.signIn(), heldStep(), new AbortController()];
+  const request = { id: randomUUID(), imageUrl: await user.upload() };
+  server.script.nextSeasons(slow.step);
+  const attempt = user.send("POST /color-season", request, cancel.signal);
+  await slow.started;
+  cancel.abort();
+  await expect(attempt).rejects.toThrow();
+  expect(await user.ok("POST /color-season", request)).toMatchObject(SAMPLE_SEASON);
+  slow.finish();
+});
+
+test("a selfie that gets no retry is gone after 5 minutes", async () => {
+  const user = await server.signIn();
+  const imageUrl = await user.upload();
+  server.script.nextSeasons(BROKEN, BROKEN);
+  await user.send("POST /color-season", { imageUrl });
+  server.clock.advance({ minutes: 5 });
+  await sweep(server.services);
+  expect(await storedFiles(server, imageUrl)).toBe(0);
 });
 
 test("a photo that a check shows is not erased", async () => {

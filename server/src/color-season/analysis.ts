@@ -1,28 +1,33 @@
 import { COLOR_SEASON_INTERVAL_DAYS, seasonEstimateSchema, type ColorAnalysis } from "@outfit-rating/contract";
-import { eq } from "drizzle-orm";
+import { and, eq, gt } from "drizzle-orm";
 import { later } from "../calendar";
 import type { Db } from "../db/database";
-import { users, type UserRow } from "../db/schema";
+import { photos, users, type UserRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { discardIfUnused, eraseSoon } from "../media/erasure";
 import { findPhoto, readPhoto } from "../media/photos";
+import { PhotoRefusal } from "../photos/refusal";
 import { idAlreadyUsed, type Order } from "../quota/order";
 import { spendCheck } from "../quota/spend";
 import { withOneRetry } from "../reviews/review";
 import type { Services } from "../services";
+import { hasPremium } from "../users/premium";
 import { withUserLock } from "../users/users";
 
+const RETRY_WINDOW = { minutes: 5 };
+
 /** When a free user's weekly limit ends, or null if an analysis can run now. */
-export function nextAnalysisAt({ isPremium, lastSeasonAt }: UserRow, now: Date): Date | null {
-  const at = isPremium || !lastSeasonAt ? now : later(lastSeasonAt, { days: COLOR_SEASON_INTERVAL_DAYS });
-  return at > now ? at : null;
+export function nextAnalysisAt({ now, settings }: Services, user: UserRow): Date | null {
+  if (hasPremium(settings, user) || !user.lastSeasonAt) return null;
+  const at = later(user.lastSeasonAt, { days: COLOR_SEASON_INTERVAL_DAYS });
+  return at > now() ? at : null;
 }
 
 function buyAnalysis(services: Services, order: Order, selfieId: string): Promise<ColorAnalysis | null> {
   const { db, now, enqueue, stylist } = services;
   return spendCheck(services, order, {
     allow(user) {
-      if (!nextAnalysisAt(user, now())) return;
+      if (!nextAnalysisAt(services, user)) return;
       throw new ApiError(
         402,
         "color_season_weekly",
@@ -46,13 +51,31 @@ async function paidAnalysis(db: Db, { userId, requestId }: Order): Promise<Color
   return user.colorAnalysis;
 }
 
-/** The selfie is erased whatever the outcome. */
+async function eraseSelfie(services: Services, userId: string, selfieId: string): Promise<void> {
+  await withUserLock(services.db, userId, (tx) => discardIfUnused(tx, userId, selfieId, services.now()));
+  await eraseSoon(services);
+}
+
+async function holdForRetry({ db, now }: Services, userId: string, selfieId: string): Promise<void> {
+  const expiresAt = later(now(), RETRY_WINDOW);
+  await db
+    .update(photos)
+    .set({ expiresAt })
+    .where(and(eq(photos.id, selfieId), eq(photos.userId, userId), gt(photos.expiresAt, expiresAt)));
+}
+
+const isFinal = (error: unknown): boolean =>
+  error instanceof PhotoRefusal || (error instanceof ApiError && error.status < 429);
+
+/** The selfie is erased with the answer. After a failure that is worth a retry, it waits a few minutes for one. */
 export async function analyzeSelfie(services: Services, order: Order, selfieId: string): Promise<ColorAnalysis> {
-  const { db, now } = services;
+  let dispose = eraseSelfie;
   try {
-    return (await buyAnalysis(services, order, selfieId)) ?? (await paidAnalysis(db, order));
+    return (await buyAnalysis(services, order, selfieId)) ?? (await paidAnalysis(services.db, order));
+  } catch (error) {
+    if (!isFinal(error)) dispose = holdForRetry;
+    throw error;
   } finally {
-    await withUserLock(db, order.userId, (tx) => discardIfUnused(tx, order.userId, selfieId, now()));
-    await eraseSoon(services);
+    await dispose(services, order.userId, selfieId);
   }
 }

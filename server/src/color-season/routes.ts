@@ -11,7 +11,7 @@ export function colorSeasonRoutes(api: Api, services: Services): void {
     { schema: { summary: "Read the latest color analysis", response: replies(colorSeasonStatusSchema) } },
     async ({ user }) => ({
       latest: user.colorAnalysis,
-      availableAt: nextAnalysisAt(user, services.now())?.toISOString() ?? null,
+      availableAt: nextAnalysisAt(services, user)?.toISOString() ?? null,
     }),
   );
 

@@ -39,30 +39,42 @@ const allowanceColumns = () => ({
   dayEndsAt: instant().notNull(),
   dayZone: text().notNull(),
   checksUsed: integer().notNull(),
+  lastCheckAt: instant()
+    .notNull()
+    .default(sql`'epoch'`),
+  /** When a change of zone last brought a reset closer. */
+  shortDayAt: instant(),
   lastSeasonAt: instant(),
   /** Null once a code is redeemed. */
   redeemBy: instant(),
 });
 
-export const users = pgTable("users", {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().unique(),
-  displayName: text(),
-  defaultVoice: text().$type<Voice>().notNull().default("balanced"),
-  reminderTime: text(),
-  onboarded: boolean().notNull().default(false),
-  isPremium: boolean().notNull().default(false),
-  referralCode: text().notNull().unique("users_referral_code_unique"),
-  referredBy: text(),
-  bonusSpent: integer().notNull().default(0),
-  ...allowanceColumns(),
-  tally: json()
-    .$type<Tally>()
-    .notNull()
-    .$default(() => EMPTY_TALLY),
-  colorAnalysis: json().$type<ColorAnalysis>(),
-  createdAt: instant().notNull(),
-});
+export const users = pgTable(
+  "users",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().unique(),
+    /** The same for all addresses that reach one inbox. */
+    mailbox: text(),
+    displayName: text(),
+    defaultVoice: text().$type<Voice>().notNull().default("balanced"),
+    reminderTime: text(),
+    onboarded: boolean().notNull().default(false),
+    /** Ask `hasPremium` whether it counts. */
+    demoPurchase: boolean("is_premium").notNull().default(false),
+    referralCode: text().notNull().unique("users_referral_code_unique"),
+    referredBy: text(),
+    bonusSpent: integer().notNull().default(0),
+    ...allowanceColumns(),
+    tally: json()
+      .$type<Tally>()
+      .notNull()
+      .$default(() => EMPTY_TALLY),
+    colorAnalysis: json().$type<ColorAnalysis>(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index("users_by_mailbox").on(table.mailbox)],
+);
 export type UserRow = typeof users.$inferSelect;
 
 export const formerAccounts = pgTable("former_accounts", {
@@ -75,6 +87,19 @@ export const identities = pgTable(
   "identities",
   { provider: text().$type<IdentityProvider>().notNull(), subject: text().notNull(), userId: owner() },
   (table) => [primaryKey({ columns: [table.provider, table.subject] }), index("identities_by_user").on(table.userId)],
+);
+
+export const appleGrants = pgTable(
+  "apple_grants",
+  {
+    key: text().primaryKey(),
+    /** Null once the token is to be revoked. */
+    userId: formerOwner(),
+    clientId: text().notNull(),
+    token: text().notNull(),
+    expiresAt: instant(),
+  },
+  (table) => [index("apple_grants_by_user").on(table.userId)],
 );
 
 export const sessions = pgTable(
@@ -91,8 +116,9 @@ export const sessions = pgTable(
 
 export const signInCodes = pgTable("sign_in_codes", {
   addressHash: text().primaryKey(),
-  codeHash: text().notNull(),
-  guesses: integer().notNull(),
+  seed: uuid().notNull().defaultRandom(),
+  /** A keyed hash of the attempt that used the code. */
+  usedBy: text(),
   expiresAt: instant().notNull(),
 });
 
@@ -202,6 +228,8 @@ export const referrals = pgTable(
     inviterId: formerOwner(),
     inviteeId: formerOwner().unique("referrals_invitee_unique"),
     rewardedAt: instant(),
+    /** The inviter had reached the monthly ceiling, so only the invitee was paid. */
+    overCeiling: boolean().notNull().default(false),
   },
   (table) => [index("referrals_by_inviter").on(table.inviterId)],
 );

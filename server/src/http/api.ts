@@ -1,4 +1,4 @@
-import { errorBodySchema, TIME_ZONE_HEADER } from "@outfit-rating/contract";
+import { errorBodySchema, TIME_ZONE_HEADER, UTC_OFFSET_HEADER } from "@outfit-rating/contract";
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -8,9 +8,8 @@ import type {
   RawServerDefault,
 } from "fastify";
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
-import { IANAZone } from "luxon";
+import { FixedOffsetZone, IANAZone } from "luxon";
 import { z } from "zod";
-import { ApiError } from "./errors";
 
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -29,9 +28,17 @@ export const NO_CONTENT = { 204: z.undefined().describe("Done"), default: errorB
 
 export const idParams = z.object({ id: z.uuid() });
 
+const offsetSchema = z.coerce
+  .number()
+  .int()
+  .min(-12 * 60)
+  .max(14 * 60);
+
+/** Devices name zones that Node does not know, such as Etc/Unknown or GMT+05:30. Their offset stands in, or UTC. */
 export function zoneOf(request: FastifyRequest): string {
   // Lowercase keeps Luxon's cache, which is keyed by spelling, to one entry a zone.
   const zone = String(request.headers[TIME_ZONE_HEADER] || "UTC").toLowerCase();
   if (IANAZone.isValidZone(zone)) return zone;
-  throw new ApiError(400, "invalid_time_zone", "X-Time-Zone must be an IANA zone such as Europe/Paris.");
+  const named = FixedOffsetZone.parseSpecifier(zone.replace(/^(gmt)?(?=[+-])/, "utc"))?.offset(0);
+  return FixedOffsetZone.instance(offsetSchema.catch(0).parse(named ?? request.headers[UTC_OFFSET_HEADER])).name;
 }

@@ -1,24 +1,45 @@
-import { FREE_CHECKS_PER_DAY, PREMIUM_CHECKS_PER_DAY } from "@outfit-rating/contract";
-import { nextMidnight } from "../calendar";
+import { later, nextMidnight } from "../calendar";
 import type { UserRow } from "../db/schema";
 
-/** The day that a user's checks are counted in. It begins with its first charge. */
-export type QuotaDay = Pick<UserRow, "dayEndsAt" | "dayZone" | "checksUsed">;
+/** The day that a user's checks are counted in, as of their last check. */
+export type QuotaDay = Pick<UserRow, "dayEndsAt" | "dayZone" | "checksUsed" | "lastCheckAt" | "shortDayAt">;
 
-export const UNSTARTED_DAY: QuotaDay = { dayEndsAt: new Date(0), dayZone: "utc", checksUsed: 0 };
+export const UNSTARTED_DAY: QuotaDay = {
+  dayEndsAt: new Date(0),
+  dayZone: "utc",
+  checksUsed: 0,
+  lastCheckAt: new Date(0),
+  shortDayAt: null,
+};
 
-export function dailyChecksLeft(user: QuotaDay & Pick<UserRow, "isPremium">, now: Date): number {
-  const limit = user.isPremium ? PREMIUM_CHECKS_PER_DAY : FREE_CHECKS_PER_DAY;
-  return now < user.dayEndsAt ? Math.max(0, limit - user.checksUsed) : limit;
-}
+const BETWEEN_SHORT_DAYS = { weeks: 1 };
 
 /**
- * The day after one more check. A new day ends at the next local midnight, but never sooner than it would have
- * in the last day's zone, so changing zones cannot bring the next free checks closer.
+ * The day that holds `now`. It ends at midnight in the user's zone. A change of zone that brings a reset closer is
+ * followed once a week, and otherwise the day stays in its last zone, so hopping zones wins one reset a week at most.
  */
-export function countCheck({ dayEndsAt, dayZone, checksUsed }: QuotaDay, now: Date, zone: string): QuotaDay {
-  if (now < dayEndsAt) return { dayEndsAt, dayZone, checksUsed: checksUsed + 1 };
-  const here = { dayEndsAt: nextMidnight(now, zone), dayZone: zone, checksUsed: 1 };
-  const hadStayed = { dayEndsAt: nextMidnight(dayEndsAt, dayZone), dayZone, checksUsed: 1 };
-  return here.dayEndsAt >= hadStayed.dayEndsAt ? here : hadStayed;
+export function dayAt(last: QuotaDay, now: Date, zone: string): QuotaDay {
+  const { dayEndsAt, dayZone, lastCheckAt, shortDayAt } = last;
+  const dayIn = (zone: string, isNew: boolean): QuotaDay => ({
+    dayEndsAt: nextMidnight(now, zone),
+    dayZone: zone,
+    checksUsed: isNew ? 0 : last.checksUsed,
+    lastCheckAt,
+    shortDayAt,
+  });
+
+  const isNewHere = nextMidnight(lastCheckAt, zone) <= now;
+  const here = dayIn(zone, isNewHere);
+  const endHadTheyStayed = isNewHere ? nextMidnight(dayEndsAt, dayZone) : dayEndsAt;
+  if (here.dayEndsAt >= endHadTheyStayed) return here;
+  if (!shortDayAt || later(shortDayAt, BETWEEN_SHORT_DAYS) <= now) return { ...here, shortDayAt: now };
+  return dayIn(dayZone, dayEndsAt <= now);
 }
+
+export const countCheck = (today: QuotaDay, now: Date): QuotaDay => ({
+  ...today,
+  checksUsed: today.checksUsed + 1,
+  lastCheckAt: now,
+});
+
+export const checksLeftOf = (limit: number, { checksUsed }: QuotaDay): number => Math.max(0, limit - checksUsed);

@@ -21,13 +21,36 @@ test("three checks a day, and three more at local midnight", async () => {
   expect((await user.me()).checksLeft).toBe(3);
 });
 
-test("a zone where it is already tomorrow gives no more, and an unknown zone is named", async () => {
+test("a zone where it is already tomorrow gives no more", async () => {
   const user = await server.signIn();
   await times(3, () => user.check());
   user.headers["x-time-zone"] = "Pacific/Kiritimati";
   expect(outcome(await user.tryCheck())).toBe("402 quota_exhausted");
-  user.headers["x-time-zone"] = "Mars/Olympus";
-  expect(outcome(await user.tryCheck())).toBe("400 invalid_time_zone");
+});
+
+test("after a move from Los Angeles to Berlin, checks reset at Berlin's midnight", async () => {
+  const user = await server.signIn();
+  user.headers["x-time-zone"] = "America/Los_Angeles";
+  await times(3, () => user.check());
+  user.headers["x-time-zone"] = "Europe/Berlin";
+  for (const day of [2, 3]) {
+    server.clock.set(`2027-03-0${day}T06:00:00Z`);
+    expect(await user.me()).toMatchObject({ checksLeft: 3, checksResetAt: `2027-03-0${day}T23:00:00.000Z` });
+    await times(3, () => user.check());
+  }
+});
+
+test.each([
+  ["GMT+05:30", undefined, "2027-03-01T18:30"],
+  ["-08:00", undefined, "2027-03-02T08:00"],
+  ["Etc/Unknown", "-210", "2027-03-02T03:30"],
+  ["Etc/Unknown", undefined, "2027-03-02T00:00"],
+  ["GMT+99", "soon", "2027-03-02T00:00"],
+])("in the zone %s with the offset %s, checks work and the day ends at %s UTC", async (zone, offset, end) => {
+  const user = await server.signIn();
+  user.headers = { "x-time-zone": zone, ...(offset && { "x-utc-offset": offset }) };
+  await user.check();
+  expect(await user.me()).toMatchObject({ checksLeft: 2, checksResetAt: `${end}:00.000Z` });
 });
 
 test("20 simultaneous checks with 3 left complete exactly 3, and the stylist works on no more", async () => {
@@ -94,4 +117,13 @@ test("premium has no quota, only the cap of 100 a day", async () => {
   await times(4, () => user.check());
   await updateUser(server.services.db, id, { checksUsed: 99 });
   expect(countOutcomes(await times(3, () => user.tryCheck()))).toEqual({ 200: 1, "429 fair_use_cap": 2 });
+});
+
+test("bonus checks stop at the same cap, and wait for tomorrow", async () => {
+  const [inviter, user] = await times(2, () => server.signIn());
+  await user.ok("POST /referrals/redeem", { code: inviter.session.user.referralCode });
+  await user.check();
+  await updateUser(server.services.db, user.session.user.id, { checksUsed: 99 });
+  expect(countOutcomes(await times(3, () => user.tryCheck()))).toEqual({ 200: 1, "429 fair_use_cap": 2 });
+  expect((await user.me()).bonusChecks).toBe(4);
 });

@@ -13,15 +13,23 @@ function askForCode(server, forwardedFor, email = newEmail()) {
   return client.send("POST /auth/email/start", { email });
 }
 
-test("an address gets 5 codes in 15 minutes and 20 in a day, from any clients", async () => {
+test("a client gets 5 codes to an address in 15 minutes and 20 in a day, and locks nobody else out", async () => {
   const email = newEmail();
   for (let quarter = 0; quarter < 4; quarter++) {
-    const replies = await times(6, (index) => askForCode(proxied, `192.0.2.${index}`, email));
+    const replies = await times(6, () => askForCode(proxied, "192.0.2.1", email));
     expect(countOutcomes(replies)).toEqual({ 200: 5, "429 rate_limited": 1 });
     proxied.clock.advance({ minutes: 15 });
   }
-  const refused = await askForCode(proxied, "192.0.2.9", email);
+  const refused = await askForCode(proxied, "192.0.2.1", email);
   expect(Number(refused.headers.get("retry-after"))).toBeGreaterThan(22 * 3600);
+  expect(refused.body.message).toMatch("in 23 hours");
+  expect((await proxied.signIn(email)).session.user.email).toBe(email);
+});
+
+test("an address gets 100 codes a day from all clients together", async () => {
+  const email = newEmail();
+  const replies = await times(101, (index) => askForCode(proxied, `198.51.100.${index}`, email));
+  expect(countOutcomes(replies)).toEqual({ 200: 100, "429 rate_limited": 1 });
 });
 
 test("with no trusted proxy, X-Forwarded-For changes nothing", async () => {

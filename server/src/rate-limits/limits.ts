@@ -1,5 +1,5 @@
 import { normalizeIP } from "@fastify/rate-limit";
-import { sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { later } from "../calendar";
 import { theRow } from "../db/database";
@@ -7,26 +7,38 @@ import { rateCounters } from "../db/schema";
 import { ApiError } from "../http/errors";
 import type { Services } from "../services";
 
+/** RATE_LIMIT_SCALE leaves a `fixed` limit alone. */
+type Limit = { most: number; minutes: number; fixed?: true };
+
+const DAY = 24 * 60;
+
+/** A pair is one client at one address. Its share is a fifth of the address's, so it cannot lock anyone else out. */
 export const RATE_LIMITS = {
-  codesToAddress: { most: 5, minutes: 15 },
-  dailyCodesToAddress: { most: 20, minutes: 24 * 60 },
+  codesByPair: { most: 5, minutes: 15 },
+  dailyCodesByPair: { most: 20, minutes: DAY },
+  dailyCodesToAddress: { most: 100, minutes: DAY },
+  guessesByPair: { most: 5, minutes: 10, fixed: true },
+  dailyGuessesByPair: { most: 20, minutes: DAY, fixed: true },
+  dailyGuessesAtAddress: { most: 100, minutes: DAY, fixed: true },
   codesFromClient: { most: 60, minutes: 60 },
   signInsFromClient: { most: 200, minutes: 60 },
   uploadsByUser: { most: 240, minutes: 60 },
   stylingByUser: { most: 240, minutes: 60 },
   redeemsByUser: { most: 20, minutes: 60 },
-};
+} satisfies Record<string, Limit>;
+
+type LimitName = keyof typeof RATE_LIMITS;
 
 /** One IPv4 address, or one IPv6 /64, since a household holds a whole one. */
 export const clientOf = (request: FastifyRequest): string => normalizeIP(request.ip);
 
-/** Counts one use, and throws 429 past the limit. The count is in the database, so all servers share it. */
-export async function countUse(
+/** Counts one use in the database, which all servers share. Gives the seconds to wait: 0 within the limit. */
+export async function tryUse(
   { db, keys, now, settings }: Services,
-  limit: keyof typeof RATE_LIMITS,
+  limit: LimitName,
   subject: string,
-): Promise<void> {
-  const { most, minutes } = RATE_LIMITS[limit];
+): Promise<number> {
+  const { most, minutes, fixed }: Limit = RATE_LIMITS[limit];
   const at = now();
   const lapsed = sql`${rateCounters.expiresAt} <= ${at.toISOString()}`;
   const rows = await db
@@ -41,9 +53,26 @@ export async function countUse(
     })
     .returning();
   const { hits, expiresAt } = theRow(rows);
-  if (hits <= most * settings.RATE_LIMIT_SCALE) return;
+  const isAllowed = hits <= most * (fixed ? 1 : settings.RATE_LIMIT_SCALE);
+  return isAllowed ? 0 : Math.ceil((expiresAt.getTime() - at.getTime()) / 1000);
+}
 
-  const retryAfterSeconds = Math.ceil((expiresAt.getTime() - at.getTime()) / 1000);
-  const message = `That's too many tries. Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`;
-  throw new ApiError(429, "rate_limited", message, { retryAfterSeconds });
+/** Counts one use, and throws 429 past the limit. */
+export async function countUse(services: Services, limit: LimitName, subject: string): Promise<void> {
+  const retryAfterSeconds = await tryUse(services, limit, subject);
+  if (retryAfterSeconds === 0) return;
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : `${minutes} min`;
+  throw new ApiError(429, "rate_limited", `That's too many tries. Try again in ${wait}.`, { retryAfterSeconds });
+}
+
+export async function takeBackUse({ db, keys }: Services, limit: LimitName, subject: string): Promise<void> {
+  await db
+    .update(rateCounters)
+    .set({ hits: sql`${rateCounters.hits} - 1` })
+    .where(and(eq(rateCounters.key, keys.fingerprint(limit, subject)), gt(rateCounters.hits, 0)));
+}
+
+export async function forgetUses({ db, keys }: Services, limit: LimitName, subject: string): Promise<void> {
+  await db.delete(rateCounters).where(eq(rateCounters.key, keys.fingerprint(limit, subject)));
 }

@@ -63,7 +63,7 @@ module.exports = defineConfig([
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   {
-    files: ["src/testing/setup.js"],
-    languageOptions: { globals: { jest: "readonly", beforeEach: "readonly" } },
+    files: ["src/testing/*.js"],
+    languageOptions: { globals: { jest: "readonly", beforeEach: "readonly", afterEach: "readonly" } },
   },
 ]);

@@ -6,7 +6,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/src"],
-    setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
+    setupFilesAfterEnv: ["<rootDir>/src/testing/actWarnings.js", "<rootDir>/src/testing/setup.js"],
     // These ship as ES modules only, so Babel has to transform them.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(uuid|p-timeout|")),
   })),

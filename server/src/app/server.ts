@@ -1,5 +1,4 @@
 import { CHECK_TIMEOUT_MS } from "@outfit-rating/contract";
-import { revokeAppleGrants } from "../auth/appleGrants";
 import { loadKeys } from "../auth/keys";
 import { createMailer } from "../auth/mailer";
 import { APPLE_URL, publishedProviderKeys } from "../auth/providers";
@@ -9,13 +8,11 @@ import { createStylistQueue } from "../reviews/queue";
 import type { Services } from "../services";
 import type { Settings } from "../settings";
 import { addRoutes, createApi } from "./api";
-import { repeat, sweep } from "./sweep";
+import { startChores } from "./chores";
 import { serveWeb } from "./web";
 
 /** Ends before the app stops waiting, so that a check it has given up on is never charged. */
 const DEADLINE_MS = CHECK_TIMEOUT_MS - 5000;
-const SWEEP_PAUSE_MS = 60_000;
-const TIDY_PAUSE_MS = 3_600_000;
 
 export type ServerOptions = Pick<Services, "settings" | "stylist"> &
   Partial<Pick<Services, "now" | "sendCode" | "providerKeys" | "appleUrl" | "deadlineMs">> & { webDir?: string };
@@ -55,13 +52,9 @@ export async function startServer({ webDir, ...given }: ServerOptions): Promise<
     serveWeb(api, webDir);
     const url = await api.listen({ host: settings.HOST, port: settings.PORT });
 
-    const stops = [repeat(services, SWEEP_PAUSE_MS, () => sweep(services))];
-    if (settings.APPLE_PRIVATE_KEY) stops.push(repeat(services, SWEEP_PAUSE_MS, () => revokeAppleGrants(services)));
-    else if (settings.APPLE_CLIENT_IDS)
-      api.log.warn("Set APPLE_PRIVATE_KEY: Apple requires that deletion revokes its sign-in");
-    if (database.tidy) stops.push(repeat(services, TIDY_PAUSE_MS, database.tidy));
+    const stopChores = startChores(services, database.upkeep);
     const close = async (): Promise<void> => {
-      await Promise.all([api.close(), ...stops.map((stop) => stop())]);
+      await Promise.all([api.close(), stopChores()]);
       await database.close();
     };
     return { url, services, close };

@@ -8,7 +8,6 @@ import {
   sessions,
   signInCodes,
 } from "../db/schema";
-import { describeFailure } from "../http/errors";
 import { sweepPhotos } from "../media/erasure";
 import type { Services } from "../services";
 
@@ -20,17 +19,4 @@ export async function sweep(services: Services): Promise<void> {
   }
   await db.delete(referrals).where(and(isNull(referrals.inviterId), isNull(referrals.inviteeId)));
   await sweepPhotos(services);
-}
-
-/** Runs the chore now, and again after each pause. Returns a stop, which waits for a run in progress. */
-export function repeat({ log }: Services, pauseMs: number, chore: () => Promise<unknown>): () => Promise<void> {
-  let timer: NodeJS.Timeout;
-  let running: Promise<void>;
-  const run = (): void => {
-    running = chore()
-      .catch((error: unknown) => log.error({ failure: describeFailure(error) }, "upkeep failed"))
-      .then(() => void (timer = setTimeout(run, pauseMs)));
-  };
-  run();
-  return () => running.then(() => clearTimeout(timer));
 }

@@ -1,5 +1,6 @@
 import { Command } from "commander";
 import { VERSION } from "../version";
+import { moveCommand } from "./move";
 import { rateCommand } from "./rate";
 import { serveCommand } from "./serve";
 
@@ -12,7 +13,8 @@ const program = new Command("outfit-rating")
   .showHelpAfterError("Add --help for usage.")
   .exitOverride(({ exitCode }) => process.exit(exitCode === 0 ? 0 : EXIT_USAGE));
 
-for (const command of [serveCommand, rateCommand]) program.addCommand(command.copyInheritedSettings(program));
+for (const command of [serveCommand, rateCommand, moveCommand])
+  program.addCommand(command.copyInheritedSettings(program));
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message || error);

@@ -5,10 +5,13 @@ import { PACKAGE_ROOT } from "../paths";
 /** The database, or a transaction on it. Inside a transaction use only `tx`: the embedded database has one connection. */
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+/** Runs at start, and again after each pause. A long one should end early once `stopping` aborts. */
+export type Chore = { pauseMs: number; run(stopping: AbortSignal): Promise<unknown> };
+
 export type Database = {
   db: Db;
   /** Upkeep that the engine does not do for itself. */
-  tidy?(): Promise<void>;
+  upkeep: Chore[];
   close(): Promise<void>;
 };
 

@@ -1,46 +1,36 @@
-import { createHash } from "node:crypto";
 import { and, eq } from "drizzle-orm";
-import PQueue from "p-queue";
-import { later } from "../calendar";
-import { theRow, type Db } from "../db/database";
+import type { Db } from "../db/database";
 import { photos, type PhotoRow } from "../db/schema";
 import { idParams } from "../http/api";
 import { ApiError } from "../http/errors";
-import { makeThumbnail, normalizePhoto } from "../photos/normalize";
 import type { Services } from "../services";
-
-/** How long an upload may wait to become a check. */
-const UPLOAD_LIFE = { hours: 1 };
-
-/** The largest photo allowed can take 500 MB to decode, on a thread that file reads and token checks also need. */
-const decoding = new PQueue({ concurrency: 2 });
 
 export const PHOTO_SIZES = ["full", "thumbnail"] as const;
 type PhotoSize = (typeof PHOTO_SIZES)[number];
 
 export const fileNameOf = (id: string, size: PhotoSize): string => `${id}.${size}.jpg`;
+
+/** Undefined for a file that is not one of our photos. */
+export function idOfFile(name: string): string | undefined {
+  const id = idParams.safeParse({ id: name.split(".")[0] }).data?.id.toLowerCase();
+  return id && PHOTO_SIZES.some((size) => name === fileNameOf(id, size)) ? id : undefined;
+}
+
 export const urlOf = (id: string, size: PhotoSize = "full"): string =>
   size === "full" ? `/media/${id}` : `/media/${id}/thumbnail`;
 
-const photoNotFound = (): ApiError =>
+export class StoreIsDown extends ApiError {
+  constructor(cause: unknown) {
+    const message = "Photo storage isn't answering, and you weren't charged. Please try again soon.";
+    super(503, "storage_unavailable", message, { cause });
+  }
+}
+
+export const photoNotFound = (): ApiError =>
   new ApiError(404, "photo_not_found", "That photo is no longer here. Please choose it again.");
 
 const ownedBy = (userId: string, id: string): ReturnType<typeof and> =>
   and(eq(photos.id, id), eq(photos.userId, userId));
-
-/** The row comes before the files and the owner after them, so the sweep can find whatever a crash leaves. */
-export async function storeUpload({ db, photoStore, now }: Services, userId: string, bytes: Buffer): Promise<string> {
-  const { jpeg, width, height } = await decoding.add(() => normalizePhoto(bytes));
-  const digest = createHash("sha256").update(jpeg).digest("base64url");
-  const expiresAt = later(now(), UPLOAD_LIFE);
-  const { id } = theRow(await db.insert(photos).values({ digest, width, height, expiresAt }).returning());
-  await Promise.all([
-    photoStore.write(fileNameOf(id, "full"), jpeg),
-    makeThumbnail(jpeg).then((thumbnail) => photoStore.write(fileNameOf(id, "thumbnail"), thumbnail)),
-  ]);
-  await db.update(photos).set({ userId }).where(eq(photos.id, id));
-  return urlOf(id);
-}
 
 /** Another user's photo looks the same as none. */
 export async function findPhoto(db: Db, userId: string, id: string): Promise<PhotoRow> {
@@ -57,7 +47,7 @@ export function photoIdOf(imageUrl: string): string {
 }
 
 export async function readPhoto({ photoStore }: Services, id: string, size: PhotoSize = "full"): Promise<Buffer> {
-  const jpeg = await photoStore.read(fileNameOf(id, size));
+  const jpeg = await photoStore.read(fileNameOf(id, size)).catch((cause) => Promise.reject(new StoreIsDown(cause)));
   if (!jpeg) throw photoNotFound();
   return jpeg;
 }

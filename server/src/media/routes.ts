@@ -1,29 +1,14 @@
 import multipart from "@fastify/multipart";
 import { errorBodySchema, PHOTO_MAX_BYTES, uploadSchema } from "@outfit-rating/contract";
-import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 import { idParams, replies, type Api } from "../http/api";
-import { ApiError } from "../http/errors";
-import { fileTooLarge } from "../photos/refusal";
 import { countUse } from "../rate-limits/limits";
 import type { Services } from "../services";
-import { findPhoto, PHOTO_SIZES, readPhoto, storeUpload, urlOf } from "./photos";
-
-const FORM_OVERHEAD_BYTES = 16 * 1024;
+import { findPhoto, PHOTO_SIZES, readPhoto, urlOf } from "./photos";
+import { withUpload } from "./receive";
+import { storeUpload } from "./upload";
 
 const binarySchema = z.unknown().meta({ type: "string", format: "binary" });
-
-async function receiveFile(request: FastifyRequest): Promise<Buffer> {
-  if (Number(request.headers["content-length"]) > PHOTO_MAX_BYTES + FORM_OVERHEAD_BYTES)
-    throw fileTooLarge(PHOTO_MAX_BYTES);
-  const badForm = new ApiError(400, "invalid_request", "Send the photo as multipart form data, in the field `file`.");
-  const part = await request.file().catch(() => undefined);
-  if (part?.fieldname !== "file") throw badForm;
-  const bytes = await part.toBuffer().catch(() => undefined);
-  if (part.file.truncated) throw fileTooLarge(PHOTO_MAX_BYTES);
-  if (!bytes) throw badForm;
-  return bytes;
-}
 
 export function mediaRoutes(api: Api, services: Services): void {
   api.register(multipart, { limits: { fileSize: PHOTO_MAX_BYTES, files: 1, parts: 8, fieldSize: 1024 } });
@@ -42,7 +27,7 @@ export function mediaRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       await countUse(services, "uploadsByUser", request.user.id);
-      return { imageUrl: await storeUpload(services, request.user.id, await receiveFile(request)) };
+      return { imageUrl: await withUpload(request, (bytes) => storeUpload(services, request.user.id, bytes)) };
     },
   );
 

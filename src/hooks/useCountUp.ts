@@ -1,24 +1,27 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Easing, useReducedMotion } from "react-native-reanimated";
 
-const DURATION_MS = 900;
+const FIRST_MS = 900;
+const LATER_MS = 400;
 const slowDown = Easing.out(Easing.cubic);
 
-/** Rises from 0 to `target` after mounting. With reduced motion it is `target` from the start. */
-export function useCountUp(target: number): number {
+/** Runs from `start` to `target` after mounting, and on to each new target. With reduced motion it is `target`. */
+export function useCountUp(target: number, start = 0): number {
   const still = useReducedMotion();
-  const [progress, setProgress] = useState(0);
+  const [count, setCount] = useState(start);
+  const reached = useRef(start);
 
   useEffect(() => {
     if (still) return;
-    const start = performance.now();
+    const [from, began] = [reached.current, performance.now()];
     let frame = requestAnimationFrame(function step() {
-      const elapsed = Math.min(1, (performance.now() - start) / DURATION_MS);
-      setProgress(elapsed);
-      if (elapsed < 1) frame = requestAnimationFrame(step);
+      const progress = Math.min(1, (performance.now() - began) / (from === 0 ? FIRST_MS : LATER_MS));
+      reached.current = from + (target - from) * slowDown(progress);
+      setCount(reached.current);
+      if (progress < 1) frame = requestAnimationFrame(step);
     });
     return () => cancelAnimationFrame(frame);
-  }, [still]);
+  }, [still, target]);
 
-  return still ? target : target * slowDown(progress);
+  return still ? target : count;
 }

@@ -1,4 +1,4 @@
-import type { Piece } from "@outfit-rating/contract";
+import type { Piece, Review } from "@outfit-rating/contract";
 import { useState } from "react";
 
 export type Highlight = {
@@ -14,12 +14,16 @@ export type Highlight = {
 
 const NONE: Pick<Highlight, "source" | "pieces" | "tapY"> = { source: undefined, pieces: [], tapY: 0 };
 
-/** Which pieces the photo points out. */
-export function useHighlight(): Highlight {
-  const [shown, setShown] = useState(NONE);
+/** Which pieces the photo points out. It lapses when the review changes, since their names may have. */
+export function useHighlight({ feedback, pieces: worn }: Review): Highlight {
+  const [tapped, setTapped] = useState({ ...NONE, feedback });
+  const isCurrent = tapped.feedback === feedback && tapped.pieces.every((piece) => worn.includes(piece));
+  const shown = isCurrent ? tapped : NONE;
+  const clear = (): void => setTapped({ ...NONE, feedback });
   return {
     ...shown,
-    toggle: (source, pieces, tapY = Infinity) => setShown(source === shown.source ? NONE : { source, pieces, tapY }),
-    clear: () => setShown(NONE),
+    toggle: (source, pieces, tapY = Infinity) =>
+      source === shown.source ? clear() : setTapped({ source, pieces, tapY, feedback }),
+    clear,
   };
 }

@@ -1,40 +1,64 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { cannedCheck } from "../testing/canned";
+import { cannedChallenge, cannedCheck } from "../testing/canned";
 import { FakeServer, refuse } from "../testing/fakeServer";
 import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
+import { openResult, reopenResult as open, ring } from "../testing/result";
 
 const INSIGHTS = [
   { kind: "insight", topic: "silhouette", text: "The blazer ends at the hip.", order: 0, pieceIds: [] },
   { kind: "insight", topic: "alternative", text: "Try tan loafers.", order: 1, pieceIds: [], hex: "#b5835a" },
 ];
 
-const open = (server, { id }, options) =>
-  renderApp({ server, route: { name: "Result", params: { checkId: id } }, ...options });
-const score = () => screen.findByLabelText("Score 78 out of 100");
+const score = () => ring(78);
 const hidden = { includeHiddenElements: true };
-
-async function openResult({ user, ...changes } = {}) {
-  const check = cannedCheck(changes);
-  const server = new FakeServer({ user, checks: [check] });
-  const { services } = await open(server, check);
-  await score();
-  return { server, check, services };
-}
 
 test("shows the whole review, and how its total was reached", async () => {
   const { check } = await openResult({ framingNote: "Your shoes were out of frame." });
   for (const text of [check.verdict, check.framingNote, ...check.feedback.map(({ text }) => text)]) {
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
   }
   expect(screen.getByLabelText(/^Fit: 80 out of 100\. The blazer/)).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: "Formal: 58 out of 100" })).toBeOnTheScreen();
   expect(screen.getByText("77.5, rounded to 78")).toBeOnTheScreen();
 });
 
-test("a chip highlights its piece, and a line far below brings a small photo along", async () => {
+test("leads with the first change, its gain and the piece to put on, and names the style", async () => {
+  await openResult();
+  expect(screen.getByRole("heading", { name: "Do this first" })).toBeOnTheScreen();
+  expect(screen.getAllByRole("checkbox")[0]).toHaveAccessibleName("Swap the sneakers for loafers. Try it: about +6");
+  expect(screen.getAllByTestId("icon-brown-loafers", hidden)).toHaveLength(2);
+  expect(screen.getByText("Classic style")).toBeOnTheScreen();
+});
+
+test("an outfit that is right as it is is ready", async () => {
+  await openResult({ firstChange: null });
+  expect(screen.getByRole("heading", { name: "You’re ready" })).toBeOnTheScreen();
+  expect(screen.queryByText("Do this first")).toBeNull();
+});
+
+test.each([
+  [41, "Low"],
+  [62, "Fair"],
+  [90, "Excellent"],
+])("the ring calls %i %s", async (totalScore, word) => {
+  await openResult({ totalScore });
+  expect(await ring(totalScore)).toHaveTextContent(`${totalScore}${word}`);
+});
+
+test.each([
+  [true, /^Challenge passed: Monochrome/],
+  [false, /^Challenge not passed.*a retry still counts/],
+])("a challenge check says how it went when passed is %s", async (challengePassed, words) => {
+  await openResult({ challengeId: cannedChallenge().id, challengePassed });
+  expect(await screen.findByText(words)).toBeOnTheScreen();
+});
+
+test("a marker highlights its piece, and a line far below brings a small photo along", async () => {
   await openResult();
   await screen.findByLabelText("Your outfit");
-  await press("Navy blazer", "checkbox");
+  fireEvent.press(screen.getByTestId("marker-outer", hidden));
+  expect(screen.getByRole("button", { name: "Navy blazer" })).toBeOnTheScreen();
   expect(screen.getByTestId("spotlight-outer", hidden)).toBeTruthy();
 
   fireEvent.scroll(screen.getByTestId("review"), { nativeEvent: { contentOffset: { y: 1200 } } });
@@ -71,6 +95,7 @@ test("another voice rewords the check without making a new one, and the device k
 test("delete asks first, and keeps the check when it fails", async () => {
   const { server, services } = await openResult();
   await press("Delete");
+  expect(screen.getByText(/with any comparison that it is in/)).toBeOnTheScreen();
   server.mode = "offline";
   await press("Delete check");
   await screen.findByRole("alert");
@@ -91,7 +116,7 @@ test("a free user gets one line about insights, and the insights on turning prem
   server.checks = [{ ...check, feedback: [...check.feedback, ...INSIGHTS] }];
   act(() => services.cache.refreshProgress());
   for (const { text } of INSIGHTS) await screen.findByText(text);
-  expect(screen.queryByText(/^Premium adds|costs 1 check/)).toBeNull();
+  expect(screen.queryByText(/^Premium adds/)).toBeNull();
 });
 
 test("a saved check opens offline with its photo", async () => {

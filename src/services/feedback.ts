@@ -1,6 +1,6 @@
 import type { FeedbackItem } from "@outfit-rating/contract";
 
-type List = "helps" | "hurts" | "rightNow" | "swaps" | "silhouette" | "alternatives";
+type List = "helps" | "hurts" | "changes" | "silhouette" | "alternatives";
 
 /** A review's lines in the lists that Result shows, each with the most important first. */
 export function groupFeedback(feedback: FeedbackItem[]): Record<List, FeedbackItem[]> {
@@ -8,8 +8,7 @@ export function groupFeedback(feedback: FeedbackItem[]): Record<List, FeedbackIt
   return {
     helps: ranked.filter(({ kind }) => kind === "strength"),
     hurts: ranked.filter(({ kind }) => kind === "weakness"),
-    rightNow: ranked.filter(({ kind, effort }) => kind === "suggestion" && effort === "now"),
-    swaps: ranked.filter(({ kind, effort }) => kind === "suggestion" && effort !== "now"),
+    changes: ranked.filter(({ kind }) => kind === "suggestion"),
     silhouette: ranked.filter(({ kind, topic }) => kind === "insight" && topic !== "alternative"),
     alternatives: ranked.filter(({ kind, topic }) => kind === "insight" && topic === "alternative"),
   };

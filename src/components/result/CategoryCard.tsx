@@ -1,43 +1,39 @@
-import { CATEGORY_LABELS, type Category, type CategoryScore } from "@outfit-rating/contract";
+import { CATEGORY_LABELS, type CategoryScore } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { space } from "../../styles/tokens";
+import { color, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
-import { Icon, type IconName } from "../common/Icon";
 import { ProgressBar } from "../common/ProgressBar";
 
 type Props = CategoryScore;
-
-const ICONS: Record<Category, IconName> = {
-  color: "palette",
-  fit: "checkroom",
-  occasion: "event",
-  accessories: "watch",
-};
 
 export function CategoryCard({ category, score, comment }: Props): ReactNode {
   const label = CATEGORY_LABELS[category];
   return (
     <Card accessible role="group" aria-label={`${label}: ${score} out of 100. ${comment}`} style={styles.card}>
       <View style={styles.top}>
-        <Icon name={ICONS[category]} size={20} />
-        <AppText variant="strong" style={styles.label}>
+        <AppText variant="label" style={styles.label}>
           {label}
         </AppText>
-        <AppText variant="title" role="none">
+        <View style={styles.bar}>
+          <ProgressBar share={score / 100} />
+        </View>
+        <AppText variant="heading" role="none" style={styles.score}>
           {score}
         </AppText>
       </View>
-      <ProgressBar share={score / 100} />
-      <AppText style={styles.comment}>{comment}</AppText>
+      <AppText variant="secondary" tint={color.ink}>
+        {comment}
+      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.md },
-  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm },
-  label: { flexGrow: 1 },
-  comment: { marginTop: space.xs },
+  card: { gap: 0, paddingHorizontal: space.md, paddingTop: 6, paddingBottom: space.sm },
+  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm },
+  label: { minWidth: 88 },
+  bar: { flex: 1 },
+  score: { minWidth: 28, textAlign: "right" },
 });

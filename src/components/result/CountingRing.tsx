@@ -1,25 +1,18 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { useCountUp } from "../../hooks/useCountUp";
-import { color, radius } from "../../styles/tokens";
 import { ScoreRing } from "./ScoreRing";
 
-type Props = { score: number };
+type Props = { score: number; estimate: number | undefined; diameter: number; start?: number };
 
-const DIAMETER = 124;
-const HALO = 5;
-export const COUNTING_RING_SIZE = DIAMETER + 2 * HALO;
-
-/** Screen readers get the final score at once. */
-export function CountingRing({ score }: Props): ReactNode {
-  const counted = useCountUp(score);
+/** Moves to the score, or to an estimate while there is one. Screen readers get the final number at once. */
+export function CountingRing({ score, estimate, diameter, start }: Props): ReactNode {
+  const final = estimate ?? score;
+  const counted = useCountUp(final, start);
+  const isEstimate = estimate !== undefined;
   return (
-    <View accessible role="img" aria-label={`Score ${score} out of 100`} style={styles.halo}>
-      <ScoreRing score={counted} diameter={DIAMETER} />
+    <View accessible role="img" aria-label={`${isEstimate ? "Estimated score" : "Score"} ${final} out of 100`}>
+      <ScoreRing score={counted} final={final} diameter={diameter} estimatedFrom={isEstimate ? score : undefined} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  halo: { padding: HALO, borderRadius: radius.pill, backgroundColor: color.ground },
-});

@@ -2,7 +2,7 @@ import type { FeedbackItem, Piece } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Highlight } from "../../hooks/useHighlight";
-import { color, size, space } from "../../styles/tokens";
+import { color, radius, size, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon, type IconName } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
@@ -18,10 +18,10 @@ export function FeedbackLine({ item, bullet, pieces, highlight }: Props): ReactN
   const shown = highlight.source === item.text;
   const words = (
     <>
-      <View style={styles.mark}>
-        {item.hex ? <ColorDot hex={item.hex} /> : <Icon name={bullet.icon} size={20} tint={bullet.tint} />}
-      </View>
-      <AppText style={styles.text}>{item.text}</AppText>
+      {item.hex ? <ColorDot hex={item.hex} /> : <Icon name={bullet.icon} size={20} tint={bullet.tint} />}
+      <AppText variant="secondary" tint={color.ink} style={styles.text}>
+        {item.text}
+      </AppText>
     </>
   );
   if (located.length === 0) return <View style={styles.line}>{words}</View>;
@@ -33,9 +33,7 @@ export function FeedbackLine({ item, bullet, pieces, highlight }: Props): ReactN
       style={[styles.line, shown && styles.shown]}
     >
       {words}
-      <View style={styles.mark}>
-        <Icon name={shown ? "center-focus-strong" : "center-focus-weak"} size={20} tint={color.inkSoft} />
-      </View>
+      <Icon name={shown ? "center-focus-strong" : "center-focus-weak"} size={18} tint={color.inkSoft} />
     </Touchable>
   );
 }
@@ -44,11 +42,13 @@ const styles = StyleSheet.create({
   line: {
     minHeight: size.touch,
     flexDirection: "row",
-    gap: space.md,
-    paddingHorizontal: space.gutter,
-    paddingVertical: space.md,
+    alignItems: "center",
+    gap: space.sm,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
   },
   shown: { backgroundColor: color.accentTint },
-  mark: { paddingTop: 2 },
   text: { flex: 1 },
 });

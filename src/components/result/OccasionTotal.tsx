@@ -33,7 +33,7 @@ export function OccasionTotal({ occasion, total, selected, onPress }: Props): Re
 const styles = StyleSheet.create({
   column: {
     flexGrow: 1,
-    minWidth: 58,
+    minWidth: 52,
     alignItems: "center",
     justifyContent: "flex-end",
     gap: space.xs,

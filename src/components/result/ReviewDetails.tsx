@@ -1,50 +1,49 @@
 import type { Check } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useCheckSetting } from "../../hooks/useCheckSetting";
+import { useUser } from "../../contexts/UserContext";
 import type { Highlight } from "../../hooks/useHighlight";
-import { space } from "../../styles/tokens";
+import type { Trial } from "../../hooks/useTrial";
+import { groupFeedback } from "../../services/feedback";
+import { color, space } from "../../styles/tokens";
 import { Notice } from "../common/Notice";
-import { Section } from "../common/Section";
-import { VoicePicker } from "../common/VoicePicker";
-import { Advice } from "./Advice";
 import { CategoryCard } from "./CategoryCard";
-import { PaletteStrip } from "./PaletteStrip";
-import { ScoringNote } from "./ScoringNote";
+import { Changes } from "./Changes";
+import { FeedbackList } from "./FeedbackList";
+import { PremiumHint } from "./PremiumHint";
+import { Progress } from "./Progress";
 
-type Props = { check: Check; highlight: Highlight };
+type Props = { check: Check; highlight: Highlight; trial: Trial };
 
-/** Everything under the verdict and the chips. */
-export function ReviewDetails({ check, highlight }: Props): ReactNode {
-  const [voice, setVoice] = useCheckSetting(check, "voice");
-
-  function reword(next: Check["voice"]): void {
-    highlight.clear();
-    if (next !== voice) setVoice(next);
-  }
-
+/** The categories and the advice. */
+export function ReviewDetails({ check, highlight, trial }: Props): ReactNode {
+  const { isPremium } = useUser();
+  const { helps, hurts, changes, silhouette, alternatives } = groupFeedback(check.feedback);
+  const list = { pieces: check.pieces, highlight };
   return (
-    <View style={styles.details}>
+    <>
       {check.framingNote && <Notice icon="crop" message={check.framingNote} />}
-      <Section title="Stylist’s voice">
-        <VoicePicker value={voice} onChange={reword} />
-      </Section>
-      <Section title="The breakdown">
+      {check.before && <Progress check={check} before={check.before} highlight={highlight} />}
+      <View style={styles.categories}>
         {check.categories.map((category) => (
           <CategoryCard key={category.category} {...category} />
         ))}
-      </Section>
-      <Advice check={check} highlight={highlight} />
-      {check.palette.length > 0 && (
-        <Section title="Your palette">
-          <PaletteStrip palette={check.palette} />
-        </Section>
+      </View>
+      <FeedbackList {...list} title="What helps" items={helps} bullet={{ icon: "add-circle", tint: color.success }} />
+      <FeedbackList {...list} title="What hurts" items={hurts} bullet={{ icon: "remove-circle", tint: color.danger }} />
+      <Changes check={check} items={changes} trial={trial} />
+      {isPremium ? (
+        <>
+          <FeedbackList {...list} title="Silhouette notes" items={silhouette} bullet={{ icon: "straighten" }} />
+          <FeedbackList {...list} title="Pieces to try" items={alternatives} bullet={{ icon: "checkroom" }} />
+        </>
+      ) : (
+        <PremiumHint />
       )}
-      <ScoringNote check={check} />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { gap: space.lg, marginTop: space.lg },
+  categories: { gap: 6 },
 });

@@ -1,4 +1,5 @@
 import { locate, outfitBox, placePhoto, snugFrame, type FramedCheck, type Size } from "../../services/photos/framing";
+import type { Circle } from "../../services/pieces/markers";
 import { size, space } from "../../styles/tokens";
 
 /** From this window width, the photo stands beside the review. */
@@ -7,22 +8,43 @@ const TWO_COLUMN_MAX_WIDTH = 1080;
 
 /** The top bar and the buttons. */
 const BARS_HEIGHT = 132;
-/** What the first screen keeps under the photo, for the verdict and the first chips. */
-const HEADLINE_HEIGHT = 196;
-const MIN_PHOTO_HEIGHT = 260;
+/** What the first screen keeps under the photo, for the verdict, the first change and the tops of the pieces. */
+const ANSWER_HEIGHT = 324;
+const MIN_PHOTO_HEIGHT = 240;
 
-export type ResultLayout = { twoColumns: boolean; maxWidth: number; frame: Size; ringSide: "left" | "right" };
+/** `size` includes the halo, and `overlap` is how much of it lies on the photo. */
+export const RING = { size: 126, halo: 5, overlap: 78 } as const;
 
-/** `window` is without the system's bars. */
-export function layOutResult(check: FramedCheck, window: Size): ResultLayout {
+export type RingSide = "left" | "right";
+
+export type ResultLayout = {
+  twoColumns: boolean;
+  maxWidth: number;
+  frame: Size;
+  /** The corner of the photo that the ring overlaps, if it does. */
+  ringSide?: RingSide;
+};
+
+/** `window` is without the system's bars. A `pair` of photos shares the frame, and the ring stands clear of it. */
+export function layOutResult(check: FramedCheck, window: Size, pair: boolean): ResultLayout {
   const twoColumns = window.width >= TWO_COLUMN_WIDTH;
   const maxWidth = twoColumns ? TWO_COLUMN_MAX_WIDTH : size.column;
   const width = Math.min(window.width, maxWidth) * (twoColumns ? 0.46 : 1) - 2 * space.gutter;
-  const height = window.height - BARS_HEIGHT - (twoColumns ? space.sm : HEADLINE_HEIGHT);
-  const room = { width, height: Math.min(Math.max(height, MIN_PHOTO_HEIGHT), width * 1.5) };
-  const frame = snugFrame(check, room);
+  const below = twoColumns ? space.sm : ANSWER_HEIGHT + (pair ? RING.overlap : 0);
+  const height = Math.max(window.height - BARS_HEIGHT - below, MIN_PHOTO_HEIGHT);
+  const room = { width, height: Math.min(height, width * (pair ? 1 : 1.5)) };
+  if (pair) return { twoColumns, maxWidth, frame: room };
+  if (twoColumns) return { twoColumns, maxWidth, frame: snugFrame(check, room) };
 
+  const frame = { width, height: snugFrame(check, room).height };
   const outfit = locate(outfitBox(check), placePhoto(check, frame));
-  const leansRight = outfit.left + outfit.width / 2 > frame.width / 2 + width * 0.1;
+  const leansRight = outfit.left + outfit.width / 2 > width * 0.6;
   return { twoColumns, maxWidth, frame, ringSide: leansRight ? "left" : "right" };
+}
+
+/** Where the ring lies, measured from the frame's corner. */
+export function ringOver({ width, height }: Size, side: RingSide): Circle {
+  const radius = RING.size / 2;
+  const inset = radius - RING.halo;
+  return { x: side === "left" ? inset : width - inset, y: height - RING.overlap + radius, radius };
 }

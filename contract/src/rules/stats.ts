@@ -46,12 +46,14 @@ function awardBadges(tally: Tally, at: string): Tally {
   return { ...tally, earnedAt: { ...Object.fromEntries(earned.map((code) => [code, at])), ...tally.earnedAt } };
 }
 
+export const passesChallenge = ({ totalScore, challengeId }: Pick<Check, "totalScore" | "challengeId">): boolean =>
+  challengeId !== null && totalScore >= CHALLENGE_PASS_SCORE;
+
 export function tallyCheck(
   tally: Tally,
   check: ScoredCheck & Pick<Check, "occasion" | "challengeId" | "createdAt">,
   localDay: string,
 ): Tally {
-  const passedChallenge = check.totalScore >= CHALLENGE_PASS_SCORE ? check.challengeId : null;
   const counted: Tally = {
     ...tally,
     checksMade: tally.checksMade + 1,
@@ -59,7 +61,7 @@ export function tallyCheck(
     occasions: [...new Set([...tally.occasions, check.occasion])],
     streak: extendStreak(tally.streak, localDay),
     kept: adjustKept(tally.kept, check, 1),
-    lastChallengePassed: passedChallenge ?? tally.lastChallengePassed,
+    lastChallengePassed: passesChallenge(check) ? check.challengeId : tally.lastChallengePassed,
   };
   return awardBadges(counted, check.createdAt);
 }
@@ -67,6 +69,12 @@ export function tallyCheck(
 export const tallyDeletion = (tally: Tally, check: ScoredCheck): Tally => ({
   ...tally,
   kept: adjustKept(tally.kept, check, -1),
+});
+
+/** A correction moves the averages. Badges and the challenge stay with the score as photographed. */
+export const tallyRescore = (tally: Tally, before: ScoredCheck, after: ScoredCheck): Tally => ({
+  ...tally,
+  kept: adjustKept(adjustKept(tally.kept, before, -1), after, 1),
 });
 
 export const tallyComparison = (tally: Tally, createdAt: string): Tally =>

@@ -76,6 +76,8 @@ test("insights reach premium users only, on every route", async () => {
     await user.check({ id: made.id }),
     await user.ok(`GET /checks/${made.id}`),
     await user.ok(`PATCH /checks/${made.id}`, { voice: "brutal" }),
+    await user.ok(`GET /checks/${made.id}/review?occasion=date`),
+    await user.ok(`POST /checks/${made.id}/estimate`, { changes: [] }),
     ...(await user.ok("GET /checks")).items,
   ];
   expect([made, ...(await readEveryWay())].flatMap(insightsOf)).toEqual([]);

@@ -1,5 +1,5 @@
-import type { Check, CheckPage, CheckQuery } from "@outfit-rating/contract";
-import { and, desc, eq, sql, type SQL } from "drizzle-orm";
+import type { Check, CheckPage, CheckQuery, Review } from "@outfit-rating/contract";
+import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../db/database";
 import { checks, photos, type CheckRow } from "../db/schema";
@@ -7,36 +7,56 @@ import { ApiError } from "../http/errors";
 import { urlOf } from "../media/photos";
 import type { SignedInUser } from "../users/premium";
 
-type FoundCheck = { check: CheckRow; imageWidth: number; imageHeight: number };
+export type FoundCheck<Row = CheckRow> = { check: Row; imageWidth: number; imageHeight: number };
 
-const selectChecks = (db: Db) =>
-  db
-    .select({ check: checks, imageWidth: photos.width, imageHeight: photos.height })
-    .from(checks)
-    .innerJoin(photos, eq(photos.id, checks.photoId));
+/** A list has no use for the largest column. */
+const { observation, ...listed } = getTableColumns(checks);
+type ListedRow = Omit<CheckRow, "observation">;
+
+const photoSize = { imageWidth: photos.width, imageHeight: photos.height };
+const hasPhoto = eq(photos.id, checks.photoId);
 
 export const isCheck = (userId: string, id: string): SQL | undefined =>
   and(eq(checks.userId, userId), eq(checks.id, id));
 
-/** Every check leaves the server through here, which is where free users' insights are left out. */
-export function presentCheck({ check, ...size }: FoundCheck, { isPremium }: SignedInUser): Check {
-  const { id, photoId, review, challengeId, favorite, createdAt } = check;
+export const photoOf = ({
+  check: { photoId },
+  ...size
+}: FoundCheck<ListedRow>): Pick<Check, "imageUrl" | "thumbnailUrl" | keyof typeof photoSize> => ({
+  ...size,
+  imageUrl: urlOf(photoId),
+  thumbnailUrl: urlOf(photoId, "thumbnail"),
+});
+
+/** Every review leaves the server through here, which is where free users' insights are left out. */
+export const presentReview = (review: Review, { isPremium }: SignedInUser): Review => ({
+  ...review,
+  feedback: review.feedback.filter(({ kind }) => isPremium || kind !== "insight"),
+});
+
+export function presentCheck(found: FoundCheck<ListedRow>, user: SignedInUser): Check {
+  const { id, review, corrections, declined, before, challengeId, challengePassed, favorite, createdAt } = found.check;
   return {
-    ...review,
-    ...size,
+    ...presentReview(review, user),
+    ...photoOf(found),
     id,
+    corrections,
+    declined,
+    before,
     challengeId,
+    challengePassed,
     favorite,
-    feedback: review.feedback.filter(({ kind }) => isPremium || kind !== "insight"),
     status: "complete",
-    imageUrl: urlOf(photoId),
-    thumbnailUrl: urlOf(photoId, "thumbnail"),
     createdAt: createdAt.toISOString(),
   };
 }
 
 export async function findCheck(db: Db, userId: string, id: string): Promise<FoundCheck> {
-  const [found] = await selectChecks(db).where(isCheck(userId, id));
+  const [found] = await db
+    .select({ check: { ...listed, observation }, ...photoSize })
+    .from(checks)
+    .innerJoin(photos, hasPhoto)
+    .where(isCheck(userId, id));
   if (!found) throw new ApiError(404, "check_not_found", "That check isn't in your history. It may have been deleted.");
   return found;
 }
@@ -44,7 +64,7 @@ export async function findCheck(db: Db, userId: string, id: string): Promise<Fou
 // A cursor is the last row's place in the order, so it stays right as checks are added and deleted.
 const cursorSchema = z.tuple([z.coerce.number().int().min(0).max(100), z.iso.datetime().startsWith("2"), z.uuid()]);
 
-const cursorOf = ({ totalScore, createdAt, id }: CheckRow): string => `${totalScore}_${createdAt.toISOString()}_${id}`;
+const cursorOf = ({ totalScore, createdAt, id }: ListedRow): string => `${totalScore}_${createdAt.toISOString()}_${id}`;
 
 function after(cursor: string, sort: CheckQuery["sort"]): SQL {
   const { data } = cursorSchema.safeParse(cursor.split("_"));
@@ -57,7 +77,10 @@ function after(cursor: string, sort: CheckQuery["sort"]): SQL {
 
 export async function listChecks(db: Db, user: SignedInUser, query: CheckQuery): Promise<CheckPage> {
   const { occasion, favorite, sort, limit, cursor } = query;
-  const rows = await selectChecks(db)
+  const rows = await db
+    .select({ check: listed, ...photoSize })
+    .from(checks)
+    .innerJoin(photos, hasPhoto)
     .where(
       and(
         eq(checks.userId, user.id),

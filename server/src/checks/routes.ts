@@ -4,12 +4,19 @@ import {
   checkQuerySchema,
   checkRequestSchema,
   checkSchema,
+  estimateRequestSchema,
+  reviewQuerySchema,
+  reviewSchema,
 } from "@outfit-rating/contract";
 import { idParams, NO_CONTENT, replies, type Api } from "../http/api";
 import { orderFrom } from "../quota/order";
+import { askerOf } from "../reviews/observe";
 import type { Services } from "../services";
-import { changeCheck, createCheck, deleteCheck } from "./checks";
-import { findCheck, listChecks, presentCheck } from "./lookup";
+import { changeCheck } from "./change";
+import { createCheck } from "./create";
+import { deleteCheck } from "./delete";
+import { findCheck, listChecks, presentCheck, presentReview } from "./lookup";
+import { rereadCheck } from "./reread";
 
 export function checkRoutes(api: Api, services: Services): void {
   const { db } = services;
@@ -20,7 +27,7 @@ export function checkRoutes(api: Api, services: Services): void {
     { schema: { summary: "Review an outfit, for one check", body: checkRequestSchema, response } },
     async ({ user, body }, reply) => {
       const order = orderFrom(services, reply, body.id);
-      await createCheck(services, order, { ...body, voice: body.voice ?? user.defaultVoice });
+      await createCheck(services, order, body, user.defaultVoice);
       return presentCheck(await findCheck(db, user.id, order.requestId), user);
     },
   );
@@ -39,8 +46,39 @@ export function checkRoutes(api: Api, services: Services): void {
 
   api.patch(
     "/checks/:id",
-    { schema: { summary: "Favorite or reword a check", params: idParams, body: checkChangesSchema, response } },
-    ({ user, params, body }) => changeCheck(db, user, params.id, body),
+    {
+      schema: { summary: "Favorite, reword or correct a check", params: idParams, body: checkChangesSchema, response },
+    },
+    async ({ user, params, body }, reply) =>
+      presentCheck(await changeCheck(services, askerOf(services, reply), params.id, body), user),
+  );
+
+  const reread = { params: idParams, response: replies(reviewSchema) };
+
+  api.get(
+    "/checks/:id/review",
+    {
+      schema: {
+        summary: "Review a check's outfit for any occasion, plan and voice, for free",
+        querystring: reviewQuerySchema,
+        ...reread,
+      },
+    },
+    async ({ user, params, query }, reply) =>
+      presentReview(await rereadCheck(services, askerOf(services, reply), params.id, query), user),
+  );
+
+  api.post(
+    "/checks/:id/estimate",
+    {
+      schema: {
+        summary: "Review a check's outfit as if it were changed, for free",
+        body: estimateRequestSchema,
+        ...reread,
+      },
+    },
+    async ({ user, params, body }, reply) =>
+      presentReview(await rereadCheck(services, askerOf(services, reply), params.id, body), user),
   );
 
   api.delete(

@@ -8,6 +8,7 @@ test.each([
   [["--version"], 0, VERSION],
   [["serve", "--help"], 0, "--demo"],
   [["serve", "--dmeo"], 2, "Did you mean --demo?"],
+  [["rate", "photo.jpg", "--occasion", "work", "--plan", "Coffee"], 2, "goes with --occasion date"],
   [[], 2, "Usage: outfit-rating"],
   [["serve"], 1, "AUTH_SECRET is missing"],
 ])("%j exits with %i", (args, exitCode, words) => {

@@ -1,12 +1,12 @@
 import { readFile, stat } from "node:fs/promises";
-import { OCCASIONS, PHOTO_FILE_MAX_BYTES, type Occasion, type Voice } from "@outfit-rating/contract";
+import { OCCASIONS, PHOTO_FILE_MAX_BYTES, type Occasion, type Plan, type Voice } from "@outfit-rating/contract";
 import { normalizePhoto } from "../photos/normalize";
 import { fileTooLarge, PhotoRefusal } from "../photos/refusal";
 import { reviewOutfit } from "../stylist/advice/review";
 import { loadStylist } from "../stylist/load";
 import { formatReview } from "./formatReview";
 
-export type RateOptions = { occasion: Occasion | "all"; voice: Voice; json?: true };
+export type RateOptions = { occasion: Occasion | "all"; plan?: Plan; voice: Voice; json?: true };
 
 async function readPhoto(file: string): Promise<Buffer> {
   const unreadable = ({ code }: NodeJS.ErrnoException): never => {
@@ -24,7 +24,7 @@ function stopIfUnread(error: NodeJS.ErrnoException): void {
 }
 
 /** Prints each photo's reviews or its refusal, and says whether the run succeeded. */
-export async function ratePhotos(files: string[], { occasion, voice, json }: RateOptions): Promise<boolean> {
+export async function ratePhotos(files: string[], { occasion, plan, voice, json }: RateOptions): Promise<boolean> {
   for (const output of [process.stdout, process.stderr]) output.on("error", stopIfUnread);
   const stylist = await loadStylist();
   const refusals: PhotoRefusal[] = [];
@@ -33,7 +33,7 @@ export async function ratePhotos(files: string[], { occasion, voice, json }: Rat
     try {
       const observation = await stylist.observe((await normalizePhoto(await readPhoto(file))).jpeg);
       const reviews = (occasion === "all" ? OCCASIONS : [occasion]).map((each) =>
-        reviewOutfit(observation, { occasion: each, voice }),
+        reviewOutfit(observation, { occasion: each, plan, voice }),
       );
       const ms = Math.round(performance.now() - start);
       for (const review of reviews)

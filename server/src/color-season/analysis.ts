@@ -9,7 +9,7 @@ import { findPhoto, readPhoto } from "../media/photos";
 import { PhotoRefusal } from "../photos/refusal";
 import { idAlreadyUsed, type Order } from "../quota/order";
 import { spendCheck } from "../quota/spend";
-import { withOneRetry } from "../reviews/review";
+import { withOneRetry } from "../reviews/retry";
 import type { Services } from "../services";
 import { hasPremium } from "../users/premium";
 import { withUserLock } from "../users/users";

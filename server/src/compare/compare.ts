@@ -8,42 +8,45 @@ import {
   type Comparison,
   type ComparisonRequest,
   type Contender,
+  type Review,
   type Voice,
 } from "@outfit-rating/contract";
 import { findCheck } from "../checks/lookup";
+import { comparableOutfitOf } from "../checks/outfit";
 import type { Db } from "../db/database";
-import { comparisons, type PhotoRow } from "../db/schema";
+import { comparisons, type CheckRow, type PhotoRow } from "../db/schema";
 import { ApiError } from "../http/errors";
 import { discardIfUnused, eraseSoon } from "../media/erasure";
 import { findPhoto, keepPhoto, photoIdOf, urlOf } from "../media/photos";
 import { PhotoRefusal } from "../photos/refusal";
 import { idAlreadyUsed, type Order } from "../quota/order";
 import { spendCheck } from "../quota/spend";
-import { reviewPhoto, type Brief, type ReviewedPhoto } from "../reviews/review";
+import { observePhoto } from "../reviews/observe";
+import { reviewOf, type OutfitRecord, type Reading } from "../reviews/review";
 import type { Services } from "../services";
 import { explainComparison } from "../stylist/advice/comparison";
 import { withUserLock } from "../users/users";
 import { comparisonNotFound, findComparison, isComparison } from "./lookup";
 
-type Slot = { photo: PhotoRow; checkId?: string };
-type Side = Slot & ReviewedPhoto;
+type Slot = { photo: PhotoRow; check?: CheckRow };
+type Side = Slot & { outfit: OutfitRecord; review: Review };
 
 async function findSlot(db: Db, userId: string, entry: ComparisonRequest["a"]): Promise<Slot> {
   if ("imageUrl" in entry) return { photo: await findPhoto(db, userId, photoIdOf(entry.imageUrl)) };
   const { check } = await findCheck(db, userId, entry.checkId);
-  return { photo: await findPhoto(db, userId, check.photoId), checkId: check.id };
+  return { photo: await findPhoto(db, userId, check.photoId), check };
 }
 
-const present = ({ review, photo, checkId }: Side): Contender => ({
+const present = ({ review, photo, check }: Side): Contender => ({
   ...review,
-  checkId,
+  checkId: check?.id,
   imageUrl: urlOf(photo.id),
   thumbnailUrl: urlOf(photo.id, "thumbnail"),
   imageWidth: photo.width,
   imageHeight: photo.height,
 });
 
-function judge(a: Side, b: Side, brief: Brief, id: string, now: Date): Comparison {
+function judge(a: Side, b: Side, brief: Reading, id: string, now: Date): Comparison {
   const scoresA = scoresByCategory(a.review.categories);
   const scoresB = scoresByCategory(b.review.categories);
   // Parsing also drops the parts of each review that a comparison does not show.
@@ -53,7 +56,7 @@ function judge(a: Side, b: Side, brief: Brief, id: string, now: Date): Compariso
     a: present(a),
     b: present(b),
     winner: pickWinner(a.review.totalScore, b.review.totalScore),
-    reason: explainComparison(a, b, brief),
+    reason: explainComparison(a.outfit, b.outfit, brief),
     differences: Object.fromEntries(CATEGORIES.map((category) => [category, scoresA[category] - scoresB[category]])),
     createdAt: now.toISOString(),
   });
@@ -68,13 +71,16 @@ export async function compareOutfits(
   const { userId, requestId: id } = order;
   const brief = { occasion: request.occasion, voice: request.voice };
 
-  /** A past check is scored afresh, since the two sides must share an occasion. */
+  /** A past check is scored afresh, with its corrections, since the two sides must share an occasion. */
   async function reviewSlot(letter: "A" | "B", slot: Slot): Promise<Side> {
-    const reviewed = await reviewPhoto(services, order, slot.photo.id, brief).catch((error: unknown) => {
+    const looking: Promise<OutfitRecord> = slot.check
+      ? comparableOutfitOf(services, order, slot.check)
+      : observePhoto(services, order, slot.photo.id).then((observation) => ({ observation }));
+    const outfit = await looking.catch((error: unknown) => {
       if (!(error instanceof PhotoRefusal)) throw error;
       throw new PhotoRefusal(error.code, `Outfit ${letter}: ${error.message}`);
     });
-    return { ...slot, ...reviewed };
+    return { ...slot, outfit, review: reviewOf(outfit, brief) };
   }
 
   await spendCheck(services, order, {
@@ -86,12 +92,12 @@ export async function compareOutfits(
     async keep(tx, user, { a, b }) {
       const createdAt = now();
       const result = judge(a, b, brief, id, createdAt);
-      for (const { photo, checkId } of [a, b]) {
+      for (const { photo, check } of [a, b]) {
         // A check deleted meanwhile must not live on in a comparison.
-        if (checkId) await findCheck(tx, userId, checkId);
+        if (check) await findCheck(tx, userId, check.id);
         await keepPhoto(tx, userId, photo.id);
       }
-      const sides = { photoIdA: a.photo.id, photoIdB: b.photo.id, checkIdA: a.checkId, checkIdB: b.checkId };
+      const sides = { photoIdA: a.photo.id, photoIdB: b.photo.id, checkIdA: a.check?.id, checkIdB: b.check?.id };
       await tx.insert(comparisons).values({ userId, id, ...sides, result, createdAt });
       return { tally: tallyComparison(user.tally, result.createdAt) };
     },

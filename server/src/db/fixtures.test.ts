@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { PGlite } from "@electric-sql/pglite";
 import { expect, onTestFinished, test } from "vitest";
 import { PACKAGE_ROOT } from "../paths";
+import { hoodieAndShorts } from "../stylist/testing/samples";
 import { startTestServer } from "../testing";
 import { runSql } from "../testing/storage";
 import { storageForTest } from "../testing/suite";
@@ -32,8 +33,16 @@ test.each(await readdir(FIXTURES))("the data of release %s opens whole", async (
   for (const { route, body, reply } of exchanges) expect(await user.ok(route, body), route).toMatchObject(reply);
   for (const url of photoUrls) expect((await user.send(`GET ${url}`)).status).toBe(200);
 
-  // The stored Observation still gives advice, with no second look at the photo.
-  expect((await user.ok(`PATCH /checks/${checkId}`, { voice: "supportive" })).voice).toBe("supportive");
+  // Models that see something else entirely move no stored score.
+  server.script.models = "retrained";
+  server.script.nextOutfits(hoodieAndShorts);
+  const scoresOf = ({ categories, occasionTotals }) => [categories.map(({ score }) => score), occasionTotals];
+  const stored = await user.ok(`GET /checks/${checkId}`);
+  const reworded = await user.ok(`PATCH /checks/${checkId}`, { voice: "supportive" });
+  expect([reworded.voice, scoresOf(reworded)]).toEqual(["supportive", scoresOf(stored)]);
+  expect([stored.challengePassed, reworded.pieces.every(({ details }) => details)]).toEqual([true, true]);
+
+  const { checkCount } = await user.ok("GET /me/stats");
   await user.check({ imageUrl: photoUrls[0], occasion: "party" });
-  expect([server.script.looks, (await user.ok("GET /me/stats")).checkCount]).toEqual([0, 2]);
+  expect([server.script.looks, (await user.ok("GET /me/stats")).checkCount]).toEqual([1, checkCount + 1]);
 });

@@ -2,6 +2,8 @@ import {
   EMPTY_TALLY,
   type ColorAnalysis,
   type Comparison,
+  type Correction,
+  type EarlierCheck,
   type IdentityProvider,
   type Occasion,
   type Review,
@@ -21,7 +23,6 @@ import {
   uuid,
   type AnyPgColumn,
 } from "drizzle-orm/pg-core";
-import type { Observation } from "../stylist/observation";
 
 // Documents are `json`, not `jsonb`, so they come back exactly as written, key order included.
 
@@ -29,6 +30,7 @@ const instant = () => timestamp({ withTimezone: true, precision: 3 });
 const userKey = (): AnyPgColumn => users.id;
 const owner = () => uuid().notNull().references(userKey, { onDelete: "cascade" });
 const formerOwner = () => uuid().references(userKey, { onDelete: "set null" });
+const corrections = () => json().$type<Correction[]>().notNull().default([]);
 const photo = () =>
   uuid()
     .notNull()
@@ -139,7 +141,8 @@ export const photos = pgTable(
     digest: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
-    observation: json().$type<Observation>(),
+    /** A cache of the latest look at it, which other models may have made. */
+    observation: json(),
     /** Null while a check or a comparison uses the photo. */
     expiresAt: instant(),
   },
@@ -160,8 +163,17 @@ export const checks = pgTable(
     photoId: photo(),
     occasion: text().$type<Occasion>().notNull(),
     totalScore: integer().notNull(),
+    /** What the models saw. Null for a check of release 0.1.0, until its photo is looked at again. */
+    observation: json(),
+    corrections: corrections(),
+    declined: corrections(),
+    /** Holds the chosen occasion, plan and voice. The rest is made from those and the three columns above. */
     review: json().$type<Review>().notNull(),
+    /** The check that this one follows. Both are cleared when that is deleted. */
+    beforeId: uuid(),
+    before: json().$type<EarlierCheck>(),
     challengeId: text(),
+    challengePassed: boolean().notNull().default(false),
     favorite: boolean().notNull().default(false),
     createdAt: instant().notNull(),
   },
@@ -178,6 +190,9 @@ export const checks = pgTable(
       .on(table.userId, table.createdAt, table.id)
       .where(sql`${table.favorite}`),
     index("checks_by_photo").on(table.photoId),
+    index("checks_by_before")
+      .on(table.userId, table.beforeId)
+      .where(sql`${table.beforeId} is not null`),
   ],
 );
 export type CheckRow = typeof checks.$inferSelect;

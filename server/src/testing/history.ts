@@ -3,7 +3,7 @@ import { OCCASIONS, tallyCheck } from "@outfit-rating/contract";
 import { later, localDay } from "../calendar";
 import { checks, photos } from "../db/schema";
 import { fileNameOf, findPhoto, PHOTO_SIZES, photoIdOf, readPhoto } from "../media/photos";
-import { checkedReview } from "../reviews/review";
+import { reviewOf } from "../reviews/review";
 import type { Services } from "../services";
 import { updateUser, withUserLock } from "../users/users";
 import { scoring } from "./scriptedStylist";
@@ -22,11 +22,11 @@ export async function seedHistory(services: Services, userId: string, imageUrl: 
     for (const [index, photoId] of photoIds.entries()) {
       const observation = scoring(30 + ((index * 37) % 66));
       const occasion = OCCASIONS[index % OCCASIONS.length] ?? "everyday";
-      const review = checkedReview(observation, { occasion, voice: "balanced" });
+      const review = reviewOf({ observation }, { occasion, voice: "balanced" });
       const createdAt = later(now(), { hours: 8 * (index - count) });
       const check = { userId, id: randomUUID(), photoId, occasion, totalScore: review.totalScore, review, createdAt };
       await tx.insert(photos).values({ id: photoId, userId, digest: photoId, width, height, observation });
-      await tx.insert(checks).values({ ...check, favorite: index % 13 === 0 });
+      await tx.insert(checks).values({ ...check, observation, favorite: index % 13 === 0 });
       const counted = { ...review, challengeId: null, createdAt: createdAt.toISOString() };
       tally = tallyCheck(tally, counted, localDay(createdAt, "utc"));
     }

@@ -9,6 +9,7 @@ const script = new ScriptedStylist();
 await runServer({
   settings: readSettings(process.env, process.argv.includes("--demo")),
   stylist: {
+    models: script.models,
     async observe() {
       console.log("Looking at a photo");
       await sleep(Number(process.env.LOOK_MS ?? 30));

@@ -70,6 +70,8 @@ async function play<Result>(step: Step<Result>): Promise<Result> {
 /** Stands in for the models. It plays the steps that it is given, in order, and then sees the same sample each time. */
 export class ScriptedStylist implements Stylist {
   looks = 0;
+  /** Change it to act as if the models had been retrained. */
+  models = blazerAndJeans.models;
   private outfits: Step<Observation>[] = [];
   private seasons: Step<SeasonEstimate>[] = [];
 
@@ -81,9 +83,9 @@ export class ScriptedStylist implements Stylist {
     this.seasons = steps;
   }
 
-  observe(): Promise<Observation> {
+  async observe(): Promise<Observation> {
     this.looks += 1;
-    return play(this.outfits.shift() ?? blazerAndJeans);
+    return { ...(await play(this.outfits.shift() ?? blazerAndJeans)), models: this.models };
   }
 
   estimateSeason(): Promise<SeasonEstimate> {

@@ -1,0 +1,33 @@
+import { tallyRescore, type CheckChanges } from "@outfit-rating/contract";
+import { checks } from "../db/schema";
+import type { Asker } from "../reviews/observe";
+import { reviewOf } from "../reviews/review";
+import type { Services } from "../services";
+import { updateUser, withUserLock } from "../users/users";
+import { findCheck, isCheck, type FoundCheck } from "./lookup";
+import { outfitOf } from "./outfit";
+
+/** Saves all of the changes or none. The stored review is written again only if something that it is made from changes. */
+export async function changeCheck(
+  services: Services,
+  asker: Asker,
+  id: string,
+  changes: CheckChanges,
+): Promise<FoundCheck> {
+  const { db } = services;
+  const { userId } = asker;
+  const rewrites = changes.voice ?? changes.corrections ?? changes.declined;
+  // This may take a look at the photo, which is too slow to hold the lock for.
+  const outfit = rewrites && (await outfitOf(services, asker, (await findCheck(db, userId, id)).check));
+
+  return withUserLock(db, userId, async (tx, user) => {
+    const found = await findCheck(tx, userId, id);
+    const { check } = found;
+    const { favorite, corrections, declined, voice } = { ...check, voice: check.review.voice, ...changes };
+    const review = outfit ? reviewOf({ ...outfit, corrections, declined }, { ...check.review, voice }) : check.review;
+    const saved = { favorite, corrections, declined, review, totalScore: review.totalScore };
+    await tx.update(checks).set(saved).where(isCheck(userId, id));
+    if (outfit) await updateUser(tx, userId, { tally: tallyRescore(user.tally, check.review, review) });
+    return { ...found, check: { ...check, ...saved } };
+  });
+}

@@ -20,7 +20,7 @@ export const doubleText = (page: Page): Promise<void> =>
     }
   });
 
-/** The texts that stick out of their parent or past the side of the window. */
+/** The texts that stick out of their parent or past the side of the window with no way to scroll there. */
 export const spilledTexts = (page: Page): Promise<string[]> =>
   page
     .locator("[dir=auto]")
@@ -30,8 +30,14 @@ export const spilledTexts = (page: Page): Promise<string[]> =>
         .filter((text) => {
           const own = text.getBoundingClientRect();
           const parent = text.parentElement!.getBoundingClientRect();
-          const sideways =
-            own.left < Math.max(0, parent.left) - 1 || own.right > Math.min(innerWidth, parent.right) + 1;
+          let scrolls = false;
+          for (let above = text.parentElement; above; above = above.parentElement) {
+            scrolls ||= getComputedStyle(above).overflowX === "auto";
+          }
+          const [left, right] = scrolls
+            ? [parent.left, parent.right]
+            : [Math.max(0, parent.left), Math.min(innerWidth, parent.right)];
+          const sideways = own.left < left - 1 || own.right > right + 1;
           return sideways || own.top < parent.top - 1 || own.bottom > parent.bottom + 1;
         })
         .map((text) => text.innerText),

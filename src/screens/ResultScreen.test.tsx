@@ -58,7 +58,7 @@ test("a marker highlights its piece, and a line far below brings a small photo a
   await openResult();
   await screen.findByLabelText("Your outfit");
   fireEvent.press(screen.getByTestId("marker-outer", hidden));
-  expect(screen.getByRole("button", { name: "Navy blazer" })).toBeOnTheScreen();
+  expect(screen.getByHintText("Corrects the navy blazer")).toBeOnTheScreen();
   expect(screen.getByTestId("spotlight-outer", hidden)).toBeTruthy();
 
   fireEvent.scroll(screen.getByTestId("review"), { nativeEvent: { contentOffset: { y: 1200 } } });

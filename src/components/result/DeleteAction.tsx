@@ -30,7 +30,7 @@ export function DeleteAction({ checkId, onDeleted }: Props): ReactNode {
         destructive
         visible={asking}
         title="Delete this check?"
-        body="Its review goes for good, and so does the photo unless another check uses it."
+        body="Its review goes for good, with any comparison that it is in. So does the photo, unless another check uses it."
         confirmLabel="Delete check"
         busy={deletion.isPending}
         error={deletion.isError ? messageOf(deletion.error) : undefined}

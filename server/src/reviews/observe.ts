@@ -35,19 +35,21 @@ async function seenBefore(
   return observationSchema.safeParse(twin?.observation).data;
 }
 
+async function look(services: Services, photo: PhotoRow, signal: AbortSignal): Promise<Observation> {
+  const { enqueue, stylist } = services;
+  const jpeg = await readPhoto(services, photo.id);
+  return withOneRetry(async () => observationSchema.parse(await enqueue(() => stylist.observe(jpeg), signal)));
+}
+
 /** What the current models see in a photo. They look once, and later requests start from what they saw. */
 export async function observePhoto(
   services: Services,
   { userId, signal }: Asker,
   photoId: string,
 ): Promise<Observation> {
-  const { db, enqueue, stylist } = services;
+  const { db } = services;
   const photo = await findPhoto(db, userId, photoId);
-  const observation =
-    (await seenBefore(services, userId, photo)) ??
-    (await readPhoto(services, photo.id).then((jpeg) =>
-      withOneRetry(async () => observationSchema.parse(await enqueue(() => stylist.observe(jpeg), signal))),
-    ));
+  const observation = (await seenBefore(services, userId, photo)) ?? (await look(services, photo, signal));
   // A photo deleted meanwhile has no owner, and must not get back what was seen in it.
   await db
     .update(photos)

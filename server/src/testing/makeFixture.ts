@@ -1,5 +1,5 @@
 // Saves what this release stores, for every later release to open. Run it once for each release, with
-// TEST_DATABASE_URL set: node --import tsx server/src/testing/makeFixture.ts
+// TEST_DATABASE_URL set: node --import tsx server/src/testing/makeFixture.ts [RELEASE]
 import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { cp, mkdir, writeFile } from "node:fs/promises";
@@ -9,7 +9,7 @@ import { VERSION } from "../version";
 import { startTestServer } from "./server";
 import { createTestStorage } from "./storage";
 
-const folder = join(PACKAGE_ROOT, "server/fixtures", VERSION);
+const folder = join(PACKAGE_ROOT, "server/fixtures", process.argv[2] ?? VERSION);
 const env = { AUTH_SECRET: "a secret for this fixture and nothing else", S3_URL: "" };
 const at = "2027-01-15T12:00:00Z";
 
@@ -22,8 +22,13 @@ const [user, inviter] = [await server.signIn("user@example.com"), await server.s
 await user.ok("PATCH /me", { displayName: "Zoë", defaultVoice: "brutal", reminderTime: "08:30", onboarded: true });
 await user.ok("POST /referrals/redeem", { code: inviter.session?.user.referralCode });
 await user.goPremium();
-const { id, imageUrl, thumbnailUrl } = await user.check({ challengeId: at.slice(0, 10) });
-await user.ok(`PATCH /checks/${id}`, { favorite: true });
+const { id, imageUrl, thumbnailUrl } = await user.check({ plan: "interview", challengeId: at.slice(0, 10) });
+await user.ok(`PATCH /checks/${id}`, {
+  favorite: true,
+  corrections: [{ pieceId: "top", details: { color: "cream" } }, { details: { part: "extra", type: "belt" } }],
+  declined: [{ pieceId: "shoes", details: { type: "loafers" } }],
+});
+await user.check({ after: id });
 const comparison = { id: randomUUID(), a: { checkId: id }, b: { imageUrl: await user.upload() }, occasion: "date" };
 await user.ok("POST /compare", comparison);
 await user.ok("POST /color-season", { imageUrl: await user.upload() });

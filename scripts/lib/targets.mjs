@@ -11,6 +11,11 @@ const COMMON_SOURCES = ["contract/src", "scripts/lib"];
 const BUNDLED_LIBRARIES = ["culori", "ml-kmeans", "simple-statistics", "zod", "fastify-type-provider-zod"];
 const RUNTIME = ["onnxruntime-node", "onnxruntime-common"];
 
+/** CommonJS code in the bundle needs a `require` for Node's own modules. */
+const BANNER = `#!/usr/bin/env node
+import { createRequire as requireFrom } from "node:module";
+const require = requireFrom(import.meta.url);`;
+
 /**
  * Exports the app for browsers to dist/web.
  * @returns {Promise<void>}
@@ -56,7 +61,7 @@ export async function buildCli() {
       platform: "node",
       target: "node20",
       external: libraries.filter((name) => !BUNDLED_LIBRARIES.includes(name)),
-      banner: { js: "#!/usr/bin/env node" },
+      banner: { js: BANNER },
     });
     // Its helper process would otherwise live as long as the server.
     await stop();

@@ -1,28 +1,23 @@
-import { useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "../contexts/ServicesContext";
 import { useUser } from "../contexts/UserContext";
 
-/** Undefined until a reminder is set. Looks again when the user comes back from the system's settings. */
-export function useReminderPermission(): boolean | undefined {
-  const { reminders } = useServices();
-  const wanted = useUser().reminderTime !== null;
-  const { data: permitted } = useQuery({
-    queryKey: ["reminder-permission"],
-    queryFn: () => reminders.requestPermission(),
-    enabled: wanted,
-    refetchOnWindowFocus: "always",
-  });
-  return wanted ? permitted : undefined;
-}
-
-/** Keeps this device's reminder at the account's time, whichever device set it. */
-export function useReminderSchedule(): void {
+/**
+ * Keeps this device's reminder at the account's time, whichever device set it. It does so again each time the user
+ * comes back to the app, perhaps from the system's settings.
+ */
+export function useReminderSchedule(): UseQueryResult<"off" | "scheduled" | "refused"> {
   const { reminders } = useServices();
   const { reminderTime } = useUser();
-  const permitted = useReminderPermission();
-  useEffect(() => {
-    if (reminderTime === null) void reminders.cancel();
-    else if (permitted) void reminders.schedule(reminderTime);
-  }, [permitted, reminders, reminderTime]);
+  return useQuery({
+    queryKey: ["reminder", reminderTime],
+    async queryFn({ signal }) {
+      if (reminderTime === null) return reminders.cancel().then(() => "off" as const);
+      if (!(await reminders.requestPermission())) return "refused";
+      // The time may have changed, or the user signed out, while the system's question was open.
+      if (!signal.aborted) await reminders.schedule(reminderTime);
+      return "scheduled";
+    },
+    staleTime: 0,
+  });
 }

@@ -49,7 +49,7 @@ export async function createServices(connection: Connection): Promise<Services> 
   const photos = createPhotoLibrary(api, queryClient);
   const reminders = createDeviceReminders();
   session.subscribe(() => {
-    if (!session.tokens()) void reminders.cancel();
+    if (!session.tokens()) reminders.cancel().catch((error: unknown) => console.warn("The reminder stays", error));
   });
   return {
     api,

@@ -1,7 +1,7 @@
 import { openSettings } from "expo-linking";
 import { useState, type ReactNode } from "react";
 import { useUser } from "../../contexts/UserContext";
-import { useReminderPermission } from "../../hooks/useReminder";
+import { useReminderSchedule } from "../../hooks/useReminder";
 import { formatClock, onClock } from "../../services/dates";
 import { Button } from "../common/Button";
 import { Notice } from "../common/Notice";
@@ -10,7 +10,7 @@ import { ReminderSheet } from "./ReminderSheet";
 
 export function ReminderSetting(): ReactNode {
   const { reminderTime } = useUser();
-  const permitted = useReminderPermission();
+  const schedule = useReminderSchedule();
   const [editing, setEditing] = useState(false);
 
   return (
@@ -22,7 +22,13 @@ export function ReminderSetting(): ReactNode {
         chevron
         onPress={() => setEditing(true)}
       />
-      {permitted === false && (
+      {schedule.isError && (
+        <Notice
+          icon="error-outline"
+          message={`This phone couldn't ${reminderTime ? "set the reminder" : "turn the reminder off"}. The app will try again when you next open it.`}
+        />
+      )}
+      {schedule.data === "refused" && (
         <>
           <Notice
             icon="notifications-off"

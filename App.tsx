@@ -5,6 +5,7 @@ import { Platform } from "react-native";
 import { MessageView } from "./src/components/common/MessageView";
 import { AppProviders } from "./src/navigation/AppProviders";
 import { SessionGate } from "./src/navigation/SessionGate";
+import { photoFiles } from "./src/services/photos/photoFiles";
 import { createServices, type Services } from "./src/services/services";
 import { fontFiles } from "./src/styles/fontFiles";
 
@@ -23,8 +24,11 @@ export function App(): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
+    if (!ready) return;
+    SplashScreen.hide();
+    void photoFiles.clearDrafts();
+    services.cache.dropUnusedPhotos();
+  }, [ready, services]);
 
   if (!ready) return null;
   if (!baseUrl && Platform.OS !== "web") {

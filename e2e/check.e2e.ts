@@ -116,8 +116,8 @@ browserSuite("Checking an outfit", {}, (app) => {
     for (const [file, message] of [
       [Buffer.alloc(0), "That file is empty"],
       [jpeg.subarray(0, jpeg.length / 2), "That file is damaged"],
-      [Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic"), "HEIC photos can't be opened"],
-      [{ name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("notes") }, "Choose a JPEG, PNG or WebP"],
+      [Buffer.from("\0\0\0\x18ftypheic\0\0\0\0mif1heic"), "HEIC photo couldn't be opened"],
+      [{ name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("notes") }, "Choose a JPEG, HEIC, PNG or WebP"],
     ] as const) {
       await visit.choosePhoto(file);
       await visit.text(message).waitFor();

@@ -68,6 +68,9 @@ browserSuite("Access and small screens", {}, (app) => {
     await visit.choosePhoto(undefined, /Gallery/);
     await visit.role("radio", "Formal").click();
     await open("Compare outfits", "Outfit B wins");
+    await visit.tap("Compare others");
+    await open(/Past comparisons/, "Outfit B wins");
+    await visit.tap("Back");
     await visit.tap("Back");
 
     await visit.page.context().setOffline(true);

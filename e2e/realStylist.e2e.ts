@@ -8,7 +8,7 @@ import { browserSuite } from "./harness/suite";
 import type { Visit } from "./harness/visit";
 
 const CLEAN = "orientation-1.jpg";
-const REFUSED = { "photo.heic": "HEIC", "truncated.jpg": "damaged", "zero-bytes.jpg": "empty" };
+const REFUSED = { "truncated.jpg": "damaged", "zero-bytes.jpg": "empty" };
 const TYPES = { ".jpg": "image/jpeg", ".png": "image/png", ".webp": "image/webp", ".heic": "image/heic" };
 
 const outfit = () => realPhoto(`files/${CLEAN}`);

@@ -1,20 +1,32 @@
-import { useCameraPermissions } from "expo-camera";
-import { useEffect } from "react";
-import { AppState } from "react-native";
+import { useCameraPermissions, type PermissionResponse } from "expo-camera";
+import { useEffect, useRef } from "react";
+import { AppState, Platform } from "react-native";
 
-type CameraAccess = { status: "checking" | "granted" | "denied" | "undetermined"; ask(): void };
+type Status = "checking" | "granted" | "askable" | "denied" | "insecure";
 
-/** Asks for the camera the first time, and looks again when the user comes back from Settings. */
-export function useCameraAccess(): CameraAccess {
+function statusOf(permission: PermissionResponse | null): Status {
+  const inBrowser = Platform.OS === "web";
+  if (inBrowser && !isSecureContext) return "insecure";
+  if (!permission) return "checking";
+  if (permission.granted) return "granted";
+  // Android reports a lapsed "Only this time" as denied, with `canAskAgain`. In a browser that flag is always true.
+  return (inBrowser ? permission.status === "undetermined" : permission.canAskAgain) ? "askable" : "denied";
+}
+
+/** Asks for the camera once where the system allows it, and looks again when the user comes back from Settings. */
+export function useCameraAccess(): { status: Status; ask(): void } {
   const [permission, ask, recheck] = useCameraPermissions();
-  const status = permission?.status ?? "checking";
+  const status = statusOf(permission);
+  const asked = useRef(false);
 
   useEffect(() => {
-    if (status === "undetermined") void ask();
+    if (status !== "askable" || asked.current) return;
+    asked.current = true;
+    void ask();
   }, [status, ask]);
 
   useEffect(() => {
-    if (status !== "denied") return;
+    if (status !== "denied" && status !== "askable") return;
     const subscription = AppState.addEventListener("change", (state) => state === "active" && void recheck());
     return () => subscription.remove();
   }, [status, recheck]);

@@ -1,43 +1,48 @@
 import type { Check } from "@outfit-rating/contract";
-import { useQuery } from "@tanstack/react-query";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useServices } from "../contexts/ServicesContext";
 import type { CheckOrder } from "../navigation/routes";
-import { hasStatus } from "../services/errors";
+import { hasStatus, ignoreNotFound } from "../services/errors";
 import { useStylistJob, type StylistJob } from "./useStylistJob";
 
-type CheckJob = StylistJob<void, Check> & { uploaded: boolean; photoUri: string | undefined };
+type CheckStep = "connecting" | "sending" | "rating";
 
 /** Uploads an order's photo and has it reviewed. Running it again repeats only the steps that are missing. */
-export function useCheckOrder({ source, ...request }: CheckOrder): CheckJob {
+export function useCheckOrder({ photo, ...request }: CheckOrder): StylistJob<void, Check> & { step: CheckStep } {
   const { api, cache, invites, photos } = useServices();
-  const [uploadedUrl, setUploadedUrl] = useState<string>();
-  const isNewPhoto = "photo" in source;
-  const storedPhoto = useQuery({ ...photos.query(isNewPhoto ? "" : source.imageUrl), enabled: !isNewPhoto });
+  const [step, setStep] = useState<CheckStep>("connecting");
+  const uploadedUrl = useRef<string>(undefined);
+  const { occasion, plan, voice, challengeId } = request;
 
-  async function findImageUrl(signal: AbortSignal): Promise<string> {
-    if (!isNewPhoto) return source.imageUrl;
-    const imageUrl = uploadedUrl ?? (await photos.upload(source.photo, signal));
-    setUploadedUrl(imageUrl);
-    return imageUrl;
-  }
-
-  const job = useStylistJob<void, Check>(async (_, signal) => {
-    const imageUrl = await findImageUrl(signal);
-    const check = await api.createCheck({ ...request, imageUrl }, signal).catch((error: unknown) => {
-      // The server sweeps away uploads that wait too long for their check.
-      if (hasStatus(error, 404)) setUploadedUrl(undefined);
-      throw error;
-    });
+  function receive(check: Check): void {
     cache.putChecks([check]);
     invites.dropChallenge();
-    if (isNewPhoto) photos.keep(check.imageUrl, source.photo);
-    return check;
-  });
+  }
 
-  return {
-    ...job,
-    uploaded: !isNewPhoto || uploadedUrl !== undefined,
-    photoUri: isNewPhoto ? source.photo.uri : storedPhoto.data,
-  };
+  const job = useStylistJob<void, Check>(() => ({
+    kind: "check",
+    // Not the voice, which a finished check changes for free.
+    contents: [photo.digest, occasion, plan, challengeId],
+    async send(id, signal) {
+      setStep("sending");
+      const imageUrl = (uploadedUrl.current ??= await photos.upload(photo, signal));
+      setStep("rating");
+      const check = await api.createCheck({ ...request, id, imageUrl }, signal).catch((error: unknown) => {
+        // The server sweeps away uploads that wait too long for their check.
+        if (hasStatus(error, 404)) uploadedUrl.current = undefined;
+        throw error;
+      });
+      receive(check);
+      await photos.keep(check.imageUrl, photo);
+      return check;
+    },
+    async find(id, signal) {
+      const found = await api.getCheck(id, signal).catch(ignoreNotFound);
+      const check = found && found.voice !== voice ? await api.updateCheck(id, { voice }) : found;
+      if (check) receive(check);
+      return check;
+    },
+  }));
+
+  return { ...job, step };
 }

@@ -1,14 +1,10 @@
 import type { ColorAnalysis, ColorSeasonStatus } from "@outfit-rating/contract";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useEffect } from "react";
-import { v4 as uuid } from "uuid";
 import { useServices } from "../contexts/ServicesContext";
 import type { LocalPhoto } from "../services/photos/types";
 import { entries } from "../services/store/entries";
 import { useDraftPhoto } from "./useDraftPhoto";
 import { useStylistJob, type StylistJob } from "./useStylistJob";
-
-type Order = { id: string; selfie: LocalPhoto };
 
 /** A stored weekly limit that has since run out reads as none. */
 export function useColorSeason(): UseQueryResult<ColorSeasonStatus> {
@@ -20,26 +16,30 @@ export function useColorSeason(): UseQueryResult<ColorSeasonStatus> {
   });
 }
 
-/** Reads each new selfie as it arrives. */
-export function useSelfieReading(selfie: LocalPhoto | undefined): StylistJob<Order, ColorAnalysis> {
+/** Reads the selfie that it is given, and keeps it for Retry until the next one or until the screen closes. */
+export function useSelfieReading(): StylistJob<LocalPhoto, ColorAnalysis> {
   const { api, cache, photos, queryClient } = useServices();
-  useDraftPhoto(selfie);
 
-  const job = useStylistJob(async ({ id, selfie }: Order, signal) => {
-    try {
-      const latest = await api.findColorSeason({ id, imageUrl: await photos.upload(selfie, signal) }, signal);
-      cache.put(entries.colorSeason, { latest, availableAt: null });
-      return latest;
-    } finally {
-      // Only the server knows the next date, and whether a reading finished whose reply was lost.
-      void queryClient.invalidateQueries({ queryKey: [entries.colorSeason.key] });
-    }
-  });
+  const job = useStylistJob<LocalPhoto, ColorAnalysis>((selfie) => ({
+    kind: "colorSeason",
+    contents: selfie.digest,
+    async send(id, signal) {
+      try {
+        const latest = await api.findColorSeason({ id, imageUrl: await photos.upload(selfie, signal) }, signal);
+        cache.put(entries.colorSeason, { latest, availableAt: null });
+        return latest;
+      } finally {
+        // Only the server knows the next date.
+        void queryClient.invalidateQueries({ queryKey: [entries.colorSeason.key] });
+      }
+    },
+    async find(id, signal) {
+      const status = await api.getColorSeason(signal);
+      cache.put(entries.colorSeason, status);
+      return status.latest?.id === id ? status.latest : undefined;
+    },
+  }));
 
-  const { mutate } = job;
-  useEffect(() => {
-    if (selfie) mutate({ id: uuid(), selfie });
-  }, [mutate, selfie]);
-
+  useDraftPhoto(job.variables);
   return job;
 }

@@ -17,7 +17,7 @@ type Place = { cursor?: string; before?: string };
 
 /** Checks a page at a time, each page saved to the device. Until the server answers, the saved ones stand in. */
 export function useHistory(filter: HistoryFilter): History {
-  const { api, cache } = useServices();
+  const { api, cache, photos } = useServices();
 
   async function loadPage({ cursor, before }: Place, signal: AbortSignal): Promise<CheckPage> {
     // Read first, so that a check finished during the request is not taken for a deleted one.
@@ -50,6 +50,9 @@ export function useHistory(filter: HistoryFilter): History {
     loadMore() {
       if (query.hasNextPage && !error) void query.fetchNextPage({ cancelRefetch: false });
     },
-    retry: () => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch()),
+    retry() {
+      photos.retryFailed();
+      void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { CameraView } from "expo-camera";
+import { withDeadline } from "../services/api/deadline";
 import { AppError, hasCode } from "../services/errors";
 import { pickFromGallery, preparePhoto } from "../services/photos/preparePhoto";
 import type { LocalPhoto } from "../services/photos/types";
@@ -7,9 +8,12 @@ import type { LocalPhoto } from "../services/photos/types";
 export type PhotoSource = { shoot(camera: CameraView): void; openGallery(): void; busy: boolean; error: Error | null };
 
 const CAMERA_NOT_READY = "ERR_CAMERA_NOT_READY";
+/** On Android, a shot asked of a camera that is starting, as after a flip, never settles. */
+const SHOT_TIMEOUT_MS = 10_000;
 
 async function takePhoto(camera: CameraView): Promise<LocalPhoto> {
-  const picture = await camera.takePictureAsync({ imageType: "jpg" }).catch((error: { code?: string }) => {
+  const shot = withDeadline(SHOT_TIMEOUT_MS, [], () => camera.takePictureAsync({ imageType: "jpg" }));
+  const picture = await shot.catch((error: { code?: string }) => {
     throw new AppError(error.code ?? "camera", "The camera didn't take the photo. Try again, or use the gallery.");
   });
   return preparePhoto(picture);

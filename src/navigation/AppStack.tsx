@@ -6,6 +6,8 @@ import { CaptureScreen } from "../screens/CaptureScreen";
 import { ChallengeScreen } from "../screens/ChallengeScreen";
 import { ColorSeasonScreen } from "../screens/ColorSeasonScreen";
 import { CompareScreen } from "../screens/CompareScreen";
+import { ComparisonScreen } from "../screens/ComparisonScreen";
+import { ComparisonsScreen } from "../screens/ComparisonsScreen";
 import { InviteScreen } from "../screens/InviteScreen";
 import { OccasionScreen } from "../screens/OccasionScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
@@ -40,6 +42,8 @@ export function AppStack({ initialState }: Props): ReactNode {
         />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
+        <Stack.Screen name="Comparison" component={ComparisonScreen} />
+        <Stack.Screen name="Comparisons" component={ComparisonsScreen} />
         <Stack.Screen name="ColorSeason" component={ColorSeasonScreen} />
         <Stack.Screen name="Challenge" component={ChallengeScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />

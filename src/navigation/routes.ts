@@ -28,14 +28,7 @@ export type CheckChoices = {
 export type CaptureGoal =
   ({ goal: "check" } & CheckChoices) | { goal: "compare"; slot: "a" | "b" } | { goal: "colorSeason" };
 
-export type CheckOrder = CheckChoices & {
-  /** Made once for an order, so that sending it again never charges twice. */
-  id: string;
-  /** A photo to upload, or the `imageUrl` of one that the server already has. */
-  source: { photo: LocalPhoto } | { imageUrl: string };
-  occasion: Occasion;
-  voice: Voice;
-};
+export type CheckOrder = CheckChoices & { photo: LocalPhoto; occasion: Occasion; voice: Voice };
 
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -47,8 +40,10 @@ export type AppRoutes = {
   /** `outing` shares the review for another occasion or plan than the check's own. */
   Share: { checkId: string; outing?: Outing };
   /** Capture hands its photo back in `captured`. */
-  Compare: { captured: { slot: "a" | "b"; photo: LocalPhoto } } | undefined;
-  ColorSeason: { selfie: LocalPhoto } | undefined;
+  Compare: { captured?: { slot: "a" | "b"; photo: LocalPhoto } } | undefined;
+  Comparison: { comparisonId: string };
+  Comparisons: undefined;
+  ColorSeason: { selfie?: LocalPhoto } | undefined;
   Challenge: undefined;
   Invite: undefined;
   Paywall: undefined;

@@ -1,8 +1,8 @@
 import { NO_OUTFIT_MESSAGE } from "@outfit-rating/contract";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Directory, Paths } from "expo-file-system";
 import { photoFiles } from "../services/photos/photoFiles";
-import { cannedCheck } from "../testing/canned";
-import { fakePhoto } from "../testing/fakeDevice";
+import { device, fakePhoto } from "../testing/fakeDevice";
 import { FakeServer, refuse } from "../testing/fakeServer";
 import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
@@ -126,12 +126,109 @@ test("an empty quota from before midnight does not block a check", async () => {
   await findResult();
 });
 
-test("another occasion on the same photo uploads nothing", async () => {
-  const { id, imageUrl } = cannedCheck();
-  const { server } = await renderApp({
-    route: { name: "Analyzing", params: { id, source: { imageUrl }, occasion: "party", voice: "balanced" } },
+test("with an empty quota on a hanging connection, the wait shows within a second and can be canceled", async () => {
+  const { server } = await openOccasion({ user: { checksLeft: 0 } });
+  server.routes["GET /me"] = () => new Promise(() => undefined);
+  await press("Submit");
+  await pass(1_000);
+  expect(screen.getByText("Reaching the server")).toBeOnTheScreen();
+  await press("Cancel");
+  await screen.findByRole("button", { name: "Submit", disabled: false });
+});
+
+describe("when the server finishes but its reply is lost", () => {
+  async function submitPhoto(subject) {
+    device.galleryPick = () => fakePhoto({ subject });
+    await press("Choose from gallery");
+    await press("Work", "radio");
+    await press("Submit");
+  }
+
+  async function loseReply(how, checksLeft = 3) {
+    const server = new FakeServer({ user: { checksLeft } });
+    server.losing = { route: "POST /checks", how };
+    await renderApp({ server, route: { name: "Capture", params: { goal: "check" } } });
+    await submitPhoto("navy blazer");
+    return server;
+  }
+
+  async function restart(server) {
+    await screen.findByText("We couldn't get your result");
+    screen.unmount();
+    Object.assign(server, { mode: "normal", losing: undefined });
+    await renderApp({ server, signIn: false, route: { name: "Capture", params: { goal: "check" } } });
+  }
+
+  test.each(["hang", "reset"])("and the connection does a %s, the Result opens by itself", async (how) => {
+    const server = await loseReply(how);
+    await pass(6_000);
+    expect(screen.getByLabelText("Score 78 out of 100")).toBeOnTheScreen();
+    expect(sentIds(server)).toHaveLength(1);
   });
+
+  test("Cancel says so, and Submit then shows the last check in the voice chosen, not Paywall", async () => {
+    const server = await loseReply("hang", 1);
+    await press("Cancel");
+    await screen.findByText(/had already finished/);
+    await press("Work", "radio");
+    await press(/Brutal/, "radio");
+    await press("Submit");
+    await findResult();
+    expect(server.checks).toMatchObject([{ voice: "brutal" }]);
+  });
+
+  test("the same photo picked after a restart is not bought again", async () => {
+    const server = await loseReply("offline");
+    await restart(server);
+    await submitPhoto("navy blazer");
+    await findResult();
+    expect([server.user.checksLeft, server.calls("POST /media").length]).toEqual([2, 1]);
+  });
+
+  test("another photo is a new check", async () => {
+    const server = await loseReply("offline");
+    await restart(server);
+    await submitPhoto("red dress");
+    await findResult();
+    expect(server.checks).toHaveLength(2);
+  });
+
+  test("another photo with no check left shows the unseen result first", async () => {
+    const server = await loseReply("offline", 1);
+    await restart(server);
+    await screen.findByText("0 checks left today", { includeHiddenElements: true });
+    await submitPhoto("red dress");
+    await findResult();
+    expect(screen.getByText(/earlier try did finish/)).toBeOnTheScreen();
+    expect(server.checks).toHaveLength(1);
+  });
+
+  test("once its result is deleted, the same photo can be checked afresh", async () => {
+    const server = await loseReply("offline");
+    await restart(server);
+    const { id } = server.checks.pop();
+    const working = server.routes["POST /checks"];
+    server.routes["POST /checks"] = (request) =>
+      request.body.id === id ? refuse(404, "check_not_found") : working(request);
+    await submitPhoto("navy blazer");
+    await findResult();
+    expect(server.checks).toHaveLength(1);
+  });
+});
+
+test("no draft outlives its retake or its check, and the check's photo still shows", async () => {
+  const drafts = () => new Directory(Paths.cache, "ImageManipulator").list();
+  const { server, services } = await renderApp({ route: { name: "Capture", params: { goal: "check" } } });
+  await press("Take photo");
+  await screen.findByText("Submit");
+  await press("Back");
+  await press("Take photo");
+  await press("Work", "radio");
+  expect(drafts()).toHaveLength(1);
+  await press("Submit");
   await findResult();
-  await waitFor(() => expect(server.checks).toMatchObject([{ id, imageUrl, occasion: "party" }]));
-  expect(server.calls("POST /media")).toEqual([]);
+
+  const { imageUrl } = server.checks[0];
+  expect(drafts()).toEqual([]);
+  expect(await services.queryClient.fetchQuery(services.photos.query(imageUrl))).toBe(await photoFiles.find(imageUrl));
 });

@@ -16,7 +16,7 @@ import { hasStatus } from "../services/errors";
 const QUICK_ANSWER_MS = 900;
 
 export function AnalyzingScreen({ navigation, route: { params: order } }: ScreenProps<"Analyzing">): ReactNode {
-  const { mutate, error, uploaded, photoUri } = useCheckOrder(order);
+  const { mutate, error, step } = useCheckOrder(order);
   const [retried, setRetried] = useState(false);
 
   const send = useCallback(
@@ -42,18 +42,18 @@ export function AnalyzingScreen({ navigation, route: { params: order } }: Screen
       />
     );
   }
+  const messages = {
+    connecting: "Reaching the server",
+    sending: "Sending your photo",
+    rating: `Rating it for ${OCCASION_LABELS[order.occasion]}`,
+  };
   return (
     <AfterAPause ms={retried ? 0 : QUICK_ANSWER_MS}>
       <Screen
         header={<TopBar title="Analyzing" />}
         footer={<Button label="Cancel" kind="secondary" onPress={navigation.goBack} />}
       >
-        <WaitingPhoto
-          uri={photoUri}
-          message={uploaded ? `Rating it for ${OCCASION_LABELS[order.occasion]}` : "Sending your photo"}
-          step={uploaded ? 2 : 1}
-          steps={2}
-        />
+        <WaitingPhoto uri={order.photo.uri} message={messages[step]} step={step === "rating" ? 2 : 1} steps={2} />
       </Screen>
     </AfterAPause>
   );

@@ -5,7 +5,7 @@ import { device, fakePhoto } from "../testing/fakeDevice";
 import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
 
-jest.mock("expo-linking", () => ({ openSettings: jest.fn() }));
+jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: jest.fn() }));
 
 const openCapture = (params = { goal: "check" }) => renderApp({ route: { name: "Capture", params } });
 const submitButton = () => screen.queryByRole("button", { name: "Submit" });
@@ -82,6 +82,40 @@ test("a bad file is named, and another can be chosen", async () => {
   expect(await screen.findByRole("alert")).toHaveTextContent(/That file is empty/);
 
   device.galleryPick = () => fakePhoto();
+  await press("Choose from gallery");
+  await screen.findByRole("button", { name: "Submit" });
+});
+
+test("a lapsed “Only this time” is asked for again, once", async () => {
+  device.cameraPermission = device.answer = "lapsed";
+  await openCapture();
+  await screen.findByText("Allow the camera");
+  expect(device.timesAsked).toBe(1);
+
+  device.answer = "granted";
+  await press("Allow camera");
+  expect(await screen.findByTestId("camera")).toBeOnTheScreen();
+});
+
+test.each(["failing", "silent"])("a %s camera cannot be shot with, and can be tried again", async (state) => {
+  device.camera = state;
+  await openCapture();
+  await screen.findByText("Your outfit");
+  expect(screen.queryByRole("button", { name: "Take photo", disabled: false })).toBeNull();
+  await passSeconds(16);
+
+  device.camera = "working";
+  await press("Try the camera again");
+  await press("Take photo");
+  await screen.findByRole("button", { name: "Submit" });
+});
+
+test("a shot that never settles frees the buttons again", async () => {
+  device.camera = "stuck";
+  await openCapture();
+  await press("Take photo");
+  await passSeconds(11);
+  expect(screen.getByRole("alert")).toHaveTextContent(/didn't take the photo/);
   await press("Choose from gallery");
   await screen.findByRole("button", { name: "Submit" });
 });

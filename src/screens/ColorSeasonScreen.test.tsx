@@ -85,3 +85,15 @@ test("offline, the latest result shows, and a weekly limit that has run out is l
   expect(screen.getByText("Soft Autumn")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Redo with a new selfie" })).toBeEnabled();
 });
+
+test("a reading whose reply was lost is shown, with no error and no second reading", async () => {
+  const server = seasonServer();
+  server.routes[READ] = ({ body }) => {
+    server.routes["GET /color-season"] = () => ({ latest: { ...analysis, id: body.id }, availableAt: null });
+  };
+  server.losing = { route: READ, how: "reset" };
+  await renderApp({ server, route });
+  await sendSelfie();
+  await screen.findByRole("button", { name: "Redo with a new selfie" });
+  expect([screen.queryByRole("alert"), server.calls(READ).length]).toEqual([null, 1]);
+});

@@ -10,19 +10,21 @@ import { TopBar } from "../components/common/TopBar";
 import { SeasonActions } from "../components/season/SeasonActions";
 import { SeasonReport } from "../components/season/SeasonReport";
 import { useColorSeason, useSelfieReading } from "../hooks/useColorSeason";
+import { useHandedBack } from "../hooks/useHandedBack";
 import { usePaywallOnRefusal } from "../hooks/usePaywallOnRefusal";
 import type { ScreenProps } from "../navigation/routes";
 
 export function ColorSeasonScreen({ navigation, route }: ScreenProps<"ColorSeason">): ReactNode {
   const status = useColorSeason();
-  const reading = useSelfieReading(route.params?.selfie);
+  const reading = useSelfieReading();
+  useHandedBack(route.params?.selfie, reading.mutate);
   usePaywallOnRefusal(reading.error);
   const header = <TopBar title="Color season" onBack={navigation.goBack} />;
 
   if (reading.isPending) {
     return (
       <Screen header={header} footer={<Button label="Cancel" kind="secondary" onPress={reading.cancel} />}>
-        <WaitingPhoto uri={reading.variables.selfie.uri} message="Reading your colors…" />
+        <WaitingPhoto uri={reading.variables.uri} message="Reading your colors…" />
       </Screen>
     );
   }

@@ -1,29 +1,27 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { cannedCheck } from "../testing/canned";
+import { device, fakePhoto } from "../testing/fakeDevice";
 import { FakeServer, refuse } from "../testing/fakeServer";
 import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
 
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  get default() {
+    return jest.requireActual("../testing/fakeDevice").Modal;
+  },
+}));
+
 const COMPARE = "POST /compare";
 const past = cannedCheck();
 
-const comparisonFor = ({ body }) => ({
-  ...body,
-  voice: "balanced",
-  a: past,
-  b: { ...past, totalScore: 84, categories: past.categories.map((entry) => ({ ...entry, score: 80 })) },
-  winner: "B",
-  reason: "The loafers in B suit the office.",
-  differences: { color: -10, fit: 0, occasion: 10, accessories: -20 },
-  createdAt: past.createdAt,
-});
-
-async function fillSlots(server: FakeServer, reply = comparisonFor) {
+async function fillSlots(server: FakeServer, reply = server.routes[COMPARE]) {
   server.routes[COMPARE] = reply;
   await renderApp({ server, route: { name: "Compare" } });
   await press("Add outfit A");
   await press(/Past check/);
   await press(/^Score 78/);
+  await screen.findByRole("button", { name: "Change outfit A" });
   await press("Add outfit B");
   await press(/Gallery/);
   await screen.findByRole("button", { name: "Change outfit B" });
@@ -47,6 +45,11 @@ test("a past check against a new photo gives both scores, the winner, the reason
   }
   expect(server.calls(COMPARE)[0].body).toMatchObject({ a: { checkId: past.id }, b: { imageUrl: expect.any(String) } });
   expect(server.calls("POST /media")).toHaveLength(1);
+
+  await press("Compare others");
+  await press(/Past comparisons/);
+  await press(/Outfit B wins for Work/);
+  await screen.findByText("The loafers in B suit the office.");
 });
 
 test("the camera screen fills a slot and leaves the other as it was", async () => {
@@ -84,4 +87,32 @@ test("a 402 opens Paywall", async () => {
   await fillSlots(new FakeServer({ checks: [past] }), () => refuse(402, "quota_exhausted"));
   await press("Compare outfits");
   await screen.findByText("Subscribe");
+});
+
+test.each([
+  ["check", [/Past check/, /^Score 78/]],
+  ["photo", [/Gallery/]],
+])("the same %s in both slots cannot be sent", async (_, steps) => {
+  device.galleryPick = () => fakePhoto({ subject: "navy blazer" });
+  await renderApp({ server: new FakeServer({ checks: [past] }), route: { name: "Compare" } });
+  for (const slot of ["A", "B"]) {
+    for (const step of [`Add outfit ${slot}`, ...steps]) await press(step);
+    await screen.findByRole("button", { name: `Change outfit ${slot}` });
+  }
+  await press("Work", "radio");
+  expect(screen.getByText(/Both slots hold the same outfit/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Compare outfits" })).toBeDisabled();
+});
+
+test("a last check whose reply never came is shown on the next try, not Paywall", async () => {
+  const server = await fillSlots(new FakeServer({ checks: [past], user: { checksLeft: 1 } }));
+  server.losing = { route: COMPARE, how: "hang" };
+  await press("Compare outfits");
+  await waitFor(() => expect(server.comparisons).toHaveLength(1));
+  await press("Cancel");
+  await screen.findByText(/had already finished/);
+  await press("Work", "radio");
+  await press("Compare outfits");
+  await screen.findByText("Outfit B wins for Work");
+  expect(server.calls(COMPARE)).toHaveLength(1);
 });

@@ -1,34 +1,21 @@
-import { useEffect, useEffectEvent, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Button } from "../components/common/Button";
 import { JobStatus } from "../components/common/JobStatus";
+import { OptionRow } from "../components/common/OptionRow";
 import { Screen } from "../components/common/Screen";
 import { TopBar } from "../components/common/TopBar";
-import { ComparisonOutcome } from "../components/compare/ComparisonOutcome";
 import { ComparisonSetup } from "../components/compare/ComparisonSetup";
-import { useComparison } from "../hooks/useComparison";
+import { useComparisonForm } from "../hooks/useComparisonForm";
+import { useHandedBack } from "../hooks/useHandedBack";
 import { usePaywallOnRefusal } from "../hooks/usePaywallOnRefusal";
 import type { ScreenProps } from "../navigation/routes";
 
 export function CompareScreen({ navigation, route }: ScreenProps<"Compare">): ReactNode {
-  const { draft, change, submit, job } = useComparison();
+  const { submit, job, ...form } = useComparisonForm(({ id }) =>
+    navigation.replace("Comparison", { comparisonId: id }),
+  );
   usePaywallOnRefusal(job.error);
-
-  const captured = route.params?.captured;
-  const fillSlot = useEffectEvent(change);
-  useEffect(() => {
-    if (captured) fillSlot({ [captured.slot]: { photo: captured.photo } });
-  }, [captured]);
-
-  const header = <TopBar title="Compare" onBack={navigation.goBack} />;
-
-  if (job.data) {
-    return (
-      <Screen key="outcome" header={header}>
-        <ComparisonOutcome comparison={job.data} outfits={draft} />
-        <Button label="Compare others" onPress={() => change({ a: undefined, b: undefined })} />
-      </Screen>
-    );
-  }
+  useHandedBack(route.params?.captured, ({ slot, photo }) => form.change({ [slot]: { photo } }));
 
   const footer = (
     <>
@@ -43,11 +30,14 @@ export function CompareScreen({ navigation, route }: ScreenProps<"Compare">): Re
   );
 
   return (
-    <Screen header={header} footer={footer}>
-      <ComparisonSetup
-        draft={draft}
-        change={change}
-        onCamera={(slot) => navigation.navigate("Capture", { goal: "compare", slot })}
+    <Screen header={<TopBar title="Compare" onBack={navigation.goBack} />} footer={footer}>
+      <ComparisonSetup {...form} onCamera={(slot) => navigation.navigate("Capture", { goal: "compare", slot })} />
+      <OptionRow
+        icon="history"
+        title="Past comparisons"
+        chevron
+        disabled={job.isPending}
+        onPress={() => navigation.navigate("Comparisons")}
       />
     </Screen>
   );

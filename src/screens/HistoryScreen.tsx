@@ -17,9 +17,14 @@ export function HistoryScreen(): ReactNode {
   const [filter, setFilter] = useState(ALL_CHECKS);
   const open = useCallback(({ id }: Check) => navigation.navigate("Result", { checkId: id }), [navigation]);
   useRefreshOnFocus();
+  const header = (
+    <TopBar title="History">
+      <IconButton icon="compare" label="Past comparisons" onPress={() => navigation.navigate("Comparisons")} />
+    </TopBar>
+  );
 
   return (
-    <Screen header={<TopBar title="History" />} scroll={false}>
+    <Screen header={header} scroll={false}>
       <HistoryFilters filter={filter} onChange={setFilter} />
       <View style={styles.grid}>
         {/* The key starts each filter's list at its top. */}

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { v4 as uuid } from "uuid";
 import { AppText } from "../components/common/AppText";
 import { Button } from "../components/common/Button";
 import { JobStatus } from "../components/common/JobStatus";
@@ -12,29 +11,21 @@ import { Section } from "../components/common/Section";
 import { TopBar } from "../components/common/TopBar";
 import { VOICE_HINTS, VoicePicker } from "../components/common/VoicePicker";
 import { useUser } from "../contexts/UserContext";
-import { useQuotaGate } from "../hooks/useQuotaGate";
 import type { CheckOrder, ScreenProps } from "../navigation/routes";
 import { radius } from "../styles/tokens";
 
-type Choice = Pick<CheckOrder, "id" | "voice"> & Partial<Pick<CheckOrder, "occasion">>;
+type Choice = Pick<CheckOrder, "voice"> & Partial<Pick<CheckOrder, "occasion">>;
 
 export function OccasionScreen({ navigation, route: { params } }: ScreenProps<"Occasion">): ReactNode {
-  const { photo, challengeId } = params;
+  const { photo } = params;
   const user = useUser();
   const submitted = !useIsFocused();
-  const ifCheckLeft = useQuotaGate();
-  // The id lasts as long as the choice, so that Submit after Cancel cannot pay twice for one review.
-  const [choice, setChoice] = useState<Choice>(() => ({
-    id: uuid(),
-    occasion: params.occasion,
-    voice: user.defaultVoice,
-  }));
+  const [choice, setChoice] = useState<Choice>({ occasion: params.occasion, voice: params.voice ?? user.defaultVoice });
   const { occasion, voice } = choice;
-  const choose = (change: Partial<Choice>): void => setChoice({ ...choice, ...change, id: uuid() });
+  const choose = (change: Partial<Choice>): void => setChoice({ ...choice, ...change });
 
   function submit(): void {
-    if (!occasion) return;
-    ifCheckLeft(() => navigation.navigate("Analyzing", { ...choice, occasion, challengeId, source: { photo } }));
+    if (occasion) navigation.navigate("Analyzing", { ...params, occasion, voice });
   }
 
   return (

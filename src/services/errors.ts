@@ -22,6 +22,15 @@ export const hasStatus = (error: unknown, ...statuses: number[]): boolean =>
 
 export const isUnreachable = (error: unknown): boolean => hasCode(error, "offline", "timeout");
 
+/** The server may have done the work all the same: the answer was lost, garbled, or a proxy's own. */
+export const mayHaveArrived = (error: unknown): boolean =>
+  isUnreachable(error) || hasCode(error, "bad_reply", "server_error", "database_unavailable");
+
+/** For a call's `catch`, where it is no failure that the thing is not there. */
+export function ignoreNotFound(error: unknown): undefined {
+  if (!hasStatus(error, 404)) throw error;
+}
+
 /** The server could not use the photo, so only another photo will help. */
 export const isPhotoRefusal = (error: unknown): boolean => hasStatus(error, 413, 415, 422);
 

@@ -1,7 +1,9 @@
-import { NO_OUTFIT_MESSAGE, type Check, type Session, type User } from "@outfit-rating/contract";
+import { NO_OUTFIT_MESSAGE, type Check, type Comparison, type Session, type User } from "@outfit-rating/contract";
 import { v4 as uuid } from "uuid";
 import type { Transport } from "../services/api/http";
 import { cannedChallenge, cannedCheck, cannedStats, cannedUser } from "./canned";
+import { cannedComparison } from "./cannedComparison";
+import { fakeJpeg } from "./fakeDevice";
 
 export const FAKE_CODE = "123456";
 
@@ -22,6 +24,9 @@ export class FakeServer {
   user: User;
   /** Newest first. */
   checks: Check[];
+  comparisons: Comparison[] = [];
+  /** The route whose work is done but whose reply is lost: it hangs, its connection is reset, or the network goes. */
+  losing?: { route: string; how: "hang" | "offline" | "reset" };
   readonly requests: FakeRequest[] = [];
 
   /** Replace or add a route to script it. A handler returns a JSON value or a `Response`. */
@@ -37,14 +42,18 @@ export class FakeServer {
     "GET /me/stats": () => cannedStats({ checkCount: this.checks.length }),
     "GET /challenge/today": () => cannedChallenge(),
     "POST /media": () => ({ imageUrl: `/media/${uuid()}` }),
-    "GET /media/:id": () => new Response("photo"),
-    "GET /media/:id/thumbnail": () => new Response("thumbnail"),
+    "GET /media/:id": () => new Response(fakeJpeg()),
+    "GET /media/:id/thumbnail": () => new Response(fakeJpeg("thumbnail")),
     "POST /checks": ({ body }) => this.find(body.id) ?? this.createCheck(body),
     "GET /checks": () => ({ items: this.checks, nextCursor: null }),
     "GET /checks/:id": (_, id) => this.find(id),
     "GET /checks/:id/review": ({ query }, id) => this.find(id) && { ...this.find(id), ...Object.fromEntries(query) },
     "PATCH /checks/:id": ({ body }, id) => this.find(id) && Object.assign(this.find(id)!, body),
     "DELETE /checks/:id": (_, id) => (this.checks = this.checks.filter((check) => check.id !== id)),
+    "POST /compare": ({ body }) => this.findComparison(body.id) ?? this.compare(body),
+    "GET /comparisons": () => ({ items: this.comparisons, nextCursor: null }),
+    "GET /comparisons/:id": (_, id) => this.findComparison(id),
+    "DELETE /comparisons/:id": (_, id) => (this.comparisons = this.comparisons.filter((each) => each.id !== id)),
   };
 
   constructor({ user, checks = [] }: { user?: Partial<User>; checks?: Check[] } = {}) {
@@ -66,6 +75,11 @@ export class FakeServer {
     if (this.mode === "slow" && request.route === "POST /checks") return never(signal);
 
     const reply = await Promise.race([this.routes[request.route]?.(request, id), never(signal)]);
+    if (this.losing?.route === request.route) {
+      if (this.losing.how === "hang") return never(signal);
+      if (this.losing.how === "offline") this.mode = "offline";
+      throw new TypeError("Network request failed");
+    }
     if (reply === undefined) return refuse(404, "not_found", "That isn't here.");
     return reply instanceof Response ? reply : new Response(JSON.stringify(reply));
   };
@@ -88,7 +102,22 @@ export class FakeServer {
     if (this.mode === 422) return refuse(422, "no_outfit", NO_OUTFIT_MESSAGE);
     const check = cannedCheck(request);
     this.checks.unshift(check);
-    if (this.user.checksLeft) this.user = { ...this.user, checksLeft: this.user.checksLeft - 1 };
+    this.charge();
     return check;
+  }
+
+  private findComparison(id: string): Comparison | undefined {
+    return this.comparisons.find((comparison) => comparison.id === id);
+  }
+
+  private compare({ id, occasion }: Comparison): Comparison {
+    const comparison = cannedComparison({ id, occasion });
+    this.comparisons.unshift(comparison);
+    this.charge();
+    return comparison;
+  }
+
+  private charge(): void {
+    if (this.user.checksLeft) this.user = { ...this.user, checksLeft: this.user.checksLeft - 1 };
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import { hasCode, isPhotoRefusal, isUnreachable, messageOf } from "../../services/errors";
+import { hasCode, isPhotoRefusal, isUnreachable, mayHaveArrived, messageOf } from "../../services/errors";
 import { OUTFIT_TIPS } from "../capture/tips";
 import { Button } from "../common/Button";
 import { MessageView } from "../common/MessageView";
@@ -34,8 +34,8 @@ export function CheckFailure({ error, onRetry, onRetake, onBack }: Props): React
     <Screen header={header} footer={<Button label="Retry" icon="refresh" onPress={onRetry} />}>
       <MessageView
         icon={isUnreachable(error) ? "cloud-off" : "error-outline"}
-        title="Your check didn't finish"
-        body={`${message} A check only counts once it's done.`}
+        title={mayHaveArrived(error) ? "We couldn't get your result" : "Your check didn't finish"}
+        body={`${message} A check only counts once it's done, and Retry never uses a second one.`}
       />
     </Screen>
   );

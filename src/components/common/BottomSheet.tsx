@@ -10,15 +10,23 @@ type Props = {
   title: string;
   visible: boolean;
   onClose(): void;
+  /** Called once the sheet has left the screen. Never on Android. */
+  onDismiss?(): void;
   /** False for content that scrolls by itself, such as a list. */
   scroll?: boolean;
   children: ReactNode;
 };
 
-export function BottomSheet({ title, visible, onClose, scroll = true, children }: Props): ReactNode {
+export function BottomSheet({ title, visible, onClose, onDismiss, scroll = true, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Overlay label={title} visible={visible} onClose={onClose} style={[styles.overlay, { paddingTop: top + space.lg }]}>
+    <Overlay
+      label={title}
+      visible={visible}
+      onClose={onClose}
+      onDismiss={onDismiss}
+      style={[styles.overlay, { paddingTop: top + space.lg }]}
+    >
       <View style={[styles.sheet, { paddingBottom: bottom }]}>
         <View style={styles.header}>
           <AppText variant="heading" style={styles.title}>

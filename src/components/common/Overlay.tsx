@@ -2,10 +2,17 @@ import type { ReactNode } from "react";
 import { Modal, Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { color } from "../../styles/tokens";
 
-type Props = { label: string; visible: boolean; onClose(): void; style: StyleProp<ViewStyle>; children: ReactNode };
+type Props = {
+  label: string;
+  visible: boolean;
+  onClose(): void;
+  onDismiss?(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
 
 /** Dims the screen behind a sheet or a dialog. A tap outside, Escape or Android's back button closes it. */
-export function Overlay({ label, visible, onClose, style, children }: Props): ReactNode {
+export function Overlay({ label, visible, onClose, onDismiss, style, children }: Props): ReactNode {
   return (
     <Modal
       transparent
@@ -14,6 +21,7 @@ export function Overlay({ label, visible, onClose, style, children }: Props): Re
       aria-label={label}
       visible={visible}
       onRequestClose={onClose}
+      onDismiss={onDismiss}
     >
       <View style={[styles.scrim, style]}>
         {children}

@@ -1,20 +1,20 @@
-import { OCCASION_LABELS, type Comparison } from "@outfit-rating/contract";
+import type { Comparison } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
-import type { Outfit, Side } from "../../hooks/useComparison";
 import { color, radius, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Section } from "../common/Section";
 import { CategoryTable } from "./CategoryTable";
+import { headlineOf } from "./headline";
 import { SlotPhoto } from "./SlotPhoto";
 
-type Props = { comparison: Comparison; outfits: Partial<Record<Side, Outfit>> };
+type Props = { comparison: Comparison };
 
-export function ComparisonOutcome({ comparison, outfits }: Props): ReactNode {
-  const { winner, occasion, reason } = comparison;
-  const headline = `${winner === "tie" ? "It's a tie" : `Outfit ${winner} wins`} for ${OCCASION_LABELS[occasion]}`;
+export function ComparisonOutcome({ comparison }: Props): ReactNode {
+  const { winner, reason } = comparison;
+  const headline = headlineOf(comparison);
   useAnnouncement(headline);
 
   return (
@@ -31,7 +31,7 @@ export function ComparisonOutcome({ comparison, outfits }: Props): ReactNode {
               aria-label={`Outfit ${letter} scores ${totalScore}`}
               style={styles.side}
             >
-              <SlotPhoto outfit={outfits[side]} />
+              <SlotPhoto stored={comparison[side]} />
               <View style={[styles.total, winner === letter && styles.winner]}>
                 <AppText variant="label">Outfit {letter}</AppText>
                 <AppText variant="display">{totalScore}</AppText>

@@ -1,16 +1,17 @@
+import type { Check } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import type { Outfit } from "../../hooks/useComparison";
+import type { LocalPhoto } from "../../services/photos/types";
 import { radius } from "../../styles/tokens";
 import { Photo } from "../common/Photo";
 import { StoredPhoto } from "../common/StoredPhoto";
 
-type Props = { outfit: Outfit | undefined; label?: string; children?: ReactNode };
+type Props = { stored?: Pick<Check, "imageUrl" | "thumbnailUrl">; local?: LocalPhoto; children?: ReactNode };
 
-export function SlotPhoto({ outfit, ...props }: Props): ReactNode {
-  const look = { ...props, contentFit: "contain", style: styles.photo } as const;
-  if (!outfit?.check) return <Photo {...look} uri={outfit?.photo.uri} />;
-  return <StoredPhoto {...look} url={outfit.check.thumbnailUrl} fallbackUrl={outfit.check.imageUrl} />;
+export function SlotPhoto({ stored, local, children }: Props): ReactNode {
+  const look = { children, contentFit: "contain", style: styles.photo } as const;
+  if (!stored) return <Photo {...look} uri={local?.uri} />;
+  return <StoredPhoto {...look} url={stored.thumbnailUrl} fallbackUrl={stored.imageUrl} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,37 +1,56 @@
-import { useMutation } from "@tanstack/react-query";
-import { useState, type ReactNode } from "react";
-import type { Outfit, Side } from "../../hooks/useComparison";
-import { messageOf } from "../../services/errors";
+import type { Check } from "@outfit-rating/contract";
+import { useRef, useState, type ReactNode } from "react";
+import { Platform } from "react-native";
+import type { Side } from "../../hooks/useComparisonForm";
 import { ALL_CHECKS } from "../../services/history";
-import { pickFromGallery } from "../../services/photos/preparePhoto";
 import { BottomSheet } from "../common/BottomSheet";
-import { ErrorText } from "../common/ErrorText";
 import { OptionRow } from "../common/OptionRow";
 import { CheckGrid } from "../history/CheckGrid";
 
-type Props = { side: Side; onCamera(): void; onChoose(outfit: Outfit): void; onClose(): void };
+type Props = { side: Side; onCamera(): void; onGallery(): void; onCheck(check: Check): void; onClosed(): void };
 
-export function SourceSheet({ side, onCamera, onChoose, onClose }: Props): ReactNode {
+export function SourceSheet({ side, onCamera, onGallery, onCheck, onClosed }: Props): ReactNode {
+  const [open, setOpen] = useState(true);
   const [browsing, setBrowsing] = useState(false);
-  const gallery = useMutation({ mutationFn: pickFromGallery });
-  // The sheet stays open under the picker: iOS cannot present one while a sheet is closing.
-  const pick = (): void => gallery.mutate(undefined, { onSuccess: (photo) => photo && onChoose({ photo }) });
+  const next = useRef<() => void>(undefined);
+
+  function finish(): void {
+    onClosed();
+    next.current?.();
+  }
+
+  // iOS can freeze if anything opens while a sheet is closing, and is the one phone that says when it has closed.
+  function close(then?: () => void): void {
+    next.current = then;
+    if (Platform.OS === "ios") setOpen(false);
+    else finish();
+  }
 
   return (
-    <BottomSheet title={`Choose outfit ${side.toUpperCase()}`} visible scroll={!browsing} onClose={onClose}>
+    <BottomSheet
+      title={`Choose outfit ${side.toUpperCase()}`}
+      visible={open}
+      scroll={!browsing}
+      onClose={() => close()}
+      onDismiss={open ? undefined : finish}
+    >
       {browsing ? (
-        <CheckGrid filter={ALL_CHECKS} onPress={(check) => onChoose({ check })} />
+        <CheckGrid filter={ALL_CHECKS} onPress={(check) => close(() => onCheck(check))} />
       ) : (
         <>
-          <OptionRow icon="photo-camera" title="Camera" subtitle="Take a new photo" onPress={onCamera} />
-          <OptionRow icon="photo-library" title="Gallery" subtitle="Pick a photo you have" onPress={pick} />
+          <OptionRow icon="photo-camera" title="Camera" subtitle="Take a new photo" onPress={() => close(onCamera)} />
+          <OptionRow
+            icon="photo-library"
+            title="Gallery"
+            subtitle="Pick a photo you have"
+            onPress={() => close(onGallery)}
+          />
           <OptionRow
             icon="history"
             title="Past check"
             subtitle="Use an outfit from History"
             onPress={() => setBrowsing(true)}
           />
-          <ErrorText message={gallery.error && messageOf(gallery.error)} />
         </>
       )}
     </BottomSheet>

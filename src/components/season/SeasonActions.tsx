@@ -1,7 +1,8 @@
 import type { ColorSeasonStatus } from "@outfit-rating/contract";
 import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { useQuotaGate } from "../../hooks/useQuotaGate";
+import { useCanPay } from "../../hooks/useCanPay";
 import { formatMoment } from "../../services/dates";
 import { hasStatus, isPhotoRefusal } from "../../services/errors";
 import { AppText } from "../common/AppText";
@@ -12,7 +13,12 @@ type Props = { status: ColorSeasonStatus; error: Error | null; onRetry(): void }
 
 export function SeasonActions({ status: { latest, availableAt }, error, onRetry }: Props): ReactNode {
   const navigation = useNavigation();
-  const gate = useQuotaGate();
+  const quota = useMutation({ mutationFn: useCanPay() });
+  const start = (): void =>
+    quota.mutate(undefined, {
+      onSuccess: (canPay) =>
+        canPay ? navigation.navigate("Capture", { goal: "colorSeason" }) : navigation.navigate("Paywall"),
+    });
 
   if (availableAt) {
     return (
@@ -35,7 +41,8 @@ export function SeasonActions({ status: { latest, availableAt }, error, onRetry 
         <Button
           label={latest ? "Redo with a new selfie" : "Take a selfie"}
           icon="photo-camera"
-          onPress={() => gate(() => navigation.navigate("Capture", { goal: "colorSeason" }))}
+          busy={quota.isPending}
+          onPress={start}
         />
       )}
     </>

@@ -21,6 +21,9 @@ export type Api = {
   estimate(id: string, request: contract.EstimateRequest, signal?: AbortSignal): Promise<contract.Review>;
   deleteCheck(id: string): Promise<unknown>;
   compare(request: contract.ComparisonRequest, signal?: AbortSignal): Promise<contract.Comparison>;
+  listComparisons(query: Partial<contract.PageQuery>, signal?: AbortSignal): Promise<contract.ComparisonPage>;
+  getComparison(id: string, signal?: AbortSignal): Promise<contract.Comparison>;
+  deleteComparison(id: string): Promise<unknown>;
   getColorSeason(signal?: AbortSignal): Promise<contract.ColorSeasonStatus>;
   findColorSeason(request: contract.ColorSeasonRequest, signal?: AbortSignal): Promise<contract.ColorAnalysis>;
   getChallenge(signal?: AbortSignal): Promise<contract.Challenge>;
@@ -71,6 +74,10 @@ export function createApi({ bytes, json }: Http): Api {
       json(contract.reviewSchema, { ...post(`/checks/${id}/estimate`, request), signal }),
     deleteCheck: (id) => bytes({ method: "DELETE", path: `/checks/${id}` }),
     compare: (request, signal) => json(contract.comparisonSchema, slowPost("/compare", request, signal)),
+    listComparisons: (query, signal) =>
+      json(contract.comparisonPageSchema, { path: `/comparisons?${toSearch(query)}`, signal }),
+    getComparison: (id, signal) => json(contract.comparisonSchema, { path: `/comparisons/${id}`, signal }),
+    deleteComparison: (id) => bytes({ method: "DELETE", path: `/comparisons/${id}` }),
     getColorSeason: (signal) => json(contract.colorSeasonStatusSchema, { path: "/color-season", signal }),
     findColorSeason: (request, signal) =>
       json(contract.colorAnalysisSchema, slowPost("/color-season", request, signal)),

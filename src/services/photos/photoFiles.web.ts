@@ -1,4 +1,5 @@
-import { clear, createStore, del, delMany, entries, get, set } from "idb-keyval";
+import { clear, createStore, delMany, entries, get, keys, set } from "idb-keyval";
+import { v5 as hashToUuid } from "uuid";
 import { pastBudget } from "../store/budget";
 import { PHOTO_CACHE_BYTES, type PhotoFiles } from "./types";
 
@@ -25,6 +26,11 @@ async function trim(): Promise<void> {
   await delMany(dropped, database);
 }
 
+const open = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
+
+const readBytes = async (uri: string, length?: number): Promise<Uint8Array> =>
+  new Uint8Array(await (await open(uri)).slice(0, length).arrayBuffer());
+
 // A private window or a full disk may refuse IndexedDB. Photos then still show, and are fetched again next time.
 const warn = (error: unknown): void => console.warn("The photo cache failed", error);
 let trimming: Promise<unknown> | undefined;
@@ -42,14 +48,23 @@ export const photoFiles: PhotoFiles = {
       .finally(() => (trimming = undefined));
     return show(url, blob);
   },
-  async remove(url) {
-    release(url);
-    await del(url, database);
+  async keepOnly(urls) {
+    const kept = new Set(urls);
+    [...objectUrls.keys()].filter((url) => !kept.has(url)).forEach(release);
+    await delMany(
+      (await keys<string>(database)).filter((url) => !kept.has(url)),
+      database,
+    );
   },
   async clear() {
     [...objectUrls.keys()].forEach(release);
     await clear(database);
   },
-  open: async (uri) => (await fetch(uri)).blob(),
+  // A page's drafts end with the page.
+  clearDrafts: async () => undefined,
+  open,
+  readStart: readBytes,
+  // `crypto.subtle` is missing over plain HTTP.
+  digest: async (uri) => hashToUuid(await readBytes(uri), hashToUuid.URL),
   discard: (uri) => URL.revokeObjectURL(uri),
 };

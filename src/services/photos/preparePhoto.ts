@@ -1,39 +1,45 @@
-import { PHOTO_MAX_PIXELS } from "@outfit-rating/contract";
+import { PHOTO_FILE_MAX_BYTES, PHOTO_MAX_PIXELS } from "@outfit-rating/contract";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import { AppError } from "../errors";
+import { formatOf, SIGNATURE_BYTES } from "./formats";
 import { photoFiles } from "./photoFiles";
 import { reencode } from "./reencode";
-import type { LocalPhoto } from "./types";
+import type { ImageFile, LocalPhoto } from "./types";
 
-const HEIC_SIGNATURE = /^ftyp(hei[cxms]|hev[cx]|m[is]f1)/;
+const UNREADABLE = "That file is damaged or isn't a photo. Choose another one.";
+const UNREADABLE_HEIC = "That HEIC photo couldn't be opened here. Save it as a JPEG and try again.";
 
-/** Goes by the content, since a HEIC photo is often just renamed to .jpg. */
-async function explainUnreadable(uri: string): Promise<AppError> {
-  const content = new Uint8Array(await (await photoFiles.open(uri)).arrayBuffer());
-  if (content.length === 0) return new AppError("empty_file", "That file is empty. Choose another photo.");
-  if (HEIC_SIGNATURE.test(String.fromCharCode(...content.subarray(4, 12)))) {
-    return new AppError("unsupported_format", "HEIC photos can't be opened here. Save it as a JPEG and try again.");
+async function refuseBySize({ uri, width, height }: ImageFile): Promise<void> {
+  const { size } = await photoFiles.open(uri);
+  if (size === 0) throw new AppError("empty_file", "That file is empty. Choose another photo.");
+  if (size > PHOTO_FILE_MAX_BYTES) {
+    const limit = PHOTO_FILE_MAX_BYTES / 1024 / 1024;
+    throw new AppError("file_too_large", `That file is over ${limit} MB. Choose a smaller one.`);
   }
-  return new AppError("corrupt_image", "That file is damaged or isn't a photo. Choose another one.");
+  if (width * height > PHOTO_MAX_PIXELS) {
+    const limit = PHOTO_MAX_PIXELS / 1_000_000;
+    throw new AppError("too_many_pixels", `That photo is over ${limit} megapixels. Choose a smaller one.`);
+  }
 }
 
 /** Turns what the camera or the picker gave into a photo to upload, and deletes the app's copy of the original. */
-export async function preparePhoto({ uri, width, height }: LocalPhoto): Promise<LocalPhoto> {
+export async function preparePhoto(original: ImageFile): Promise<LocalPhoto> {
   try {
-    if (width * height > PHOTO_MAX_PIXELS) {
-      const limit = PHOTO_MAX_PIXELS / 1_000_000;
-      throw new AppError("too_many_pixels", `That photo is over ${limit} megapixels. Choose a smaller one.`);
-    }
-    return await reencode(uri).catch(async () => Promise.reject(await explainUnreadable(uri)));
+    await refuseBySize(original);
+    const format = formatOf(await photoFiles.readStart(original.uri, SIGNATURE_BYTES));
+    const redrawn = await reencode(original.uri, format).catch(() => {
+      throw new AppError("corrupt_image", format === "heic" ? UNREADABLE_HEIC : UNREADABLE);
+    });
+    return { ...redrawn, digest: await photoFiles.digest(redrawn.uri) };
   } finally {
-    photoFiles.discard(uri);
+    photoFiles.discard(original.uri);
   }
 }
 
 /** Opens the system's picker, which needs no permission. Undefined when the user closes it. */
 export async function pickFromGallery(): Promise<LocalPhoto | undefined> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" }).catch(() => {
-    throw new AppError("unsupported_format", "That file couldn't be opened. Choose a JPEG, PNG or WebP photo.");
+    throw new AppError("unsupported_format", "That file couldn't be opened. Choose a JPEG, HEIC, PNG or WebP photo.");
   });
   return assets?.[0] && preparePhoto(assets[0]);
 }

@@ -17,6 +17,14 @@ import type { Entry } from "./localStore";
 const tokensSchema = sessionSchema.omit({ user: true });
 export type Tokens = z.infer<typeof tokensSchema>;
 
+const openOrderSchema = z.object({
+  id: z.uuid(),
+  kind: z.enum(["check", "comparison", "colorSeason"]),
+  contents: z.string(),
+  sentAt: z.number(),
+});
+export type OpenOrder = z.infer<typeof openOrderSchema>;
+
 /** What the device keeps besides checks. A released key keeps its meaning: see "The device's store" in docs/app.md. */
 export const entries = {
   tokens: { key: "tokens", schema: tokensSchema },
@@ -28,6 +36,7 @@ export const entries = {
   invite: { key: "invite", schema: inviteSchema },
   colorSeason: { key: "color-season", schema: colorSeasonStatusSchema },
   localPurchase: { key: "local-purchase", schema: receiptRequestSchema },
+  openOrders: { key: "open-orders", schema: z.array(openOrderSchema) },
   resultsSinceAd: { key: "results-since-ad", schema: z.array(z.string()) },
 } satisfies Record<string, Entry<unknown>>;
 

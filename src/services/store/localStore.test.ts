@@ -1,6 +1,7 @@
 import { checkSchema } from "@outfit-rating/contract";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { cannedCheck } from "../../testing/canned";
+import { fakeJpeg } from "../../testing/fakeDevice";
 import { FakeServer } from "../../testing/fakeServer";
 import { startServices } from "../../testing/startServices";
 import { photoFiles } from "../photos/photoFiles";
@@ -76,7 +77,7 @@ test("a deleted check takes its photo along, unless another check shows it", asy
   const first = cannedCheck();
   const second = cannedCheck({ imageUrl: first.imageUrl });
   cache.putChecks([first, second]);
-  await photoFiles.save(first.imageUrl, new ArrayBuffer(8));
+  await photoFiles.save(first.imageUrl, fakeJpeg());
 
   cache.forgetCheck(first.id);
   expect(await photoFiles.find(first.imageUrl)).toBeDefined();
@@ -88,7 +89,7 @@ test("sign-out leaves nothing for the next account", async () => {
   const { cache, session, queryClient } = await startServices(new FakeServer());
   const check = cannedCheck();
   cache.putChecks([check]);
-  await photoFiles.save(check.imageUrl, new ArrayBuffer(8));
+  await photoFiles.save(check.imageUrl, fakeJpeg());
   await session.end();
 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { Button } from "../components/common/Button";
+import { DeleteButton } from "../components/common/DeleteButton";
+import { MessageView } from "../components/common/MessageView";
+import { QueryView } from "../components/common/QueryView";
+import { Screen } from "../components/common/Screen";
+import { TopBar } from "../components/common/TopBar";
+import { ComparisonOutcome } from "../components/compare/ComparisonOutcome";
+import { useComparison, useDeleteComparison } from "../hooks/useComparisons";
+import type { ScreenProps } from "../navigation/routes";
+import { hasStatus } from "../services/errors";
+
+export function ComparisonScreen({ navigation, route }: ScreenProps<"Comparison">): ReactNode {
+  const query = useComparison(route.params.comparisonId);
+  const deletion = useDeleteComparison(route.params.comparisonId);
+  const header = (
+    <TopBar title="Comparison" onBack={navigation.goBack}>
+      <DeleteButton
+        noun="Comparison"
+        consequence="It goes for good, and so do its photos unless a check or another comparison uses them."
+        deletion={deletion}
+        onDeleted={navigation.goBack}
+      />
+    </TopBar>
+  );
+
+  return (
+    <Screen header={header}>
+      {hasStatus(query.error, 404) ? (
+        <MessageView icon="delete-outline" title="This comparison was deleted" />
+      ) : (
+        <QueryView query={query}>{(comparison) => <ComparisonOutcome comparison={comparison} />}</QueryView>
+      )}
+      <Button label="Compare others" onPress={() => navigation.popTo("Compare")} />
+    </Screen>
+  );
+}

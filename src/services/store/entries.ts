@@ -28,6 +28,7 @@ export type OpenOrder = z.infer<typeof openOrderSchema>;
 /** What the device keeps besides checks. A released key keeps its meaning: see "The device's store" in docs/app.md. */
 export const entries = {
   tokens: { key: "tokens", schema: tokensSchema },
+  signIn: { key: "sign-in", schema: z.object({ email: z.string(), attemptId: z.uuid() }) },
   me: { key: "me", schema: userSchema },
   stats: { key: "stats", schema: statsSchema },
   challenge: { key: "challenge", schema: challengeSchema },

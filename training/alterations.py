@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from io import BytesIO
 from random import Random
 
-from PIL import Image, ImageFilter, ImageOps
+from PIL import Image, ImageOps
 
 from effects import Bounds, backdrop, blur_region, hold_phone, relight, seat
 from make_scenes import Scene
-from parts import PART
 
 
 @dataclass
@@ -56,11 +55,6 @@ def sit_down(sample: Sample) -> Image.Image:
     return seat(sample.photo, figure, sample.random.uniform(-1, 1), Image.Resampling.BICUBIC)
 
 
-def deepen_skin(person: Scene) -> Image.Image:
-    skin = person.mask.point(lambda part: 255 * (part in (PART["skin"], PART["face"])))
-    return Image.composite(relight(person.photo, 0.5, 0.3), person.photo, skin.filter(ImageFilter.GaussianBlur(1)))
-
-
 Alterations = dict[str, Callable[[Sample], Image.Image]]
 
 NUDGES: Alterations = {
@@ -80,7 +74,7 @@ HOME_PHOTOS: Alterations = {
 }
 
 CUTOUTS: dict[str, Callable[[Scene, Image.Image], Image.Image]] = {
-    "background swapped": lambda person, room: Image.composite(person.photo, room, person.cutout()),
-    "deeper skin": lambda person, _: deepen_skin(person),
+    "background swapped": lambda person, room: person.against(room),
+    "deeper skin": lambda person, _: person.with_skin(0.5, 0.3),
     "a quarter wider": lambda person, _: person.photo.resize((person.photo.width * 5 // 4, person.photo.height)),
 }

@@ -14,10 +14,6 @@ MODELS = ROOT / "server/models"
 CACHE = ROOT / "training/cache"
 
 FOLDS = 5
-FAMILY = {"suit": "blazer", "trench": "coat", "blouse": "shirt", "gown": "dress"} | {
-    length + kind: kind for length in ("mini", "midi", "maxi") for kind in ("dress", "skirt")
-}
-"""Near kinds count as one name."""
 
 Item = dict[str, Any]
 

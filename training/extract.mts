@@ -3,15 +3,16 @@
 import { existsSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { OCCASIONS, type Box } from "@outfit-rating/contract";
+import { OCCASIONS, PART_FIELDS, PARTS, STYLES, TYPE_WORDS, type Box } from "@outfit-rating/contract";
 import { z } from "zod";
 import { normalizePhoto } from "../server/src/photos/normalize";
-import { EXTRA_KINDS, GARMENT_PARTS, ONE_PIECE_KINDS, PARTS, QUESTIONS } from "../server/src/stylist/labels";
+import { CHANGE_TARGETS, DRESS_CODES, FLAWS, FRAMINGS } from "../server/src/stylist/observation";
 import { encodeView, VIEW_SIZES, type View } from "../server/src/stylist/perception/encode";
 import { gatherEvidence } from "../server/src/stylist/perception/evidence";
 import { sightWearer } from "../server/src/stylist/perception/figure";
 import { openNetworks } from "../server/src/stylist/perception/networks";
 import { decodePicture } from "../server/src/stylist/perception/picture";
+import { EXTRA_SEGMENTS, SEGMENTS } from "../server/src/stylist/perception/segments";
 import { BACKDROP_GRAY } from "../server/src/stylist/perception/tiles";
 
 const CACHE = join(import.meta.dirname, "cache");
@@ -44,23 +45,32 @@ async function extractLooks(): Promise<void> {
   const run = await openNetworks(["dinov2", "parser", "siglip2"]);
   for (const { name, photo } of await examplesOf<{ name: string; photo: string }>("looks")) {
     const path = join(CACHE, "looks", name);
-    if (existsSync(`${path}.parts`)) continue;
+    if (existsSync(`${path}.json`)) continue;
     const picture = await decodePicture((await normalizePhoto(await readFile(photo))).jpeg);
-    const evidence = await gatherEvidence(run, picture, (await sightWearer(run, picture)).close);
-    for (const [input, { data }] of Object.entries(evidence)) await writeFile(`${path}.${input}`, halve(data));
+    const { wide, close } = await sightWearer(run, picture);
+    const { pixels, frames, ...features } = await gatherEvidence(run, picture, close);
+    for (const [input, { data }] of Object.entries(features)) await writeFile(`${path}.${input}`, halve(data));
+    await writeFile(`${path}.pixels`, pixels.data);
+    const presence = Math.min(wide.presence, close.presence);
+    await writeFile(`${path}.json`, JSON.stringify({ frames: [...frames.data], region: close.map.region, presence }));
   }
 }
 
 async function writeVocabulary(): Promise<void> {
   const vocabulary = {
-    parts: PARTS,
-    garmentParts: GARMENT_PARTS,
+    segments: SEGMENTS,
+    extraSegments: EXTRA_SEGMENTS,
     views: VIEW_SIZES,
     backdropGray: BACKDROP_GRAY,
     occasions: OCCASIONS,
-    questions: QUESTIONS,
-    extras: EXTRA_KINDS,
-    onePieces: ONE_PIECE_KINDS,
+    parts: PARTS,
+    fields: PART_FIELDS,
+    nouns: Object.values(TYPE_WORDS).map(({ noun }) => noun),
+    styles: STYLES,
+    framings: FRAMINGS,
+    dressCodes: DRESS_CODES,
+    flaws: FLAWS,
+    changeTargets: CHANGE_TARGETS,
   };
   await mkdir(CACHE, { recursive: true });
   await writeFile(join(CACHE, "vocabulary.json"), JSON.stringify(vocabulary));

@@ -4,14 +4,18 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from looks import QUESTIONS, VOCABULARY, pool_parts
-from readers import GROUPS, OUTPUTS, NeighborReader, describe, patch_grid, split, summarize, tile_grid
+from blend import Blend
+from pieces import COLORED_EXTRAS
+from pooling import Pooled, pool
+from questions import NONE, QUESTIONS, VOCABULARY, Readings
 
-GARMENTS = [VOCABULARY["parts"].index(part) for part in VOCABULARY["garmentParts"]]
 ORDINARY_SCORE = 59
 POINTS_PER_MARK = 14.5
 LOWEST, HIGHEST = 3, 99
-DOUBT_WEIGHT = 1500
+DOUBT_WEIGHT = 15
+
+ANSWERS = {question.name: question.answers for question in QUESTIONS}
+ANSWERS |= {f"{extra}.color": VOCABULARY["fields"]["extra"]["color"] for extra in COLORED_EXTRAS}
 
 
 def to_score(marks: Tensor) -> Tensor:
@@ -20,70 +24,33 @@ def to_score(marks: Tensor) -> Tensor:
     return LOWEST + functional.softplus(line - LOWEST, 0.2) - functional.softplus(line - HIGHEST, 0.2)
 
 
-class Blend(nn.Module):
-    """Fitted on predictions for unseen photos, which is what makes its probabilities honest."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        self.trust = nn.Parameter(torch.tensor([[0.25, 0.25, 0, 0.5]] + [[0.2, 0.5, 0.3, 1]] * (len(GROUPS) - 1)))
-        self.exceptions = nn.Parameter(torch.zeros(OUTPUTS, self.trust.shape[1]))
-        self.bias = nn.Parameter(torch.zeros(OUTPUTS))
-        self.dress_code = nn.Parameter(torch.zeros(GROUPS["dressCode"], GROUPS["marks"]))
-
-    def forward(self, readings: list[Tensor]) -> dict[str, Tensor]:
-        trust = torch.cat([row.expand(size, -1) for row, size in zip(self.trust, GROUPS.values(), strict=True)])
-        groups = split((torch.stack(readings, -1) * (trust + self.exceptions)).sum(-1) + self.bias)
-        # Regression pulls a rare dress code, such as black tie, toward the crowd. This pulls it back.
-        groups["marks"] = groups["marks"] + groups["dressCode"].softmax(-1).detach() @ self.dress_code
-        return groups
+def conclude(blend: Blend, readings: dict[str, Readings], doubt: Tensor) -> tuple[Tensor, Tensor]:
+    """The scores, and the probability of each of `ANSWERS` in turn."""
+    logits = readings["pieces"] | blend(readings)
+    nobody = torch.tensor([answer == NONE for answer in ANSWERS["outfit.framing"]])
+    logits["outfit.framing"] = logits["outfit.framing"] + DOUBT_WEIGHT * doubt.relu()[:, None] * nobody
+    return to_score(logits["marks"]), torch.cat([logits[name].softmax(1) for name in ANSWERS], 1)
 
 
-class PatternSpotter(nn.Module):
-    """Labels only say whether a photo has a pattern. It learns which garment does by explaining that label."""
-
-    def __init__(self) -> None:
-        super().__init__()
-        self.linear = nn.Linear(768, 1)
-
-    def forward(self, part_features: Tensor, part_areas: Tensor) -> Tensor:
-        too_small = functional.relu(6 - part_areas[:, GARMENTS])
-        logits: Tensor = self.linear(part_features[:, GARMENTS] / 8)[..., 0]
-        return logits - too_small
-
-
-class WearerCheck(nn.Module):
-    """Asks SigLIP whether the figure is a person at all. Training has too few pets and coat hangers to learn it."""
-
-    def __init__(self, wearers: Tensor, others: Tensor) -> None:
-        super().__init__()
-        self.wearers, self.others = (nn.Parameter(functional.normalize(words)) for words in (wearers, others))
-
-    def forward(self, tiles: Tensor) -> Tensor:
-        """What to add to the logits of the view."""
-        whole = functional.normalize(tiles[0, :1])
-        doubt = functional.relu((whole @ self.others.T).max() - (whole @ self.wearers.T).max())
-        return DOUBT_WEIGHT * doubt * torch.tensor([view == "none" for view in QUESTIONS["view"]])
+def mean_of_folds(readings: Readings) -> Readings:
+    return {name: each.mean(0) for name, each in readings.items()}
 
 
 class Judge(nn.Module):
-    def __init__(
-        self,
-        attentive: list[nn.Module],
-        neighbors: NeighborReader,
-        blend: Blend,
-        spotter: PatternSpotter,
-        wearer_check: WearerCheck,
-    ) -> None:
+    def __init__(self, readers: dict[str, nn.Module], blend: Blend) -> None:
         super().__init__()
-        self.attentive, self.neighbors = nn.ModuleList(attentive), neighbors
-        self.blend, self.spotter, self.wearer_check = blend, spotter, wearer_check
+        self.readers, self.blend = nn.ModuleDict(readers), blend
 
-    def forward(self, tiles: Tensor, patches: Tensor, parts: Tensor) -> tuple[Tensor, ...]:
-        features, areas = (pooled[None] for pooled in pool_parts(patches, parts))
-        siglip, dino = tile_grid(tiles[None]), patch_grid(patches[None])
-        readings = [reader(grid).mean(0) for reader, grid in zip(self.attentive, [siglip, siglip, dino], strict=True)]
-        groups = self.blend([*readings, self.neighbors(summarize(tiles[None]), describe(features, areas))])
-        groups["view"] = groups["view"] + self.wearer_check(tiles)
-        marks, *answers, extras = groups.values()
-        patterned = self.spotter(features, areas).sigmoid()
-        return to_score(marks), *(answer.softmax(1) for answer in answers), extras.sigmoid(), patterned
+    def forward(self, tiles: Tensor, frames: Tensor, patches: Tensor, parts: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:
+        pooled = Pooled(*(each[None] for each in pool(tiles, frames, patches, parts, pixels)))
+        siglip = tiles[:, 1:].flatten(0, 1)[None], pooled.tile_covers
+        readers = self.readers
+        readings = {
+            "general": mean_of_folds(readers["general"](*siglip)),
+            "focused": mean_of_folds(readers["focused"](*siglip)),
+            "dino": mean_of_folds(readers["dino"](patches[None, 1:], pooled.patch_covers)),
+            "pieces": mean_of_folds(readers["pieces"](pooled)),
+            "neighbors": readers["neighbors"](pooled),
+            "words": readers["words"](pooled),
+        }
+        return conclude(self.blend, readings, readers["words"].doubt(pooled))

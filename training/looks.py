@@ -2,47 +2,43 @@
 
 from dataclasses import dataclass
 
+import numpy as np
 import torch
 from torch import Tensor
-from torch.nn import functional
 
-from common import CACHE, Item, read_json, vocabulary
+from common import CACHE, Item, read_json
+from pooling import Pooled, pool
+from questions import MARKS, QUESTIONS, VOCABULARY, Readings
 from store import read_features
 
 FOLDER = CACHE / "looks"
-VOCABULARY = vocabulary()
-QUESTIONS: dict[str, list[str]] = VOCABULARY["questions"]
-MARKS = [*VOCABULARY["occasions"], "fit", "color", "accessories"]
 MIDDLE_MARK = 5.5
-UNLABELED = -100
-
-
-def pool_parts(patches: Tensor, parts: Tensor) -> tuple[Tensor, Tensor]:
-    """The mean DINOv2 feature under each part, and each part's area in patches."""
-    cover = functional.avg_pool2d(parts[None], 4)[0].flatten(1)
-    area = cover.sum(1)
-    return cover @ patches[1:] / (area[:, None] + 0.5), area
 
 
 def read_evidence(name: str) -> dict[str, Tensor]:
-    close = VOCABULARY["views"]["close"]
-    rows, columns = close["height"] * 4 // 14, close["width"] * 4 // 14
+    """The judge's inputs, by their names in its graph."""
+    height, width = (VOCABULARY["views"]["close"][side] for side in ("height", "width"))
+    rows, columns = height * 4 // 14, width * 4 // 14
     return {
-        "tiles": read_features(FOLDER / f"{name}.tiles").view(3, -1, 768),
-        "patches": read_features(FOLDER / f"{name}.patches"),
-        "parts": read_features(FOLDER / f"{name}.parts", columns).view(-1, rows, columns),
+        "tiles": read_features(FOLDER / f"{name}.tiles").view(3, -1, 768).float(),
+        "frames": torch.tensor(read_json(FOLDER / f"{name}.json")["frames"]).view(-1, 4),
+        "patches": read_features(FOLDER / f"{name}.patches").float(),
+        "parts": read_features(FOLDER / f"{name}.parts", columns).view(-1, rows, columns).float(),
+        "pixels": torch.from_numpy(np.fromfile(FOLDER / f"{name}.pixels", np.uint8)).view(1, height, width, 3),
     }
 
 
 @dataclass
 class Looks:
+    index: list[Item]
     tiles: Tensor
     patches: Tensor
-    part_features: Tensor
-    part_areas: Tensor
+    """Both without their pooled tokens."""
+    pooled: Pooled
     marks: Tensor
-    answers: dict[str, Tensor]
-    extras: Tensor
+    """From the middle mark."""
+    answers: Tensor
+    """Look, question."""
     rated: Tensor
     fold: Tensor
     original: Tensor
@@ -52,37 +48,36 @@ class Looks:
     def is_original(self) -> Tensor:
         return self.original == torch.arange(len(self.original))
 
+    def unseen(self, readings: Readings) -> Readings:
+        """From each fold's readings of every photo, those of the fold that did not learn from it."""
+        return {name: each[self.fold, torch.arange(len(self.fold))] for name, each in readings.items()}
+
+    def where(self, key: str, value: str) -> Tensor:
+        return torch.tensor([(look | look["labels"]).get(key) == value for look in self.index])
+
 
 def marks_of(labels: Item) -> list[float]:
-    return [(labels.get("suits", {}) | labels).get(name, 0.0) for name in MARKS]
+    return [(labels.get("suits", {}) | labels).get(name, MIDDLE_MARK) - MIDDLE_MARK for name in MARKS]
 
 
 def load_looks() -> Looks:
-    index = [look for look in read_json(FOLDER / "index.json") if (FOLDER / f"{look['name']}.parts").exists()]
+    index = [look for look in read_json(FOLDER / "index.json") if (FOLDER / f"{look['name']}.json").exists()]
     row = {look["name"]: position for position, look in enumerate(index)}
-    labels = [look["labels"] | {"dressCode": look["labels"].get("dress_code")} for look in index]
     first, pooled = read_evidence(index[0]["name"]), []
-    tiles, patches = (first[name].new_empty(len(index), *first[name].shape) for name in ("tiles", "patches"))
+    tiles = torch.empty(len(index), *first["tiles"][:, 1:].flatten(0, 1).shape, dtype=torch.bfloat16)
+    patches = torch.empty(len(index), *first["patches"][1:].shape, dtype=torch.bfloat16)
     for position, look in enumerate(index):
         evidence = read_evidence(look["name"])
-        tiles[position], patches[position] = evidence["tiles"], evidence["patches"]
-        pooled.append(pool_parts(evidence["patches"].float(), evidence["parts"].float()))
+        tiles[position], patches[position] = evidence["tiles"][:, 1:].flatten(0, 1), evidence["patches"][1:]
+        pooled.append(pool(**evidence))
     return Looks(
+        index=index,
         tiles=tiles,
         patches=patches,
-        part_features=torch.stack([features for features, _ in pooled]),
-        part_areas=torch.stack([areas for _, areas in pooled]),
-        marks=torch.tensor([marks_of(each) for each in labels], dtype=torch.float32),
-        answers={
-            question: torch.tensor(
-                [names.index(each[question]) if each.get(question) else UNLABELED for each in labels]
-            )
-            for question, names in QUESTIONS.items()
-        },
-        extras=torch.tensor(
-            [[float(kind in each.get("extras", [])) for kind in VOCABULARY["extras"]] for each in labels]
-        ),
-        rated=torch.tensor(["suits" in each for each in labels]),
+        pooled=Pooled(*map(torch.stack, zip(*pooled, strict=True))),
+        marks=torch.tensor([marks_of(look["labels"]) for look in index]),
+        answers=torch.tensor([[question.label(look) for question in QUESTIONS] for look in index]),
+        rated=torch.tensor(["suits" in look["labels"] for look in index]),
         fold=torch.tensor([look["fold"] for look in index]),
         original=torch.tensor([row.get(str(look.get("original")), row[look["name"]]) for look in index]),
     )

@@ -1,7 +1,10 @@
 """Outlines the wearer in the photos that are not street style. They have the seated and close poses that masks lack.
 
 DETR finds the people and SAM outlines the main one. Only training runs them.
+Usage: python make_silhouettes.py SHARD/SHARDS
 """
+
+import sys
 
 import numpy as np
 import torch
@@ -50,9 +53,9 @@ class Outliner:
 def main() -> None:
     torch.set_grad_enabled(False)
     outliner = Outliner()
-    for item in read_labels()["items"]:
-        if item["source"] == "ccp" or "suits" not in item["stylist"]:
-            continue
+    shard, shards = map(int, sys.argv[1].split("/"))
+    items = [item for item in read_labels()["items"] if item["source"] != "ccp" and "suits" in item["stylist"]]
+    for item in items[shard - 1 :: shards]:
         photo = open_photo(item)
         if (box := outliner.main_person(photo)) is not None:
             silhouette_path(item).parent.mkdir(parents=True, exist_ok=True)

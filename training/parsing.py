@@ -1,4 +1,7 @@
-"""The parser: DINOv2's patches and the pixels in, a probability for each part at every fourth pixel out."""
+"""The parser: DINOv2's patches and the pixels in, a probability for each part at every fourth pixel out.
+
+One more output marks every face, whether or not it is the wearer's.
+"""
 
 import torch
 from torch import Tensor, nn
@@ -42,14 +45,14 @@ class Parser(nn.Module):
         self.summary = nn.Linear(768, WIDTH)
         self.mixers = nn.ModuleList(mixer() for _ in range(3))
         self.kinship = Kinship()
-        self.coarse = nn.Conv2d(WIDTH, len(PART), 1)
+        self.coarse = nn.Conv2d(WIDTH, len(PART) + 1, 1)
         self.spread = nn.Sequential(nn.Conv2d(WIDTH, DETAIL * CELLS_PER_PATCH**2, 1), nn.PixelShuffle(CELLS_PER_PATCH))
         self.edges = nn.Conv2d(3, DETAIL, 3, padding=1)
         self.fine = nn.Sequential(
-            nn.ReLU(), nn.Conv2d(DETAIL, DETAIL, 3, padding=1), nn.ReLU(), nn.Conv2d(DETAIL, len(PART), 1)
+            nn.ReLU(), nn.Conv2d(DETAIL, DETAIL, 3, padding=1), nn.ReLU(), nn.Conv2d(DETAIL, len(PART) + 1, 1)
         )
 
-    def logits(self, tokens: Tensor, colors: Tensor) -> Tensor:
+    def logits(self, tokens: Tensor, colors: Tensor) -> tuple[Tensor, Tensor]:
         rows, columns = colors.shape[2] // CELLS_PER_PATCH, colors.shape[3] // CELLS_PER_PATCH
         x = (self.reduce(tokens[:, 1:] / 2) + self.summary(tokens[:, :1] / 8)).view(-1, rows, columns, WIDTH)
         x = x.permute(0, 3, 1, 2)
@@ -59,10 +62,12 @@ class Parser(nn.Module):
         x = x + self.mixers[-1](x)
         coarse: Tensor = functional.interpolate(self.coarse(x), scale_factor=CELLS_PER_PATCH, mode="bilinear")
         fine: Tensor = self.fine(self.spread(x) + self.edges(colors))
-        return coarse + fine
+        logits = coarse + fine
+        return logits[:, :-1], logits[:, -1]
 
-    def forward(self, tokens: Tensor, pixels: Tensor) -> Tensor:
-        return self.logits(tokens[None], cell_colors(pixels))[0].softmax(0)
+    def forward(self, tokens: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:
+        parts, faces = self.logits(tokens[None], cell_colors(pixels))
+        return parts[0].softmax(0), faces[0].sigmoid()
 
 
 def cell_colors(pixels: Tensor) -> Tensor:

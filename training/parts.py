@@ -11,7 +11,7 @@ from common import CACHE, Item, data_dir, vocabulary
 
 Mask = NDArray[np.uint8]
 
-PART = {name: index for index, name in enumerate(vocabulary()["parts"])}
+PART = {name: index for index, name in enumerate(vocabulary()["segments"])}
 TAGS = {
     "background": "null",
     "skin": "skin",
@@ -29,9 +29,13 @@ TAGS = {
     "belt": "belt",
     "trinket": "accessories bracelet earrings gloves necklace ring tie watch",
 }
+ONE_PIECES = {"minidress", "mididress", "maxidress", "gown", "jumpsuit", "traditional"}
 FACE_SHARE_OF_HEIGHT = 0.098
 SOME_PART = len(PART)
 """The mask value inside a silhouette, which says that a pixel is the wearer's and no more."""
+OTHER_FACE = SOME_PART + 1
+"""The mask value of a bystander's face, which is background to the parts."""
+FACE_PARTS = [PART["face"], PART["eyewear"]]
 
 
 def part_of_tags(item: Item, present: set[str]) -> dict[str, str]:
@@ -87,7 +91,7 @@ def read_silhouette(item: Item) -> Mask:
 def possible_parts(item: Item) -> dict[int, list[int]]:
     """For the mask values of a silhouette, the parts that each can be, going by the photo's labels."""
     labels = item["stylist"]
-    extras, one_piece = set(labels["extras"]), labels["top"] in vocabulary()["onePieces"]
+    extras, one_piece = set(labels["extras"]), labels["top"] in ONE_PIECES
     worn = {
         "outer": labels["outer"] != "none",
         "top": not one_piece or labels["top"] == "traditional",

@@ -1,24 +1,32 @@
 #!/usr/bin/env bash
 # Remakes everything in server/models from the photos in TRAINING_DIR. docs/stylist.md describes each step.
+# Usage: retrain.sh [STEP], which resumes at that step with what the earlier ones cached.
 set -euo pipefail
 : "${TRAINING_DIR:?Set TRAINING_DIR to the folder that holds labels.json}"
 TRAINING_DIR="$(cd "$TRAINING_DIR" && pwd)"
 cd "$(dirname "$0")"
 
 # One single-threaded process a core is faster than one process on all cores.
-extract() {
-  seq "$(nproc)" | STYLIST_THREADS=1 xargs -P 0 -I SHARD node --import tsx extract.mts "$1" "SHARD/$(nproc)"
+on_each_core() {
+  seq "$(nproc)" | STYLIST_THREADS=1 OMP_NUM_THREADS=1 xargs -P 0 -I SHARD "$@" "SHARD/$(nproc)"
 }
 
-rm -rf cache
-node --import tsx extract.mts vocabulary
-python export_encoders.py
-python make_silhouettes.py
-python make_scenes.py
-extract scenes
-python train_parser.py
-python make_looks.py
-extract looks
-python train_judge.py
-python write_reference.py
-npx prettier --write ../server/src/stylist/perception/fixtures
+encoders() { python export_encoders.py; }
+silhouettes() { on_each_core python make_silhouettes.py; }
+scenes() { python make_scenes.py && on_each_core node --import tsx extract.mts scenes; }
+parser() { python train_parser.py; }
+looks() { python make_looks.py && on_each_core node --import tsx extract.mts looks; }
+judge() { python train_judge.py; }
+wardrobe() { python train_wardrobe.py; }
+reference() { python write_reference.py && npx prettier --write ../server/src/stylist/perception/fixtures; }
+
+first="${1:-encoders}"
+[ "$first" != encoders ] || rm -rf cache
+for step in encoders silhouettes scenes parser looks judge wardrobe reference; do
+  [ "$step" = "$first" ] || [ -n "${started:-}" ] || continue
+  started="$SECONDS"
+  node --import tsx extract.mts vocabulary
+  "$step"
+  echo "$step took $((SECONDS - started)) s"
+done
+: "${started:?There is no step called $first}"

@@ -17,13 +17,13 @@ import numpy as np
 from PIL import Image
 
 from alterations import CUTOUTS, HOME_PHOTOS, NUDGES, Sample
-from common import CACHE, FAMILY, ROOT, Item, is_held_out, open_photo, read_json, read_labels
+from common import CACHE, ROOT, Item, is_held_out, open_photo, read_json, read_labels
 from effects import backdrop
-from make_scenes import Scene
+from make_scenes import Scene, read_rooms
 from parts import masked_items, read_parts
 
 FOLDER = CACHE / "stress"
-PHOTOS_FOR_EACH = 60
+PHOTOS_FOR_EACH = 30
 
 Reviews = dict[str, list[Item]]
 
@@ -53,20 +53,23 @@ def print_moves(name: str, pairs: list[tuple[list[Item], list[Item]]]) -> None:
     moves = [b["totalScore"] - a["totalScore"] for pair in pairs if all(pair) for a, b in zip(*pair, strict=True)]
     median, most = np.quantile(np.abs(moves), [0.5, 0.95])
     refused = sum(not all(pair) for pair in pairs)
-    print(f"{name}: median {median:.0f}, 95% within {most:.0f}, mean {np.mean(moves):+.1f}, {refused} refused")
+    print(f"{name}: median {median:.0f}, 95% within {most:.0f}, mean {np.mean(moves):+.2f}, {refused} refused")
 
 
 def print_naming(name: str, results: list[tuple[list[Item], Item]]) -> None:
-    right = named = 0
-    for (review, *_), labels in (result for result in results if result[0]):
-        worn = [labels[slot] for slot in ("outer", "top", "bottom", "shoes")] + labels["extras"]
-        ours = {FAMILY.get(piece["kind"], piece["kind"]) for piece in review["pieces"] if piece["kind"]}
-        invented = [
-            p for p in review["pieces"] if not p["kind"] and labels[p["slot"]] in ("none", "unseen", "barefoot")
-        ]
-        right, named = right + len(ours & {FAMILY.get(kind, kind) for kind in worn}), named + len(ours) + len(invented)
+    stated = [
+        (details, labels["pieces"].get(details["part"], {}))
+        for reviews, labels in results
+        for review in reviews[:1]
+        for details in (piece["details"] for piece in review["pieces"])
+        if details["part"] != "extra"
+    ]
+    types, colors = (
+        np.mean([ours[field] == theirs.get(field) for ours, theirs in stated if field in ours])
+        for field in ("type", "color")
+    )
     accepted = sum(bool(reviews) for reviews, _ in results)
-    print(f"{name}: {accepted} of {len(results)} accepted, {right / named:.3f} of names right")
+    print(f"{name}: {accepted} of {len(results)} accepted, exactly right {types:.3f} of types, {colors:.3f} of colors")
 
 
 def covers(head: list[float] | None, person: Scene) -> bool:
@@ -84,12 +87,8 @@ def main() -> None:
     FOLDER.mkdir(parents=True, exist_ok=True)
     random, training, folder = Random(1), read_labels(), Path(os.environ["TEST_PHOTOS_DIR"])
     clean = by_photo(Path(sys.argv[1]).read_text().splitlines())
-    rooms = [open_photo(i) for i in training["items"] if i["source"] == "coco" and i["stylist"]["view"] == "none"]
-    labels = {
-        item["file"]: item["labels"]["stylist"]
-        for item in read_json(folder / "labels.json")["items"]
-        if item["labels"].get("stylist", {}).get("view") in ("full", "knee") and clean[Path(item["file"]).stem]
-    }
+    rooms = read_rooms(training)
+    labels = {file: each for file, each in read_json(folder / "details.json").items() if clean[Path(file).stem]}
     chosen = {name: random.sample(sorted(labels), PHOTOS_FOR_EACH) for name in NUDGES | HOME_PHOTOS}
     for name, alter in (NUDGES | HOME_PHOTOS).items():
         for file in chosen[name]:

@@ -1,76 +1,82 @@
-"""Trains the judge, and prints its cross-validated figures."""
+"""Trains the judge, and writes what it says of each photo that it has not seen."""
 
-from collections.abc import Callable
+import hashlib
+import subprocess
 
 import torch
 from torch import Tensor, nn
-from torch.nn import functional
 
-from common import CACHE, MODELS
-from cross_validation import report
-from fit_attention import fit_attention
-from fit_neighbors import fit_neighbors
-from judge import Blend, Judge, PatternSpotter, WearerCheck
-from looks import MIDDLE_MARK, QUESTIONS, Looks, load_looks, read_evidence
-from readers import GROUPS
+from attention import FocusedReader, GeneralReader
+from blend import attentive_marks, fit_blend
+from common import CACHE, MODELS, ROOT, read_json, write_json
+from cross_validation import report_retakes, summary
+from fit_attention import fit_attention, usual_logits
+from judge import ANSWERS, Judge, conclude
+from looks import FOLDER, Looks, load_looks, read_evidence
+from neighbors import fit_neighbors
+from pieces import fit_pieces
+from pooling import SEGMENTS, TILE_SIDE
+from questions import MARKS, QUESTIONS, VOCABULARY, Readings
 from store import export_head
-from style_words import NOT_WEARERS, WEARERS, embed, word_directions
+from words import WordReader, style_words
+
+SAMPLE = 200
+NETWORKS = ["dinov2", "siglip2", "parser", "judge"]
+
+Readers = dict[str, nn.Module]
 
 
-def minimize(model: nn.Module, loss: Callable[[], Tensor], rate: float) -> None:
-    optimizer = torch.optim.Adam(model.parameters(), rate)
-    for _ in range(300):
-        optimizer.zero_grad()
-        loss().backward()
-        optimizer.step()
-    model.requires_grad_(False)
+def fit_on_patches(looks: Looks) -> tuple[Readers, dict[str, Readings]]:
+    usual, sample = usual_logits(looks), looks.tiles[:SAMPLE]
+    details = [each.name for each in QUESTIONS if each.subject != "outfit" and each.field != "color"]
+    shapes = [name for name in details if not name.endswith(("pattern", "fabric"))]
+    columns = VOCABULARY["views"]["close"]["width"] // 14
+    readers = {
+        "general": GeneralReader(sample, TILE_SIDE),
+        "focused": FocusedReader(sample, TILE_SIDE, {n: usual[n] for n in ["marks", "outfit.style", *details]}),
+        "dino": FocusedReader(looks.patches[:SAMPLE], columns, {name: usual[name] for name in shapes}),
+    }
+    siglip, dino = [looks.tiles, looks.pooled.tile_covers], [looks.patches, looks.pooled.patch_covers]
+    return readers, {
+        "general": fit_attention(readers["general"], siglip, looks, 13, 1.3e-3, 0.3),
+        "focused": fit_attention(readers["focused"], siglip, looks, 6, 2.5e-3, 1),
+        "dino": fit_attention(readers["dino"], dino, looks, 4, 2.5e-3, 1),
+    }
 
 
-def fit_blend(unseen: list[Tensor], looks: Looks) -> Blend:
-    blend = Blend()
-
-    def loss() -> Tensor:
-        groups: dict[str, Tensor] = blend(unseen)
-        total = (groups["marks"] + MIDDLE_MARK - looks.marks)[looks.rated].square().mean()
-        total += 1e-4 * blend.dress_code.square().sum() + 3e-3 * blend.exceptions.square().sum()
-        extras = groups["extras"][looks.rated], looks.extras[looks.rated]
-        total += functional.binary_cross_entropy_with_logits(*extras) * GROUPS["extras"]
-        for question in QUESTIONS:
-            total += functional.cross_entropy(groups[question], looks.answers[question])
-        return total
-
-    minimize(blend, loss, 0.04)
-    return blend
+def write_unseen(scores: Tensor, chances: Tensor, looks: Looks) -> None:
+    """`observe_unseen.mts` makes Observations of these."""
+    rows = zip(looks.index, scores.tolist(), chances.double().round(decimals=4).tolist(), strict=True)
+    unseen = [
+        {"name": look["name"], "file": look["file"], "marks": marks, "chances": own} | read_json(FOLDER / f"{look['name']}.json")
+        for look, marks, own in rows
+        if "original" not in look
+    ]
+    write_json(CACHE / "unseen.json", unseen)
+    subprocess.run(["node", "--import", "tsx", ROOT / "training/observe_unseen.mts"], check=True)
 
 
-def fit_spotter(looks: Looks) -> PatternSpotter:
-    spotter, features, areas = PatternSpotter(), looks.part_features[looks.rated], looks.part_areas[looks.rated]
-    patterned = (looks.answers["pattern"][looks.rated] != QUESTIONS["pattern"].index("solid")).float()
-
-    def loss() -> Tensor:
-        boldest = spotter(features, areas).amax(1)
-        return (
-            functional.binary_cross_entropy_with_logits(boldest, patterned)
-            + 3e-4 * spotter.linear.weight.square().sum()
-        )
-
-    minimize(spotter, loss, 0.02)
-    return spotter
+def export(judge: Judge) -> None:
+    export_head(judge, read_evidence("0"), ["marks", "chances"], MODELS / "judge.onnx", {})
+    torch.save(judge, CACHE / "judge.pt")
+    digest = hashlib.sha256(b"".join((MODELS / f"{network}.onnx").read_bytes() for network in NETWORKS)).hexdigest()
+    questions = {name: " ".join(answers) for name, answers in ANSWERS.items()}
+    write_json(MODELS / "outputs.json", {"digest": digest[:16], "segments": SEGMENTS, "marks": MARKS, "questions": questions})
 
 
 def main() -> None:
     torch.manual_seed(0)
     looks = load_looks()
-    attentive, unseen_attentive = zip(*fit_attention(looks), strict=True)
-    neighbors, unseen_neighbors = fit_neighbors(looks, word_directions())
-    unseen = [*unseen_attentive, unseen_neighbors]
+    readers, unseen = fit_on_patches(looks)
+    readers |= {"pieces": fit_pieces(looks), "words": WordReader()}
+    unseen |= {"pieces": looks.unseen(readers["pieces"](looks.pooled)), "words": readers["words"](looks.pooled)}
+    readers["neighbors"], unseen["neighbors"] = fit_neighbors(looks, style_words(), attentive_marks(unseen))
+    torch.save((readers, unseen), CACHE / "readers.pt")
     blend = fit_blend(unseen, looks)
-    report(blend(unseen), looks)
-    wearer_check = WearerCheck(embed(WEARERS), embed(NOT_WEARERS))
-    judge = Judge(list(attentive), neighbors, blend, fit_spotter(looks), wearer_check)
-    evidence = {name: tensor.float() for name, tensor in read_evidence("0").items()}
-    export_head(judge, evidence, [*GROUPS, "patterned"], MODELS / "judge.onnx", {})
-    torch.save(judge, CACHE / "judge.pt")
+    print(summary(blend(unseen), looks))
+    report_retakes(blend(unseen)["marks"], looks)
+    export(Judge(readers, blend))
+    write_unseen(*conclude(blend, unseen, readers["words"].doubt(looks.pooled)), looks)
 
 
 if __name__ == "__main__":

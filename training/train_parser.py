@@ -2,6 +2,7 @@
 
 from itertools import product
 from random import Random
+from typing import NamedTuple
 
 import numpy as np
 import torch
@@ -11,15 +12,24 @@ from torch.nn import functional
 
 from common import CACHE, MODELS, Item, read_json, vocabulary
 from parsing import Parser, cell_colors
-from parts import PART, SOME_PART
+from parts import FACE_PARTS, OTHER_FACE, PART, SOME_PART
 from store import export_head, read_features
 
 FOLDER = CACHE / "scenes"
 BATCH, DROPOUT = 8, 0.15
 SMALL_PARTS = {"face": 2.5, "shoes": 2, "bag": 1.5, "hat": 2, "eyewear": 3, "scarf": 1.5, "belt": 3, "trinket": 2}
 
-Example = tuple[Tensor, Tensor, Tensor]
-"""Tokens, colors and a mask."""
+FACE_WEIGHT = 8
+UNLABELED_WEIGHT = 0.03
+"""A real photo's background may hold faces that nobody marked."""
+
+
+class Example(NamedTuple):
+    tokens: Tensor
+    colors: Tensor
+    parts: Tensor
+    other_faces: Tensor
+    staged: Tensor
 
 
 def read_example(example: Item) -> Example:
@@ -29,7 +39,8 @@ def read_example(example: Item) -> Example:
     x, y, w, h = example["region"]
     box = (x * mask.width, y * mask.height, min(1, x + w) * mask.width, min(1, y + h) * mask.height)
     target = np.array(mask.resize((colors.shape[2], colors.shape[1]), Image.Resampling.NEAREST, box))
-    return read_features(path.with_name(f"{path.name}.tokens")), colors, torch.from_numpy(target)
+    tokens, others = read_features(path.with_name(f"{path.name}.tokens")), torch.from_numpy(target == OTHER_FACE)
+    return Example(tokens, colors, torch.from_numpy(target) * ~others, others, torch.tensor(example["staged"]))
 
 
 def fill_silhouette(model: Parser, example: Item) -> Example:
@@ -37,16 +48,23 @@ def fill_silhouette(model: Parser, example: Item) -> Example:
 
     Accepting any of those parts in the loss instead would teach the parser to call everything skin.
     """
-    tokens, colors, silhouette = read_example(example)
+    read = read_example(example)
     penalty = torch.full((SOME_PART + 1, len(PART)), torch.inf)
     for value, parts in example["possible"].items():
         penalty[int(value), parts] = 0
-    logits = model.logits(tokens[None].float(), colors[None])[0].permute(1, 2, 0)
-    return tokens, colors, (logits - penalty[silhouette.long()]).argmax(2).byte()
+    logits = model.logits(read.tokens[None].float(), read.colors[None])[0][0].permute(1, 2, 0)
+    return read._replace(parts=(logits - penalty[read.parts.long()]).argmax(2).byte())
+
+
+def face_loss(logits: Tensor, batch: Example) -> Tensor:
+    faces = batch.other_faces | torch.isin(batch.parts, torch.tensor(FACE_PARTS))
+    labeled = batch.staged[:, None, None] | (batch.parts > 0)
+    weights = torch.where(labeled, 1 + faces.float(), UNLABELED_WEIGHT)
+    return FACE_WEIGHT * functional.binary_cross_entropy_with_logits(logits, faces.float(), weights)
 
 
 def batches(data: list[Example], random: Random) -> list[list[int]]:
-    sizes = [len(tokens) for tokens, _, _ in data]
+    sizes = [len(example.tokens) for example in data]
     by_view = [[index for index, each in enumerate(sizes) if each == size] for size in sorted(set(sizes))]
     shuffled = [random.sample(indexes, len(indexes)) for indexes in by_view]
     groups = [indexes[start : start + BATCH] for indexes in shuffled for start in range(0, len(indexes), BATCH)]
@@ -58,20 +76,20 @@ def fit(model: Parser, data: list[Example], epochs: int, rate: float, random: Ra
     steps = [batch for _ in range(epochs) for batch in batches(data, random)]
     schedule = torch.optim.lr_scheduler.OneCycleLR(optimizer, rate, total_steps=len(steps), pct_start=0.1)
     weights = torch.tensor([SMALL_PARTS.get(name, 1.0) for name in PART])
-    for batch in steps:
-        tokens, colors, target = (torch.stack(column) for column in zip(*(data[i] for i in batch), strict=True))
-        kept = functional.dropout(torch.ones(len(batch), 1, 768), DROPOUT)
-        logits = model.logits(tokens * kept, colors.contiguous(memory_format=torch.channels_last))
+    for rows in steps:
+        batch = Example(*(torch.stack(column) for column in zip(*(data[row] for row in rows), strict=True)))
+        kept = functional.dropout(torch.ones(len(rows), 1, 768), DROPOUT)
+        parts, faces = model.logits(batch.tokens * kept, batch.colors.contiguous(memory_format=torch.channels_last))
         optimizer.zero_grad()
-        functional.cross_entropy(logits, target.long(), weights).backward()
+        (functional.cross_entropy(parts, batch.parts.long(), weights) + face_loss(faces, batch)).backward()
         optimizer.step()
         schedule.step()
 
 
 def confusion(model: Parser, examples: list[Item]) -> Tensor:
     counts = torch.zeros((SOME_PART + 1) * len(PART))
-    for tokens, colors, target in map(read_example, examples):
-        guess = model.logits(tokens[None].float(), colors[None])[0].argmax(0)
+    for tokens, colors, target, *_ in map(read_example, examples):
+        guess = model.logits(tokens[None].float(), colors[None])[0][0].argmax(0)
         counts += torch.bincount((target.long() * len(PART) + guess).ravel(), minlength=len(counts))
     return counts.view(-1, len(PART))
 
@@ -98,7 +116,8 @@ def main() -> None:
     with torch.no_grad():
         report(model.eval(), [example for example in examples if example["heldOut"]])
     inputs = {"tokens": torch.zeros(1 + 2 * 3, 768), "pixels": torch.zeros(1, 28, 42, 3, dtype=torch.uint8)}
-    export_head(model, inputs, ["parts"], MODELS / "parser.onnx", {"tokens": [0], "pixels": [1, 2], "parts": [1, 2]})
+    axes = {"tokens": [0], "pixels": [1, 2], "parts": [1, 2], "faces": [0, 1]}
+    export_head(model, inputs, ["parts", "faces"], MODELS / "parser.onnx", axes)
     torch.save(model.state_dict(), CACHE / "parser.pt")
 
 

@@ -5,16 +5,26 @@ import json
 import numpy as np
 import torch
 from PIL import Image
+from torch import Tensor
 from transformers import Dinov2Model, SiglipVisionModel
 
-from common import CACHE, ROOT
-from export_encoders import DINO, DINO_MEAN, DINO_MIDDLE_LAYER, DINO_STD, SIGLIP
+from common import CACHE, ROOT, vocabulary
+from export_encoders import DINO, DINO_MEAN, DINO_MIDDLE_LAYER, DINO_STD, SIGLIP, SIGLIP_REGISTERS
 from parsing import Parser
-from readers import GROUPS
 
 FIXTURES = ROOT / "server/src/stylist/perception/fixtures"
 TILE_TOPS = (0, 98, 196)
 SAMPLES = 40
+
+
+def share_backdrop(embeddings: Tensor, tiles: Tensor) -> Tensor:
+    """What the exported graph's skipping amounts to: in each half row, blank patches all copy the first."""
+    gaps = (tiles.float() - vocabulary()["backdropGray"]).abs().view(-1, 14, 16, 14, 48).mean((2, 4)).flatten(1)
+    for patches, own in zip(embeddings, gaps, strict=True):
+        for half in torch.arange(196).split(7):
+            blank = [patch for patch in half.tolist() if own[patch] <= 2 and patch not in SIGLIP_REGISTERS]
+            patches[blank] = patches[blank[:1]]
+    return embeddings
 
 
 def main() -> None:
@@ -26,17 +36,18 @@ def main() -> None:
     patches = torch.cat([dino.layernorm(layers[layer][0]) for layer in (DINO_MIDDLE_LAYER, 12)], 1)
 
     siglip = SiglipVisionModel.from_pretrained(SIGLIP["repository"], revision=SIGLIP["revision"])
-    seen = siglip(torch.cat([pixels[:, top : top + 224, :224] for top in TILE_TOPS]).permute(0, 3, 1, 2) / 127.5 - 1)
+    cuts = torch.cat([pixels[:, top : top + 224] for top in TILE_TOPS])
+    siglip.embeddings.register_forward_hook(lambda _, __, embeddings: share_backdrop(embeddings, cuts))
+    seen = siglip(cuts.permute(0, 3, 1, 2) / 127.5 - 1)
     tiles = torch.cat([seen.pooler_output[:, None], seen.last_hidden_state], 1)
 
     parser = Parser().eval()
     parser.load_state_dict(torch.load(CACHE / "parser.pt"))
-    parts = parser(patches, pixels)
-    judged = torch.load(CACHE / "judge.pt", weights_only=False)(tiles, patches, parts)
+    parts, faces = parser(patches, pixels)
+    frames = torch.tensor([[0, top / pixels.shape[1], 1, 224 / pixels.shape[1]] for top in TILE_TOPS])
+    marks, chances = torch.load(CACHE / "judge.pt", weights_only=False)(tiles, frames, patches, parts, pixels)
 
-    outputs = {"patches": patches, "tiles": tiles, "parts": parts} | dict(
-        zip([*GROUPS, "patterned"], judged, strict=True)
-    )
+    outputs = {"patches": patches, "tiles": tiles, "parts": parts, "faces": faces, "marks": marks, "chances": chances}
     reference = {}
     for name, tensor in outputs.items():
         stride = tensor.numel() // SAMPLES + 1

@@ -8,7 +8,7 @@ const CLI_SOURCES = ["server/src", "server/models", "scripts/command.mjs"];
 const COMMON_SOURCES = ["contract/src", "scripts/lib"];
 
 /** These are hundreds of small files, which Node is slow to load. The type provider has to share the bundle's zod. */
-const BUNDLED_LIBRARIES = ["culori", "ml-kmeans", "simple-statistics", "zod", "fastify-type-provider-zod"];
+const BUNDLED_LIBRARIES = ["culori", "simple-statistics", "zod", "fastify-type-provider-zod"];
 const RUNTIME = ["onnxruntime-node", "onnxruntime-common"];
 
 /** CommonJS code in the bundle needs a `require` for Node's own modules. */

@@ -222,6 +222,7 @@ type Choices = { [F in Field]?: readonly Value<F>[] };
 /** The fields that a piece has and their values. A known type narrows them: a skirt cannot be cuffed. */
 export function choicesFor({ part, type }: Pick<Details, "part" | "type">): Choices {
   const all: Choices = PART_FIELDS[part];
+  if (type === "barefoot") return { type: all.type };
   if (part !== "bottom" || !type) return all;
   if (type === "shorts") return { type: all.type, ...SURFACE, length: HEMLINES };
   return { ...all, ...(type === "skirt" ? SKIRT : LEGS) };

@@ -1,3 +1,4 @@
+import { MODELS_DIGEST } from "./perception/judgement";
 import { measureComplexion } from "./perception/measureComplexion";
 import { openNetworks } from "./perception/networks";
 import { observe } from "./perception/observe";
@@ -8,6 +9,7 @@ import type { Stylist } from "./stylist";
 export async function loadStylist(): Promise<Stylist> {
   const run = await openNetworks();
   return {
+    models: MODELS_DIGEST,
     observe: (photo) => observe(run, photo),
     estimateSeason: async (selfie) => estimateSeason(await measureComplexion(run, selfie)),
   };

@@ -5,7 +5,7 @@ import { cutOut, type Picture, type Size } from "./picture";
 /** A quick look at the whole photo finds the wearer; a closer one tells their clothes apart. In 14-pixel patches. */
 export const VIEW_SIZES = {
   wide: { width: 14 * 16, height: 14 * 18 },
-  close: { width: 14 * 18, height: 14 * 30 },
+  close: { width: 14 * 16, height: 14 * 30 },
 } satisfies Record<string, Size>;
 
 export type View = keyof typeof VIEW_SIZES;

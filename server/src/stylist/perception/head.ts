@@ -1,5 +1,5 @@
 import type { Box, Point } from "@outfit-rating/contract";
-import type { Figure } from "./figure";
+import type { Figure, Views } from "./figure";
 import { boxOf, cellsShowing, centerOf, islands, widen } from "./partMap";
 
 const FEWEST_CELLS = 6;
@@ -19,6 +19,16 @@ export function findFace({ map, cells }: Figure): number[] | undefined {
 export function isPortrait({ map, box }: Figure, face: number[]): boolean {
   const [, top, , height] = boxOf(map, face);
   return height > PORTRAIT_SHARE * (box[1] + box[3] - Math.min(top, box[1]));
+}
+
+/** Everyone's head but the wearer's. Only faces are found, so each box is grown to where hair and a chin would be. */
+export function otherHeads({ wide, close }: Views, own: Box | null): Box[] {
+  const heads: Box[] = [];
+  for (const [x, y, width, height] of [...close.faces, ...wide.faces]) {
+    const isCovered = [own, ...heads].some((head) => head && contains(head, [x + width / 2, y + height / 2]));
+    if (!isCovered) heads.push(widen([x, y - height * 0.3, width, height * 1.3], 0.3, 0.1));
+  }
+  return heads;
 }
 
 /** The face with the hair and hat around it. Long hair is left out below the chin, where it lies on the clothes. */

@@ -1,61 +1,47 @@
-import { OCCASIONS, type Occasion } from "@outfit-rating/contract";
-import { EXTRA_KINDS, GARMENT_PARTS, QUESTIONS, type ExtraKind } from "../labels";
-import type { Observation } from "../observation";
+import { OCCASIONS } from "@outfit-rating/contract";
+import OUTPUTS from "../../../models/outputs.json";
+import type { Chances, Marks } from "../observation";
+import { chanceOfAny } from "../outfit/chances";
 import type { Evidence } from "./evidence";
-import type { RunNetwork, Tensor } from "./networks";
+import type { RunNetwork } from "./networks";
 
-type Question = keyof typeof QUESTIONS;
-export type GarmentPart = (typeof GARMENT_PARTS)[number];
-export type Chances<Answer extends string> = Record<Answer, number>;
-
-/** The judge's outputs by name. All but the marks are calibrated probabilities. */
-export type Judgement = { [Q in Question]: Chances<(typeof QUESTIONS)[Q][number]> } & {
-  marks: Observation["marks"];
-  extras: Chances<ExtraKind>;
-  patterned: Chances<GarmentPart>;
+/** The judge's outputs, by the names that training wrote beside it. */
+export type Judgement = {
+  marks: Marks;
+  /** Empty for a question that the judge is not asked. */
+  ask<Answer extends string = string>(subject: string, field: string): Chances<Answer>;
 };
 
-export const LIKELY = 0.5;
+/** The answer for plain, not to be seen, or nothing to change. */
+const NONE = "none";
+const NEGLIGIBLE = 0.005;
+/** High, because a real outfit almost never raises any doubt. */
+const SURE_OF_OUTFIT = 0.8;
 
-const byName = <Name extends string>(names: readonly Name[], values: ArrayLike<number>): Record<Name, number> =>
-  Object.fromEntries(names.map((name, index) => [name, values[index]])) as Record<Name, number>;
+export const MODELS_DIGEST: string = OUTPUTS.digest;
 
-function readMarks({ data }: Tensor): Observation["marks"] {
-  const { fit, color, accessories, ...suits } = byName(
-    [...OCCASIONS, "fit", "color", "accessories"],
-    data.map(Math.round),
+export function readJudgement(marks: ArrayLike<number>, chances: ArrayLike<number>): Judgement {
+  const markOf = (name: string): number => Math.round(marks[OUTPUTS.marks.indexOf(name)]!);
+  let next = 0;
+  const answered = new Map(
+    Object.entries(OUTPUTS.questions).map(([question, answers]) => {
+      const all = answers.split(" ").map((answer) => [answer, Math.round(1000 * chances[next++]!) / 1000] as const);
+      return [question, Object.fromEntries(all.filter(([answer, chance]) => answer !== NONE && chance >= NEGLIGIBLE))];
+    }),
   );
-  return { fit, color, accessories, suits: suits satisfies Record<Occasion, number> };
-}
-
-export async function judge(run: RunNetwork, evidence: Evidence): Promise<Judgement> {
-  const outputs = await run<Question | "marks" | "extras" | "patterned">("judge", evidence);
-  const answers = Object.entries(QUESTIONS).map(([question, names]) => [
-    question,
-    byName(names, outputs[question as Question].data),
-  ]);
+  const suits = Object.fromEntries(OCCASIONS.map((occasion) => [occasion, markOf(occasion)])) as Marks["suits"];
   return {
-    ...(Object.fromEntries(answers) as Pick<Judgement, Question>),
-    marks: readMarks(outputs.marks),
-    extras: byName(EXTRA_KINDS, outputs.extras.data),
-    patterned: byName(GARMENT_PARTS, outputs.patterned.data),
+    marks: { fit: markOf("fit"), color: markOf("color"), accessories: markOf("accessories"), suits },
+    ask: <Answer extends string>(subject: string, field: string) =>
+      (answered.get(`${subject}.${field}`) ?? {}) as Chances<Answer>,
   };
 }
 
-export const chanceOfAny = <Answer extends string>(
-  chances: Chances<Answer>,
-  answers: readonly NoInfer<Answer>[],
-): number => answers.reduce((sum, answer) => sum + chances[answer], 0);
-
-export const likeliest = <Answer>(answers: readonly Answer[], chanceOf: (answer: Answer) => number): Answer =>
-  answers.reduce((best, answer) => (chanceOf(answer) > chanceOf(best) ? answer : best));
-
-/** The likeliest of `answers`, if it reaches `confidence`. */
-export function sureOf<Answer extends string>(
-  chances: Chances<NoInfer<Answer>>,
-  answers: readonly Answer[],
-  confidence: number,
-): Answer | null {
-  const best = likeliest(answers, (answer) => chances[answer]);
-  return chances[best] >= confidence ? best : null;
+export async function judge(run: RunNetwork, evidence: Evidence): Promise<Judgement> {
+  const { marks, chances } = await run<"marks" | "chances">("judge", evidence);
+  return readJudgement(marks.data, chances.data);
 }
+
+export const showsOutfit = ({ ask }: Judgement): boolean => chanceOfAny(ask("outfit", "framing")) >= SURE_OF_OUTFIT;
+
+export const chanceWorn = ({ ask }: Judgement, subject: string): number => ask(subject, "present").yes ?? 0;

@@ -3,7 +3,7 @@ import { PhotoRefusal } from "../../photos/refusal";
 import { chroma, type Complexion, type Lab } from "../season/complexion";
 import { showsPerson, sightWearer } from "./figure";
 import { findFace } from "./head";
-import { measureLight } from "./light";
+import { highlightOf } from "./light";
 import type { RunNetwork } from "./networks";
 import { boxOf, cellsShowing, centerOf } from "./partMap";
 import { decodePicture } from "./picture";
@@ -27,11 +27,11 @@ export function hairColor(pixels: Lab[]): Lab {
 }
 
 export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<Complexion> {
-  const sighting = await sightWearer(run, await decodePicture(jpeg));
-  const { wide, close } = sighting;
+  const views = await sightWearer(run, await decodePicture(jpeg));
+  const { wide, close } = views;
   const [uncovered, hair] = [new Set(cellsShowing(close.map, ["face"])), cellsShowing(close.map, ["hair"])];
   const face = findFace(close)?.filter((cell) => uncovered.has(cell)) ?? [];
-  if (!showsPerson(sighting) || face.length < FEWEST_FACE_CELLS) throw noFace();
+  if (!showsPerson(views) || face.length < FEWEST_FACE_CELLS) throw noFace();
 
   const [, top, , height] = boxOf(close.map, face);
   const cheeks = face.filter((cell) => {
@@ -46,6 +46,6 @@ export async function measureComplexion(run: RunNetwork, jpeg: Buffer): Promise<
     hair: hair.length < FEWEST_HAIR_CELLS ? null : hairColor(pixelsAt(close, hair).map(toLab)),
     skinLightnessRange: [quantile(lightness, 0.1), quantile(lightness, 0.9)],
     clippedShare: skin.filter((pixel) => Math.max(...pixel) >= BLOWN_OUT).length / skin.length,
-    highlight: toLab(measureLight(wide.picture).highlight),
+    highlight: toLab(highlightOf(wide.picture)),
   };
 }

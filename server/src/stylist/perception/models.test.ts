@@ -3,7 +3,7 @@ import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { PACKAGE_ROOT } from "../../paths";
 import { normalizePhoto } from "../../photos/normalize";
-import { nameColor } from "../colors/names";
+import { settle } from "../outfit/settle";
 import PYTORCH from "./fixtures/pytorch.json";
 import { measureComplexion } from "./measureComplexion";
 import { openNetworks } from "./networks";
@@ -14,24 +14,25 @@ import { BACKDROP_GRAY } from "./tiles";
 const run = await openNetworks();
 const drawing = () => sharp(join(PACKAGE_ROOT, "assets/sample-outfit.svg"));
 const upload = async (image) => (await normalizePhoto(await image.png().toBuffer())).jpeg;
+const tokenOf = ({ data }, token) => data.subarray(token * 768, (token + 1) * 768);
 const blank = (background) => sharp({ create: { width: 600, height: 800, channels: 3, background } });
 
 test("all four networks give PyTorch's outputs", async () => {
   const picture = await decodePicture(await sharp(join(import.meta.dirname, "fixtures/drawing.png")).toBuffer());
   const { data, width, height } = picture;
   const pixels = { data, dims: [1, height, width, 3] };
-  const cuts = await Promise.all(
-    PYTORCH.tileTops.map((top) =>
-      cutOut(picture, [0, top / height, 224 / width, 224 / height], { width: 224, height: 224 }),
-    ),
-  );
+  const boxes = PYTORCH.tileTops.map((top) => [0, top / height, 1, 224 / height]);
+  const cuts = await Promise.all(boxes.map((box) => cutOut(picture, box, { width: 224, height: 224 })));
   const { tokens: patches } = await run("dinov2", { pixels });
   const { tokens: tiles } = await run("siglip2", {
     pixels: { data: Buffer.concat(cuts.map((cut) => cut.data)), dims: [3, 224, 224, 3] },
   });
-  const { parts } = await run("parser", { tokens: patches, pixels });
-  const outputs = { patches, tiles, parts, ...(await run("judge", { tiles, patches, parts })) };
+  const { parts, faces } = await run("parser", { tokens: patches, pixels });
+  const frames = { data: Float32Array.from(boxes.flat()), dims: [3, 4] };
+  const outputs = { patches, tiles, parts, faces, ...(await run("judge", { tiles, frames, patches, parts, pixels })) };
 
+  // The picture has a margin of backdrop, so SigLIP skipped some patches.
+  expect(tokenOf(tiles, 1 + 7 * 14)).toEqual(tokenOf(tiles, 2 + 7 * 14));
   expect(Object.keys(outputs).sort()).toEqual(Object.keys(PYTORCH.outputs).sort());
   for (const [name, { stride, values }] of Object.entries(PYTORCH.outputs)) {
     const gaps = values.map((value, index) => Math.abs(outputs[name].data[index * stride] - value));
@@ -52,7 +53,7 @@ test("skipping the backdrop's patches barely changes what SigLIP sees", async ()
     const { tokens } = await run("siglip2", {
       pixels: { data: Buffer.concat([tile, tile, tile]), dims: [3, 224, 224, 3] },
     });
-    return (token) => tokens.data.subarray(token * 768, (token + 1) * 768);
+    return (token) => tokenOf(tokens, token);
   }
   const dot = (a, b) => a.reduce((sum, value, index) => sum + value * b[index], 0);
   const [skipped, whole] = [await encodeOn(BACKDROP_GRAY), await encodeOn(BACKDROP_GRAY + 3)];
@@ -66,16 +67,12 @@ test("skipping the backdrop's patches barely changes what SigLIP sees", async ()
 describe("a drawing of a navy blazer, a white tee, blue jeans and white sneakers", async () => {
   const photo = await upload(drawing());
   const seen = await observe(run, photo);
-  const piece = (id) => seen.pieces.find((candidate) => candidate.id === id);
+  const piece = (id) => settle(seen).pieces.find((candidate) => candidate.id === id);
 
   test("has its pieces, top to bottom, in their colors", () => {
     const pieces = ["outer", "bottom", "shoes"].map(piece);
-    expect(pieces.map(({ colors }) => nameColor(colors[0].daylightHex).name)).toEqual([
-      "navy",
-      expect.stringMatching(/blue/),
-      "white",
-    ]);
-    const depths = pieces.map(({ anchor }) => anchor[1]);
+    expect(pieces.map(({ details }) => details.color)).toEqual(["navy", expect.stringMatching(/blue/), "white"]);
+    const depths = pieces.map(({ place }) => place.anchor[1]);
     expect(depths).toEqual(depths.toSorted());
     expect(seen.framing).toBe("full");
   });
@@ -97,7 +94,26 @@ describe("a drawing of a navy blazer, a white tee, blue jeans and white sneakers
   test("has no shoes when they are out of frame", async () => {
     const cut = await observe(run, await upload(drawing().extract({ left: 0, top: 0, width: 960, height: 880 })));
     expect(cut.framing).not.toBe("full");
-    expect(cut.pieces.map(({ slot }) => slot)).not.toContain("shoes");
+    expect(settle(cut).pieces.map(({ id }) => id)).not.toContain("shoes");
+  });
+
+  test("is refused for its light when darkened to 4%, and still judged in a dim room", async () => {
+    const dimmed = async (gain) => observe(run, await upload(drawing().linear(gain)));
+    await expect(dimmed(0.04)).rejects.toMatchObject({ code: "no_outfit", message: expect.stringMatching(/too dark/) });
+    expect((await dimmed(0.4)).framing).toBe("full");
+  });
+
+  test("beside its twin, is rated alone, with both heads reported", async () => {
+    const input = await drawing().extract({ left: 230, top: 0, width: 500, height: 1280 }).png().toBuffer();
+    const twins = blank("white")
+      .resize(1000, 1280)
+      .composite([0, 500].map((left) => ({ input, left, top: 0 })));
+    const { parts, headBox, otherHeads } = await observe(run, await upload(twins));
+    const sideOf = ([x, , width]) => (x + width < 0.5 ? "left" : x > 0.5 ? "right" : "both");
+    expect(otherHeads).toHaveLength(1);
+    expect([headBox, ...otherHeads].map(sideOf).toSorted()).toEqual(["left", "right"]);
+    for (const part of ["outer", "bottom", "shoes"]) expect(sideOf(parts[part].place.box)).toBe(sideOf(headBox));
+    expect(seen.otherHeads).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Box, Point } from "@outfit-rating/contract";
-import { PARTS, type Part } from "../labels";
 import type { Tensor } from "./networks";
+import { SEGMENTS, type Segment } from "./segments";
 
 /** The parser's grid over one region of the photo. A cell is an index into it, row by row. */
 export type PartMap = { region: Box; columns: number; rows: number; probabilities: Tensor };
@@ -13,16 +13,23 @@ export const toPartMap = (probabilities: Tensor, region: Box): PartMap => ({
 });
 
 /** For each cell, the probability that it shows any of `parts`. */
-export function chanceOf({ rows, columns, probabilities }: PartMap, parts: readonly Part[]): Float32Array {
+export function chanceOf({ rows, columns, probabilities }: PartMap, parts: readonly Segment[]): Float32Array {
   const chances = new Float32Array(rows * columns);
   for (const part of parts) {
-    const start = PARTS.indexOf(part) * chances.length;
+    const start = SEGMENTS.indexOf(part) * chances.length;
     for (let cell = 0; cell < chances.length; cell++) chances[cell]! += probabilities.data[start + cell]!;
   }
   return chances;
 }
 
-export function cellsShowing(map: PartMap, parts: readonly Part[]): number[] {
+/** Makes background of `cells`. */
+export function erase({ rows, columns, probabilities }: PartMap, cells: readonly number[]): void {
+  SEGMENTS.forEach((segment, index) => {
+    for (const cell of cells) probabilities.data[index * rows * columns + cell] = Number(segment === "background");
+  });
+}
+
+export function cellsShowing(map: PartMap, parts: readonly Segment[]): number[] {
   const chances = chanceOf(map, parts);
   return [...chances.keys()].filter((cell) => chances[cell]! >= 0.45);
 }

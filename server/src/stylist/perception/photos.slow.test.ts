@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { expect, test } from "vitest";
 import { normalizePhoto } from "../../photos/normalize";
 import { loadStylist } from "../load";
+import { settle } from "../outfit/settle";
 
 const { TEST_PHOTOS_DIR } = process.env;
 if (!TEST_PHOTOS_DIR) process.stderr.write("Skipped garments in real photos: TEST_PHOTOS_DIR is not set.\n");
@@ -17,9 +18,9 @@ test.skipIf(!TEST_PHOTOS_DIR)(
     const names = (await readdir(folder)).filter((name, index) => name.startsWith("fashionpedia") && index % 3 === 0);
     expect(names.length).toBeGreaterThan(5);
     for (const name of names) {
-      const { pieces } = await stylist.observe((await normalizePhoto(await readFile(join(folder, name)))).jpeg);
+      const { pieces } = settle(await stylist.observe((await normalizePhoto(await readFile(join(folder, name)))).jpeg));
       expect(
-        pieces.some(({ slot, colors }) => (slot === "outer" || slot === "top") && colors.length > 0),
+        pieces.some(({ id, place }) => ["outer", "top", "onePiece"].includes(id) && place?.hex),
         name,
       ).toBe(true);
     }

@@ -1,12 +1,12 @@
 import { convertLab65ToRgb, convertRgbToLab65, formatHex } from "culori";
 import { median } from "simple-statistics";
 import type { Lab } from "../season/complexion";
-import type { Figure } from "./figure";
+import type { Outlined } from "./figure";
 import { rowOf } from "./partMap";
 import { rgbAt, type Rgb } from "./picture";
 
 /** The pixel at each cell's center. An average would invent a gray that a striped shirt does not have. */
-export function pixelsAt({ map, picture }: Figure, cells: readonly number[]): Rgb[] {
+export function pixelsAt({ map, picture }: Outlined, cells: readonly number[]): Rgb[] {
   const pitch = picture.width / map.columns;
   return cells.map((cell) =>
     rgbAt(
@@ -21,13 +21,7 @@ export function toLab([red, green, blue]: Rgb): Lab {
   return [l, a, b];
 }
 
-export function toRgb([l, a, b]: Lab): Rgb {
-  const color = convertLab65ToRgb({ l, a, b });
-  return [color.r * 255, color.g * 255, color.b * 255];
-}
-
-export const toHex = ([red, green, blue]: Rgb): string =>
-  formatHex({ mode: "rgb", r: red / 255, g: green / 255, b: blue / 255 });
+export const toHex = ([l, a, b]: Lab): string => formatHex(convertLab65ToRgb({ l, a, b }));
 
 export const medianLab = (colors: Lab[]): Lab =>
   [0, 1, 2].map((axis) => median(colors.map((color) => color[axis]!))) as Lab;

@@ -1,11 +1,12 @@
 import type { Box } from "@outfit-rating/contract";
 import type { Figure } from "./figure";
-import type { RunNetwork, Tensor } from "./networks";
-import { chanceOf, widen, type PartMap } from "./partMap";
-import { cutOut, WHOLE, type Picture } from "./picture";
+import type { Tensor } from "./networks";
+import { boxOf, centerOf, chanceOf, widen, type PartMap } from "./partMap";
+import { cutOut, type Picture, type Size } from "./picture";
 
 const TILE = { width: 224, height: 224 };
-const PORTRAIT = { width: 224, height: 384 };
+const UPPER_SHARE = 0.56;
+const FEET_SHARE = 0.24;
 /** SigLIP's graph skips most patches of this gray, so it must be exported again if this changes. */
 export const BACKDROP_GRAY = 176;
 /** A frame that always hugged the figure would make every cut look alike. */
@@ -13,9 +14,21 @@ const NARROWEST_FRAME = 0.42;
 /** Keeps hems and edges that the parser was unsure of. */
 const MATTE_REACH = 3;
 
-function frameOf({ box }: Figure, photo: Picture): Box {
-  const aspect = (box[2] * photo.width) / (box[3] * photo.height);
-  return widen(box, Math.max(0.05, (NARROWEST_FRAME / aspect - 1) / 2), 0.02);
+function atLeast(aspect: number, box: Box, photo: Size): Box {
+  return widen(box, Math.max(0.05, (aspect / ((box[2] * photo.width) / (box[3] * photo.height)) - 1) / 2), 0.02);
+}
+
+/** The whole outfit, then its upper part and its feet, where collars, hems and shoes are large enough to read. */
+export function frameTiles({ map, cells, box }: Figure, photo: Size): Box[] {
+  const whole = atLeast(NARROWEST_FRAME, box, photo);
+  const [x, y, width, height] = whole;
+  const shins = y + height * (1 - FEET_SHARE);
+  const [left, , across] = boxOf(
+    map,
+    cells.filter((cell) => centerOf(map, cell)[1] >= shins),
+  );
+  const feet = across > 0 ? atLeast(1, [left, shins, across, height * FEET_SHARE], photo) : whole;
+  return [whole, [x, y, width, height * UPPER_SHARE], feet];
 }
 
 /** How much of each cell to keep: the wearer, but not their face, the room or anyone else. */
@@ -47,27 +60,21 @@ function sample({ columns, rows, region }: PartMap, matte: Float32Array, x: numb
 }
 
 /** The outfit on a plain ground with the face blanked, so that neither a room nor a face can move a score. */
-export async function isolateOutfit(photo: Picture, figure: Figure): Promise<Picture> {
-  const frame = frameOf(figure, photo);
-  const portrait = await cutOut(photo, frame, PORTRAIT);
-  const { data, width, height } = portrait;
-  const matte = matteOf(figure);
+async function isolate(photo: Picture, frame: Box, map: PartMap, matte: Float32Array): Promise<Uint8Array> {
+  const { data, width, height } = await cutOut(photo, frame, TILE);
   for (let row = 0, value = 0; row < height; row++) {
     const y = frame[1] + (frame[3] * (row + 0.5)) / height;
     for (let column = 0; column < width; column++) {
-      const kept = sample(figure.map, matte, frame[0] + (frame[2] * (column + 0.5)) / width, y);
+      const kept = sample(map, matte, frame[0] + (frame[2] * (column + 0.5)) / width, y);
       for (const end = value + 3; value < end; value++)
         data[value] = data[value]! * kept + BACKDROP_GRAY * (1 - kept) + 0.5;
     }
   }
-  return portrait;
+  return data;
 }
 
-/** Encodes the whole outfit, then its upper and lower parts, where collars and shoes are large enough to read. */
-export async function encodeTiles(run: RunNetwork, portrait: Picture): Promise<Tensor> {
-  const whole = await cutOut(portrait, WHOLE, TILE);
-  const tileBytes = whole.data.length;
-  const data = Buffer.concat([whole.data, portrait.data.subarray(0, tileBytes), portrait.data.subarray(-tileBytes)]);
-  const { tokens } = await run<"tokens">("siglip2", { pixels: { data, dims: [3, TILE.height, TILE.width, 3] } });
-  return tokens;
+export async function cutTiles(photo: Picture, figure: Figure, frames: Box[]): Promise<Tensor<Uint8Array>> {
+  const matte = matteOf(figure);
+  const tiles = await Promise.all(frames.map((frame) => isolate(photo, frame, figure.map, matte)));
+  return { data: Buffer.concat(tiles), dims: [frames.length, TILE.height, TILE.width, 3] };
 }

@@ -1,0 +1,70 @@
+import {
+  familyOf,
+  FIELDS,
+  takes,
+  TYPE_WORDS,
+  type Details,
+  type Family,
+  type Field,
+  type Guesses,
+  type PieceType,
+} from "@outfit-rating/contract";
+import type { Chances, Sighting } from "../observation";
+import { chanceOfAny, ranked } from "./chances";
+import { SURE_OF } from "./confidence";
+import { passesFor } from "./lookAlikes";
+import type { OutfitPiece } from "./outfit";
+
+const MOST_GUESSES = 4;
+/** A detail that is more likely plain or out of sight than not is never guessed at. */
+const SHOWING = 0.5;
+
+const isSurface = (field: Field): boolean => field === "pattern" || field === "fabric";
+const barFor = (field: Field): number =>
+  field === "type" || field === "color" ? SURE_OF[field] : isSurface(field) ? SURE_OF.surface : SURE_OF.wear;
+
+/** The word that is least likely to be wrong, and the chance that it is fair. An exact match counts for most. */
+function bestWord(field: Field, piece: Details, chances: Chances): { word: string; chance: number } | undefined {
+  const fair = (word: string): number => chanceOfAny(chances, (other) => passesFor(field, word, other));
+  const possible = Object.keys(chances).filter((word) => takes(piece, field, word));
+  const [word] = ranked(Object.fromEntries(possible.map((each) => [each, chances[each]! + fair(each)])));
+  const showing = chanceOfAny(chances);
+  // What the answers leave is "plain" for a surface, and otherwise "out of sight", which contradicts none of them.
+  return word && showing >= SHOWING ? { word, chance: fair(word) / (isSurface(field) ? 1 : showing) } : undefined;
+}
+
+function describe(given: Details, { worn, fields }: Sighting): Pick<OutfitPiece, "details" | "likely"> {
+  const [details, likely] = [{ ...given }, { ...given }];
+  for (const field of FIELDS) {
+    const best = bestWord(field, likely, fields[field] ?? {});
+    if (best) Object.assign(likely, { [field]: best.word });
+    if (best && worn * best.chance >= barFor(field)) Object.assign(details, { [field]: best.word });
+  }
+  return { details, likely };
+}
+
+/** Pants and skirts have no everyday word in common, so there the likelier one has to do. */
+function familyFor(details: Details, types: Chances): Family {
+  const families: Chances<Family> = {};
+  for (const [type, chance] of Object.entries(types)) {
+    const { family } = TYPE_WORDS[type as PieceType];
+    families[family] = (families[family] ?? 0) + chance!;
+  }
+  const [family] = ranked(families);
+  const isSure = family && (details.part === "bottom" || families[family]! >= SURE_OF.family);
+  return !details.type && isSure && family !== "layer" ? family : familyOf(details);
+}
+
+export function settlePiece(id: string, given: Details, sighting: Sighting): OutfitPiece {
+  const { type = {}, color = {}, pattern = {} } = sighting.fields;
+  const { details, likely } = describe(given, sighting);
+  return {
+    id,
+    details,
+    family: familyFor(details, type),
+    likely,
+    plain: 1 - chanceOfAny(pattern) >= SURE_OF.absence,
+    guesses: { type: ranked(type).slice(0, MOST_GUESSES), color: ranked(color).slice(0, MOST_GUESSES) } as Guesses,
+    place: sighting.place,
+  };
+}

@@ -1,0 +1,92 @@
+"""What SigLIP's text encoder knows about clothes. Only training runs it."""
+
+from functools import cache
+from typing import Any
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+from transformers import AutoTokenizer, SiglipTextModel
+
+from export_encoders import SIGLIP
+from pooling import Pooled
+from questions import QUESTIONS, VOCABULARY, Readings
+
+LOGIT_SCALE = 100
+QUALITIES = """elegant, sloppy, well-tailored, ill-fitting, baggy, tight, chic, frumpy, minimalist, clashing,
+color-coordinated, monochrome, colorful, casual, formal, office, party, date night, travel, comfortable, costume,
+eccentric, polished, boring, stylish, sporty, wrinkled, oversized, classic, glamorous, everyday, professional,
+mismatched, well-accessorized"""
+OTHER_THINGS = """cat, dog, bird, horse, cow, bear, teddy bear, doll, statue, plate of food, cake, plant, chair, sofa,
+bed, car, motorcycle, fire hydrant, toilet, vase, document, phone screen, shirt laid flat, coat on a hanger,
+pet in a costume"""
+DRESS_CODES = {
+    "black-tie": "a tuxedo, a dinner jacket and bow tie, an evening gown, a ball gown, a floor-length formal dress",
+    "cultural-formal": """a sari, a lehenga, a sherwani, a kimono, a hanbok, a qipao, hanfu, an ao dai, an agbada,
+a kente robe, an embroidered kaftan, a kilt and jacket, traditional ceremonial dress""",
+    "business": "a business suit, office clothes",
+    "smart-casual": "a blazer and pants, a coat and scarf, a blouse and skirt, a shirt and chinos, a day dress",
+    "casual": "a t-shirt and jeans, a sweater, a sundress, a boho maxi dress, a cardigan, streetwear, shorts, a jacket",
+    "party": "a cocktail dress, a mini dress and heels, a runway outfit",
+    "athletic": "gym clothes, a tracksuit",
+    "lounge": "pajamas, a bathrobe",
+}
+
+
+def listed(text: str) -> list[str]:
+    return [each.strip() for each in text.split(",")]
+
+
+WEARERS = [
+    f"a photo of a {who} wearing {what}"
+    for who in ("person", "woman", "man")
+    for what in ("an outfit", "a dress", "a jacket")
+]
+NOT_WEARERS = [f"a photo of a {thing}" for thing in listed(OTHER_THINGS)]
+
+
+@cache
+def text_encoder() -> tuple[Any, Any]:
+    source = {"pretrained_model_name_or_path": SIGLIP["repository"], "revision": SIGLIP["revision"]}
+    return AutoTokenizer.from_pretrained(**source), SiglipTextModel.from_pretrained(**source)
+
+
+def embed(phrases: list[str]) -> Tensor:
+    tokenizer, model = text_encoder()
+    with torch.no_grad():
+        tokens = tokenizer(phrases, padding="max_length", max_length=64, return_tensors="pt")
+        return functional.normalize(model(**tokens).pooler_output)
+
+
+def wearing(things: list[str]) -> Tensor:
+    return embed([f"a person wearing {thing}" for thing in things])
+
+
+def style_words() -> Tensor:
+    """Directions that get extra weight when outfits are compared."""
+    qualities = embed([f"a {quality} outfit" for quality in listed(QUALITIES)])
+    return torch.cat([wearing(VOCABULARY["nouns"]), qualities])
+
+
+class WordReader(nn.Module):
+    """Asks SigLIP outright, about what training has too few photos of: kimonos, tuxedos, pets and coat hangers."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        self.codes = nn.ParameterList(wearing(listed(DRESS_CODES[code])) for code in VOCABULARY["dressCodes"])
+        self.wearers, self.others = nn.Parameter(embed(WEARERS)), nn.Parameter(embed(NOT_WEARERS))
+        self.requires_grad_(False)
+
+    def doubt(self, pooled: Pooled) -> Tensor:
+        """How much more the figure looks like some other thing than like a person."""
+        whole = pooled.whole[:, 0]
+        return LOGIT_SCALE * ((whole @ self.others.T).amax(1) - (whole @ self.wearers.T).amax(1))
+
+    def forward(self, pooled: Pooled) -> Readings:
+        codes = LOGIT_SCALE * torch.stack([(pooled.whole[:, 0] @ words.T).amax(1) for words in self.codes], 1)
+        traditional = codes.log_softmax(1)[:, VOCABULARY["dressCodes"].index("cultural-formal"), None]
+        return {"outfit.dressCode": codes - codes.mean(1, keepdim=True)} | {
+            question.name: traditional * torch.tensor([answer == "traditional" for answer in question.answers])
+            for question in QUESTIONS
+            if "traditional" in question.answers
+        }

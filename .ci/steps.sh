@@ -3,17 +3,13 @@
 
 STEP_COUNT=0
 STEPS_DIR="$(mktemp -d)"
-chmod 755 "$STEPS_DIR"
 touch "$STEPS_DIR/results"
 
 run_step() {
-  local title="$1" start="$SECONDS" outcome=ok
-  # Its own, since a web build clears Metro's cache there while other exports would be reading it.
-  local -x TMPDIR="$STEPS_DIR/$BASHPID"
-  mkdir -m 1777 "$TMPDIR"
-  ("${@:2}") >"$TMPDIR.log" 2>&1 </dev/null || outcome=FAILED
+  local title="$1" start="$SECONDS" log="$STEPS_DIR/$BASHPID" outcome=ok
+  ("${@:2}") >"$log" 2>&1 </dev/null || outcome=FAILED
   printf '%-6s %4d s  %s\n' "$outcome" "$((SECONDS - start))" "$title" | tee -a "$STEPS_DIR/results" |
-    flock "$STEPS_DIR" cat <(printf '\n==== ') - "$TMPDIR.log"
+    flock "$STEPS_DIR" cat <(printf '\n==== ') - "$log"
 }
 
 # step TITLE COMMAND...: starts it once there are fewer steps than cores, so that none is starved into a timeout.

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { readJson, ROOT, runSetupStep } from "./run.mjs";
 import { buildIfStale } from "./stale.mjs";
 
-const APP_SOURCES = ["App.tsx", "index.ts", "app.json", "babel.config.js", "assets", "src"];
+const APP_SOURCES = ["App.tsx", "index.ts", "app.json", "babel.config.js", "metro.config.js", "assets", "src"];
 const CLI_SOURCES = ["server/src", "server/models", "scripts/command.mjs"];
 const COMMON_SOURCES = ["contract/src", "scripts/lib"];
 
@@ -32,8 +32,6 @@ export async function buildWeb() {
       "export",
       "--platform=web",
       `--output-dir=${folder}`,
-      // Metro's cache would keep an earlier build's EXPO_PUBLIC_ values.
-      "--clear",
     ]),
   );
 }

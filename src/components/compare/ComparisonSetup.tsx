@@ -17,11 +17,14 @@ type Props = Pick<ComparisonForm, "draft" | "change" | "sameOutfit"> & { onCamer
 export function ComparisonSetup({ draft, change, sameOutfit, onCamera }: Props): ReactNode {
   const [filling, setFilling] = useState<Side>();
   const fill = (side: Side, outfit: Outfit): void => change({ [side]: outfit });
-  const gallery = useMutation({ mutationFn: (_: Side) => pickFromGallery() });
-  const pick = (side: Side): void => gallery.mutate(side, { onSuccess: (photo) => photo && fill(side, { photo }) });
+  // One for each slot, so that B can be chosen while a large photo for A is still being prepared.
+  const gallery = { a: useMutation({ mutationFn: pickFromGallery }), b: useMutation({ mutationFn: pickFromGallery }) };
+  const failure = gallery.a.error ?? gallery.b.error;
+  const pick = (side: Side): void =>
+    gallery[side].mutate(undefined, { onSuccess: (photo) => photo && fill(side, { photo }) });
 
   function choose(side: Side): void {
-    gallery.reset();
+    gallery[side].reset();
     setFilling(side);
   }
 
@@ -33,12 +36,12 @@ export function ComparisonSetup({ draft, change, sameOutfit, onCamera }: Props):
             key={side}
             side={side}
             outfit={draft[side]}
-            busy={gallery.isPending && gallery.variables === side}
+            busy={gallery[side].isPending}
             onPress={() => choose(side)}
           />
         ))}
       </View>
-      <ErrorText message={gallery.error ? messageOf(gallery.error) : sameOutfit ? SAME_OUTFIT_MESSAGE : undefined} />
+      <ErrorText message={failure ? messageOf(failure) : sameOutfit ? SAME_OUTFIT_MESSAGE : undefined} />
       <Section title="What's the occasion?">
         <OccasionPicker value={draft.occasion} onChange={(occasion) => change({ occasion })} />
       </Section>

@@ -18,6 +18,19 @@ const fileNamed = async (name: string) => ({
   buffer: await realPhoto(`files/${name}`),
 });
 
+/** The clean photo as a 64 megapixel phone would save it, and as a 24 megapixel camera would, in over 10 MB. */
+async function largeFiles() {
+  const enlarged = async (height: number) => sharp(await outfit()).resize({ height });
+  const huge = await (await enlarged(10_000)).jpeg().toBuffer();
+  const heavy = await (
+    await enlarged(6_100)
+  )
+    .jpeg({ quality: 100, chromaSubsampling: "4:4:4", optimizeCoding: false })
+    .toBuffer();
+  expect(heavy.length).toBeGreaterThan(10_000_000);
+  return Object.entries({ huge, heavy }).map(([name, buffer]) => ({ name, mimeType: "image/jpeg", buffer }));
+}
+
 async function expectScoresOnScreen(visit: Visit, check: Check): Promise<void> {
   expect(check.categories).toHaveLength(4);
   for (const { category, score } of check.categories) {
@@ -92,8 +105,8 @@ browserSuite("With the real stylist", { realStylist: true }, (app) => {
 
       const names = (await readdir(join(photosDir!, "files"))).filter((name) => !(name in REFUSED) && name !== CLEAN);
       expect(names.length).toBeGreaterThan(10);
-      for (const name of names) {
-        const photo = await fileNamed(name);
+      for (const photo of [...(await Promise.all(names.map(fileNamed))), ...(await largeFiles())]) {
+        const { name } = photo;
         const { autoOrient: upright } = await sharp(photo.buffer).metadata();
         const { totalScore } = await visit.runCheck({ photo });
         const bytes = await visit.page.evaluate(async () => [...new Uint8Array(await window.lastUpload.arrayBuffer())]);

@@ -49,6 +49,7 @@ export async function buildCli() {
       entryPoints: {
         main: "scripts/command.mjs",
         "inference.worker": "server/src/stylist/perception/inference.worker.mjs",
+        "shrink.process": "server/src/photos/shrink.process.mjs",
       },
       outdir: folder,
       outExtension: { ".js": ".mjs" },

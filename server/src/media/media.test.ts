@@ -101,7 +101,7 @@ test("unfinished uploads past the memory for them are dropped, and shut nobody o
   expect((await user.check()).occasion).toBe("work");
 });
 
-test("large photos past their queue are refused, while small ones go through", async () => {
+test("heavy photos past their queue are refused, while light ones go through", async () => {
   const user = await server.signIn();
   const heic = await readFile(join(import.meta.dirname, "../photos/samples/tiled.heic"));
   const photos = [...Array(12).fill(heic), await uniquePhoto()];

@@ -17,21 +17,17 @@ const UPLOAD_LIFE = { hours: 1 };
 /** How long its files may take to write, which is also how long they can outlive a crash. */
 const WRITING_TIME = { minutes: 2 };
 
-/** The app's photos are under this. */
-const SMALL_PIXELS = 2_000_000;
-const MOST_LARGE_WAITING = 4;
+const MOST_HEAVY_WAITING = 4;
 
-// Decoding takes threads that file reads also need. A large photo may take all the memory set aside for it too, so
-// those go one at a time, in a line that holds up no small one.
-const smallPhotos = new PQueue({ concurrency: 2 });
-const largePhotos = new PQueue({ concurrency: 1 });
+// Decoding takes threads that file reads also need. A heavy photo may take all the memory set aside for it too, so
+// those go one at a time, in a line that holds up no other.
+const lightPhotos = new PQueue({ concurrency: 2 });
+const heavyPhotos = new PQueue({ concurrency: 1 });
 
 async function decodeInTurn(bytes: Buffer): Promise<NormalizedPhoto> {
   const photo = await inspectPhoto(bytes);
-  const { format, width, height } = photo.header;
-  if (format !== "heif" && width * height <= SMALL_PIXELS) return smallPhotos.add(() => redrawPhoto(photo));
-  if (largePhotos.size >= MOST_LARGE_WAITING) throw tooManyUploads();
-  return largePhotos.add(() => redrawPhoto(photo));
+  if (photo.isHeavy && heavyPhotos.size >= MOST_HEAVY_WAITING) throw tooManyUploads();
+  return (photo.isHeavy ? heavyPhotos : lightPhotos).add(() => redrawPhoto(photo));
 }
 
 /** Waits for both writes even if one fails, so that none lands after the clean-up. */

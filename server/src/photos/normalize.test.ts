@@ -6,6 +6,7 @@ import { PHOTO_MAX_BYTES } from "@outfit-rating/contract";
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { uniquePhoto } from "../testing/photos";
+import { inspectPhoto } from "./inspect";
 import { normalizePhoto } from "./normalize";
 
 const TEST_PHOTOS_DIR = process.env.TEST_PHOTOS_DIR;
@@ -31,6 +32,26 @@ test.each([
   expect(await distance(jpeg, clean)).toBeLessThan(3);
   const { exif, icc, orientation } = await sharp(jpeg).metadata();
   expect([exif, icc, orientation]).toEqual([undefined, undefined, undefined]);
+});
+
+test.each([
+  [
+    "turned, in Display P3",
+    (photo) => photo.rotate(270).withMetadata({ orientation: 6 }).withIccProfile("p3").jpeg({ progressive: true }),
+  ],
+  ["in plain inks", (photo) => photo.pipelineColourspace("srgb").toColourspace("cmyk").jpeg({ progressive: true })],
+  ["half clear", (photo) => photo.ensureAlpha(0.5).toColourspace("rgb16").png({ compressionLevel: 1 })],
+])("a heavy photo, %s, gives the same picture as a light one", async (_, save) => {
+  const [light, heavy] = await Promise.all(
+    [600, 1800].map((width) =>
+      sharp(clean)
+        .resize(width)
+        .toBuffer()
+        .then((sized) => save(sharp(sized)).toBuffer()),
+    ),
+  );
+  expect([(await inspectPhoto(light)).isHeavy, (await inspectPhoto(heavy)).isHeavy]).toEqual([false, true]);
+  expect(await distance((await normalizePhoto(heavy)).jpeg, (await normalizePhoto(light)).jpeg)).toBeLessThan(3);
 });
 
 test("CMYK with no profile is read as browsers read it", async () => {

@@ -1,8 +1,8 @@
 import { PHOTO_BACKDROP, PHOTO_LONG_EDGE } from "@outfit-rating/contract";
 import sharp, { type Sharp } from "sharp";
-import { heicToPng } from "./heic";
-import { inspectPhoto, isHeic, type InspectedPhoto } from "./inspect";
+import { hasPlainInks, inspectPhoto, type InspectedPhoto } from "./inspect";
 import { corruptImage, PhotoRefusal } from "./refusal";
+import { shrinkApart } from "./shrinkApart";
 
 export type NormalizedPhoto = { jpeg: Buffer; width: number; height: number };
 
@@ -30,11 +30,10 @@ async function fromPlainInks(photo: Sharp): Promise<Sharp> {
 }
 
 async function decode(inspected: InspectedPhoto): Promise<Sharp> {
-  const { space, hasProfile } = inspected.header;
-  const bytes = isHeic(inspected.header) ? await heicToPng(inspected) : inspected.bytes;
+  const bytes = inspected.isHeavy ? await shrinkApart(inspected) : inspected.bytes;
   // Phones write JPEGs that raise harmless decoder warnings, so only real errors and truncation count.
   const photo = shrink(sharp(bytes, { autoOrient: true, failOn: "error" }), PHOTO_LONG_EDGE);
-  return space === "cmyk" && !hasProfile ? fromPlainInks(photo) : photo.flatten({ background: PHOTO_BACKDROP });
+  return hasPlainInks(inspected.header) ? fromPlainInks(photo) : photo.flatten({ background: PHOTO_BACKDROP });
 }
 
 function refusalFor(error: Error): PhotoRefusal {

@@ -1,16 +1,12 @@
 // @ts-check
 // Phones store a HEIC as a grid of small tiles. Shrinking each as it is decoded keeps even 200 megapixels in little
 // memory. libheif-js wraps only whole-image decoding, so this calls libheif's C functions, as heif_tiling.h gives them.
-import { parentPort, workerData } from "node:worker_threads";
 import libheif from "libheif-js/wasm-bundle.js";
 import sharp from "sharp";
 
 /** @typedef {{ left: number, top: number, width: number, height: number }} Box */
 /** @typedef {{ whole: number, tile: number, count: number, offset: number }} Axis */
 /** @typedef {{ data: Uint8Array, width: number, height: number }} Pixels */
-
-/** @type {{ bytes: Uint8Array, longEdge: number, mostTilePixels: number }} */
-const { bytes, longEdge, mostTilePixels } = workerData;
 
 const CHANNELS = 4;
 const RGBA = /** @type {const} */ ([
@@ -34,8 +30,8 @@ function checked() {
   return wordAt(result);
 }
 
-/** @type {() => number} */
-function openPrimaryImage() {
+/** @type {(bytes: Uint8Array) => number} */
+function openPrimaryImage(bytes) {
   const [context, file] = [libheif._heif_context_alloc(), libheif._malloc(bytes.length)];
   libheif.HEAPU8.set(bytes, file);
   libheif._heif_context_read_from_memory_without_copy(error, context, file, bytes.length, 0);
@@ -86,11 +82,12 @@ function spans({ whole, tile, count, offset }, scale) {
 }
 
 /**
- * Null when the tiles are too large or too many.
- * @returns {Promise<Pixels | null>}
+ * Gives an upright PNG with no profile, or null when the tiles are too large or too many. It frees nothing.
+ * @param {{ bytes: Uint8Array, longEdge: number, mostTilePixels: number }} job
+ * @returns {Promise<Uint8Array | null>}
  */
-async function decode() {
-  const handle = openPrimaryImage();
+export async function shrinkHeic({ bytes, longEdge, mostTilePixels }) {
+  const handle = openPrimaryImage(bytes);
   const [width, height] = [libheif._heif_image_handle_get_width(handle), libheif._heif_image_handle_get_height(handle)];
   libheif._heif_image_handle_get_image_tiling(error, handle, 1, result);
   checked();
@@ -118,7 +115,7 @@ async function decode() {
       libheif._heif_image_release(image);
     }
   }
-  return canvas;
+  return sharp(canvas.data, { raw: { ...size, channels: CHANNELS } })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
 }
-
-parentPort?.postMessage(await decode());

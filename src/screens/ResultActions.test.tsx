@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { cannedCheck } from "../testing/canned";
 import { press } from "../testing/press";
 import { openResult, reopenResult, ring } from "../testing/result";
@@ -36,11 +36,11 @@ describe("correcting", () => {
     await ring(81);
     await press("Add a piece");
     await press("Accessory: More");
-    await press("Belt", "radio");
+    await press("Tie", "radio");
     await ring(84);
     expect(lastChange(server).corrections).toEqual([
       { pieceId: "shoes", details: null },
-      { details: { part: "extra", type: "belt" } },
+      { details: { part: "extra", type: "tie" } },
     ]);
 
     screen.unmount();
@@ -144,6 +144,17 @@ describe("another occasion", () => {
 });
 
 describe("I changed it", () => {
+  test("sends a new photo with the same occasion, plan, voice and challenge", async () => {
+    const choices = { occasion: "date", plan: "dinner", voice: "brutal", challengeId: "2027-01-06" };
+    const { server, check } = await openResult(choices);
+    fireEvent.press(screen.getAllByRole("button", { name: "I changed it" })[0]);
+    await press("Choose from gallery");
+    await press("Submit");
+    await waitFor(() => expect(server.checks).toHaveLength(2));
+    await ring(78);
+    expect(server.calls("POST /checks")[0].body).toMatchObject({ ...choices, after: check.id });
+  });
+
   test("its Result shows both photos and each change, and calls a small one none", async () => {
     const earlier = cannedCheck({ totalScore: 70 });
     const categories = earlier.categories.map((each) => ({

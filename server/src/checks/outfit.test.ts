@@ -17,6 +17,8 @@ const scoresOf = ({ totalScore, categories }) => [totalScore, ...categories.map(
 const firstSuggestion = ({ feedback }) => feedback.find(({ kind }) => kind === "suggestion");
 const correct = (user, { id }, ...corrections) => user.ok(`PATCH /checks/${id}`, { corrections });
 const improve = (user, check) => correct(user, check, firstSuggestion(check).change);
+const setObservation = ({ session }, { id }, observation) =>
+  server.services.db.update(checks).set({ observation }).where(isCheck(session.user.id, id));
 
 async function userWithCheck(request) {
   const user = await server.signIn();
@@ -90,6 +92,13 @@ describe("corrections", () => {
     expect((await user.ok("GET /challenge/today")).completed).toBe(false);
     expect((await improve(user, await user.check())).totalScore).toBeGreaterThanOrEqual(90);
     expect((await user.ok("GET /me/stats")).badges).toContainEqual({ code: "score-90", earnedAt: null });
+  });
+
+  test("keep their scores in a new voice, even if the outfit would now score otherwise", async () => {
+    const { user, check } = await userWithCheck();
+    const corrected = await improve(user, check);
+    await setObservation(user, check, scoring(20));
+    expect(scoresOf(await user.ok(`PATCH /checks/${check.id}`, { voice: "brutal" }))).toEqual(scoresOf(corrected));
   });
 
   test("belong to their check, not to its photo, and count in a comparison", async () => {
@@ -194,7 +203,7 @@ test("a challenge for one occasion does not count a check for another", async ()
 describe("a check stored without an Observation", () => {
   async function oldCheck() {
     const { user, check } = await userWithCheck();
-    await server.services.db.update(checks).set({ observation: null }).where(isCheck(user.session.user.id, check.id));
+    await setObservation(user, check, null);
     server.script.models += "+";
     return { user, check, looks: server.script.looks };
   }

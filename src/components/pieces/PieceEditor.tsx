@@ -25,7 +25,7 @@ export function PieceEditor({ check, piece, onChange }: Props): ReactNode {
       <View style={styles.intro}>
         <PiecePicture check={check} piece={piece} side={64} />
         <AppText variant="secondary" style={styles.hint}>
-          Did the stylist get this wrong? Tap what you are wearing, and the review follows. It’s free.
+          Not quite right? Tap what you’re wearing, and the review follows for free.
         </AppText>
       </View>
       <QuestionList questions={main} onAnswer={onChange} />

@@ -26,9 +26,6 @@ export function Changes({ check, items, trial }: Props): ReactNode {
   return (
     <Section title="What to change">
       {items.length === 0 && <AppText variant="secondary">Nothing more to suggest.</AppText>}
-      {items.some(({ change }) => change) && (
-        <AppText variant="secondary">Tick a change to see what it would score.</AppText>
-      )}
       {items.map((item) => (
         <Suggestion
           key={item.text}

@@ -29,7 +29,7 @@ export function FirstChange({ check, trial }: Props): ReactNode {
           </AppText>
         </View>
         <AppText variant="secondary" tint={color.ink}>
-          {first ? `Optional: ${first.text}` : "Nothing here needs changing."}
+          {first?.text ?? "Nothing here needs changing."}
         </AppText>
       </Card>
     );

@@ -17,7 +17,7 @@ type Props = {
   onChooseOuting(): void;
 };
 
-const LONG_VERDICT = 56;
+const LONG_VERDICT = 50;
 
 function describeProgress(change: number): string {
   if (change === 0) return "No real change";

@@ -47,7 +47,7 @@ export function ResultBody({ saved, choice, trial, layout }: Props): ReactNode {
   function read(outing: Outing): void {
     choice.choose(outing);
     closeSheet();
-    scroll.current?.scrollTo({ y: 0 });
+    scroll.current?.scrollTo({ y: 0, animated: false });
   }
 
   const photo = <PhotoStage check={check} layout={layout} highlight={highlight} onEdit={edit} />;

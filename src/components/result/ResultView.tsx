@@ -1,14 +1,15 @@
 import type { Check } from "@outfit-rating/contract";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { useDeleteCheck } from "../../hooks/useDeleteCheck";
 import { useOutingChoice } from "../../hooks/useOutingChoice";
 import { useRefreshOnUpgrade } from "../../hooks/useRefreshOnUpgrade";
 import { useSafeWindow } from "../../hooks/useSafeWindow";
 import { useTrial } from "../../hooks/useTrial";
+import { DeleteButton } from "../common/DeleteButton";
 import { Screen } from "../common/Screen";
 import { TopBar } from "../common/TopBar";
 import { ButtonRow } from "./ButtonRow";
-import { DeleteAction } from "./DeleteAction";
 import { EstimateBar } from "./EstimateBar";
 import { FavoriteAction } from "./FavoriteAction";
 import { layOutResult } from "./layout";
@@ -22,6 +23,7 @@ export function ResultView({ check }: Props): ReactNode {
   const { shown } = choice;
   const trial = useTrial(shown);
   const layout = layOutResult(shown, useSafeWindow(), !!shown.before);
+  const deletion = useDeleteCheck(check.id);
   useRefreshOnUpgrade(check);
 
   const share = (): void =>
@@ -34,7 +36,12 @@ export function ResultView({ check }: Props): ReactNode {
       header={
         <TopBar onBack={navigation.goBack}>
           <FavoriteAction check={check} />
-          <DeleteAction checkId={check.id} onDeleted={navigation.goBack} />
+          <DeleteButton
+            noun="Check"
+            consequence="Its review goes for good, with any comparison that it is in. So does the photo, unless another check uses it."
+            deletion={deletion}
+            onDeleted={navigation.goBack}
+          />
         </TopBar>
       }
       footer={

@@ -5,7 +5,7 @@ import { useUser } from "../../contexts/UserContext";
 import type { Highlight } from "../../hooks/useHighlight";
 import type { Trial } from "../../hooks/useTrial";
 import { groupFeedback } from "../../services/feedback";
-import { color, space } from "../../styles/tokens";
+import { color } from "../../styles/tokens";
 import { Notice } from "../common/Notice";
 import { CategoryCard } from "./CategoryCard";
 import { Changes } from "./Changes";

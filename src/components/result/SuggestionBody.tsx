@@ -12,20 +12,21 @@ import { PiecePicture } from "../pieces/PiecePicture";
 
 type Props = { check: Check; item: FeedbackItem; trial: Trial };
 
-export const SUGGESTION_PICTURE = 52;
+const PICTURE_SIDE = 52;
 
 export const gainLabel = (gain: number): string => `about ${signed(gain)}`;
 
 /** A suggestion beside the piece to put on, or the one that it is about. One that has a gain can be ticked. */
 export function SuggestionBody({ check, item: { text, change, gain, pieceIds }, trial }: Props): ReactNode {
   const suggested = change && suggestedPiece(change, check.pieces);
-  const worn = check.pieces.find(({ id }) => id === (change?.pieceId ?? pieceIds[0]));
+  const startsOver = check.firstChange === "all" && !change;
+  const worn = check.pieces.find(({ id }) => !startsOver && id === (change?.pieceId ?? pieceIds[0]));
   const content = (
     <>
       <PiecePicture
         check={check}
         piece={suggested ? { details: suggested } : (worn ?? {})}
-        side={SUGGESTION_PICTURE}
+        side={PICTURE_SIDE}
         fill={color.ground}
       />
       <AppText style={styles.text}>{text}</AppText>
@@ -42,12 +43,16 @@ export function SuggestionBody({ check, item: { text, change, gain, pieceIds }, 
       style={styles.row}
     >
       {content}
-      <Icon name={ticked ? "check-box" : "check-box-outline-blank"} tint={ticked ? color.ink : color.inkSoft} />
+      <View style={styles.tick}>
+        <Icon name={ticked ? "check-box" : "check-box-outline-blank"} tint={ticked ? color.ink : color.inkSoft} />
+        <AppText variant="caption">Try</AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  tick: { alignItems: "center" },
   text: { flex: 1, fontSize: 15, lineHeight: 21 },
 });

@@ -8,8 +8,8 @@ const TWO_COLUMN_MAX_WIDTH = 1080;
 
 /** The top bar and the buttons. */
 const BARS_HEIGHT = 132;
-/** What the first screen keeps under the photo, for the verdict, the first change and the tops of the pieces. */
-const ANSWER_HEIGHT = 324;
+/** What the first screen keeps under the photo, for the verdict, the first change and the pieces. */
+const ANSWER_HEIGHT = 352;
 const MIN_PHOTO_HEIGHT = 240;
 
 /** `size` includes the halo, and `overlap` is how much of it lies on the photo. */

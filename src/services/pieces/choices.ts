@@ -22,12 +22,15 @@ export type Choice = { label: string; changes: DetailChanges; selected: boolean;
 /** One thing to ask about a piece. `likely` is offered at once, and `others` on request. */
 export type Question = { title: string; likely: Choice[]; others: Choice[] };
 
-const LIKELY = { type: 5, color: 4, missing: 6 };
+const LIKELY = { type: 5, color: 6, missing: 6 };
 /** How a piece is worn changes from day to day, so these are asked beside its type and color. */
 const WEAR: Field[] = ["hem", "worn", "sleeves"];
 /** The parts that the stylist can take for one another. */
 const CLOTHES: Part[] = ["top", "outer", "onePiece", "bottom"];
 const EASY_TO_MISS: Part[] = ["extra", "bag", "outer", "top", "bottom", "onePiece"];
+
+/** Small, and often hidden or out of frame. */
+const OFTEN_MISSED: PieceType[] = ["belt", "wrist", "necklace", "earrings", "glasses", "scarf"];
 
 const unique = <Item>(items: (Item | undefined)[]): Item[] => [...new Set(items)].flatMap((item) => item ?? []);
 
@@ -41,7 +44,9 @@ const ask = (title: string, choices: Choice[], likely = choices.length): Questio
 function freeTypes(part: Part, worn: Details[]): readonly PieceType[] {
   const taken = worn.filter((details) => details.part === part);
   if (part !== "extra") return taken.length > 0 ? [] : PART_FIELDS[part].type;
-  return PART_FIELDS.extra.type.filter((type) => !taken.some((details) => details.type === type));
+  return unique([...OFTEN_MISSED, ...PART_FIELDS.extra.type]).filter(
+    (type) => !taken.some((details) => details.type === type),
+  );
 }
 
 const typeChoice = (part: Part, type: PieceType, current?: PieceType): Choice => ({

@@ -19,7 +19,9 @@ Weights = dict[str, float]
 ALWAYS = "always"
 CATEGORIES = ("fit", "color", "accessories")
 FEWEST_EXAMPLES = 6
-MARK_PENALTY = {"fit": 3.0, "color": 5.0, "accessories": 3.0, "occasion": 3.0}
+MARK_PENALTY = {"fit": 3.0, "color": 15.0, "accessories": 3.0, "occasion": 3.0}
+SIGNED_PENALTY = 1.0
+"""A term whose direction is known needs less holding back."""
 CHANGE_PENALTY = 3.0
 SMALLEST_MARK_WEIGHT, SMALLEST_CHANGE_WEIGHT = 0.01, 0.1
 WELL_MARKED_QUANTILE, WELL_MARKED_LEAST = 0.8, 6
@@ -59,7 +61,8 @@ def fit_mark(outfits: list[Item], name: str, signs: Any) -> Weights:
     category = name if name in CATEGORIES else "occasion"
     names, x = design(outfits, category)
     y = to_share(np.array([mark_of(outfit, name) for outfit in outfits], dtype=float))
-    penalty = MARK_PENALTY[category] * (np.array(names) != ALWAYS)
+    is_signed = np.isin(names, list(signs[category]))
+    penalty = np.where(is_signed, SIGNED_PENALTY, MARK_PENALTY[category]) * (np.array(names) != ALWAYS)
 
     def loss(w: Array) -> tuple[float, Array]:
         z = x @ w
@@ -74,7 +77,9 @@ def fit_change(outfits: list[Item], occasion: str, targets: list[str]) -> dict[s
     names, x = design(outfits, "occasion")
     answers = [None, *targets]
     y = np.array([[outfit["change"][occasion] == answer for answer in answers] for outfit in outfits], dtype=float)
-    worn = np.array([[a in (None, "all", "extra" if o["extras"] else None, *o["pieces"]) for a in answers] for o in outfits])
+    worn = np.array(
+        [[a in (None, "all", "extra" if o["extras"] else None, *o["pieces"]) for a in answers] for o in outfits]
+    )
     ruled_out = -30.0 * ~(worn | (y > 0))
     penalty = CHANGE_PENALTY * (np.array(names) != ALWAYS)[:, None]
 
@@ -125,7 +130,9 @@ def train(data: Any, outfits: list[Item]) -> Any:
         "change": {occasion: fit_change(outfits, occasion, data["targets"]) for occasion in best},
         "rails": {occasion: {style: rail(best[occasion], style) for style in data["styles"]} for occasion in best},
         "colors": {
-            occasion: {kind: shares(own, all_colors[kind]) for kind, own in sorted(plain_colors(best[occasion]).items())}
+            occasion: {
+                kind: shares(own, all_colors[kind]) for kind, own in sorted(plain_colors(best[occasion]).items())
+            }
             for occasion in best
         },
     }

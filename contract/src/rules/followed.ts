@@ -1,5 +1,5 @@
 import { FIELDS, type Details } from "../garments/fields";
-import { TYPE_WORDS } from "../garments/types";
+import { familyOf } from "../garments/types";
 import type { Correction } from "../schemas/details";
 import type { Piece } from "../schemas/review";
 
@@ -19,11 +19,14 @@ export function wasFollowed(
   if (pieceId !== undefined && !old) return false;
   const part = details?.part ?? old?.part;
   const now = findLike(detailsOf(after), { part, type: details?.type ?? old?.type });
-  if (!details || !now) return !details && !now;
+  // One hat is easily taken for another.
+  const isHat = (piece: Details | undefined): boolean => !!piece && familyOf(piece) === "hat";
+  if (!details) return !now && !(isHat(old) && detailsOf(after).some(isHat));
+  if (!now) return false;
 
   if (details.type && details.type !== old?.type) {
     if (!now.type || now.type === old?.type) return false;
-    return TYPE_WORDS[now.type].family === TYPE_WORDS[details.type].family;
+    return familyOf(now) === familyOf({ part: now.part, type: details.type });
   }
   const asked = FIELDS.filter(
     (field) => details[field] !== undefined && (details[field] ?? undefined) !== old?.[field],

@@ -2,7 +2,7 @@
 import type { Correction, Voice } from "@outfit-rating/contract";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import type { Look } from "./look";
+import { FAIR, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
@@ -22,6 +22,8 @@ export type Changes = {
 };
 
 const MOST_POINTS = 3;
+/** When the whole outfit has to change, a single swap is worth offering from this gain. */
+const WORTH_A_STOPGAP = 4;
 
 /** Someone with no brown loafers is not then offered black ones. */
 function sameAsk(look: Look, change: Correction, other: Correction): boolean {
@@ -40,8 +42,10 @@ function stepsOn(look: Look, course: Step[]): Step[] {
   const others = look.pieces
     .filter(({ id }) => id !== first?.fault.cast.a.id)
     .flatMap((piece) => {
-      const faults = faultsOf(piece, look).filter(({ rule }) => rule.evident || named.includes(piece.id));
-      return firstFixable(faults, look) ?? [];
+      const faults = faultsOf(piece, look).filter(
+        ({ rule }) => rule.evident || named.includes(piece.id) || look.scores[rule.category] < FAIR,
+      );
+      return firstFixable(faults, look, 0) ?? [];
     })
     .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
   // Two pieces that clash are one point.
@@ -52,9 +56,10 @@ function stepsOn(look: Look, course: Step[]): Step[] {
     );
 }
 
-function jokeOn(look: Look, { rule, cast }: Fault, voice: Voice): Line[] {
-  const words = rule.joke ? [rule.joke] : jokesAbout(cast.a, look.occasion);
-  return voice === "brutal" && words.length > 0 ? [{ words, cast }] : [];
+function jokeOn(look: Look, fault: Fault | undefined, voice: Voice): Line[] {
+  if (!fault || voice !== "brutal") return [];
+  const words = fault.rule.joke ? [fault.rule.joke] : jokesAbout(fault.cast.a, look.occasion);
+  return words.length > 0 ? [{ words, cast: fault.cast }] : [];
 }
 
 /** Only the first fault gets a joke. */
@@ -76,16 +81,22 @@ export function changesFor(look: Look, voice: Voice, declined: readonly Correcti
 
   if (course === "start over") {
     const { gist, weakness, suggestion } = startOver(look);
-    const steps = open.slice(0, MOST_POINTS - 1);
+    // The first weakness has named the clothes, so one comes up again only if changing it alone would help a lot.
+    const comesOff = open.find(({ fault, fixes }) => fault.rule.evident && fixes[0]!.remedy === "remove");
+    const helpsMost = open.find((step) => step !== comesOff && step.fixes[0]!.gain >= WORTH_A_STOPGAP);
+    const steps = [comesOff ?? [], helpsMost ?? []].flat();
     const { faults, weaknesses } = told(steps);
-    const stopgaps = steps.map(({ fault: { cast }, fixes }, index) =>
-      suggest(look, cast.a, fixes[0]!, voice, cast.a.part === "extra" || index > 0 ? "" : "Short of that, "),
+    const stopgaps = steps.map((step) =>
+      suggest(look, step.fault.cast.a, step.fixes[0]!, voice, step === helpsMost ? "Short of that, " : ""),
     );
     return {
       firstChange: "all",
       gist,
       faults,
-      weaknesses: [say(look, weakness), ...weaknesses],
+      weaknesses: [
+        say(look, weakness, ...(steps.length > 0 ? [] : jokeOn(look, open[0]?.fault, voice))),
+        ...weaknesses,
+      ],
       suggestions: [suggestion, ...stopgaps],
     };
   }

@@ -1,96 +1,137 @@
 import type { Category } from "@outfit-rating/contract";
-import type { Flaw } from "../observation";
-import { isGarment } from "../wardrobe/traits";
-import { isTraditional, lacks, mainPieces } from "./clothes";
-import { WANTED, type Fault } from "./faults";
-import { FAIR, GOOD, isFor, POOR, type Look } from "./look";
+import type { DressCode } from "../observation";
+import { has, isGarment } from "../wardrobe/traits";
+import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
+import { faultsOf, WANTED, type Fault } from "./faults";
+import { FAIR, GOOD, POOR, type Look } from "./look";
 import type { Praise } from "./praise";
-import { gistOf, lineOf } from "./rules/rule";
+import { RESERVATIONS } from "./rules/reservations";
+import { findingsOn, gistOf, lineOf, type Finding, type Rule } from "./rules/rule";
 import type { Line } from "./words/line";
 import { phrase } from "./words/say";
 
-const FLAW_WORDS: Record<Flaw, string> = {
-  long: "Something runs long: {a} would look sharper with the hems taken up.",
-  baggy: "{a} [hangs] too loose to hold a shape.",
-  tight: "{a} [pulls] a little, and would hang better with more room.",
-  rumpled: "{a} [looks] creased, which blurs the line.",
-  bulky: "{a} [adds] up to a lot of bulk, and the outline gets lost.",
-  choppy: "The lengths of {a} cut the outfit into blocks instead of one line.",
+const READS_AS: Record<DressCode, string> = {
+  "black-tie": "eveningwear",
+  business: "business dress",
+  "smart-casual": "smart casual",
+  casual: "casual daywear",
+  party: "party wear",
+  athletic: "sportswear",
+  lounge: "loungewear",
+  "cultural-formal": "occasion wear",
 };
+
+const TIGHT_PALETTE = 3;
 
 const byScore = (score: number, good: string, fair: string, poor: string): string =>
   score >= GOOD ? good : score >= POOR ? fair : poor;
 
-/** What can be said of a category from its score alone, with the pieces that it rests on. */
-const PLAINLY: Record<Category, (look: Look) => Line> = {
-  color(look) {
-    const a = look.pieces.filter((piece) => piece.color && piece.part !== "extra").slice(0, 4);
-    const verdict = byScore(
-      look.scores.color,
-      "and it holds together",
-      "which is wearable, but nothing ties it together",
-      "and it doesn't add up to a scheme",
-    );
-    return {
-      words: [a.length > 0 ? `The palette is {a.color}, ${verdict}.` : "The colors are hard to name in this light."],
-      cast: { a },
-    };
-  },
+const mainOf = (look: Look): Worn[] | string => (look.pieces.length > 0 ? mainPieces(look) : "the outfit");
+
+function occasionInGeneral(look: Look): Line {
+  const { outfit, seen, scores } = look;
+  // The dress code is the photo's, so it lapses with a correction.
+  const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
+  const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion] };
+  if (isTraditional(look) && scores.occasion < FAIR)
+    return { words: ["{a} [stands] apart from what most people wear for {event}, and [needs] no changing."], cast };
+  const words = code
+    ? byScore(
+        scores.occasion,
+        "{a} [reads] as {code}, the right level for {event}.",
+        "{a} [reads] as {code}, which passes for {event} without looking chosen for it.",
+        "{a} [reads] as {code}, where {event} calls for something {wanted}.",
+      )
+    : byScore(
+        scores.occasion,
+        "{a} [is] at the right level for {event}.",
+        "{a} will pass for {event} without looking chosen for it.",
+        "Next to something {wanted}, {a} will look out of place for {event}.",
+      );
+  return { words: [words], cast };
+}
+
+function colorInGeneral({ pieces, garments, scores }: Look): Line {
+  const a = pieces.filter((piece) => piece.color && piece.color !== "multi" && piece.part !== "extra");
+  const count = new Set(a.map(({ color }) => color)).size;
+  const line = (words: string): Line => ({
+    words: [words],
+    cast: { a, b: a.slice(0, 2), first: a[0], last: a.at(-1) },
+  });
+  if (count === 0) return line("The colors are hard to name in this photo.");
+  if (scores.color < FAIR) return line("The {a.color} of {b.short} would look better with a color that answers it.");
+  if (garments.some((piece) => !a.includes(piece)))
+    return line("The {b.color} of {b.short} sits easily with the rest.");
+  if (a.length === 1) return line("With {a.color} as its one color, {a.short} [has] nothing to clash with.");
+  if (count > TIGHT_PALETTE) return line("{a.color} is a wide palette, and it holds together.");
+  return line("From {first.short} to {last.short} there is only {a.color}, and that restraint looks polished.");
+}
+
+/** What can be said of a category from its score alone, when no rule has anything to add. */
+const IN_GENERAL: Record<Category, (look: Look) => Line> = {
+  color: colorInGeneral,
   fit(look) {
-    const { flaw } = look.outfit;
-    const plain = byScore(
+    const how = byScore(
       look.scores.fit,
-      "{a} [sits] cleanly, with no pulling or bunching.",
-      "{a} [fits] well enough, without making a clear shape.",
-      "{a} [doesn't] make a clean outline.",
+      "[hangs] cleanly",
+      "[fits] well enough, without making a clear shape",
+      "[doesn't] make a clean outline",
     );
-    return {
-      words: [flaw && !isTraditional(look) && look.scores.fit < GOOD ? FLAW_WORDS[flaw] : plain],
-      cast: { a: orOutfit(look) },
-    };
+    return { words: [`{a} ${how}.`], cast: { a: mainOf(look) } };
   },
   accessories(look) {
-    const a = look.pieces
-      .filter((piece) => !isGarment(piece) && !["suit", "barefoot"].includes(piece.type!))
-      .slice(0, 3);
-    const isSpare = a.length <= 1 && lacks(look, "bag") && lacks(look, "belt");
-    const worn = isSpare
-      ? "{a} [does] all the finishing, with no bag or belt to help."
-      : byScore(
-          look.scores.accessories,
-          "{a} [finishes] the outfit without crowding it.",
-          "{a} [does] the job, but [adds] little to {b.short}.",
-          "{a} [doesn't] add much to {b.short}.",
-        );
-    return {
-      words: [a.length > 0 ? worn : "No accessories show, so {b} [b:has] to carry the outfit alone."],
-      cast: { a, b: orOutfit(look) },
-    };
+    const isFinish = (piece: Worn): boolean =>
+      !isGarment(piece) && !isOffLimits(piece, look) && !has(piece, "type", "suit", "barefoot", "socks", "wrist");
+    const a = look.pieces.filter(isFinish).slice(0, 3);
+    const how = byScore(
+      look.scores.accessories,
+      "[finishes] {b.short} without crowding [b:them]",
+      "[does] the job, but [adds] no detail to {b.short}",
+      "[doesn't] add much to {b.short}",
+    );
+    const alone = look.shoes
+      ? "Little else shows, so {b} [b:carries] the outfit alone."
+      : "With no shoes or bag in view, {b} [b:carries] the outfit alone.";
+    return { words: [a.length > 0 ? `{a} ${how}.` : alone], cast: { a, b: mainOf(look) } };
   },
-  occasion(look) {
-    const isGrand = isTraditional(look) && look.scores.occasion < FAIR && !isFor(look, "formal", "party");
-    const words = isGrand
-      ? "{a} [is] dressier than {event} needs, which is yours to choose."
-      : byScore(
-          look.scores.occasion,
-          "{a} [is] at the right level for {event}.",
-          "{a} will pass for {event}, though something {wanted} would suit it better.",
-          "Next to what people wear for {event}, {a} will look out of place.",
-        );
-    return { words: [words], cast: { a: orOutfit(look), wanted: WANTED[look.occasion] } };
-  },
+  occasion: occasionInGeneral,
 };
 
-const orOutfit = (look: Look): Line["cast"][string] => (look.pieces.length > 0 ? mainPieces(look) : "the outfit");
+const ALL_RESERVATIONS: Rule<Look>[] = Object.values(RESERVATIONS);
 
-/** Explains a category's score: with praise, with a fault, or with one against the other. */
-export function commentOn(look: Look, category: Category, praise: Praise | undefined, fault: Fault | undefined): Line {
+/** A checked reason for a lower score that the weaknesses have not given. */
+function reservationOn(look: Look, category: Category, raised: Fault[]): Finding<Rule<Look>> | undefined {
+  const pieces = look.pieces.filter(
+    (piece) => !isOffLimits(piece, look) && !raised.some(({ cast }) => cast.a === piece),
+  );
+  const faults = pieces.flatMap((piece) => faultsOf(piece, look)).filter(({ rule }) => rule.category === category);
+  const rules = ALL_RESERVATIONS.filter((rule) => rule.category === category);
+  const unsaid = faults.filter(({ rule }) => !raised.some((fault) => fault.rule === rule));
+  return [...unsaid, ...rules.flatMap((rule) => pieces.flatMap((piece) => findingsOn([rule], piece, look)))][0];
+}
+
+/** Explains a category's score: with praise, with a reservation, or with one against the other. */
+export function commentOn(
+  look: Look,
+  category: Category,
+  praise: Praise | undefined,
+  raised: Fault[],
+  strengths: Praise[],
+): Line {
   const score = look.scores[category];
-  if (praise && (!fault || score >= GOOD)) return lineOf(praise);
-  if (!fault || score >= GOOD) return PLAINLY[category](look);
-  const [good, bad] = [praise, fault].map((finding) => finding && phrase(look, gistOf(finding)).text);
-  const words = good
-    ? ["{good}, but {bad}."]
-    : ["This loses points because {bad}.", "The score drops here because {bad}."];
-  return { words, cast: { good, bad } };
+  const fault = raised.find(({ rule }) => rule.category === category);
+  if (praise && score >= (fault ? GOOD : FAIR)) return lineOf(praise);
+  // A reservation would argue with a strength of the same category.
+  const isPraised = strengths.some(({ rule }) => rule.category === category);
+  if (score >= GOOD || (isPraised && !fault && !praise)) return IN_GENERAL[category](look);
+  const reservation = reservationOn(look, category, raised);
+  const against = fault ?? reservation;
+  if (praise && against) {
+    const [good, bad] = [praise, against].map((finding) => phrase(look, gistOf(finding)).text);
+    return { words: ["{good}, but {bad}."], cast: { good, bad } };
+  }
+  if (praise ?? reservation) return lineOf((praise ?? reservation)!);
+  if (fault && category !== "occasion")
+    return { words: ["This loses points because {bad}."], cast: { bad: phrase(look, gistOf(fault)).text } };
+  return IN_GENERAL[category](look);
 }

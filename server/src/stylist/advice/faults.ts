@@ -24,7 +24,7 @@ export const WANTED: Record<Occasion, string> = {
   work: "plainer and more tailored",
   travel: "softer and more practical",
   party: "sharper and more festive",
-  formal: "dressier",
+  formal: "tailored or cut for the evening",
 };
 
 const WEAKEST_LINK: FaultRule<Look> = {

@@ -1,7 +1,7 @@
 // Premium's deeper notes: the outline, and other pieces to try.
-import { SWATCHES, type Correction, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
-import { has, isA, isRoomy, isSlim } from "../wardrobe/traits";
-import { isOffLimits, lacks, type Worn } from "./clothes";
+import { SWATCHES, type Correction, type Details, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
+import { has, isRoomy, isSlim } from "../wardrobe/traits";
+import { isOffLimits, isTraditional, lacks, type Worn } from "./clothes";
 import { isFor, type Look } from "./look";
 import { standIns } from "./remedies";
 import { reasonFor } from "./suggestions";
@@ -11,31 +11,32 @@ import { say } from "./words/say";
 export type Insight = Said & Pick<FeedbackItem, "topic" | "hex">;
 
 const MOST_ALTERNATIVES = 3;
+/** An alternative is for variety, so it need not score higher. */
+const TOLERABLE_LOSS = 1;
 
 const flares = (piece: Worn | undefined): boolean =>
   isRoomy(piece) || has(piece, "shape", "aline", "pleated", "flare", "flared");
 
-function outlineOf({ outer, upper, lower }: Look): Line | undefined {
-  const [a, b] = [outer ?? upper, lower];
+function outlineOf(look: Look): Line | undefined {
+  const [a, b] = [look.outer ?? look.upper, look.lower];
   if (!a || !b) return undefined;
   const shape = (words: string): Line => ({ words: [words], cast: { a, b } });
+  if (isTraditional(look)) return shape("The outline of {b} comes from its drape rather than from seams.");
   if (a === b && flares(a))
     return shape(
       "{a} makes an A: narrow at the top and wide at the hem. A short jacket keeps that shape, and a long one hides it.",
     );
-  if (a === b) return shape("{a} makes one column. A belt or a cropped layer would divide it into thirds.");
+  if (a === b) return shape("{a} makes one block. A belt or a cropped layer would divide it into thirds.");
   if (isRoomy(a) && flares(b))
     return shape(
       "{a} and {b} both carry volume, so the outline is soft and wide. Narrowing either one makes the other the feature.",
     );
-  if (isRoomy(a)) return shape("The outline is a V: the volume is in {a}, and it narrows through {b}.");
+  if (isRoomy(a) && isSlim(b)) return shape("The outline is a V: the volume is in {a}, and it narrows through {b}.");
+  if (isRoomy(a)) return shape("The volume is in {a}, so the outline is cleanest with something slim below it.");
   if (flares(b))
-    return shape(
-      "The outline is an A: {a} [stays] close, and the volume is in {b}. It works best with the waist in view.",
-    );
-  if (isSlim(a) || isSlim(b))
-    return shape("{a} and {b} make a narrow outline, which leaves room for one oversized layer.");
-  return shape("{a} and {b} make a straight outline, about as wide at the hem as at the shoulder.");
+    return shape("The volume is in {b}, which makes an A. That outline works best with the waist in view.");
+  if (isSlim(b)) return shape("{b} [b:keeps] the lower half narrow, which leaves room for a bigger layer than {a}.");
+  return shape("{a} and {b} make two blocks, with no strong volume in either to lead the outline.");
 }
 
 function lengthsOf({ outer, top, bottom }: Look): Line | undefined {
@@ -58,32 +59,34 @@ function lengthsOf({ outer, top, bottom }: Look): Line | undefined {
   return undefined;
 }
 
-/** Pieces that no suggestion has named, and that would score no worse. */
+/** Parts worth varying: not the hero, and not what is absent unless it is a layer or a bag. */
+function partsToVary(look: Look): MainPart[] {
+  const takesLayer = !isFor(look, "formal") && !isTraditional(look);
+  return (["outer", "shoes", "top", "bottom", "bag"] as const).filter((part) => {
+    const worn = look[part];
+    if (worn) return worn !== look.hero && !isOffLimits(worn, look);
+    return lacks(look, part) && (part === "bag" || (part === "outer" && takesLayer));
+  });
+}
+
+/** Pieces that no suggestion has named, each in a color that the part does not have and the others have not taken. */
 function alternatives(look: Look, suggested: (Correction | undefined)[]): Insight[] {
-  const addsLayer = lacks(look, "outer") && !isFor(look, "formal") && !isA(look.onePiece, "outfit");
-  const parts: MainPart[] = ["outer", "shoes", "top", "bottom", "bag"];
-  return parts
-    .flatMap((part) => {
-      const a = look[part];
-      if (
-        a
-          ? isOffLimits(a, look) || a === look.hero
-          : !(part === "outer" ? addsLayer : part === "bag" && lacks(look, part))
-      )
-        return [];
-      const fix = standIns(look, part, a).find(
-        ({ item }) => !suggested.some((change) => change?.details?.type === item!.type),
-      );
-      return fix ? { a, fix } : [];
-    })
-    .sort((x, y) => y.fix.gain - x.fix.gain)
-    .filter(({ fix }, index) => fix.gain >= 0 || index === 0)
-    .slice(0, MOST_ALTERNATIVES)
-    .map(({ a, fix }) => {
-      const words = [a ? "Another time, try {item.any} in place of {a.short}." : "Another time, add {item.any}."];
-      const { text } = say(look, { words, cast: { a, item: fix.item } }, ...reasonFor(fix));
-      return { text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[fix.item!.color!] };
-    });
+  const taken = suggested.map((change) => change?.details?.color);
+  const found: Insight[] = [];
+  for (const part of partsToVary(look)) {
+    if (found.length === MOST_ALTERNATIVES) break;
+    const a = look[part];
+    const isFresh = ({ type, color }: Details): boolean =>
+      ![...taken, a?.color].includes(color) && !suggested.some((change) => change?.details?.type === type);
+    const [fix] = standIns(look, part, a, isFresh);
+    if (!fix || (fix.gain < -TOLERABLE_LOSS && found.length > 0)) continue;
+    const color = fix.item!.color!;
+    const words = [a ? "Another time, try {item.any} in place of {a.short}." : "Another time, add {item.any}."];
+    const { text } = say(look, { words, cast: { a, item: fix.item } }, ...reasonFor(fix));
+    taken.push(color);
+    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[color] });
+  }
+  return found;
 }
 
 export function insightsFor(look: Look, suggested: (Correction | undefined)[]): Insight[] {

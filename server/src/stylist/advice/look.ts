@@ -50,6 +50,7 @@ export function readLook(seen: Outfit, occasion: Occasion, plan?: Plan | null): 
 
 /** Throws a `BadCorrection`. */
 export function withChanges(look: Look, changes: readonly Correction[]): Look {
+  if (changes.length === 0) return look;
   const outfit = correct(look.outfit, changes);
   return lookAt(outfit, termsFor(outfit), look);
 }

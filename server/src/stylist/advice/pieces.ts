@@ -1,14 +1,21 @@
-import { colorWord, nameOf, SLOT_OF, SWATCHES, TYPE_WORDS, type Piece, type Swatch } from "@outfit-rating/contract";
+import { colorWord, nameOf, SLOT_OF, SWATCHES, TYPE_WORDS, type Details, type Family, type Piece, type Swatch } from "@outfit-rating/contract";
 import type { Framing } from "../observation";
 import type { Outfit } from "../outfit/outfit";
 
 const MOST_SWATCHES = 6;
 
+const FAMILY_KINDS: Family[] = ["sneakers", "heels", "boots", "sandals", "shirt", "coat", "bag", "dress", "skirt", "shorts"];
+
+function kindOf({ type, fabric }: Details, family: Family): string | null {
+  if (family === "jacket" && fabric === "leather" && type !== "blazer") return "leather";
+  return type ? TYPE_WORDS[type].kind : FAMILY_KINDS.includes(family) ? family : null;
+}
+
 export const piecesOf = ({ pieces }: Outfit): Piece[] =>
   pieces.map(({ id, details, family, guesses, place }) => ({
     id,
     slot: SLOT_OF[details.part],
-    kind: details.type ? TYPE_WORDS[details.type].kind : family === "dress" || family === "skirt" ? family : null,
+    kind: kindOf(details, family),
     name: nameOf(details, family),
     details,
     guesses,
@@ -34,8 +41,11 @@ const OUT_OF_FRAME: Record<Framing, string[]> = {
   upper: ["The photo shows only the top of the outfit, so the rest was not judged."],
 };
 
-export function framingNoteOf({ framing, otherHeads }: Outfit): string | null {
+/** A head under this share of the height of the wearer's is a passer-by. */
+const PASSER_BY = 0.5;
+
+export function framingNoteOf({ framing, headBox, otherHeads }: Outfit): string | null {
   const company =
-    otherHeads.length > 0 ? ["There are several people in the photo, and only the most prominent was rated."] : [];
+    otherHeads.some(([, , , height]) => height >= PASSER_BY * (headBox?.[3] ?? 0)) ? ["There are several people in the photo, and only the most prominent was rated."] : [];
   return [...company, ...OUT_OF_FRAME[framing]].join(" ") || null;
 }

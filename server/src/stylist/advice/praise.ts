@@ -1,4 +1,4 @@
-import type { Category } from "@outfit-rating/contract";
+import { CATEGORIES, type Category } from "@outfit-rating/contract";
 import { isGarment } from "../wardrobe/traits";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
@@ -7,21 +7,21 @@ import { ACCESSORY_PRAISE } from "./rules/accessoryPraise";
 import { COLOR_PRAISE } from "./rules/colorPraise";
 import { FIT_PRAISE } from "./rules/fitPraise";
 import { OCCASION_PRAISE } from "./rules/occasionPraise";
-import { findingsOn, type Finding, type Rule } from "./rules/rule";
+import { findingsOn, type Finding, type PraiseRule } from "./rules/rule";
 import { castPieces } from "./words/line";
 import { virtueOf } from "./words/virtues";
 
-export type Praise = Finding<Rule<Look>>;
+export type Praise = Finding<PraiseRule<Look>>;
 
-const RULES: Rule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE].flatMap(Object.values);
+const RULES: PraiseRule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE].flatMap(Object.values);
 
-/** What the piece does for any outfit: the last resort for the hero, the shoes and the bag. */
+/** What the piece does for any outfit: the last resort for the hero and the bag. */
 function ownVirtue(a: Worn, look: Look): Praise[] {
   const virtue = virtueOf(a);
-  if (!virtue || (isGarment(a) && a !== look.hero)) return [];
-  const words = [a === look.hero ? `{a} [makes] this outfit: [it] ${virtue}.` : `{a} ${virtue}.`];
+  if (!virtue || (a !== look.hero && (isGarment(a) || a.part === "shoes"))) return [];
+  const words = [a === look.hero ? `{a} [is] the piece that makes this outfit: [it] ${virtue}.` : `{a} ${virtue}.`];
   const category = isGarment(a) ? "fit" : "accessories";
-  return [{ rule: { category, find: () => true, gist: `{a.short} ${virtue}`, words }, cast: { a } }];
+  return [{ rule: { category, faint: true, find: () => true, gist: `{a.short} ${virtue}`, words }, cast: { a } }];
 }
 
 /** No praise argues with a low score, or with a fault that is raised. A fine piece may still be wrong for the occasion. */
@@ -46,4 +46,30 @@ export function praiseFor(look: Look, raised: Fault[]): Praise[] {
     ...RULES.flatMap((rule) => earned(pieces.flatMap((piece) => findingsOn([rule], piece, look))).slice(0, 1)),
     ...earned(pieces.flatMap((piece) => ownVirtue(piece, look))),
   ];
+}
+
+const MOST_STRENGTHS = 3;
+
+/** Two remarks of one category on the same pieces are one remark, twice. So are two on one piece's color. */
+function repeats(praise: Praise, earlier: Praise): boolean {
+  const [own, theirs] = [castPieces(praise.cast), castPieces(earlier.cast)];
+  if (praise.rule.category !== earlier.rule.category) return false;
+  return praise.rule.category === "color" && praise.cast.a === earlier.cast.a
+    ? true
+    : !!praise.rule.faint && praise.rule.category !== "fit" && own.every((piece) => theirs.includes(piece));
+}
+
+/** The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the hero. */
+export function sharePraise(look: Look, all: Praise[]): { strengths: Praise[]; comments: (Praise | undefined)[] } {
+  const praise: Praise[] = [];
+  for (const each of [...all.filter(({ rule }) => !rule.faint), ...all.filter(({ rule }) => rule.faint)]) {
+    if (!praise.some((earlier) => repeats(each, earlier))) praise.push(each);
+  }
+  const opener = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0];
+  const comments = CATEGORIES.map((name) => praise.find((each) => each !== opener && each.rule.category === name));
+  const rest = praise.filter((each) => each !== opener && !comments.includes(each) && !each.rule.faint);
+  const varied = rest.filter(
+    ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
+  );
+  return { strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }

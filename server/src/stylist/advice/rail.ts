@@ -87,10 +87,14 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
   }
 }
 
-/** Worth of a color that another piece has, of one kept from the old piece, and of one that darkens an evening look. */
+// What a color is worth beside the log of its share: if another piece has it, if the old piece had it, if it darkens
+// an evening look, and if it is brown leather among blues and khakis.
 const ECHO = 0.8;
 const KEPT = 0.7;
-const AFTER_DARK = 0.7;
+const AFTER_DARK = 1.2;
+const WARM_LEATHER = 1;
+/** The cost of a garment that would merge with its neighbor. */
+const MERGES = 1;
 const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05 };
 const RAREST_COLOR = 0.04;
 
@@ -99,17 +103,30 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
   const rest = look.pieces.filter((piece) => piece.id !== old?.id);
   const isQuiet = rest.every((piece) => piece.part === "extra" || (piece.color && !isAccent(piece) && !piece.pattern));
   const shares = { ...ON_ANY_RAIL, ...(item.type && colorsFor(look.occasion, item.type)) };
-  // Shoes and bags answer each other. A garment in its neighbor's color would only merge with it.
+  // Shoes and bags answer each other, and the clothes.
   const partners = rest.filter((piece) => !isGarment(item) && (piece.part !== "bottom" || isDark(piece)));
+  const wantsBrown =
+    rest.some((piece) => has(piece, "color", "navy", "blue", "beige", "olive")) &&
+    !rest.some((piece) => piece.color === "black");
   const worthOf = (piece: Details): number =>
     Math.log(shares[piece.color!]!) +
     (partners.some((other) => sameColor(piece, other)) ? ECHO : 0) +
     (partners.some((other) => !isGarment(other) && areKin(piece, other)) ? ECHO : 0) +
+    (!isGarment(item) && wantsBrown && has(piece, "color", "brown", "camel") ? WARM_LEATHER : 0) +
     (old && isGarment(old) && look.scores.color >= FAIR && sameColor(piece, old) ? KEPT : 0) +
-    (isFor(look, "party", "formal") && isDark(piece) && item.part !== "top" ? AFTER_DARK : 0);
+    (isFor(look, "party", "formal") && isDark(piece) && !(item.part === "top" && isFor(look, "formal"))
+      ? AFTER_DARK
+      : 0) -
+    (isGarment(item) && piece.color !== "black" && rest.some((other) => isGarment(other) && sameColor(piece, other))
+      ? MERGES
+      : 0);
+  const isBridal = (piece: Details): boolean =>
+    piece.part === "onePiece" && isFor(look, "formal") && has(piece, "color", "white", "cream");
   return (Object.keys(shares) as Color[])
     .map((color): Details => ({ ...item, color }))
-    .filter((piece) => shares[piece.color!]! >= RAREST_COLOR && !has(piece, "color", "gold", "silver"))
+    .filter(
+      (piece) => shares[piece.color!]! >= RAREST_COLOR && !has(piece, "color", "gold", "silver") && !isBridal(piece),
+    )
     .filter(
       (piece) => !isAccent(piece) || (isQuiet && isGarment(piece)) || rest.some((other) => sameColor(piece, other)),
     )

@@ -34,20 +34,17 @@ function replacing(old: Worn, { part: _, ...item }: Details, look: Look): Correc
   return { pieceId: old.id, details: { ...Object.fromEntries(cleared), ...item } };
 }
 
-function inColors(
-  look: Look,
-  item: Details,
-  old: Worn | undefined,
-  changeTo: (item: Details) => Correction,
-): Correction[] {
-  return colorsToGoWith(look, item, old)
-    .slice(0, COLORS_TRIED)
-    .map((color) => changeTo({ ...item, color }));
-}
+type Allows = (item: Details) => boolean;
 
-function fromRail(look: Look, part: MainPart, old?: Worn): Option[] {
+const inColors = (look: Look, item: Details, old?: Worn, allows: Allows = () => true): Details[] =>
+  colorsToGoWith(look, item, old)
+    .map((color) => ({ ...item, color }))
+    .filter(allows)
+    .slice(0, COLORS_TRIED);
+
+function fromRail(look: Look, part: MainPart, old?: Worn, allows?: Allows): Option[] {
   return offersFor(look, part, old).map(({ item, share }) => ({
-    changes: inColors(look, item, old, (details) => (old ? replacing(old, details, look) : { details })),
+    changes: inColors(look, item, old, allows).map((details) => (old ? replacing(old, details, look) : { details })),
     favor: PER_LOG_SHARE * Math.log(share),
   }));
 }
@@ -63,7 +60,7 @@ function another(a: Worn, details: DetailChanges): Option[] {
 
 function inAnotherColor(a: Worn, look: Look, cleared: DetailChanges): Option[] {
   const item: Details = { part: a.part, type: a.type };
-  const changes = inColors(look, item, a, ({ color }) => ({ pieceId: a.id, details: { ...cleared, color } }));
+  const changes = inColors(look, item, a).map(({ color }) => ({ pieceId: a.id, details: { ...cleared, color } }));
   return a.part === "extra" ? [] : [{ changes, favor: 0 }];
 }
 
@@ -117,16 +114,15 @@ const bestFirst = (fixes: Fix[]): Fix[] => fixes.sort((x, y) => y.worth - x.wort
 const isFaultless = ({ item, after }: Fix): boolean => !item || faultsOf(item, after).length === 0;
 
 /** Faultless pieces for a part, in place of `old` or added, whether or not they raise the total. */
-export const standIns = (look: Look, part: MainPart, old?: Worn): Fix[] =>
-  bestFirst(tryOn(look, old ? "swap" : "cover", fromRail(look, part, old), isFaultless));
+export const standIns = (look: Look, part: MainPart, old?: Worn, allows?: Allows): Fix[] =>
+  bestFirst(tryOn(look, old ? "swap" : "cover", fromRail(look, part, old, allows), isFaultless));
 
-/** Every way to put a fault right that raises the total, the best first. */
+/** Every way to put a fault right, the best first. Each raises the total, or at least takes no other clothes and costs nothing. */
 export function fixesFor({ rule, cast: { a } }: Fault, look: Look): Fix[] {
   const cures = (fix: Fix): boolean => {
     const piece = fix.after.pieces.find(({ id }) => id === a.id);
     if (piece && faultsOf(piece, fix.after).some((fault) => fault.rule === rule)) return false;
-    return effortOf(fix.remedy) === "now" || isFaultless(fix);
+    return effortOf(fix.remedy) === "now" ? fix.gain >= 0 : fix.gain > 0 && isFaultless(fix);
   };
-  const fixes = rule.remedies.flatMap((remedy) => tryOn(look, remedy, OPTIONS[remedy](a, look), cures));
-  return bestFirst(fixes.filter(({ gain }) => gain > 0));
+  return bestFirst(rule.remedies.flatMap((remedy) => tryOn(look, remedy, OPTIONS[remedy](a, look), cures)));
 }

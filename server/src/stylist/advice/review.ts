@@ -11,11 +11,12 @@ import {
 import type { Observation } from "../observation";
 import { settle } from "../outfit/settle";
 import { changesFor, type Changes } from "./changes";
+import { isTraditional } from "./clothes";
 import { commentOn } from "./comments";
 import { insightsFor } from "./insights";
 import { FAIR, POOR, readLook, takenTo, withChanges, type Look } from "./look";
 import { framingNoteOf, paletteOf, piecesOf } from "./pieces";
-import { praiseFor, type Praise } from "./praise";
+import { praiseFor, sharePraise, type Praise } from "./praise";
 import { gistOf, lineOf } from "./rules/rule";
 import { phrase, say } from "./words/say";
 import { VERDICTS, type Standing } from "./words/verdicts";
@@ -30,29 +31,17 @@ export type Brief = {
   declined?: Correction[];
 };
 
-const MOST_STRENGTHS = 3;
-
-function standingOf({ scores, total }: Look, { firstChange }: Changes): Standing {
+function standingOf(look: Look, { firstChange }: Changes): Standing {
+  const { scores, total } = look;
   if (firstChange === "all") return "startOver";
   if (firstChange) return scores.occasion < POOR ? "far" : "near";
-  return Math.min(total, scores.occasion) < FAIR ? "passable" : "ready";
+  return Math.min(total, scores.occasion) < FAIR && !isTraditional(look) ? "passable" : "ready";
 }
 
 function verdictOn(look: Look, changes: Changes, best: Praise | undefined, voice: Voice): string {
   const gist = changes.gist ?? (best ? gistOf(best) : { words: ["nothing is out of place"], cast: {} });
   const point = phrase(look, gist).text;
   return say(look, { words: VERDICTS[standingOf(look, changes)][voice], cast: { point } }).text;
-}
-
-/** The hero opens the strengths, each category's comment takes the best that is left, and the strengths get the rest. */
-function sharePraise(look: Look, praise: Praise[]): { strengths: Praise[]; comments: (Praise | undefined)[] } {
-  const opener = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0];
-  const comments = CATEGORIES.map((name) => praise.find((each) => each !== opener && each.rule.category === name));
-  const rest = praise.filter((each) => each !== opener && !comments.includes(each));
-  const varied = rest.filter(
-    (each, index) => rest.findIndex(({ rule }) => rule.category === each.rule.category) === index,
-  );
-  return { strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }
 
 const ranked = (kind: FeedbackItem["kind"], items: Omit<FeedbackItem, "kind" | "order">[]): FeedbackItem[] =>
@@ -71,14 +60,11 @@ export function reviewOutfit(observation: Observation, brief: Brief): Review {
     voice,
     totalScore: look.total,
     verdict: verdictOn(look, changes, strengths[0], voice),
-    categories: CATEGORIES.map((category, index) => {
-      const fault = changes.faults.find(({ rule }) => rule.category === category);
-      return {
-        category,
-        score: look.scores[category],
-        comment: say(look, commentOn(look, category, comments[index], fault)).text,
-      };
-    }),
+    categories: CATEGORIES.map((category, index) => ({
+      category,
+      score: look.scores[category],
+      comment: say(look, commentOn(look, category, comments[index], changes.faults, strengths)).text,
+    })),
     style: outfit.style,
     firstChange: changes.firstChange,
     feedback: [

@@ -57,9 +57,9 @@ const targetsOf = (look: Look): ChangeTarget[] =>
     .map(({ target }) => target);
 
 /** The first of these faults that can be put right. */
-export function firstFixable(faults: Fault[], look: Look): Step | undefined {
+export function firstFixable(faults: Fault[], look: Look, leastGain = 1): Step | undefined {
   for (const fault of faults) {
-    const fixes = fixesFor(fault, look);
+    const fixes = fixesFor(fault, look).filter(({ gain }) => gain >= leastGain);
     if (fixes.length > 0) return { fault, fixes };
   }
   return undefined;

@@ -1,9 +1,9 @@
-import type { Correction, FeedbackItem, Voice } from "@outfit-rating/contract";
+import type { Correction, FeedbackItem, MainPart, Voice } from "@outfit-rating/contract";
 import { sameColor } from "../wardrobe/colors";
-import { isGarment } from "../wardrobe/traits";
+import { has, isGarment } from "../wardrobe/traits";
 import { mainPieces, othersThan, type Worn } from "./clothes";
 import { withChanges, type Look } from "./look";
-import { effortOf, type Fix } from "./remedies";
+import { effortOf, standIns, type Fix } from "./remedies";
 import type { Remedy } from "./rules/rule";
 import { TOUCHES, type Touch } from "./rules/touches";
 import type { Line, Said } from "./words/line";
@@ -15,11 +15,11 @@ export type Suggestion = Said & Pick<FeedbackItem, "effort" | "change" | "gain">
 const SWAP: Record<Voice, string[]> = {
   supportive: ["try {item.any} in place of {a}", "trade {a} for {item.any}"],
   balanced: ["swap {a} for {item.any}", "change {a} for {item.any}"],
-  brutal: ["lose {a} and wear {item.any}", "bench {a} in favor of {item.any}"],
+  brutal: ["lose {a} and wear {item.any}", "ditch {a} for {item.any}"],
 };
 
 const HOW: Record<Exclude<Remedy, "swap">, string[]> = {
-  remove: ["leave {a} at home", "take {a} off before you arrive"],
+  remove: ["leave {a} at home"],
   cover: ["put {item.any} over {a}"],
   plain: ["wear a plain {item.color} version of {a.short}"],
   recolor: ["wear {a.short} in {item.color} instead"],
@@ -48,14 +48,24 @@ export function reasonFor({ item, after }: Fix): Line[] {
   return reasons.length > 0 ? [{ words: [`[it] ${reasons.join(", and ")}.`], cast: { a: item, b } }] : [];
 }
 
+/** A gain is never invented: what the wardrobe model cannot value is words alone. */
+const valued = (change: Correction | undefined, gain: number): Pick<Suggestion, "change" | "gain"> =>
+  gain > 0 ? { change, gain } : {};
+
+function waysTo(remedy: Remedy, a: Worn, voice: Voice): string[] {
+  if (remedy === "swap") return a.type === "barefoot" ? ["put on {item.any}"] : SWAP[voice];
+  const isForTheWay = a.part === "outer" || has(a, "type", "sunglasses", "gloves");
+  return remedy === "remove" && isForTheWay ? ["take {a} off when you arrive"] : HOW[remedy];
+}
+
 /** `opening` leads into the sentence. */
 export function suggest(look: Look, a: Worn, fix: Fix, voice: Voice, opening = ""): Suggestion {
   const { remedy, change, gain, item } = fix;
-  const ways = remedy === "swap" ? SWAP[voice] : HOW[remedy];
+  const ways = waysTo(remedy, a, voice);
   const hem = item?.length === "maxi" ? "down to the ankle" : "one that passes the knee";
   const line = { words: ways.map((way) => `${opening}${way}.`), cast: { a, item, hem } };
   const reason = remedy === "swap" || remedy === "cover" ? reasonFor(fix) : [];
-  return { ...say(look, line, ...reason), pieceIds: [a.id], effort: effortOf(remedy), change, gain };
+  return { ...say(look, line, ...reason), pieceIds: [a.id], effort: effortOf(remedy), ...valued(change, gain) };
 }
 
 export const suggestOptionally = (look: Look, a: Worn, fix: Fix, voice: Voice): Suggestion =>
@@ -70,9 +80,10 @@ export const makeDo = (look: Look, a: Worn): Suggestion => ({
   effort: "swap",
 });
 
+const WORTH_A_SWAP = 2;
 const ALL_TOUCHES: Touch[] = Object.values(TOUCHES);
 
-/** One touch that costs no points. It carries a gain only where the wardrobe model sees one. */
+/** One touch that costs no points.  */
 export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Correction) => boolean): Suggestion {
   const opening = { words: [OPTIONAL[voice]], cast: {} };
   for (const touch of ALL_TOUCHES) {
@@ -83,10 +94,13 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
       const gain = change ? withChanges(look, [change]).total - look.total : 0;
       if (gain < 0 || (change && isDeclined(change))) continue;
       const said = say(look, opening, { words: touch.words, cast: { ...(found === true ? {} : found), a } });
-      return { ...said, effort: touch.effort, ...(gain > 0 && { change, gain }) };
+      return { ...said, effort: touch.effort, ...valued(change, gain) };
     }
   }
-  const words = ["Add nothing: {a} [is] enough as [it] [is].", "Wear it as it is."];
-  const a = mainPieces(look);
-  return { ...say(look, { words: a.length > 0 ? words.slice(0, 1) : words.slice(1), cast: { a } }), effort: "now" };
+  const upgrade = (["shoes", "bag"] as const)
+    .flatMap((part) => (look[part] && look[part] !== look.hero ? standIns(look, part, look[part]) : []))
+    .find(({ change, gain }) => gain >= WORTH_A_SWAP && !isDeclined(change));
+  if (upgrade) return suggestOptionally(look, look[upgrade.item!.part as MainPart]!, upgrade, voice);
+  const a = look.pieces.length > 0 ? mainPieces(look) : "the outfit";
+  return { ...say(look, { words: ["Add nothing: {a} [is] enough as [it] [is]."], cast: { a } }), effort: "now" };
 }

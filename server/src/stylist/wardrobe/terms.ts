@@ -2,11 +2,12 @@
 // Each mark has its own terms, so a color cannot move the fit, nor a hem the accessories.
 import { familyOf, type Category, type Details, type Field, type Part } from "@outfit-rating/contract";
 import type { Flaw } from "../observation";
-import { areKin, compete, isAccent, isBright, isEarthy, sameColor, toneOf } from "./colors";
+import { areKin, compete, isAccent, isBright, isEarthy, toneOf } from "./colors";
 import {
   baresShoulders,
   dressiness,
   has,
+  isA,
   isGarment,
   isHeeled,
   isLoud,
@@ -40,11 +41,12 @@ export const SIGNS: Record<Category, Record<string, 1 | -1>> = {
   color: {
     "colors compete": -1,
     "three accents": -1,
+    "four colors": -1,
     "two patterns": -1,
     "two loud patterns": -1,
     "three patterns": -1,
     "lone bright accessory": -1,
-    "accessory echoes": 1,
+    "accent echoed": 1,
     tonal: 1,
   },
   accessories: { "shoes match bag": 1, "shoes far more casual": -1, belt: 1, necklace: 1, "bag far more casual": -1 },
@@ -75,7 +77,7 @@ function fitTerms(worn: Worn): Term[] {
     isWorn(worn, "belt") && "belted",
     isWorn(worn, "suit") && "suit",
     // The photo's flaw is charged to the pieces that could cause it, so that changing them wins the points back.
-    flaw ? `flaw ${flaw}` : undefined,
+    flaw !== null && flaw !== "long" && `flaw ${flaw}`,
     ...garments.map((piece) => flaw === "baggy" && isRoomy(piece) && `baggy ${piece.part}`),
     flaw === "bulky" && isRoomy(outer) && "bulky outer",
   ];
@@ -92,7 +94,8 @@ function colorTerms({ pieces, garments, outer, top, bottom }: Worn): Term[] {
     ...garments.map(({ color }) => color && `wears ${color}`),
     ...garments.map(({ pattern }) => pattern && `wears ${pattern}`),
     upper?.color && bottom?.color && `${toneOf(upper)} over ${toneOf(bottom)}`,
-    `${Math.min(new Set(colored.map(({ color }) => color)).size, 5)} colors`,
+    new Set(colored.filter((piece) => isGarment(piece) || isAccent(piece)).map(({ color }) => color)).size >= 4 &&
+      "four colors",
     accents === 1 && "one accent",
     accents >= 3 && "three accents",
     pairsOf(colored).some(([a, b]) => compete(a, b)) && "colors compete",
@@ -101,7 +104,7 @@ function colorTerms({ pieces, garments, outer, top, bottom }: Worn): Term[] {
     colored.filter(isLoud).length >= 2 && "two loud patterns",
     garments.length > 1 && pairsOf(garments).every(([a, b]) => areKin(a, b)) && "tonal",
     garments.length > 1 && garments.every(isEarthy) && "earth tones",
-    accessories.some((piece) => garments.some((garment) => sameColor(piece, garment))) && "accessory echoes",
+    accessories.some((piece) => isAccent(piece) && isEchoed(piece)) && "accent echoed",
     accessories.some((piece) => isBright(piece) && !isEchoed(piece)) && "lone bright accessory",
   ];
 }
@@ -109,10 +112,16 @@ function colorTerms({ pieces, garments, outer, top, bottom }: Worn): Term[] {
 /** Levels of dressiness between a piece and the clothes, at which it belongs to another outfit. */
 const FAR_MORE_CASUAL = 1.5;
 
+const DEPENDS_ON_OCCASION = ["cap", "beanie", "brimhat", "tie", "bowtie", "sunglasses", "gloves"];
+const NEVER_JUDGED = ["headwrap", "scarf", "glasses"];
+
 function accessoryTerms({ pieces, garments, shoes, bag }: Worn): Term[] {
   const level = garments.reduce((sum, piece) => sum + dressiness(piece), 0) / garments.length;
   return [
-    ...pieces.map((piece) => !isGarment(piece) && (piece.type ?? piece.part)),
+    // Whether a hat, a tie or sunglasses help depends on where they are going, so only the occasion's mark counts them.
+    ...pieces.map(
+      (piece) => !isGarment(piece) && ![...DEPENDS_ON_OCCASION, ...NEVER_JUDGED].includes(piece.type!) && piece.type,
+    ),
     ...[shoes, bag].flatMap((piece) =>
       piece
         ? [
@@ -136,7 +145,7 @@ function occasionTerms(worn: Worn): Term[] {
   return [
     ...pieces.flatMap((piece) =>
       piece.part === "extra"
-        ? [piece.type]
+        ? [!NEVER_JUDGED.includes(piece.type!) && piece.type, isA(piece, "hat") && "hat"]
         : [
             `has ${piece.part}`,
             `${piece.part} family ${familyOf(piece)}`,
@@ -163,7 +172,6 @@ function occasionTerms(worn: Worn): Term[] {
     `lowest level ${Math.min(...levels)}`,
     `highest level ${Math.max(...levels)}`,
     upper && lower && `level ${dressiness(outer ?? upper)} over ${dressiness(lower)}`,
-    lower && shoes && `level ${dressiness(lower)} with shoes ${dressiness(shoes)}`,
   ];
 }
 

@@ -1,14 +1,15 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
-import { areKin, isAccent, isDark, isDenim, isNeutral, sameColor } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, isHeeled, SMART } from "../../wardrobe/traits";
+import { areKin, isAccent, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, isHeeled, NEAT, SMART } from "../../wardrobe/traits";
 import type { Look } from "../look";
-import type { Rule } from "./rule";
+import type { PraiseRule } from "./rule";
 
 export const ACCESSORY_PRAISE = {
   accent: {
     category: "accessories",
     find: (a, { garments }) =>
       !isGarment(a) &&
+      a.type !== "belt" &&
       (isAccent(a) || !!a.pattern) &&
       garments.length > 0 &&
       garments.every((piece) => isNeutral(piece) && !piece.pattern) && { b: garments.slice(0, 2) },
@@ -94,12 +95,32 @@ export const ACCESSORY_PRAISE = {
   },
   tightsIntoShoes: {
     category: "accessories",
+    faint: true,
     find: (a, { shoes, lower }) => a.type === "tights" && shoes && isDark(shoes) && lower && { b: shoes, c: lower },
     gist: "the tights carry the line into {b.short}",
     words: ["{a} carry the line from {c.short} down into {b}."],
   },
+  warmLeather: {
+    category: "accessories",
+    find(a, { garments }) {
+      const b = garments.find((piece) =>
+        has(piece, "color", "navy", "blue", "lightblue", "gray", "white", "olive", "green"),
+      );
+      return (a.part === "shoes" || a.part === "bag") && has(a, "color", "brown", "camel") && b && { b };
+    },
+    gist: "{a.short} [warms] up {b.short}",
+    words: ["{a} [adds] warmth to {b}, a classic pairing."],
+  },
+  metallic: {
+    category: "accessories",
+    find: (a, { lower }) =>
+      (a.part === "shoes" || a.part === "bag") && has(a, "color", "gold", "silver") && lower && { b: lower },
+    gist: "{a.short} [adds] a flash of metal",
+    words: ["{a} [adds] a flash of metal to {b}, and [does] the work of jewelry."],
+  },
   echo: {
     category: "accessories",
+    faint: true,
     find(a, { garments }) {
       const b = garments.find((piece) => sameColor(a, piece));
       return (a.part === "shoes" || a.part === "bag") && b && { b };
@@ -112,8 +133,70 @@ export const ACCESSORY_PRAISE = {
   },
   beltFinishes: {
     category: "accessories",
+    faint: true,
     find: (a, { top, bottom }) => a.type === "belt" && top && bottom && { b: top, c: bottom },
     gist: "the belt finishes the waist",
     words: ["{a} draws a clean line between {b} and {c}."],
   },
-} satisfies Record<string, Rule<Look>>;
+  jewelry: {
+    category: "accessories",
+    faint: true,
+    find(a, { pieces, upper }) {
+      const c = pieces.filter((piece) => has(piece, "type", "necklace", "bignecklace", "earrings"));
+      return c.includes(a) && upper && { b: upper, c };
+    },
+    gist: "the jewelry finishes {b.short}",
+    words: ["{c} [c:adds] some shine above {b}, so the outfit looks finished."],
+  },
+  quietUnderAStatement: {
+    category: "accessories",
+    faint: true,
+    find(a, { garments }) {
+      const b = garments.find((piece) => piece.pattern ?? isAccent(piece));
+      return (a.part === "shoes" || a.part === "bag") && isNeutral(a) && !a.pattern && b && { b };
+    },
+    gist: "{a.short} [lets] {b.short} lead",
+    words: ["{a} [stays] quiet and [leaves] the attention on {b}."],
+  },
+  shoesContrast: {
+    category: "accessories",
+    faint: true,
+    find: (a, { lower }) =>
+      a.part === "shoes" &&
+      lower &&
+      ((isDark(a) && isLight(lower)) || (isLight(a) && isDark(lower))) && {
+        b: lower,
+        how: isDark(a) ? "anchor" : "lighten",
+      },
+    gist: "{a.short} {how} {b.short}",
+    words: ["{a} {how} {b} and give the outfit a definite finish."],
+  },
+  heelsSharpen: {
+    category: "accessories",
+    faint: true,
+    find: (a, { lower }) => isHeeled(a) && lower && { b: lower },
+    gist: "{a.short} dress up {b.short}",
+    words: ["{a} dress up {b} and sharpen the finish."],
+  },
+  sunglasses: {
+    category: "accessories",
+    faint: true,
+    find: (a, { outer, upper }) => a.type === "sunglasses" && (outer ?? upper) && { b: outer ?? upper },
+    gist: "the sunglasses add some attitude",
+    words: ["{a} add some attitude to {b} without adding clutter."],
+  },
+  sameLevel: {
+    category: "accessories",
+    faint: true,
+    find: (a, { garments }) =>
+      a.part === "shoes" &&
+      !!a.type &&
+      garments.length > 0 &&
+      garments.every((piece) => Math.abs(dressiness(piece) - dressiness(a)) <= 1) && {
+        b: garments.slice(0, 2),
+        level: dressiness(a) >= NEAT ? "polished" : "relaxed",
+      },
+    gist: "{a.short} match the mood of {b.short}",
+    words: ["{a} are as {level} as {b.short}, so the outfit is in one mood from top to toe."],
+  },
+} satisfies Record<string, PraiseRule<Look>>;

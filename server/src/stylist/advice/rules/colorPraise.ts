@@ -10,10 +10,10 @@ import {
   isNeutral,
   sameColor,
 } from "../../wardrobe/colors";
-import { has, isGarment, isShiny, pairsOf } from "../../wardrobe/traits";
+import { has, isA, isGarment, isShiny, pairsOf } from "../../wardrobe/traits";
 import { othersThan, type Worn } from "../clothes";
 import { GOOD, type Look } from "../look";
-import type { Rule } from "./rule";
+import type { PraiseRule } from "./rule";
 
 const isQuiet = (piece: Worn): boolean => isNeutral(piece) && !piece.pattern;
 const isLeather = (piece: Worn): boolean => isGarment(piece) && (piece.fabric === "leather" || piece.type === "biker");
@@ -21,7 +21,9 @@ const isLeather = (piece: Worn): boolean => isGarment(piece) && (piece.fabric ==
 /** The other garments, or with a one-piece its shoes and bag. */
 function backdropOf(a: Worn, { garments, shoes, bag }: Look): Worn[] {
   const others = othersThan(garments, a);
-  return others.length > 0 ? others : [shoes, bag].flatMap((piece) => (piece?.color && piece !== a ? piece : []));
+  return others.length > 0 || a.part !== "onePiece"
+    ? others
+    : [shoes, bag].flatMap((piece) => (piece?.color && piece !== a ? piece : []));
 }
 
 const allOf = (pieces: Worn[], test: (piece: Worn) => boolean): Worn[] | undefined =>
@@ -37,7 +39,8 @@ export const COLOR_PRAISE = {
     category: "color",
     find(a, { garments }) {
       const b = garments.find(
-        (piece) => has(piece, "fabric", "sheer", "lace", "satin", "knit", "fur") || piece.pattern === "floral",
+        (piece) =>
+          has(piece, "fabric", "sheer", "lace", "satin", "fur") || isA(piece, "sweater") || piece.pattern === "floral",
       );
       return isLeather(a) && b && b !== a && { b };
     },
@@ -85,7 +88,8 @@ export const COLOR_PRAISE = {
   },
   onePop: {
     category: "color",
-    find: (a, look) => isAccent(a) && a.part !== "extra" && against(a, look, isQuiet),
+    find: (a, look) =>
+      isAccent(a) && a.part !== "extra" && against(a, look, (piece) => isQuiet(piece) && !areKin(a, piece)),
     gist: "the {a.color} of {a.short} stands out",
     words: [
       "{a} [brings] the color, and {b} [b:stays] neutral so that it stands out.",
@@ -101,9 +105,9 @@ export const COLOR_PRAISE = {
   },
   oneColor: {
     category: "color",
-    find: (a, look) => isGarment(a) && against(a, look, (piece) => sameColor(a, piece)),
+    find: (a, look) => isGarment(a) && !a.pattern && against(a, look, (piece) => sameColor(a, piece) && !piece.pattern),
     gist: "all {a.color} makes one clean line",
-    words: ["{a} and {b.short} are all one color, which makes a single clean line and looks deliberate."],
+    words: ["Matching {b.short} to {a} makes one clean block of color that looks deliberate."],
   },
   tonal: {
     category: "color",
@@ -123,7 +127,7 @@ export const COLOR_PRAISE = {
       return isGarment(a) && isEarthy(a) && b.length > 0 && !pieces.some(isBright) && { b: b.slice(0, 2) };
     },
     gist: "{a.color} with {b.color} is warm and easy",
-    words: ["{a} and {b} are warm earth tones that sit naturally together."],
+    words: ["{a} with {b} is a warm, earthy mix that sits naturally together."],
   },
   boldPair: {
     category: "color",
@@ -148,32 +152,70 @@ export const COLOR_PRAISE = {
   },
   withDenim: {
     category: "color",
+    faint: true,
     find(a, { garments }) {
       const b = othersThan(garments, a).find(
         (piece) => isDenim(piece) && has(piece, "color", "blue", "lightblue", "navy"),
       );
-      return isGarment(a) && !!a.color && !isDenim(a) && b && { b };
+      return isGarment(a) && !!a.color && !isDenim(a) && b?.part === "bottom" && { b };
     },
     gist: "{a.color} with denim is an easy match",
     words: ["{b} [b:acts] as a neutral under the {a.color} of {a.short}, so the two sit easily together."],
   },
   neutrals: {
     category: "color",
+    faint: true,
     find: (a, look) =>
       isGarment(a) && isQuiet(a) && against(a, look, (piece) => isQuiet(piece) && !sameColor(a, piece)),
     gist: "{a.color} with {b.color} is quietly pulled together",
-    words: ["{a} and {b} keep to neutrals, so the palette is calm and the shapes do the talking."],
+    words: ["{a} with {b} keeps to neutrals, so the palette is calm and nothing competes."],
   },
-  wholeDress: {
+  lightOnLight: {
     category: "color",
-    find: (a) => a.part === "onePiece" && !!a.pattern,
+    faint: true,
+    find: (a, look) => isGarment(a) && isLight(a) && look.garments.length > 1 && against(a, look, isLight),
+    gist: "the light colors look fresh",
+    words: ["{a} with {b} keeps everything light, which looks fresh and soft."],
+  },
+  patternCarries: {
+    category: "color",
+    faint: true,
+    find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ pattern }) => !pattern),
     gist: "the pattern of {a.short} carries it",
-    words: ["The pattern of {a} is the whole statement, and needs little else."],
+    words: ["The pattern of {a} is the focal point, and gives the outfit its character."],
   },
   solidSweep: {
     category: "color",
+    faint: true,
     find: (a) => a.part === "onePiece" && a.plain && !!a.color && a.color !== "multi",
     gist: "one sweep of {a.color} makes the look",
-    words: ["{a} is one unbroken sweep of {a.color}, which is simple and strong."],
+    words: ["{a.short} [is] one unbroken sweep of {a.color}, which is simple and strong."],
   },
-} satisfies Record<string, Rule<Look>>;
+  strongColor: {
+    category: "color",
+    faint: true,
+    find: (a, { garments }) => isGarment(a) && isAccent(a) && !othersThan(garments, a).some(isAccent),
+    gist: "the {a.color} of {a.short} gives it life",
+    words: ["The {a.color} of {a.short} is the color that people will remember, and it gives the outfit life."],
+  },
+  bookends: {
+    category: "color",
+    faint: true,
+    find: (a, { outer, top, bottom }) => {
+      const b = [outer, top].find((piece) => piece && sameColor(a, piece));
+      return a.part === "shoes" && b && bottom?.color && !areKin(a, bottom) && { b, c: bottom };
+    },
+    gist: "the {a.color} above and below frames {c.short}",
+    words: ["The {a.color} of {b.short} returns in {a.short}, framing {c} from both ends."],
+  },
+  darkBase: {
+    category: "color",
+    faint: true,
+    find(a, { garments }) {
+      const b = othersThan(garments, a).find((piece) => piece.pattern ?? (piece.color && !isDark(piece)));
+      return a.part === "bottom" && isDark(a) && !a.pattern && b && { b };
+    },
+    gist: "the {a.color} of {a.short} grounds it",
+    words: ["The {a.color} of {a.short} is a solid base that holds {b} steady."],
+  },
+} satisfies Record<string, PraiseRule<Look>>;

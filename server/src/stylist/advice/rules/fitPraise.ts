@@ -2,7 +2,7 @@
 import { has, isA, isRoomy, isSlim } from "../../wardrobe/traits";
 import { lacks } from "../clothes";
 import { GOOD, type Look } from "../look";
-import type { Rule } from "./rule";
+import type { PraiseRule } from "./rule";
 
 export const FIT_PRAISE = {
   suit: {
@@ -32,9 +32,11 @@ export const FIT_PRAISE = {
   roomyOverSlim: {
     category: "fit",
     find: (a, { bottom, outer }) =>
-      a === (outer ?? a) && a.cut === "loose" && (isSlim(bottom) || has(bottom, "length", "mini")) && { b: bottom },
+      a === (outer ?? a) &&
+      a.cut === "loose" &&
+      (isSlim(bottom) || has(bottom, "length", "mini")) && { b: bottom, how: isSlim(bottom) ? "slim" : "short" },
     gist: "a roomy {a.noun} over {b.short} is well balanced",
-    words: ["{a} [is] roomy and {b} [b:is] not, so the volume looks chosen and the outfit keeps its shape."],
+    words: ["{a} [is] roomy and {b} [b:is] {how}, so the volume looks chosen and the outfit keeps its shape."],
   },
   belted: {
     category: "fit",
@@ -53,7 +55,7 @@ export const FIT_PRAISE = {
     category: "fit",
     find: (a, { lower }) => a.part === "outer" && a.length === "cropped" && lower && { b: lower },
     gist: "the short {a.noun} sets good proportions",
-    words: ["{a} stops at the waist, which leaves {b} a long, unbroken line."],
+    words: ["{a} stops at the waist, which keeps the proportions right over {b}."],
   },
   blazerStructure: {
     category: "fit",
@@ -100,8 +102,27 @@ export const FIT_PRAISE = {
     gist: "the relaxed cut looks deliberate",
     words: ["{a} and {b} are both cut roomy, and they hang well enough to look deliberate."],
   },
+  highNeckUnder: {
+    category: "fit",
+    find: (a, { outer }) => (a.type === "turtleneck" || a.neck === "highneck") && outer && { b: outer },
+    gist: "the high neck under {b.short} is sleek",
+    words: ["The high neck of {a} fills the opening of {b}, which is sleek layering."],
+  },
+  jumpsuit: {
+    category: "fit",
+    find: (a) => a.type === "jumpsuit" && a.length !== "mini",
+    gist: "the jumpsuit makes one long line",
+    words: ["{a} runs in one line from top to hem, with no waistband to break it."],
+  },
+  wideLegs: {
+    category: "fit",
+    find: (a) => has(a, "shape", "wide", "flare") && a.length !== "pooling",
+    gist: "{a.short} fall in a long, easy line",
+    words: ["{a} fall in a long, easy line that gives the outfit its shape."],
+  },
   ankleHem: {
     category: "fit",
+    faint: true,
     find: (a, { shoes }) =>
       has(a, "length", "ankle", "cuffed") &&
       shoes?.type !== "barefoot" &&
@@ -111,6 +132,7 @@ export const FIT_PRAISE = {
   },
   longSweep: {
     category: "fit",
+    faint: true,
     find: (a) => isA(a, "dress", "skirt") && has(a, "length", "maxi", "midi"),
     gist: "{a.short} falls in one long line",
     words: ["{a} falls in one long, fluid line."],
@@ -123,12 +145,14 @@ export const FIT_PRAISE = {
   },
   openLayer: {
     category: "fit",
+    faint: true,
     find: (a, { upper }) => a.worn === "open" && upper && { b: upper },
     gist: "{a.short} over {b.short} is easy layering",
     words: ["Leaving {a} open frames {b} and adds depth without bulk."],
   },
   closeCut: {
     category: "fit",
+    faint: true,
     find: (a, { top }) =>
       a.part === "bottom" &&
       has(a, "shape", "skinny", "straight") &&
@@ -139,11 +163,76 @@ export const FIT_PRAISE = {
   },
   shortAndCovered: {
     category: "fit",
+    faint: true,
     find(a, { outer, upper }) {
       const b = outer ?? upper;
-      return a.length === "mini" && b?.sleeves === "fullsleeve" && { b };
+      return a.length === "mini" && b?.sleeves === "fullsleeve" && b !== a && { b };
     },
     gist: "long sleeves balance the short hem",
-    words: ["The long sleeves balance the short hem of {a}."],
+    words: ["The long sleeves of {b.short} balance the short hem of {a}."],
   },
-} satisfies Record<string, Rule<Look>>;
+  openCollar: {
+    category: "fit",
+    faint: true,
+    find: (a) => a.neck === "collaropen",
+    gist: "the open collar keeps {a.short} relaxed",
+    words: ["The open collar keeps {a} relaxed, while the collar itself still gives some structure."],
+  },
+  fittedTop: {
+    category: "fit",
+    faint: true,
+    find: (a, { bottom }) => a.cut === "fitted" && bottom && { b: bottom },
+    gist: "the close cut of {a.short} keeps it neat",
+    words: ["{a} is cut close, which keeps the line neat down to {b}."],
+  },
+  easyTop: {
+    category: "fit",
+    faint: true,
+    find: (a, { lower, scores }) => a.cut === "loose" && scores.fit >= GOOD && lower && { b: lower },
+    gist: "{a.short} has an easy drape",
+    words: ["{a} is cut generously and drapes over {b} without swamping [b:them]."],
+  },
+  shortHem: {
+    category: "fit",
+    faint: true,
+    find: (a, { shoes }) => a.length === "mini" && shoes?.type !== "barefoot" && shoes && { b: shoes },
+    gist: "the short hem keeps it light",
+    words: ["The short hem of {a} keeps the outfit light and leaves {b} in full view."],
+  },
+  kneeHem: {
+    category: "fit",
+    faint: true,
+    find: (a) => a.part !== "outer" && a.length === "knee",
+    gist: "{a.short} [ends] neatly at the knee",
+    words: ["{a} [ends] around the knee, a neat length that is easy to move in."],
+  },
+  wornOut: {
+    category: "fit",
+    faint: true,
+    find: (a, { bottom, scores }) =>
+      a.hem === "untucked" && a.cut !== "loose" && scores.fit >= GOOD && bottom && { b: bottom },
+    gist: "{a.short} is relaxed without being sloppy",
+    words: ["{a} is worn out over {b}, and is trim enough to look relaxed rather than sloppy."],
+  },
+  closedLayer: {
+    category: "fit",
+    faint: true,
+    find: (a, { lower }) => a.worn === "closed" && lower && { b: lower },
+    gist: "{a.short} makes one clean shape",
+    words: ["Done up, {a} makes one clean shape above {b}."],
+  },
+  traditionalDrape: {
+    category: "fit",
+    faint: true,
+    find: (a) => a.type === "traditional",
+    gist: "{a.short} drapes well",
+    words: ["{a} is carefully arranged, and its drape gives a long, graceful line."],
+  },
+  sleeveless: {
+    category: "fit",
+    faint: true,
+    find: (a, look) => a.sleeves === "nosleeve" && a === look.upper && lacks(look, "outer"),
+    gist: "the sleeveless cut keeps it light",
+    words: ["The sleeveless cut of {a} keeps the top half light and uncluttered."],
+  },
+} satisfies Record<string, PraiseRule<Look>>;

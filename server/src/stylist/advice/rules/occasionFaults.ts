@@ -279,9 +279,9 @@ export const OCCASION_FAULTS = {
   socksShow: {
     category: "accessories",
     remedies: ["remove"],
-    find: (a, { shoes }) => a.type === "socks" && isA(shoes, "heels", "sandals", "shoes") && { b: shoes },
-    gist: "the socks distract",
-    words: ["{a} show above {b} and cut the line at the ankle."],
+    find: (a, { shoes }) => a.type === "socks" && isA(shoes, "heels", "sandals") && { b: shoes },
+    gist: "the socks distract from {b.short}",
+    words: ["{a} show with {b}, which cuts the line at the ankle and dresses them down."],
   },
   outdoorExtras: {
     category: "accessories",

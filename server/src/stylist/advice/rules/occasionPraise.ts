@@ -1,9 +1,9 @@
 // Why a piece is right for the occasion.
 import { isDark } from "../../wardrobe/colors";
-import { CASUAL, dressiness, has, isA, isGarment, isHeeled, isShiny, SMART, SPORTY } from "../../wardrobe/traits";
+import { CASUAL, dressiness, has, isA, isGarment, isHeeled, isShiny, NEAT, SMART, SPORTY } from "../../wardrobe/traits";
 import { isTraditional, othersThan } from "../clothes";
 import { FAIR, isFor, type Look } from "../look";
-import type { Rule } from "./rule";
+import type { PraiseRule } from "./rule";
 
 export const OCCASION_PRAISE = {
   ceremonial: {
@@ -25,7 +25,7 @@ export const OCCASION_PRAISE = {
       );
     },
     gist: "{a.short} with {b.short} is properly dressed",
-    words: ["{a} with {b} is the tailoring that people expect at {event}."],
+    words: ["{a} with {b} has the polish that people expect at {event}."],
   },
   smartWithCasual: {
     category: "occasion",
@@ -53,6 +53,7 @@ export const OCCASION_PRAISE = {
   },
   dressAndHeels: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       isA(a, "dress", "skirt") &&
       look.shoes &&
@@ -69,29 +70,33 @@ export const OCCASION_PRAISE = {
   },
   officePiece: {
     category: "occasion",
-    find: (a, look) => a.part !== "extra" && dressiness(a) === SMART && isFor(look, "work"),
+    faint: true,
+    find: (a, look) => a.part !== "extra" && !isA(a, "coat", "heels") && dressiness(a) === SMART && isFor(look, "work"),
     gist: "{a.short} [means] business",
     words: ["{a} [sets] a professional tone for {event}."],
   },
   walkable: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       (isA(a, "sneakers") || has(a, "type", "loafers", "flats", "ankleboots", "workboots")) &&
       isFor(look, "travel", "everyday") && { b: look.lower },
     gist: "{a.short} will go the distance",
     words: [
-      "{a} are flat and walkable, so they will last through {event}.",
-      "{b} with {a} will take all the walking that {event} brings.",
+      "{a} are flat and walkable, which is what counts most on {event}.",
+      "{b} with {a} is an easy pair to spend {event} in.",
     ],
   },
   layerToShed: {
     category: "occasion",
+    faint: true,
     find: (a, look) => a.part === "outer" && isFor(look, "travel") && look.upper && { b: look.upper },
     gist: "{a.short} comes on and off as needed",
     words: ["{a} over {b.short} covers both a cold cabin and a warm terminal."],
   },
   softToSitIn: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       isGarment(a) && (dressiness(a) === SPORTY || isA(a, "sweater") || a.shape === "wide") && isFor(look, "travel"),
     gist: "{a.short} [is] easy to sit in",
@@ -99,21 +104,24 @@ export const OCCASION_PRAISE = {
   },
   handsFree: {
     category: "occasion",
+    faint: true,
     find: (a, look) => has(a, "type", "backpack", "crossbody") && isFor(look, "travel", "everyday"),
     gist: "{a.short} leaves your hands free",
     words: ["{a} leaves both hands free, which counts on {event}."],
   },
   afterDark: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       a === look.upper &&
-      look.garments.every(isDark) &&
+      look.garments.every((piece) => isDark(piece) && piece.color !== "olive") &&
       isFor(look, "party", "date") && { b: look.garments.slice(0, 2) },
     gist: "{b.color} moves easily into the evening",
     words: ["The {b.color} of {b.short} moves easily into the evening, which suits {event}."],
   },
   oneStepDress: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       a.part === "onePiece" &&
       a.type !== "overalls" &&
@@ -124,6 +132,7 @@ export const OCCASION_PRAISE = {
   },
   softForADate: {
     category: "occasion",
+    faint: true,
     find: (a, look) =>
       has(a, "type", "sweater", "turtleneck", "cardigan", "blouse", "shirt") &&
       isFor(look, "date") &&
@@ -131,4 +140,16 @@ export const OCCASION_PRAISE = {
     gist: "{a.short} is relaxed but considered",
     words: ["{a} with {b} is relaxed but considered, a good level for {event}."],
   },
-} satisfies Record<string, Rule<Look>>;
+  easyBasics: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      a === look.top &&
+      !!look.bottom &&
+      [a, look.bottom].every((piece) => dressiness(piece) <= NEAT && !isShiny(piece)) &&
+      isFor(look, "everyday", "travel") &&
+      look.scores.occasion >= FAIR && { b: look.bottom },
+    gist: "{a.short} with {b.short} is easy all day",
+    words: ["{a} with {b} is comfortable and needs no looking after, which is what {event} asks."],
+  },
+} satisfies Record<string, PraiseRule<Look>>;

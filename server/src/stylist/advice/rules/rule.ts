@@ -15,6 +15,11 @@ export type Rule<Scene> = {
   words: string[];
 };
 
+export type PraiseRule<Scene> = Rule<Scene> & {
+  /** Enough to explain a score, but not to be listed as a strength beside better ones. */
+  faint?: true;
+};
+
 export type FaultRule<Scene> = Rule<Scene> & {
   remedies: Remedy[];
   /** Anyone would notice it. Other faults are raised only on the piece that the models would change. */

@@ -142,7 +142,7 @@ export const TOUCHES = {
               ? "a short jacket"
               : "an open overshirt",
       },
-    words: ["take {layer} to wear over {a} when it cools down."],
+    words: ["{layer} over {a} would add a second layer, and some depth with it."],
   },
   cuff: {
     effort: "now",
@@ -155,5 +155,51 @@ export const TOUCHES = {
       look.shoes?.type && { b: look.shoes },
     change: (a) => ({ pieceId: a.id, details: { length: "cuffed" } }),
     words: ["cuff {a} once to show off {b}."],
+  },
+  earrings: {
+    effort: "swap",
+    find: (a, look) =>
+      a.part === "onePiece" &&
+      a.plain &&
+      isA(a, "dress") &&
+      isFor(look, "date", "party", "formal") &&
+      lacks(look, "earrings") &&
+      hasBareNeck(look),
+    change: () => ({ details: { part: "extra", type: "earrings" } }),
+    words: ["{a} is plain enough to take a pair of bold earrings."],
+  },
+  smallBag: {
+    effort: "swap",
+    find: (a, look) =>
+      isA(a, "dress", "skirt") &&
+      lacks(look, "bag") &&
+      !!look.shoes?.color &&
+      look.shoes.color !== "multi" &&
+      !isFor(look, "travel") && {
+        b: look.shoes,
+        bag: isFor(look, "party", "formal") ? "clutch" : isFor(look, "work") ? "tote" : "shoulder bag",
+      },
+    words: ["carry a {bag} in {b.color} with {a}, to answer {b.short}."],
+  },
+  scarfOfColor: {
+    effort: "swap",
+    find: (a, look) =>
+      a.part === "outer" &&
+      isNeutral(a) &&
+      !a.pattern &&
+      hasBareNeck(look) &&
+      !look.pieces.some(isAccent) &&
+      !isFor(look, "formal", "party"),
+    words: ["a scarf in burgundy or forest green would add a point of color against {a}."],
+  },
+  bagForTheTrip: {
+    effort: "swap",
+    find: (a, look) => a === look.upper && isFor(look, "travel") && lacks(look, "bag"),
+    words: ["wear a crossbody bag over {a}, to keep your passport and phone at hand."],
+  },
+  pocketSquare: {
+    effort: "swap",
+    find: (a, look) => a.type === "blazer" && !!look.extras.suit && isFor(look, "formal", "party", "date"),
+    words: ["a white pocket square in {a} would take the suit a step further."],
   },
 } satisfies Record<string, Touch>;

@@ -84,7 +84,10 @@ const SETUPS: Record<Occasion, string[]> = {
     "Your date will assume that you stopped by on the way to HOME.",
     "Unless the date is at HOME, {a.short} got the wrong address.",
   ],
-  work: ["Your boss will ask how HOME was.", "{a.short} would get promoted at HOME, and nowhere else."],
+  work: [
+    "Your boss will assume that you came straight from HOME.",
+    "{a.short} would get promoted at HOME, and nowhere else.",
+  ],
   travel: ["Your ticket is for a middle seat, and {a.short} booked HOME.", "Gate 42 is a long way from HOME."],
   party: ["The host will think that you were on your way to HOME.", "{a.short} would rather be at HOME, and it shows."],
   formal: ["The doorman will give you directions to HOME.", "The invitation did not mention HOME."],

@@ -19,11 +19,21 @@ const VERB = /\[(?:(\w+):)?([\w']+)\]/g;
 const piecesIn = (role: Cast[string]): Worn[] => (typeof role === "object" ? [role].flat() : []);
 export const castPieces = (cast: Cast): Worn[] => Object.values(cast).flatMap(piecesIn);
 
+/** Beside the "pants" or "top" that they replace, trousers and a shirt need a word more. */
+function offeredAs(piece: Worn): string {
+  const name = nameOf(piece, piece.family);
+  return piece.type === "trousers"
+    ? `tailored ${name}`
+    : piece.type === "shirt"
+      ? name.replace(/shirt$/, "button-up shirt")
+      : name;
+}
+
 function refer(pieces: Worn[], form: string | undefined): string {
   const nouns = listOf(pieces.map((piece) => nounOf(piece, piece.family)));
   const names = listOf(pieces.map((piece) => nameOf(piece, piece.family)));
   if (form === "color") return listOf([...new Set(pieces.map(({ color, part }) => colorWord(color!, part)))]);
-  if (form === "any") return listOf(pieces.map((piece) => withArticle(nameOf(piece, piece.family))));
+  if (form === "any") return listOf(pieces.map((piece) => withArticle(offeredAs(piece))));
   return form === "noun" ? nouns : form === "short" ? `the ${nouns}` : form === "bare" ? names : `the ${names}`;
 }
 

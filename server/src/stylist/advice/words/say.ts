@@ -1,7 +1,7 @@
 import { createHash } from "node:crypto";
 import type { Occasion, Plan } from "@outfit-rating/contract";
 import type { Look } from "../look";
-import { fill, sentences, type Line, type Said } from "./line";
+import { castPieces, fill, sentences, type Line, type Said } from "./line";
 
 const EVENTS: Record<Occasion | Plan, string> = {
   everyday: "an ordinary day",
@@ -19,7 +19,7 @@ const EVENTS: Record<Occasion | Plan, string> = {
 };
 
 /** A number that is fixed for one photo's outfit, so that a correction does not reword what it leaves alone. */
-function seedOf({ seen, occasion }: Look, purpose: string): number {
+function seedOf({ seen, occasion }: Look, purpose: unknown): number {
   const clothes = seen.pieces.map(({ family, likely }) => likely.part !== "extra" && [family, likely.color]);
   return createHash("sha256")
     .update(JSON.stringify([clothes.filter(Boolean), occasion, purpose]))
@@ -29,9 +29,8 @@ function seedOf({ seen, occasion }: Look, purpose: string): number {
 
 /** Part of a sentence. Every line may speak of the `{event}`. */
 export const phrase = (look: Look, { words, cast }: Line): Said =>
-  fill(
-    { words, cast: { event: EVENTS[look.plan ?? look.occasion], ...cast } },
-    (ways) => seedOf(look, words[0]!) % ways,
+  fill({ words, cast: { event: EVENTS[look.plan ?? look.occasion], ...cast } }, (ways) =>
+    ways > 1 ? seedOf(look, [words[0], castPieces(cast)[0]?.id]) % ways : 0,
   );
 
 export const say = (look: Look, ...lines: Line[]): Said => sentences(...lines.map((line) => phrase(look, line)));

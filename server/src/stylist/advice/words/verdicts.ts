@@ -134,7 +134,7 @@ export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
       "Back to the closet: {point}.",
       "For {event}? {point}. Start over.",
       "{point}. There is no saving this one.",
-      "Right person, wrong everything else: {point}.",
+      "Wrong closet entirely: {point}.",
       "I'd say swap one thing, but {point}.",
       "Turn around and try again: {point}.",
       "This is an outfit for some other event: {point}.",

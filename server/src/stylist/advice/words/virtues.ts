@@ -44,7 +44,7 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
   jumpsuit: "[makes] one unbroken line from top to hem",
   overalls: "[gives] the outfit a playful workwear shape",
   traditional: "[has] a drape and presence that need nothing added",
-  trousers: "[holds] a clean, tailored line",
+  trousers: "[holds] a clean line and [looks] dressed",
   chinos: "[is] as easy as jeans and a step neater",
   cargo: "[adds] a utility edge",
   joggers: "[stays] comfortable through hours of sitting",

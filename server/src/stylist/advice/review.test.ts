@@ -1,0 +1,141 @@
+import { scoresByCategory } from "@outfit-rating/contract";
+import { describe, expect, test } from "vitest";
+import { BadCorrection } from "../outfit/correct";
+import { blazerAndJeans, eveningGown, hoodieAndShorts, mirrorSelfie } from "../testing/samples";
+import { wearing } from "../testing/wearing";
+import { reviewOutfit } from "./review";
+
+const review = (seen, occasion, brief) => reviewOutfit(seen, { occasion, voice: "balanced", ...brief });
+const lines = (of, kind) => of.feedback.filter((item) => item.kind === kind);
+const scores = (of) => scoresByCategory(of.categories);
+
+describe("the first change", () => {
+  test("is the piece that lets the outfit down, with a swap and its gain", () => {
+    const work = review(blazerAndJeans, "work");
+    expect(work.firstChange).toBe("shoes");
+    expect(lines(work, "weakness")[0].text).toMatch(/white sneakers/);
+    expect(lines(work, "suggestion")[0]).toMatchObject({
+      effort: "swap",
+      change: { pieceId: "shoes" },
+      gain: expect.any(Number),
+    });
+  });
+
+  test("is a whole outfit when no one change will do, which keeps what can stay", () => {
+    const seen = wearing("gray hoodie, red shorts, black loafers", {
+      change: { work: { all: 0.9 } },
+      marks: { suits: { work: 10 } },
+    });
+    const work = review(seen, "work");
+    expect(work.firstChange).toBe("all");
+    expect(lines(work, "suggestion")[0].text).toMatch(
+      /^Start again with .*(trousers|chinos).*The black loafers can stay\.$/,
+    );
+  });
+
+  test("is nothing when the outfit is right, and the hero opens the strengths", () => {
+    const formal = review(eveningGown, "formal");
+    expect(formal.firstChange).toBeNull();
+    expect(lines(formal, "weakness")).toEqual([]);
+    expect(lines(formal, "strength")[0].pieceIds).toContain("onePiece");
+  });
+
+  test("is to tuck in a shirt worn out over suit trousers, and then to take up the hems", () => {
+    const seen = wearing("navy blazer, white untucked shirt, navy pooling trousers, black laceups, suit", {
+      change: { formal: { top: 0.6, bottom: 0.2 } },
+      marks: { fit: 48, suits: { formal: 60 } },
+    });
+    expect(lines(review(seen, "formal"), "suggestion").map(({ text }) => text)).toEqual([
+      expect.stringMatching(/^Tuck/),
+      expect.stringMatching(/^Turn the hems/),
+    ]);
+  });
+
+  test("gives way to the next best when it is declined, until none is left", () => {
+    const declined = [];
+    for (let next = review(blazerAndJeans, "work"); lines(next, "suggestion")[0].change;) {
+      declined.push(lines(next, "suggestion")[0].change);
+      next = review(blazerAndJeans, "work", { declined });
+      expect(next.firstChange).not.toBeNull();
+    }
+    expect(new Set(declined.map(({ details }) => details.type)).size).toBeGreaterThan(1);
+  });
+});
+
+describe("corrections", () => {
+  test("move only the scores that they bear on, and not far", () => {
+    const before = scores(review(blazerAndJeans, "work"));
+    const after = scores(
+      review(blazerAndJeans, "work", { corrections: [{ pieceId: "outer", details: { color: "charcoal" } }] }),
+    );
+    expect(after.fit).toBe(before.fit);
+    for (const category of Object.keys(before)) expect(Math.abs(after[category] - before[category])).toBeLessThan(10);
+  });
+
+  test("can raise a fault that the photo did not have", () => {
+    const corrections = [{ pieceId: "shoes", details: { type: "slides" } }];
+    const formal = review(eveningGown, "formal", { corrections });
+    expect(formal.totalScore).toBeLessThan(review(eveningGown, "formal").totalScore);
+    expect(formal.firstChange).toBe("shoes");
+  });
+
+  test("rename the piece and its swatch, and keep the color as photographed", () => {
+    const { pieces, palette } = review(blazerAndJeans, "work", {
+      corrections: [{ pieceId: "outer", details: { color: "olive" } }],
+    });
+    expect(pieces[0]).toMatchObject({
+      name: "olive blazer",
+      kind: "blazer",
+      hex: blazerAndJeans.parts.outer.place.hex,
+    });
+    expect(palette.map(({ name }) => name)).toEqual(["olive", "blue", "white"]);
+  });
+
+  test("of a piece that is not there are refused", () => {
+    expect(() => review(blazerAndJeans, "work", { corrections: [{ pieceId: "bag", details: null }] })).toThrow(
+      BadCorrection,
+    );
+  });
+});
+
+describe("plans", () => {
+  test("a white gown fails a wedding guest, and is not replaced by another", () => {
+    const seen = wearing("white maxi gown, silver heelsandals", { marks: { suits: { formal: 96 } } });
+    const wedding = review(seen, "formal", { plan: "wedding" });
+    expect(scores(wedding).occasion).toBeLessThan(30);
+    expect(wedding.firstChange).toBe("onePiece");
+    expect(lines(wedding, "suggestion")[0].change.details.color).not.toMatch(/white|cream/);
+    expect(review(seen, "formal").firstChange).toBeNull();
+  });
+
+  test("jeans pass for coffee", () => {
+    const coffee = review(wearing("white tee, blue jeans, white sneakers"), "date", { plan: "coffee" });
+    expect(scores(coffee).occasion).toBeGreaterThanOrEqual(60);
+    expect(coffee.firstChange).toBeNull();
+  });
+
+  test("a cap comes off for an interview", () => {
+    const seen = wearing("white graphic tee, brown slouchy pants, white sneakers, orange cap", {
+      change: { work: { top: 0.5 } },
+    });
+    const [first, second] = lines(review(seen, "work", { plan: "interview" }), "suggestion");
+    expect(first.change).toEqual({ pieceId: "cap", details: null });
+    expect(second.pieceIds).toEqual(["top"]);
+  });
+
+  test("of another occasion are ignored", () => {
+    expect(review(blazerAndJeans, "work", { plan: "wedding" })).toEqual(review(blazerAndJeans, "work"));
+  });
+});
+
+test("the brutal voice jokes about the piece and the occasion", () => {
+  const [weakness] = lines(review(blazerAndJeans, "work", { voice: "brutal" }), "weakness");
+  expect(weakness.text).toMatch(/(boss|promoted).*(skate park|the mall)/);
+});
+
+test("the framing note says what was out of frame, and that only one person was rated", () => {
+  expect(review(hoodieAndShorts, "work").framingNote).toBeNull();
+  const { framingNote } = review({ ...mirrorSelfie, otherHeads: [[0, 0, 0.1, 0.1]] }, "work");
+  expect(framingNote).toMatch(/several people.*out of frame/);
+  expect(review({ ...hoodieAndShorts, otherHeads: [[0, 0, 0.03, 0.03]] }, "work").framingNote).toBeNull();
+});

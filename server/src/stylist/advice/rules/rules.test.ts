@@ -1,0 +1,261 @@
+import { PLAN_OCCASIONS } from "@outfit-rating/contract";
+import { describe, expect, test } from "vitest";
+import { settle } from "../../outfit/settle";
+import { wearing } from "../../testing/wearing";
+import { readLook } from "../look";
+import { say } from "../words/say";
+import { ACCESSORY_PRAISE } from "./accessoryPraise";
+import { COLOR_PRAISE } from "./colorPraise";
+import { FIT_PRAISE } from "./fitPraise";
+import { OCCASION_FAULTS } from "./occasionFaults";
+import { OCCASION_PRAISE } from "./occasionPraise";
+import { PLAN_RULES } from "./plans";
+import { RESERVATIONS } from "./reservations";
+import { STYLING_FAULTS } from "./stylingFaults";
+import { TOUCHES } from "./touches";
+
+const marked = (mark) => ({
+  marks: {
+    fit: mark,
+    color: mark,
+    accessories: mark,
+    suits: { everyday: mark, date: mark, travel: mark, formal: mark },
+  },
+});
+const flawed = (flaw) => ({ flaw: { [flaw]: 0.9 } });
+
+/** Each example is an outfit whose first piece the rule speaks of, a near miss that it must not, and the occasion or plan. */
+function examples(name, rules, mark, table) {
+  const findOn = (rule, pieces, where = "everyday", overrides) => {
+    const outfit = settle(wearing(pieces, { ...marked(mark), ...overrides }));
+    const look = readLook(outfit, PLAN_OCCASIONS[where] ?? where, where);
+    const a = look.pieces.find(({ type }) => type === pieces.split(",")[0].split(" ").at(-1));
+    const found = rule.find(a, look);
+    return (
+      found &&
+      [...rule.words, rule.gist ?? [], rule.joke ?? []]
+        .flat()
+        .map((way) => ({ look, way, cast: { ...(found === true ? {} : found), a } }))
+    );
+  };
+
+  describe(name, () => {
+    test("every rule has an example", () => expect(Object.keys(table).sort()).toEqual(Object.keys(rules).sort()));
+
+    test.each(Object.keys(table))("%s", (key) => {
+      const [hit, miss, where, overrides] = table[key];
+      const ways = findOn(rules[key], hit, where, overrides);
+      expect(ways).toBeTruthy();
+      for (const { look, way, cast } of ways) expect(say(look, { words: [way], cast }).text).toMatch(/^[^{}[\]]+$/);
+      expect(findOn(rules[key], miss, where, "flaw" in (overrides ?? {}) && hit === miss ? {} : overrides)).toBeFalsy();
+    });
+  });
+}
+
+examples("plans", PLAN_RULES, 60, {
+  bridalWhite: ["white gown", "white floral dress", "wedding"],
+  hatOn: ["orange cap", "headwrap", "interview"],
+  weekendWear: ["white tee", "white tee, navy blazer", "interview"],
+  tooBare: ["cami", "cami, blazer", "interview"],
+  notFloorLength: ["knee dress", "maxi dress", "black-tie"],
+  daySuit: ["beige blazer", "navy blazer", "black-tie"],
+  necktie: ["tie", "bowtie", "black-tie"],
+  eveningWear: ["sequin dress", "jeans", "coffee"],
+  gymOrBeach: ["shorts", "jeans", "dinner"],
+  heelsAloft: ["pumps", "loafers", "long-flight"],
+  noGive: ["leather pants", "joggers", "long-flight"],
+  coldCabin: ["shortsleeve tee", "shortsleeve tee, cardigan", "long-flight"],
+});
+
+examples("occasion faults", OCCASION_FAULTS, 60, {
+  noShoes: ["barefoot", "sandals"],
+  hatIndoors: ["beanie", "headwrap", "work"],
+  sportswear: ["hoodie", "sweater", "date"],
+  beachShoes: ["slides", "sandals", "date"],
+  heelsOnTheMove: ["heelboots", "ankleboots", "travel"],
+  shorts: ["shorts", "chinos", "work"],
+  gownByDay: ["gown", "dress"],
+  midriff: ["cropped tee", "cropped blazer", "work"],
+  shortHem: ["mini skirt", "knee skirt", "work"],
+  bareShoulders: ["tank", "tank, blazer", "work"],
+  graphic: ["graphic tee", "stripe tee", "work"],
+  shineByDay: ["sequin skirt", "tweed skirt", "work"],
+  seeThrough: ["sheer blouse", "blouse", "work"],
+  fur: ["furcoat", "overcoat", "work"],
+  sneakers: ["sneakers, trousers", "loafers, trousers", "work"],
+  denim: ["jeans", "chinos", "party"],
+  loudPrint: ["animal blouse", "stripe blouse", "work"],
+  toughLeather: ["biker", "leather loafers", "work"],
+  outdoorLayer: ["parka", "trench", "party"],
+  collarless: ["tee", "polo", "work"],
+  heavyBoots: ["workboots", "ankleboots", "party"],
+  partyShoes: ["heelsandals", "pumps", "work"],
+  heelsByDay: ["pumps", "flats"],
+  awkwardShoes: ["tallboots", "sneakers", "travel"],
+  hemOnTheMove: ["pencil skirt", "midi aline skirt", "travel"],
+  sweepingHem: ["maxi skirt", "midi skirt", "travel"],
+  dayBag: ["backpack", "clutch", "party"],
+  clutchOnTheMove: ["clutch", "crossbody", "travel"],
+  casualHat: ["cap", "headwrap", "date"],
+  brimOnTheMove: ["brimhat", "cap", "travel"],
+  stiffTie: ["tie", "scarf", "date"],
+  socksShow: ["socks, sandals", "socks, laceups"],
+  outdoorExtras: ["sunglasses", "glasses", "date"],
+  bigJewelry: ["bignecklace", "necklace", "work"],
+  cozyKnit: ["sweater", "shirt", "party"],
+  coatOverIt: ["overcoat", "blazer", "party"],
+  dayLength: ["knee dress", "maxi dress", "formal"],
+  brightAtWork: ["orange trousers", "blue jeans", "work"],
+  tooCasual: ["tee", "blouse", "party"],
+});
+
+examples("styling faults", STYLING_FAULTS, 50, {
+  tailOut: ["untucked shirt, trousers", "tucked shirt, trousers", "formal"],
+  poolingHems: ["pooling trousers, laceups", "toshoe trousers, laceups"],
+  baggy: ["loose tee", "regular tee"],
+  patternsCompete: ["floral shirt, check trousers", "check shirt, check trousers"],
+  colorsCompete: ["red shirt, green trousers", "red shirt, blue jeans"],
+  gymShoesWithTailoring: ["runners, trousers", "runners, joggers"],
+  roomyOverRoomy: ["loose tee, wide jeans", "loose tucked tee, wide jeans"],
+  strayColor: ["red sneakers, gray tee", "red sneakers, red tee"],
+});
+
+examples("reservations", RESERVATIONS, 50, {
+  manyColors: ["red tee, olive chinos, blue sneakers, yellow cap", "red tee, navy chinos, blue sneakers"],
+  allDark: ["navy tee, black jeans", "white tee, black jeans"],
+  unansweredAccent: ["red tee, black jeans", "red tee, red sneakers"],
+  busyPattern: ["print shirt", "shirt"],
+  allNeutral: ["gray tee, beige chinos", "gray tee, red chinos"],
+  rumpled: ["shirt", "shirt", "work", flawed("rumpled")],
+  bulky: ["puffer", "puffer", "work", flawed("bulky")],
+  choppy: ["tunic, shorts", "tunic, shorts", "work", flawed("choppy")],
+  tight: ["fitted shirt", "loose shirt", "work", flawed("tight")],
+  noWaist: ["untucked tee, jeans", "tucked tee, jeans"],
+  shapeless: ["straight dress", "straight dress, belt"],
+  onlyShoes: ["sneakers, tee", "sneakers, tee, belt"],
+  unrelated: ["red tote, brown loafers", "camel tote, brown loafers"],
+});
+
+examples("color praise", COLOR_PRAISE, 80, {
+  hardAndSoft: ["biker, sheer skirt", "biker, jeans"],
+  printLeads: ["floral shirt, white jeans", "floral shirt, check trousers"],
+  patternsMix: ["stripe tee, floral skirt", "stripe tee, skirt"],
+  shine: ["sequin skirt, tee", "sequin skirt, satin cami"],
+  colorRepeats: ["red tee, red sneakers", "black tee, black sneakers"],
+  onePop: ["red tee, black jeans", "red tee, green chinos"],
+  textureInOneColor: ["black lace blouse, black trousers", "black lace blouse, white trousers"],
+  oneColor: ["black tee, black jeans", "black tee, jeans"],
+  tonal: ["cream sweater, beige chinos", "cream sweater, navy chinos"],
+  earthTones: ["olive utility, brown chinos", "olive utility, brown chinos, pink tee"],
+  boldPair: ["pink shirt, green trousers", "pink shirt, gray trousers"],
+  lightAndDark: ["white shirt, navy trousers", "white shirt, gray trousers"],
+  withDenim: ["gray tee, blue jeans", "gray tee, blue chinos"],
+  neutrals: ["gray tee, beige chinos", "gray tee, red chinos"],
+  lightOnLight: ["lightblue shirt, white chinos", "lightblue shirt, navy chinos"],
+  patternCarries: ["floral dress", "floral dress, check blazer"],
+  solidSweep: ["green dress", "green dots dress"],
+  bookends: ["white sneakers, white tee, blue jeans", "white sneakers, white tee, cream jeans"],
+  darkBase: ["black jeans, yellow tee", "black jeans, navy tee"],
+  strongColor: ["red tee, jeans", "red tee, green chinos"],
+});
+
+examples("fit praise", FIT_PRAISE, 80, {
+  suit: ["blazer, trousers, suit", "blazer, trousers"],
+  draped: ["draped blazer", "open blazer"],
+  slimOverWide: ["wide trousers, fitted tee", "wide trousers, loose untucked tee"],
+  roomyOverSlim: ["loose sweater, skinny jeans", "loose sweater, wide jeans"],
+  belted: ["dress, belt", "dress"],
+  longLayer: ["long open trench, jeans", "long closed trench, jeans"],
+  croppedLayer: ["cropped biker, dress", "hip biker, dress"],
+  blazerStructure: ["blazer, tee", "cardigan, tee"],
+  swing: ["pleated skirt", "pencil skirt"],
+  column: ["narrow dress", "full dress"],
+  tucked: ["tucked tee, jeans", "tee, jeans"],
+  rolledSleeves: ["pushed shirt", "fullsleeve shirt"],
+  cropped: ["cropped tee, jeans", "untucked tee, jeans"],
+  relaxedOnPurpose: ["loose tee, wide jeans", "loose tee, skinny jeans"],
+  highNeckUnder: ["turtleneck, blazer", "turtleneck"],
+  jumpsuit: ["jumpsuit", "mini jumpsuit"],
+  wideLegs: ["wide trousers", "wide pooling trousers"],
+  ankleHem: ["cuffed jeans, loafers", "cuffed jeans"],
+  longSweep: ["maxi dress", "knee dress"],
+  bareNeckline: ["bareshoulder dress", "bareshoulder dress, blazer"],
+  openLayer: ["open trucker, tee", "closed trucker, tee"],
+  closeCut: ["straight jeans, tee", "straight pooling jeans, tee"],
+  shortAndCovered: ["mini skirt, fullsleeve sweater", "mini skirt, nosleeve tank"],
+  openCollar: ["collaropen shirt", "collarclosed shirt"],
+  fittedTop: ["fitted tee, jeans", "regular tee, jeans"],
+  easyTop: ["loose shirt, jeans", "regular shirt, jeans"],
+  shortHem: ["mini dress, pumps", "mini dress"],
+  wornOut: ["untucked tee, jeans", "loose untucked tee, jeans"],
+  closedLayer: ["closed trench, jeans", "open trench, jeans"],
+  traditionalDrape: ["traditional", "dress"],
+  sleeveless: ["nosleeve dress", "nosleeve dress, blazer"],
+  kneeHem: ["knee skirt", "knee trench"],
+});
+
+examples("accessory praise", ACCESSORY_PRAISE, 80, {
+  accent: ["red clutch, black dress", "red clutch, green dress"],
+  bootsToughen: ["workboots, dress", "workboots, jeans"],
+  sneakersRelax: ["sneakers, trousers", "sneakers, jeans"],
+  shoesLiftDenim: ["loafers, jeans", "sneakers, jeans"],
+  statementNecklace: ["bignecklace, dress", "bignecklace, floral dress"],
+  tie: ["tie, shirt", "scarf, shirt"],
+  beltMatchesShoes: ["brown belt, brown loafers", "black belt, brown loafers"],
+  bagMatchesShoes: ["brown tote, brown loafers", "tote, loafers"],
+  headwrap: ["navy headwrap, blue tunic", "red headwrap, blue tunic"],
+  hat: ["brimhat, dress", "headwrap, dress"],
+  scarf: ["scarf, trench", "gloves, trench"],
+  necklaceInNeckline: ["necklace, vneck tee", "necklace, crew tee"],
+  tightsIntoShoes: ["tights, black pumps, skirt", "tights, white pumps, skirt"],
+  warmLeather: ["brown loafers, navy chinos", "brown loafers, black jeans"],
+  metallic: ["gold clutch, dress", "yellow clutch, dress"],
+  echo: ["white sneakers, white tee", "white sneakers, gray tee"],
+  beltFinishes: ["belt, shirt, chinos", "belt, dress"],
+  jewelry: ["earrings, dress", "gloves, dress"],
+  quietUnderAStatement: ["black flats, floral dress", "black flats, black dress"],
+  shoesContrast: ["black loafers, cream chinos", "black loafers, navy chinos"],
+  sameLevel: ["sneakers, tee, jeans", "runners, shirt, jeans"],
+  heelsSharpen: ["pumps, trousers", "flats, trousers"],
+  sunglasses: ["sunglasses, tee", "glasses, tee"],
+});
+
+examples("occasion praise", OCCASION_PRAISE, 80, {
+  ceremonial: ["traditional", "dress", "formal"],
+  tailored: ["shirt, trousers", "shirt, jeans", "work"],
+  smartWithCasual: ["blazer, jeans", "blazer, trousers", "date"],
+  festiveFabric: ["velvet blazer", "tweed blazer", "party"],
+  nightEdge: ["biker", "trucker", "party"],
+  dressAndHeels: ["dress, pumps", "dress, sneakers", "date"],
+  officeHem: ["knee skirt", "mini skirt", "work"],
+  officePiece: ["blazer", "cardigan", "work"],
+  walkable: ["sneakers, jeans", "pumps, jeans", "travel"],
+  layerToShed: ["cardigan, tee", "sweater", "travel"],
+  softToSitIn: ["joggers", "skinny jeans", "travel"],
+  handsFree: ["backpack", "handbag", "travel"],
+  afterDark: ["black shirt, black jeans", "black shirt, white jeans", "party"],
+  oneStepDress: ["dress", "overalls", "date"],
+  softForADate: ["sweater, chinos", "hoodie, chinos", "date"],
+  easyBasics: ["tee, jeans", "satin cami, jeans"],
+});
+
+examples("touches", TOUCHES, 70, {
+  press: ["shirt", "shirt", "work", flawed("rumpled")],
+  tuck: ["untucked tee, jeans", "untucked tee, jeans, headwrap"],
+  layerForTheCabin: ["shortsleeve tee", "shortsleeve tee, cardigan", "travel"],
+  beltTheDress: ["straight dress", "straight dress, belt"],
+  beltTheTuck: ["chinos, tucked shirt, brown loafers", "chinos, tucked shirt, brown loafers, belt"],
+  blazerOn: ["shirt", "shirt, cardigan", "work"],
+  pushSleeves: ["fullsleeve shirt", "fullsleeve shirt, headwrap"],
+  fillTheNeckline: ["vneck dress", "vneck dress, necklace"],
+  oneColor: ["gray tee, black jeans", "gray tee, black jeans, red tote"],
+  openTheLayer: ["closed trench, sweater", "open trench, sweater"],
+  echoTheAccent: ["red tee, black jeans", "red tee, black jeans, red tote"],
+  layerForLater: ["nosleeve dress", "nosleeve dress, scarf"],
+  cuff: ["straight toshoe jeans, sneakers", "straight cuffed jeans, sneakers"],
+  earrings: ["black dress", "black dress, earrings", "party"],
+  scarfOfColor: ["gray overcoat", "gray overcoat, red tote"],
+  bagForTheTrip: ["sweater", "sweater, backpack", "travel"],
+  pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
+  smallBag: ["dress, black pumps", "dress, black pumps, clutch", "party"],
+});

@@ -2,12 +2,12 @@
 import type { Correction, Voice } from "@outfit-rating/contract";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import { FAIR, type Look } from "./look";
+import { GOOD, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
 import { courseFor, firstFixable, type Step } from "./steps";
-import { makeDo, optionalTouch, suggest, suggestOptionally, type Suggestion } from "./suggestions";
+import { makeDo, optionalTouch, suggest, suggestOptionally, WORTH_A_SWAP, type Suggestion } from "./suggestions";
 import { jokesAbout } from "./words/jokes";
 import type { Line, Said } from "./words/line";
 import { say } from "./words/say";
@@ -42,10 +42,10 @@ function stepsOn(look: Look, course: Step[]): Step[] {
   const others = look.pieces
     .filter(({ id }) => id !== first?.fault.cast.a.id)
     .flatMap((piece) => {
-      const faults = faultsOf(piece, look).filter(
-        ({ rule }) => rule.evident || named.includes(piece.id) || look.scores[rule.category] < FAIR,
-      );
-      return firstFixable(faults, look, 0) ?? [];
+      const faults = faultsOf(piece, look);
+      const due = faults.filter(({ rule }) => rule.evident ?? named.includes(piece.id));
+      const arguable = faults.filter((fault) => !due.includes(fault) && look.scores[fault.rule.category] < GOOD);
+      return firstFixable(due, look, 0) ?? firstFixable(arguable, look, WORTH_A_SWAP) ?? [];
     })
     .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
   // Two pieces that clash are one point.

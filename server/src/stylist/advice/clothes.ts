@@ -1,6 +1,6 @@
 import { type Details, type Extra, type Family, type MainPart } from "@outfit-rating/contract";
 import type { Outfit, OutfitPiece } from "../outfit/outfit";
-import { isGarment } from "../wardrobe/traits";
+import { isA, isGarment } from "../wardrobe/traits";
 
 /** A piece as the rules read it: only what may be said. */
 export type Worn = Details & { id: string; family: Family; plain: boolean };
@@ -45,7 +45,7 @@ export const isTraditional = ({ onePiece, outfit }: Clothes): boolean =>
 /** It may be religious or cultural dress, or a medical need, so it is never faulted. */
 export const isOffLimits = (piece: Worn, clothes: Clothes): boolean =>
   ["headwrap", "scarf", "glasses"].includes(piece.type!) ||
-  (isTraditional(clothes) && (isGarment(piece) || piece.part === "extra" || piece.type === "barefoot"));
+  (isTraditional(clothes) && (isGarment(piece) || piece.part === "extra" || isA(piece, "sandals", "shoes")));
 
 /** Nothing is taken off or rolled up for someone who may be covering up on purpose. */
 export const keepsCovered = (clothes: Clothes): boolean => isTraditional(clothes) || !lacks(clothes, "headwrap");

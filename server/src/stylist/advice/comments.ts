@@ -1,8 +1,9 @@
 import type { Category } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
+import { isAccent } from "../wardrobe/colors";
 import { has, isGarment } from "../wardrobe/traits";
 import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
-import { faultsOf, WANTED, type Fault } from "./faults";
+import { WANTED, type Fault } from "./faults";
 import { FAIR, GOOD, POOR, type Look } from "./look";
 import type { Praise } from "./praise";
 import { RESERVATIONS } from "./rules/reservations";
@@ -34,7 +35,7 @@ function occasionInGeneral(look: Look): Line {
   const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
   const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion] };
   if (isTraditional(look) && scores.occasion < FAIR)
-    return { words: ["{a} [stands] apart from what most people wear for {event}, and [needs] no changing."], cast };
+    return { words: ["{a} [is] dress with its own rules, and [needs] no changing for {event}."], cast };
   const words = code
     ? byScore(
         scores.occasion,
@@ -46,25 +47,21 @@ function occasionInGeneral(look: Look): Line {
         scores.occasion,
         "{a} [is] at the right level for {event}.",
         "{a} will pass for {event} without looking chosen for it.",
-        "Next to something {wanted}, {a} will look out of place for {event}.",
+        "{a} will look out of place, since {event} calls for something {wanted}.",
       );
   return { words: [words], cast };
 }
 
-function colorInGeneral({ pieces, garments, scores }: Look): Line {
-  const a = pieces.filter((piece) => piece.color && piece.color !== "multi" && piece.part !== "extra");
-  const count = new Set(a.map(({ color }) => color)).size;
-  const line = (words: string): Line => ({
-    words: [words],
-    cast: { a, b: a.slice(0, 2), first: a[0], last: a.at(-1) },
-  });
-  if (count === 0) return line("The colors are hard to name in this photo.");
-  if (scores.color < FAIR) return line("The {a.color} of {b.short} would look better with a color that answers it.");
-  if (garments.some((piece) => !a.includes(piece)))
-    return line("The {b.color} of {b.short} sits easily with the rest.");
-  if (a.length === 1) return line("With {a.color} as its one color, {a.short} [has] nothing to clash with.");
-  if (count > TIGHT_PALETTE) return line("{a.color} is a wide palette, and it holds together.");
-  return line("From {first.short} to {last.short} there is only {a.color}, and that restraint looks polished.");
+function colorInGeneral({ pieces, upper, lower, scores }: Look): Line {
+  const a = pieces.filter((piece) => piece.color && piece.color !== "multi");
+  const line = (words: string): Line => ({ words: [words], cast: { a, b: a.slice(0, 2) } });
+  if (a.length === 0) return line("The colors are hard to name in this photo.");
+  if (scores.color < FAIR) return line("The {b.color} of {b.short} would look better with a color that answers it.");
+  const isAllKnown =
+    upper && lower && pieces.every((piece) => piece.part === "extra" || (a.includes(piece) && !piece.pattern));
+  const isTight = new Set(a.map(({ color }) => color)).size <= TIGHT_PALETTE && a.filter(isAccent).length <= 1;
+  if (isAllKnown && isTight) return line("The clothes keep to {a.color}, a tight palette that looks polished.");
+  return line("The palette is built on the {b.color} of {b.short}, and nothing clashes with it.");
 }
 
 /** What can be said of a category from its score alone, when no rule has anything to add. */
@@ -86,7 +83,7 @@ const IN_GENERAL: Record<Category, (look: Look) => Line> = {
     const how = byScore(
       look.scores.accessories,
       "[finishes] {b.short} without crowding [b:them]",
-      "[does] the job, but [adds] no detail to {b.short}",
+      "[does] the job, without lifting {b.short} much",
       "[doesn't] add much to {b.short}",
     );
     const alone = look.shoes
@@ -104,10 +101,8 @@ function reservationOn(look: Look, category: Category, raised: Fault[]): Finding
   const pieces = look.pieces.filter(
     (piece) => !isOffLimits(piece, look) && !raised.some(({ cast }) => cast.a === piece),
   );
-  const faults = pieces.flatMap((piece) => faultsOf(piece, look)).filter(({ rule }) => rule.category === category);
   const rules = ALL_RESERVATIONS.filter((rule) => rule.category === category);
-  const unsaid = faults.filter(({ rule }) => !raised.some((fault) => fault.rule === rule));
-  return [...unsaid, ...rules.flatMap((rule) => pieces.flatMap((piece) => findingsOn([rule], piece, look)))][0];
+  return rules.flatMap((rule) => pieces.flatMap((piece) => findingsOn([rule], piece, look)))[0];
 }
 
 /** Explains a category's score: with praise, with a reservation, or with one against the other. */

@@ -3,7 +3,7 @@ import { SWATCHES, type Correction, type Details, type FeedbackItem, type MainPa
 import { has, isRoomy, isSlim } from "../wardrobe/traits";
 import { isOffLimits, isTraditional, lacks, type Worn } from "./clothes";
 import { isFor, type Look } from "./look";
-import { standIns } from "./remedies";
+import { standIn } from "./remedies";
 import { reasonFor } from "./suggestions";
 import type { Line, Said } from "./words/line";
 import { say } from "./words/say";
@@ -78,7 +78,7 @@ function alternatives(look: Look, suggested: (Correction | undefined)[]): Insigh
     const a = look[part];
     const isFresh = ({ type, color }: Details): boolean =>
       ![...taken, a?.color].includes(color) && !suggested.some((change) => change?.details?.type === type);
-    const [fix] = standIns(look, part, a, isFresh);
+    const fix = standIn(look, part, a, isFresh);
     if (!fix || (fix.gain < -TOLERABLE_LOSS && found.length > 0)) continue;
     const color = fix.item!.color!;
     const words = [a ? "Another time, try {item.any} in place of {a.short}." : "Another time, add {item.any}."];

@@ -1,10 +1,31 @@
-import { colorWord, nameOf, SLOT_OF, SWATCHES, TYPE_WORDS, type Details, type Family, type Piece, type Swatch } from "@outfit-rating/contract";
+import {
+  colorWord,
+  nameOf,
+  SLOT_OF,
+  SWATCHES,
+  TYPE_WORDS,
+  type Details,
+  type Family,
+  type Piece,
+  type Swatch,
+} from "@outfit-rating/contract";
 import type { Framing } from "../observation";
 import type { Outfit } from "../outfit/outfit";
 
 const MOST_SWATCHES = 6;
 
-const FAMILY_KINDS: Family[] = ["sneakers", "heels", "boots", "sandals", "shirt", "coat", "bag", "dress", "skirt", "shorts"];
+const FAMILY_KINDS: Family[] = [
+  "sneakers",
+  "heels",
+  "boots",
+  "sandals",
+  "shirt",
+  "coat",
+  "bag",
+  "dress",
+  "skirt",
+  "shorts",
+];
 
 function kindOf({ type, fabric }: Details, family: Family): string | null {
   if (family === "jacket" && fabric === "leather" && type !== "blazer") return "leather";
@@ -45,7 +66,8 @@ const OUT_OF_FRAME: Record<Framing, string[]> = {
 const PASSER_BY = 0.5;
 
 export function framingNoteOf({ framing, headBox, otherHeads }: Outfit): string | null {
-  const company =
-    otherHeads.some(([, , , height]) => height >= PASSER_BY * (headBox?.[3] ?? 0)) ? ["There are several people in the photo, and only the most prominent was rated."] : [];
+  const company = otherHeads.some(([, , , height]) => height >= PASSER_BY * (headBox?.[3] ?? 0))
+    ? ["There are several people in the photo, and only the most prominent was rated."]
+    : [];
   return [...company, ...OUT_OF_FRAME[framing]].join(" ") || null;
 }

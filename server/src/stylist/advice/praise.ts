@@ -50,26 +50,38 @@ export function praiseFor(look: Look, raised: Fault[]): Praise[] {
 
 const MOST_STRENGTHS = 3;
 
-/** Two remarks of one category on the same pieces are one remark, twice. So are two on one piece's color. */
-function repeats(praise: Praise, earlier: Praise): boolean {
-  const [own, theirs] = [castPieces(praise.cast), castPieces(earlier.cast)];
-  if (praise.rule.category !== earlier.rule.category) return false;
-  return praise.rule.category === "color" && praise.cast.a === earlier.cast.a
-    ? true
-    : !!praise.rule.faint && praise.rule.category !== "fit" && own.every((piece) => theirs.includes(piece));
+/** Two remarks of one category on one piece are one remark twice, as is a faint one that brings in no new piece. */
+function repeats({ rule, cast }: Praise, earlier: Praise): boolean {
+  if (rule.category !== earlier.rule.category) return false;
+  if (rule.category === "fit") return rule.faint === true && cast.a === earlier.cast.a;
+  const told = castPieces(earlier.cast);
+  return cast.a === earlier.cast.a || (rule.faint === true && castPieces(cast).every((piece) => told.includes(piece)));
+}
+
+/** The best remark on the hero, but not a category's only one while there is a choice: its comment needs it. */
+function openerOf(look: Look, praise: Praise[]): Praise | undefined {
+  const onHero = praise.filter(({ cast }) => castPieces(cast).includes(look.hero!));
+  const pool = onHero.length > 0 ? onHero : praise;
+  const canBeSpared = (each: Praise): boolean =>
+    praise.some((other) => other !== each && other.rule.category === each.rule.category);
+  return pool.find((each) => each.cast.a === look.hero && canBeSpared(each)) ?? pool.find(canBeSpared) ?? pool[0];
 }
 
 /** The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the hero. */
-export function sharePraise(look: Look, all: Praise[]): { strengths: Praise[]; comments: (Praise | undefined)[] } {
+export function sharePraise(
+  look: Look,
+  all: Praise[],
+): { best?: Praise; strengths: Praise[]; comments: (Praise | undefined)[] } {
   const praise: Praise[] = [];
   for (const each of [...all.filter(({ rule }) => !rule.faint), ...all.filter(({ rule }) => rule.faint)]) {
     if (!praise.some((earlier) => repeats(each, earlier))) praise.push(each);
   }
-  const opener = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0];
+  const opener = openerOf(look, praise);
   const comments = CATEGORIES.map((name) => praise.find((each) => each !== opener && each.rule.category === name));
   const rest = praise.filter((each) => each !== opener && !comments.includes(each) && !each.rule.faint);
   const varied = rest.filter(
     ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
   );
-  return { strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
+  const best = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0];
+  return { best, strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }

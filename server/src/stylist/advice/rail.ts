@@ -150,7 +150,7 @@ function formOf(part: MainPart, type: PieceType, old: Worn | undefined, look: Lo
 /** `share` is how much of that part's rail the type takes. */
 export type Offer = { item: Details; share: number };
 
-const MOST_OFFERS = 5;
+const MOST_OFFERS = 4;
 
 /** The commonest first, without a color yet. */
 export function offersFor(look: Look, part: MainPart, old?: Worn): Offer[] {

@@ -10,7 +10,7 @@ import { has, isA } from "../wardrobe/traits";
 import { keepsCovered, lacks, type Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
 import { withChanges, type Look } from "./look";
-import { colorsToGoWith, offersFor } from "./rail";
+import { colorsToGoWith, offersFor, type Offer } from "./rail";
 import type { Remedy } from "./rules/rule";
 
 /** A change, tried on. `item` is the piece as it then is, and `worth` ranks it. */
@@ -42,12 +42,13 @@ const inColors = (look: Look, item: Details, old?: Worn, allows: Allows = () => 
     .filter(allows)
     .slice(0, COLORS_TRIED);
 
-function fromRail(look: Look, part: MainPart, old?: Worn, allows?: Allows): Option[] {
-  return offersFor(look, part, old).map(({ item, share }) => ({
-    changes: inColors(look, item, old, allows).map((details) => (old ? replacing(old, details, look) : { details })),
-    favor: PER_LOG_SHARE * Math.log(share),
-  }));
-}
+const optionOf = (look: Look, { item, share }: Offer, old?: Worn, allows?: Allows): Option => ({
+  changes: inColors(look, item, old, allows).map((details) => (old ? replacing(old, details, look) : { details })),
+  favor: PER_LOG_SHARE * Math.log(share),
+});
+
+const fromRail = (look: Look, part: MainPart, old?: Worn): Option[] =>
+  offersFor(look, part, old).map((offer) => optionOf(look, offer, old));
 
 const asWorn = (a: Worn, details: DetailChanges | null): Option[] => [
   { changes: [{ pieceId: a.id, details }], favor: NO_SHOPPING },
@@ -108,14 +109,17 @@ function tryOn(look: Look, remedy: Remedy, options: Option[], works: (fix: Fix) 
   });
 }
 
-const bestFirst = (fixes: Fix[]): Fix[] => fixes.sort((x, y) => y.worth - x.worth);
-
 /** A piece that is brought in has no fault of its own, or it would be the next thing to change. */
 const isFaultless = ({ item, after }: Fix): boolean => !item || faultsOf(item, after).length === 0;
 
-/** Faultless pieces for a part, in place of `old` or added, whether or not they raise the total. */
-export const standIns = (look: Look, part: MainPart, old?: Worn, allows?: Allows): Fix[] =>
-  bestFirst(tryOn(look, old ? "swap" : "cover", fromRail(look, part, old, allows), isFaultless));
+/** The commonest faultless piece for a part, in place of `old` or added, whether or not it raises the total. */
+export function standIn(look: Look, part: MainPart, old?: Worn, allows?: Allows): Fix | undefined {
+  for (const offer of offersFor(look, part, old)) {
+    const [fix] = tryOn(look, old ? "swap" : "cover", [optionOf(look, offer, old, allows)], isFaultless);
+    if (fix) return fix;
+  }
+  return undefined;
+}
 
 /** Every way to put a fault right, the best first. Each raises the total, or at least takes no other clothes and costs nothing. */
 export function fixesFor({ rule, cast: { a } }: Fault, look: Look): Fix[] {
@@ -124,5 +128,7 @@ export function fixesFor({ rule, cast: { a } }: Fault, look: Look): Fix[] {
     if (piece && faultsOf(piece, fix.after).some((fault) => fault.rule === rule)) return false;
     return effortOf(fix.remedy) === "now" ? fix.gain >= 0 : fix.gain > 0 && isFaultless(fix);
   };
-  return bestFirst(rule.remedies.flatMap((remedy) => tryOn(look, remedy, OPTIONS[remedy](a, look), cures)));
+  return rule.remedies
+    .flatMap((remedy) => tryOn(look, remedy, OPTIONS[remedy](a, look), cures))
+    .sort((x, y) => y.worth - x.worth);
 }

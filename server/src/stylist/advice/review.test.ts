@@ -9,9 +9,14 @@ const review = (seen, occasion, brief) => reviewOutfit(seen, { occasion, voice: 
 const lines = (of, kind) => of.feedback.filter((item) => item.kind === kind);
 const scores = (of) => scoresByCategory(of.categories);
 
+const suitAndSneakers = wearing("navy blazer, white tucked shirt, navy trousers, white sneakers", {
+  change: { work: { shoes: 0.8 } },
+  marks: { suits: { work: 55 } },
+});
+
 describe("the first change", () => {
   test("is the piece that lets the outfit down, with a swap and its gain", () => {
-    const work = review(blazerAndJeans, "work");
+    const work = review(suitAndSneakers, "work");
     expect(work.firstChange).toBe("shoes");
     expect(lines(work, "weakness")[0].text).toMatch(/white sneakers/);
     expect(lines(work, "suggestion")[0]).toMatchObject({
@@ -129,7 +134,7 @@ describe("plans", () => {
 });
 
 test("the brutal voice jokes about the piece and the occasion", () => {
-  const [weakness] = lines(review(blazerAndJeans, "work", { voice: "brutal" }), "weakness");
+  const [weakness] = lines(review(suitAndSneakers, "work", { voice: "brutal" }), "weakness");
   expect(weakness.text).toMatch(/(boss|promoted).*(skate park|the mall)/);
 });
 

@@ -53,13 +53,13 @@ export function reviewOutfit(observation: Observation, brief: Brief): Review {
   const look = withChanges(readLook(settle(observation), occasion, plan), corrections);
   const { outfit } = look;
   const changes = changesFor(look, voice, declined);
-  const { strengths, comments } = sharePraise(look, praiseFor(look, changes.faults));
+  const { best, strengths, comments } = sharePraise(look, praiseFor(look, changes.faults));
   return {
     occasion,
     plan: look.plan,
     voice,
     totalScore: look.total,
-    verdict: verdictOn(look, changes, strengths[0], voice),
+    verdict: verdictOn(look, changes, best, voice),
     categories: CATEGORIES.map((category, index) => ({
       category,
       score: look.scores[category],

@@ -1,9 +1,10 @@
 import type { MainPart, Occasion } from "@outfit-rating/contract";
+import { isAccent } from "../wardrobe/colors";
 import { CASUAL, dressiness, EVENING, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
 import { isOffLimits, type Worn } from "./clothes";
 import { faultsOf, WANTED } from "./faults";
 import { isFor, withChanges, type Look } from "./look";
-import { standIns } from "./remedies";
+import { standIn } from "./remedies";
 import type { Suggestion } from "./suggestions";
 import { listOf } from "./words/grammar";
 import type { Line } from "./words/line";
@@ -21,7 +22,7 @@ const AT_HOME_BETWEEN: Record<Occasion, [number, number]> = {
 function canStay(piece: Worn, look: Look): boolean {
   const [least, most] = AT_HOME_BETWEEN[look.occasion];
   const level = dressiness(piece);
-  const isTooBusy = isFor(look, "formal") && !!piece.pattern;
+  const isTooBusy = isFor(look, "formal") && (!!piece.pattern || (piece.part !== "onePiece" && isAccent(piece)));
   return !!piece.type && level >= least && level <= most && !isTooBusy && faultsOf(piece, look).length === 0;
 }
 
@@ -46,7 +47,7 @@ function redress(look: Look, leaving: Worn[]): Worn[] {
     dropped.map(({ id }) => ({ pieceId: id, details: null })),
   );
   return parts.filter(goes).flatMap((part) => {
-    const [fix] = standIns(dressed, part, dressed[part]);
+    const fix = standIn(dressed, part, dressed[part]);
     dressed = fix?.after ?? dressed;
     return fix?.item ?? [];
   });

@@ -16,7 +16,15 @@ export type Step = { fault: Fault; fixes: Fix[] };
 export type Course = Step[] | "start over";
 
 /** How the evidence adds up to the log-odds that a part should change. Chosen by cross-validation on the training photos. */
-const BLEND = { photo: 0.6, description: 0.4, perPointShort: 0.02, evidentFault: 0.5, part: 0.4, all: 0 };
+const BLEND = {
+  photo: 0.55,
+  description: 0.45,
+  perPointShort: 0.013,
+  fault: 0.4,
+  evidentFault: 0.6,
+  part: 0.5,
+  all: -0.2,
+};
 const PASS_MARK = 55;
 const LEAST_CHANCE = 0.01;
 /** Below this occasion mark, an outfit that no one change helps is not ready. */
@@ -39,11 +47,12 @@ const piecesAt = (look: Look, target: ChangeTarget): Worn[] => look.pieces.filte
 function urgency(look: Look, target: ChangeTarget): number {
   const relaxed = look.plan && RELAXES_TO[look.plan];
   const learned = logOddsAt(look, look.occasion, target);
-  const isEvident = piecesAt(look, target).some((piece) => faultsOf(piece, look).some(({ rule }) => rule.evident));
+  const faults = piecesAt(look, target).flatMap((piece) => faultsOf(piece, look));
   return (
     (relaxed ? (learned + logOddsAt(look, relaxed, target)) / 2 : learned) +
     BLEND.perPointShort * (PASS_MARK - look.scores.occasion) +
-    (isEvident ? BLEND.evidentFault : 0) +
+    (faults.length > 0 ? BLEND.fault : 0) +
+    (faults.some(({ rule }) => rule.evident) ? BLEND.evidentFault : 0) +
     (target === "all" ? BLEND.all : BLEND.part)
   );
 }

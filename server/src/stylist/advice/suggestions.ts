@@ -1,9 +1,9 @@
 import type { Correction, FeedbackItem, MainPart, Voice } from "@outfit-rating/contract";
 import { sameColor } from "../wardrobe/colors";
 import { has, isGarment } from "../wardrobe/traits";
-import { mainPieces, othersThan, type Worn } from "./clothes";
+import { isOffLimits, mainPieces, othersThan, type Worn } from "./clothes";
 import { withChanges, type Look } from "./look";
-import { effortOf, standIns, type Fix } from "./remedies";
+import { effortOf, standIn, type Fix } from "./remedies";
 import type { Remedy } from "./rules/rule";
 import { TOUCHES, type Touch } from "./rules/touches";
 import type { Line, Said } from "./words/line";
@@ -21,8 +21,8 @@ const SWAP: Record<Voice, string[]> = {
 const HOW: Record<Exclude<Remedy, "swap">, string[]> = {
   remove: ["leave {a} at home"],
   cover: ["put {item.any} over {a}"],
-  plain: ["wear a plain {item.color} version of {a.short}"],
-  recolor: ["wear {a.short} in {item.color} instead"],
+  plain: ["swap {a} for {item.any} in a plain, matte finish"],
+  recolor: ["swap {a} for {item.any}"],
   lengthen: ["wear a longer {a.noun}, {hem}"],
   shorten: ["wear a {a.noun} that stops at mid-calf"],
   tuck: ["tuck {a} in"],
@@ -80,7 +80,8 @@ export const makeDo = (look: Look, a: Worn): Suggestion => ({
   effort: "swap",
 });
 
-const WORTH_A_SWAP = 2;
+/** The least gain for which a piece that is not plainly wrong is worth changing. */
+export const WORTH_A_SWAP = 2;
 const ALL_TOUCHES: Touch[] = Object.values(TOUCHES);
 
 /** One touch that costs no points.  */
@@ -98,7 +99,11 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
     }
   }
   const upgrade = (["shoes", "bag"] as const)
-    .flatMap((part) => (look[part] && look[part] !== look.hero ? standIns(look, part, look[part]) : []))
+    .flatMap((part) =>
+      look[part] && look[part] !== look.hero && !isOffLimits(look[part], look)
+        ? (standIn(look, part, look[part]) ?? [])
+        : [],
+    )
     .find(({ change, gain }) => gain >= WORTH_A_SWAP && !isDeclined(change));
   if (upgrade) return suggestOptionally(look, look[upgrade.item!.part as MainPart]!, upgrade, voice);
   const a = look.pieces.length > 0 ? mainPieces(look) : "the outfit";

@@ -19,7 +19,11 @@ type Wardrobe = {
 
 const WARDROBE: Wardrobe = trained;
 
-const sum = (weights: Weights, terms: string[]): number => terms.reduce((all, term) => all + (weights[term] ?? 0), 0);
+function sum(weights: Weights, terms: string[]): number {
+  let total = 0;
+  for (const term of terms) total += weights[term] ?? 0;
+  return total;
+}
 
 /** The photo's mark, moved by what differs between the outfit as seen and as changed. It levels off at both ends. */
 export function shiftMark(mark: number, category: Category, occasion: Occasion, seen: Terms, changed: Terms): number {
@@ -31,7 +35,7 @@ export function shiftMark(mark: number, category: Category, occasion: Occasion, 
 
 export function logOddsOfChange(terms: Terms, occasion: Occasion, target: ChangeTarget): number {
   const weights = WARDROBE.change[occasion][target];
-  return sum(weights, ["always"]) + sum(weights, terms.occasion);
+  return (weights.always ?? 0) + sum(weights, terms.occasion);
 }
 
 export const railFor = (occasion: Occasion, style: Style): Shares<PieceType> => WARDROBE.rails[occasion][style];

@@ -137,26 +137,36 @@ function accessoryTerms({ pieces, garments, shoes, bag }: Worn): Term[] {
   ];
 }
 
+function pieceTerms(piece: Details): Term[] {
+  const { part, type } = piece;
+  if (part === "extra") return [!NEVER_JUDGED.includes(type!) && type, isA(piece, "hat") && "hat"];
+  return [
+    `has ${part}`,
+    `${part} family ${familyOf(piece)}`,
+    `${part} level ${dressiness(piece)}`,
+    isBright(piece) && `${part} bright`,
+    isLoud(piece) && `${part} loud`,
+    piece.pattern && `${part} patterned`,
+    isShiny(piece) && `${part} shiny`,
+    ...fieldTerms(piece, ["type", "neck", "shape", "cut"]),
+  ];
+}
+
+// Trying a change on alters one piece, so the terms of the others are kept.
+const REMEMBERED = new WeakMap<Details, Term[]>();
+
+function rememberedTermsOf(piece: Details): Term[] {
+  if (!REMEMBERED.has(piece)) REMEMBERED.set(piece, pieceTerms(piece));
+  return REMEMBERED.get(piece)!;
+}
+
 function occasionTerms(worn: Worn): Term[] {
   const { pieces, garments, outer, top, bottom, onePiece, shoes } = worn;
   const [upper, lower] = [top ?? onePiece, bottom ?? onePiece];
   const levels = [...garments, ...(shoes ? [shoes] : [])].map(dressiness);
   const isMini = has(lower, "length", "mini");
   return [
-    ...pieces.flatMap((piece) =>
-      piece.part === "extra"
-        ? [!NEVER_JUDGED.includes(piece.type!) && piece.type, isA(piece, "hat") && "hat"]
-        : [
-            `has ${piece.part}`,
-            `${piece.part} family ${familyOf(piece)}`,
-            `${piece.part} level ${dressiness(piece)}`,
-            isBright(piece) && `${piece.part} bright`,
-            isLoud(piece) && `${piece.part} loud`,
-            piece.pattern && `${piece.part} patterned`,
-            isShiny(piece) && `${piece.part} shiny`,
-            ...fieldTerms(piece, ["type", "neck", "shape", "cut"]),
-          ],
-    ),
+    ...pieces.flatMap(rememberedTermsOf),
     ...garments.map(({ fabric }) => fabric && `wears ${fabric}`),
     ...garments.map(({ pattern }) => pattern && `wears ${pattern}`),
     ...garments.map(({ color }) => color && `wears ${color}`),

@@ -43,7 +43,7 @@ export const ACCESSORY_PRAISE = {
   },
   statementNecklace: {
     category: "accessories",
-    find: (a, { upper }) => a.type === "bignecklace" && upper?.plain && { b: upper },
+    find: (a, { upper }) => a.type === "bignecklace" && upper && { b: upper },
     gist: "the necklace lifts {b.short}",
     words: ["{a} gives {b} a focal point at the neckline."],
   },

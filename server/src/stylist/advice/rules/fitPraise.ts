@@ -34,7 +34,10 @@ export const FIT_PRAISE = {
     find: (a, { bottom, outer }) =>
       a === (outer ?? a) &&
       a.cut === "loose" &&
-      (isSlim(bottom) || has(bottom, "length", "mini")) && { b: bottom, how: isSlim(bottom) ? "slim" : "short" },
+      (isSlim(bottom) || (isA(bottom, "skirt") && has(bottom, "length", "mini"))) && {
+        b: bottom,
+        how: isSlim(bottom) ? "slim" : "short",
+      },
     gist: "a roomy {a.noun} over {b.short} is well balanced",
     words: ["{a} [is] roomy and {b} [b:is] {how}, so the volume looks chosen and the outfit keeps its shape."],
   },

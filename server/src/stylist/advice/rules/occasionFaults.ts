@@ -318,10 +318,18 @@ export const OCCASION_FAULTS = {
     gist: "{a.short} [is] a daytime length",
     words: ["{a} [ends] at the knee, a daytime length beside the long hems at {event}."],
   },
+  sleeveless: {
+    category: "occasion",
+    remedies: ["cover", "swap"],
+    find: (a, look) => a.sleeves === "nosleeve" && lacks(look, "outer") && isFor(look, "work"),
+    gist: "{a.short} [needs] a layer over [them]",
+    words: ["Sleeveless and with nothing over [them], {a} [looks] more like a summer day off than {event}."],
+  },
   brightAtWork: {
     category: "occasion",
     remedies: ["recolor", "swap"],
-    find: (a, look) => isGarment(a) && (isBright(a) || has(a, "color", "gold", "silver")) && isFor(look, "work"),
+    find: (a, look) =>
+      isGarment(a) && ((isBright(a) && a.color !== "blue") || has(a, "color", "gold", "silver")) && isFor(look, "work"),
     gist: "that much {a.color} is loud for {event}",
     words: ["{a} [is] a lot of strong color for {event}."],
   },

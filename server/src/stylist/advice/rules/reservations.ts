@@ -86,6 +86,12 @@ export const RESERVATIONS = {
     words: ["{a} [hangs] loose, with nothing to draw [them] in."],
   },
 
+  loudHosiery: {
+    category: "accessories",
+    find: (a) => has(a, "type", "tights", "socks") && isAccent(a),
+    gist: "{a} pull the eye down",
+    words: ["{a} pull the eye down, away from the clothes."],
+  },
   onlyShoes: {
     category: "accessories",
     find: (a, look) => a.part === "shoes" && a.type !== "barefoot" && isSpare(look) && { b: mainPieces(look) },

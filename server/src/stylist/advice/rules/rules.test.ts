@@ -105,6 +105,7 @@ examples("occasion faults", OCCASION_FAULTS, 60, {
   cozyKnit: ["sweater", "shirt", "party"],
   coatOverIt: ["overcoat", "blazer", "party"],
   dayLength: ["knee dress", "maxi dress", "formal"],
+  sleeveless: ["nosleeve dress", "nosleeve dress, cardigan", "work"],
   brightAtWork: ["orange trousers", "blue jeans", "work"],
   tooCasual: ["tee", "blouse", "party"],
 });
@@ -132,6 +133,7 @@ examples("reservations", RESERVATIONS, 50, {
   tight: ["fitted shirt", "loose shirt", "work", flawed("tight")],
   noWaist: ["untucked tee, jeans", "tucked tee, jeans"],
   shapeless: ["straight dress", "straight dress, belt"],
+  loudHosiery: ["red tights", "black tights"],
   onlyShoes: ["sneakers, tee", "sneakers, tee, belt"],
   unrelated: ["red tote, brown loafers", "camel tote, brown loafers"],
 });
@@ -199,7 +201,7 @@ examples("accessory praise", ACCESSORY_PRAISE, 80, {
   bootsToughen: ["workboots, dress", "workboots, jeans"],
   sneakersRelax: ["sneakers, trousers", "sneakers, jeans"],
   shoesLiftDenim: ["loafers, jeans", "sneakers, jeans"],
-  statementNecklace: ["bignecklace, dress", "bignecklace, floral dress"],
+  statementNecklace: ["bignecklace, dress", "necklace, dress"],
   tie: ["tie, shirt", "scarf, shirt"],
   beltMatchesShoes: ["brown belt, brown loafers", "black belt, brown loafers"],
   bagMatchesShoes: ["brown tote, brown loafers", "tote, loafers"],
@@ -257,5 +259,6 @@ examples("touches", TOUCHES, 70, {
   scarfOfColor: ["gray overcoat", "gray overcoat, red tote"],
   bagForTheTrip: ["sweater", "sweater, backpack", "travel"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
+  jewelryOnPlain: ["sweater", "stripe sweater"],
   smallBag: ["dress, black pumps", "dress, black pumps, clutch", "party"],
 });

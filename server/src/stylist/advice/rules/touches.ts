@@ -109,9 +109,8 @@ export const TOUCHES = {
       look.pieces.every((piece) => piece.part === "extra" || (isNeutral(piece) && !piece.pattern)) &&
       look.garments.every((piece) => has(piece, "color", "black", "charcoal", "gray", "white")) && {
         b: look.garments.slice(0, 2),
-        thing: look.bag ? "bag" : "scarf or bag",
       },
-    words: ["a burgundy or tan {thing} would warm up the {b.color} of {b.short}."],
+    words: ["one accessory in red or burgundy would break up the {b.color} of {b.short}."],
   },
   openTheLayer: {
     effort: "now",
@@ -201,5 +200,16 @@ export const TOUCHES = {
     effort: "swap",
     find: (a, look) => a.type === "blazer" && !!look.extras.suit && isFor(look, "formal", "party", "date"),
     words: ["a white pocket square in {a} would take the suit a step further."],
+  },
+  jewelryOnPlain: {
+    effort: "swap",
+    find: (a, look) =>
+      a === look.upper &&
+      a.plain &&
+      hasBareNeck(look) &&
+      !isTraditional(look) &&
+      !isFor(look, "travel") &&
+      !look.extras.suit,
+    words: ["the plain front of {a} has room for one piece of jewelry at the neck."],
   },
 } satisfies Record<string, Touch>;

@@ -1,4 +1,4 @@
-import { colorWord, nameOf, nounOf } from "@outfit-rating/contract";
+import { colorWord, nameOf, nounOf, type PieceType } from "@outfit-rating/contract";
 import type { Worn } from "../clothes";
 import { agree, capitalize, isPlural, listOf, withArticle } from "./grammar";
 
@@ -19,15 +19,11 @@ const VERB = /\[(?:(\w+):)?([\w']+)\]/g;
 const piecesIn = (role: Cast[string]): Worn[] => (typeof role === "object" ? [role].flat() : []);
 export const castPieces = (cast: Cast): Worn[] => Object.values(cast).flatMap(piecesIn);
 
-/** Beside the "pants" or "top" that they replace, trousers and a shirt need a word more. */
-function offeredAs(piece: Worn): string {
-  const name = nameOf(piece, piece.family);
-  return piece.type === "trousers"
-    ? `tailored ${name}`
-    : piece.type === "shirt"
-      ? name.replace(/shirt$/, "button-up shirt")
-      : name;
-}
+/** Beside the "pants", "top" or "fur coat" that they replace, these need a word more. */
+const OFFERED_AS: Partial<Record<PieceType, string>> = { trousers: "tailored", shirt: "button-up", overcoat: "wool" };
+
+const offeredAs = (piece: Worn): string =>
+  nameOf(piece, piece.family).replace(/\w+$/, (noun) => [OFFERED_AS[piece.type!] ?? [], noun].flat().join(" "));
 
 function refer(pieces: Worn[], form: string | undefined): string {
   const nouns = listOf(pieces.map((piece) => nounOf(piece, piece.family)));

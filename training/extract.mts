@@ -65,7 +65,7 @@ async function writeVocabulary(): Promise<void> {
     occasions: OCCASIONS,
     parts: PARTS,
     fields: PART_FIELDS,
-    nouns: Object.values(TYPE_WORDS).map(({ noun }) => noun),
+    nouns: Object.fromEntries(Object.entries(TYPE_WORDS).map(([type, { noun }]) => [type, noun])),
     styles: STYLES,
     framings: FRAMINGS,
     dressCodes: DRESS_CODES,

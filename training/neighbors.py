@@ -11,7 +11,7 @@ from questions import MARKS, QUESTIONS, UNLABELED, Readings
 
 ASKED = [question for question in QUESTIONS if question.subject == "outfit"]
 CLOTHING = slice(SEGMENTS.index("outer"), None)
-AXES, SPREAD = 384, 0.8
+AXES, SPREAD = 416, 1.1
 MARK_RIDGE, ANSWER_RIDGE = 0.2, 0.3
 STEADINESS = 1.5
 """How hard a photo and its retake are pushed toward the same marks."""
@@ -22,18 +22,19 @@ LOGIT_SCALE = 6
 
 
 def summarize(pooled: Pooled) -> Tensor:
-    """SigLIP alone, since DINOv2 sees the face and the room: each tile, then the clothes by their sizes."""
+    """Each tile's embedding, then what each encoder and the pixels say of the clothes, by their sizes."""
     sizes = pooled.patch_covers[:, CLOTHING].sum(2, keepdim=True).sqrt()
-    clothes = (sizes * pooled.siglip[:, CLOTHING]).sum(1) / sizes.sum(1)
-    return torch.cat([30 * pooled.whole.flatten(1), clothes], 1)
+    clothes = torch.cat([pooled.siglip, pooled.dino, 4 * pooled.colors], 2)[:, CLOTHING]
+    return torch.cat([30 * pooled.whole.flatten(1), (sizes * clothes).sum(1) / sizes.sum(1)], 1)
 
 
 def principal_axes(summary: Tensor, words: Tensor) -> Tensor:
     """The directions that vary most, after giving extra weight to the tiles' sum and to words for clothes."""
-    whole, upper, feet, clothes = torch.eye(summary.shape[1]).chunk(4, 1)
+    whole, upper, feet, siglip, dino, colors = torch.eye(summary.shape[1]).split(768, 1)
     tiles, words = whole + upper + feet, functional.normalize(words - words.mean(0)).T
     each_word = torch.cat([tile @ words for tile in (whole, upper, feet)], 1)
-    views = [(whole, 2), (upper, 1), (feet, 1), (tiles, 2), (each_word, 1), (tiles @ words, 1), (clothes, 3)]
+    views = [(whole, 2), (upper, 1), (feet, 1), (tiles, 2), (each_word, 1), (tiles @ words, 1)]
+    views += [(siglip, 2.5), (dino, 1.5), (colors, 0.7)]
     expansion = torch.cat([view * (weight / (summary @ view).var(0).sum()).sqrt() for view, weight in views], 1)
     _, lengths, axes = torch.pca_lowrank(summary @ expansion, AXES, niter=4)
     return expansion @ axes * (SPREAD * len(summary) / lengths.square().sum()).sqrt()

@@ -39,8 +39,8 @@ def fit_on_patches(looks: Looks) -> tuple[Readers, dict[str, Readings]]:
     siglip, dino = [looks.tiles, looks.pooled.tile_covers], [looks.patches, looks.pooled.patch_covers]
     return readers, {
         "general": fit_attention(readers["general"], siglip, looks, 13, 1.3e-3, 0.3),
-        "focused": fit_attention(readers["focused"], siglip, looks, 6, 2.5e-3, 1),
-        "dino": fit_attention(readers["dino"], dino, looks, 4, 2.5e-3, 1),
+        "focused": fit_attention(readers["focused"], siglip, looks, 6, 1.7e-3, 2),
+        "dino": fit_attention(readers["dino"], dino, looks, 4, 2e-3, 2),
     }
 
 

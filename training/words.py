@@ -10,8 +10,10 @@ from transformers import AutoTokenizer, SiglipTextModel
 
 from export_encoders import SIGLIP
 from pooling import Pooled
-from questions import QUESTIONS, VOCABULARY, Readings
+from questions import VOCABULARY, Readings
 
+NOUNS: dict[str, str] = VOCABULARY["nouns"]
+TILE_OF = {"outer": 1, "top": 1, "onePiece": 0, "bottom": 0, "shoes": 2, "bag": 0}
 LOGIT_SCALE = 100
 QUALITIES = """elegant, sloppy, well-tailored, ill-fitting, baggy, tight, chic, frumpy, minimalist, clashing,
 color-coordinated, monochrome, colorful, casual, formal, office, party, date night, travel, comfortable, costume,
@@ -65,7 +67,7 @@ def wearing(things: list[str]) -> Tensor:
 def style_words() -> Tensor:
     """Directions that get extra weight when outfits are compared."""
     qualities = embed([f"a {quality} outfit" for quality in listed(QUALITIES)])
-    return torch.cat([wearing(VOCABULARY["nouns"]), qualities])
+    return torch.cat([wearing(list(NOUNS.values())), qualities])
 
 
 class WordReader(nn.Module):
@@ -74,6 +76,7 @@ class WordReader(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.codes = nn.ParameterList(wearing(listed(DRESS_CODES[code])) for code in VOCABULARY["dressCodes"])
+        self.types = nn.ParameterList(wearing([NOUNS[each] for each in VOCABULARY["fields"][part]["type"]]) for part in TILE_OF)
         self.wearers, self.others = nn.Parameter(embed(WEARERS)), nn.Parameter(embed(NOT_WEARERS))
         self.requires_grad_(False)
 
@@ -85,8 +88,10 @@ class WordReader(nn.Module):
     def forward(self, pooled: Pooled) -> Readings:
         codes = LOGIT_SCALE * torch.stack([(pooled.whole[:, 0] @ words.T).amax(1) for words in self.codes], 1)
         traditional = codes.log_softmax(1)[:, VOCABULARY["dressCodes"].index("cultural-formal"), None]
-        return {"outfit.dressCode": codes - codes.mean(1, keepdim=True)} | {
-            question.name: traditional * torch.tensor([answer == "traditional" for answer in question.answers])
-            for question in QUESTIONS
-            if "traditional" in question.answers
-        }
+        readings = {"outfit.dressCode": codes - codes.mean(1, keepdim=True)}
+        for (part, tile), words in zip(TILE_OF.items(), self.types, strict=True):
+            readings[f"{part}.type"] = LOGIT_SCALE * pooled.whole[:, tile] @ (words - words.mean(0)).T
+        for name, answers in ("outfit.style", VOCABULARY["styles"]), ("onePiece.type", VOCABULARY["fields"]["onePiece"]["type"]):
+            is_traditional = torch.tensor([answer == "traditional" for answer in answers])
+            readings[name] = readings.get(name, 0) + traditional * is_traditional
+        return readings

@@ -21,7 +21,7 @@ browserSuite("Invites, Premium and the account", {}, (app) => {
   test("acceptance check 8: a redeemed code gives both sides 5 bonus checks, and a second redeem is rejected", async () => {
     const inviter = await app.visit({ permissions: ["clipboard-read", "clipboard-write"] });
     await inviter.tap(/^Invite friends/);
-    await inviter.tap("Share code");
+    await inviter.tap("Share invite");
     await inviter.text("Invite copied").waitFor();
     const [, code] = /code (\w{8})/.exec(await inviter.page.evaluate(() => navigator.clipboard.readText()));
 
@@ -41,8 +41,10 @@ browserSuite("Invites, Premium and the account", {}, (app) => {
     await inviter.text("Invites counted: 1").waitFor();
 
     await invitee.tap(/^Invite friends/);
-    await redeem(invitee, (await app.server.signIn()).session.user.referralCode);
-    await invitee.text("You've already used an invite code").waitFor();
+    await invitee.text("It gave you 5 bonus checks").waitFor();
+    expect(await invitee.role("textbox", "Invite code").count()).toBe(0);
+    const second = { code: (await app.server.signIn()).session.user.referralCode };
+    expect((await invitee.user.send("POST /referrals/redeem", second)).body.code).toBe("already_redeemed");
     expect((await invitee.user.me()).bonusChecks).toBe(5);
   });
 

@@ -34,6 +34,22 @@ browserSuite("Signing in", {}, (app) => {
     await visit.role("heading", "Meet your stylist").waitFor();
   });
 
+  test("an address with any letters signs in, after a lost reply and a restart", async () => {
+    const visit = await app.visit({ user: null });
+    await visit.role("textbox", "E-mail").fill("anna&co@müller.de");
+    await visit.tap("Send code");
+    await visit.role("textbox", "Code").waitFor();
+    const code = app.server.codeFor("anna&co@xn--mller-kva.de");
+    await visit.page.route("**/auth/email/verify", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await visit.role("textbox", "Code").fill(code);
+    await visit.text("We couldn't reach the server").waitFor();
+
+    await visit.page.reload();
+    await visit.tap("I have a code");
+    await visit.role("textbox", "Code").fill(code);
+    await visit.text("Signed in as anna&co@müller.de").waitFor();
+  });
+
   test("with the network down, the error can be retried and nothing is stored", async () => {
     const visit = await app.visit({ user: null });
     await visit.role("textbox", "E-mail").fill(newEmail());

@@ -14,6 +14,9 @@ export function useRedeemCode(): UseMutationResult<User, Error, string> {
 
 /** The device is wiped only once the server has accepted, so that nobody believes in a deletion that never began. */
 export function useDeleteAccount(): UseMutationResult<unknown, Error, void> {
-  const { api, session } = useServices();
-  return useMutation({ mutationFn: () => api.deleteMe(), onSuccess: () => session.end() });
+  const { api, session, store } = useServices();
+  return useMutation({
+    mutationFn: () => api.deleteMe(),
+    onSuccess: () => Promise.all([session.end(), store.remove([entries.localPurchase.key])]),
+  });
 }

@@ -6,6 +6,8 @@ export function useIsSignedIn(): boolean {
   return useSyncExternalStore(session.subscribe, () => session.tokens() !== undefined);
 }
 
+export const useHasExpired = (): boolean => useServices().session.hasExpired();
+
 /** Signs out at once, online or not. The server is told when it can be reached. */
 export function useSignOut(): () => void {
   const { api, session } = useServices();

@@ -33,13 +33,13 @@ export function EmailCodeScreen({ navigation, route }: SignInScreenProps<"EmailC
   function startOver(): void {
     setCode("");
     verify.reset();
-    toast("We sent a new code.");
+    toast("We sent the code again.");
   }
 
   return (
     <Screen header={<TopBar title="Enter your code" onBack={navigation.goBack} />}>
       <AppText tint={color.inkSoft}>
-        We sent a 6-digit code to <AppText variant="strong">{email}</AppText>.
+        Enter the 6-digit code that we sent to <AppText variant="strong">{email}</AppText>.
       </AppText>
       <DemoHint />
       <TextField
@@ -55,10 +55,10 @@ export function EmailCodeScreen({ navigation, route }: SignInScreenProps<"EmailC
       />
       <Button label="Sign in" busy={verify.isPending} onPress={() => submit(code)} />
       <Button
-        label="Send a new code"
+        label="Send the code again"
         kind="quiet"
         busy={resend.isPending}
-        onPress={() => resend.mutate(email, { onSuccess: startOver })}
+        onPress={() => resend.mutate({ typed: email }, { onSuccess: startOver })}
       />
       <ErrorText message={resend.error && messageOf(resend.error)} />
     </Screen>

@@ -1,4 +1,4 @@
-import { REFERRAL_BONUS_CHECKS } from "@outfit-rating/contract";
+import { PAID_INVITES_PER_MONTH, REFERRAL_BONUS_CHECKS } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { AppText } from "../components/common/AppText";
 import { Card } from "../components/common/Card";
@@ -6,8 +6,8 @@ import { InfoRow } from "../components/common/InfoRow";
 import { QueryView } from "../components/common/QueryView";
 import { Screen } from "../components/common/Screen";
 import { TopBar } from "../components/common/TopBar";
+import { FriendsCode } from "../components/invite/FriendsCode";
 import { InviteCode } from "../components/invite/InviteCode";
-import { RedeemForm } from "../components/invite/RedeemForm";
 import { useMe } from "../hooks/useMe";
 import type { ScreenProps } from "../navigation/routes";
 
@@ -19,7 +19,7 @@ export function InviteScreen({ navigation }: ScreenProps<"Invite">): ReactNode {
           <>
             <AppText>
               When a friend redeems your code and finishes their first check, you each get {REFERRAL_BONUS_CHECKS} bonus
-              checks.
+              checks. Up to {PAID_INVITES_PER_MONTH} invites count for you in any 30 days.
             </AppText>
             <InviteCode code={referralCode} />
             <Card>
@@ -29,7 +29,7 @@ export function InviteScreen({ navigation }: ScreenProps<"Invite">): ReactNode {
                 detail={`Bonus checks left: ${bonusChecks}`}
               />
             </Card>
-            <RedeemForm />
+            <FriendsCode />
           </>
         )}
       </QueryView>

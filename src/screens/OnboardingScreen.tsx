@@ -1,4 +1,4 @@
-import { DISPLAY_NAME_MAX_LENGTH, VOICE_LABELS, VOICES, type Voice } from "@outfit-rating/contract";
+import { VOICE_LABELS, VOICES, type Voice } from "@outfit-rating/contract";
 import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../components/common/AppText";
@@ -7,11 +7,12 @@ import { ErrorText } from "../components/common/ErrorText";
 import type { IconName } from "../components/common/Icon";
 import { OptionRow } from "../components/common/OptionRow";
 import { Screen } from "../components/common/Screen";
-import { TextField } from "../components/common/TextField";
 import { TopBar } from "../components/common/TopBar";
 import { VOICE_HINTS } from "../components/common/VoicePicker";
+import { NameField } from "../components/settings/NameField";
 import { useUser } from "../contexts/UserContext";
 import { useUpdateMe } from "../hooks/useMe";
+import { useSignOut } from "../hooks/useSession";
 import { messageOf } from "../services/errors";
 import { color, space } from "../styles/tokens";
 
@@ -23,6 +24,7 @@ const VOICE_ICONS: Record<Voice, IconName> = {
 
 export function OnboardingScreen(): ReactNode {
   const user = useUser();
+  const signOut = useSignOut();
   const [defaultVoice, setDefaultVoice] = useState(user.defaultVoice);
   const [name, setName] = useState(user.displayName ?? "");
   const { mutate, isPending, error } = useUpdateMe();
@@ -30,7 +32,7 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <Screen
-      header={<TopBar title="Meet your stylist" />}
+      header={<TopBar title="Meet your stylist" onBack={signOut} />}
       footer={
         <>
           <ErrorText message={error && messageOf(error)} />
@@ -53,16 +55,8 @@ export function OnboardingScreen(): ReactNode {
           />
         ))}
       </View>
-      <TextField
-        label="Your name (optional)"
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={finish}
-        maxLength={DISPLAY_NAME_MAX_LENGTH}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-      />
+      <NameField value={name} onChangeText={setName} onSubmitEditing={finish} />
+      {user.email && <AppText variant="secondary">Signed in as {user.email}. Go back to use another account.</AppText>}
     </Screen>
   );
 }

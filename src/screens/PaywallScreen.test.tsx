@@ -1,8 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import type { LocalBilling } from "../services/billing/localBilling";
 import { FakeServer, refuse } from "../testing/fakeServer";
 import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
+
+jest.useFakeTimers();
 
 const route = { name: "Paywall" } as const;
 const RECEIPT = "POST /billing/receipt";
@@ -10,7 +12,7 @@ const RECEIPT = "POST /billing/receipt";
 async function openPaywall(server = new FakeServer()) {
   server.routes[RECEIPT] = () => (server.user = { ...server.user, isPremium: true, checksLeft: null });
   const { services } = await renderApp({ server, route });
-  return { server, billing: services.billing as LocalBilling };
+  return { server, services, billing: services.billing as LocalBilling };
 }
 
 test("buying the chosen plan sends its receipt, and the server's answer makes the user premium", async () => {
@@ -47,6 +49,46 @@ test.each(["Subscribe", "Restore purchases"])(
     expect(second.body).toEqual(first.body);
   },
 );
+
+test("a purchase is restored after signing out and in", async () => {
+  const { server, services } = await openPaywall();
+  const verify = server.routes[RECEIPT];
+  server.routes[RECEIPT] = () => Promise.reject(new TypeError("Network request failed"));
+  await press("Subscribe");
+  await screen.findByText(/couldn't reach the server/);
+  server.routes[RECEIPT] = verify;
+  await act(() => services.session.end());
+  screen.unmount();
+
+  await renderApp({ server, route });
+  await press("Restore purchases");
+  await screen.findByText("You have Premium");
+});
+
+test("a server that hangs on a receipt frees the buttons, and nothing is bought twice", async () => {
+  const { server, billing } = await openPaywall();
+  const purchase = jest.spyOn(billing, "purchase");
+  const verify = server.routes[RECEIPT];
+  server.routes[RECEIPT] = () => new Promise(() => undefined);
+  await press("Subscribe");
+  await act(() => jest.advanceTimersByTimeAsync(16_000));
+  await screen.findByText(/took too long/);
+
+  server.routes[RECEIPT] = verify;
+  await press("Subscribe");
+  await screen.findByText("You have Premium");
+  expect(purchase).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  [0, /more at midnight/],
+  [9, /more at 9:00\sAM/],
+])("a reset at %i o'clock is named as it is", async (hour, text) => {
+  await openPaywall(
+    new FakeServer({ user: { checksLeft: 0, checksResetAt: new Date(2099, 0, 1, hour).toISOString() } }),
+  );
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+});
 
 test("restoring with no purchase says so", async () => {
   await openPaywall();

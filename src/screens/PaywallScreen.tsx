@@ -12,6 +12,7 @@ import { PlanPicker } from "../components/paywall/PlanPicker";
 import { useUser } from "../contexts/UserContext";
 import { usePlans } from "../hooks/useBilling";
 import type { ScreenProps } from "../navigation/routes";
+import { describeReset } from "../services/allowance";
 
 export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode {
   const user = useUser();
@@ -40,7 +41,10 @@ export function PaywallScreen({ navigation }: ScreenProps<"Paywall">): ReactNode
   return (
     <Screen header={header} footer={invite}>
       {!hasCheckToSpend(user) && (
-        <AppText>You&apos;ve used today&apos;s free checks. You get {FREE_CHECKS_PER_DAY} more at midnight.</AppText>
+        <AppText>
+          You&apos;ve used today&apos;s free checks. You get {FREE_CHECKS_PER_DAY} more at{" "}
+          {describeReset(user.checksResetAt)}.
+        </AppText>
       )}
       <Benefits />
       <QueryView query={plans}>{(offered) => <PlanPicker plans={offered} />}</QueryView>

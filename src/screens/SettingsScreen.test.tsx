@@ -33,6 +33,28 @@ test("the default voice is saved, and goes back with a message when it cannot be
   expect(screen.getByRole("radio", { name: "Brutally honest" })).toBeChecked();
 });
 
+test("the name can be changed and cleared, and a failed save keeps what was typed", async () => {
+  const { server } = await openSettings();
+  const field = await screen.findByLabelText("Your name (optional)");
+  server.mode = "offline";
+  fireEvent.changeText(field, " Sam ");
+  await press("Save name");
+  await screen.findByText(/Your name wasn't changed/);
+  server.mode = "normal";
+  await press("Save name");
+  await waitFor(() => expect(screen.queryByText("Save name")).toBeNull());
+  expect(server.user.displayName).toBe("Sam");
+
+  fireEvent.changeText(field, "");
+  await press("Save name");
+  await waitFor(() => expect(server.user.displayName).toBeNull());
+});
+
+test("someone who hid their e-mail is shown the address that signs them in elsewhere", async () => {
+  await openSettings(new FakeServer({ user: { email: "x7k2@privaterelay.appleid.com" } }));
+  expect(await screen.findByText(/sign in as x7k2@privaterelay.appleid.com/)).toBeOnTheScreen();
+});
+
 test("a reminder is saved and scheduled, and canceled when turned off", async () => {
   const { server, reminders } = await openSettings();
   await press(/Daily reminder/);
@@ -69,8 +91,10 @@ test("deletion waits for a confirmation and for the server, and then leaves noth
   const { server, services } = await openSettings();
   server.routes["DELETE /me"] = () => ({});
   services.cache.putChecks([cannedCheck()]);
+  await act(() => services.billing.purchase("monthly"));
 
   await press("Delete all data and account");
+  await screen.findByText(/For 29 days we remember today's usage/);
   await press("Cancel");
   expect(server.calls("DELETE /me")).toEqual([]);
 

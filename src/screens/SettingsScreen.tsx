@@ -6,6 +6,8 @@ import { Screen } from "../components/common/Screen";
 import { Section } from "../components/common/Section";
 import { TopBar } from "../components/common/TopBar";
 import { DeleteAccount } from "../components/settings/DeleteAccount";
+import { NameSetting } from "../components/settings/NameSetting";
+import { RelayAddress } from "../components/settings/RelayAddress";
 import { ReminderSetting } from "../components/settings/ReminderSetting";
 import { VoiceSetting } from "../components/settings/VoiceSetting";
 import { useMe } from "../hooks/useMe";
@@ -19,6 +21,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
       <QueryView query={useMe()}>
         {({ email, isPremium }) => (
           <>
+            <NameSetting />
             <Section title="Default voice">
               <VoiceSetting />
             </Section>
@@ -33,6 +36,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
                 chevron
                 onPress={() => navigation.navigate("Paywall")}
               />
+              <RelayAddress />
               <OptionRow icon="logout" title="Sign out" subtitle={email ?? undefined} onPress={signOut} />
               <DeleteAccount />
             </Section>

@@ -2,23 +2,27 @@ import { useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../components/common/AppText";
 import { Button } from "../components/common/Button";
+import { Notice } from "../components/common/Notice";
 import { OutfitArt } from "../components/common/OutfitArt";
 import { Screen } from "../components/common/Screen";
 import { TextField } from "../components/common/TextField";
 import { InviteNotice } from "../components/invite/InviteNotice";
 import { DemoHint } from "../components/welcome/DemoHint";
 import { ProviderButtons } from "../components/welcome/ProviderButtons";
-import { useSendCode } from "../hooks/useSignIn";
+import { useHasExpired } from "../hooks/useSession";
+import { useAwaitedAddress, useSendCode } from "../hooks/useSignIn";
 import type { SignInScreenProps } from "../navigation/routes";
 import { messageOf } from "../services/errors";
 import { color, space } from "../styles/tokens";
 
 export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">): ReactNode {
-  const [typed, setTyped] = useState("");
+  const [typed, setTyped] = useState(useAwaitedAddress() ?? "");
+  const hasExpired = useHasExpired();
   const { mutate, isPending, error } = useSendCode();
 
-  function send(): void {
-    if (!isPending) mutate(typed, { onSuccess: (email) => navigation.navigate("EmailCode", { email }) });
+  function goOn(alreadySent: boolean): void {
+    if (!isPending)
+      mutate({ typed, alreadySent }, { onSuccess: (email) => navigation.navigate("EmailCode", { email }) });
   }
 
   return (
@@ -32,13 +36,14 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">): Rea
           One photo, an honest score, and what to change before you head out.
         </AppText>
       </View>
+      {hasExpired && <Notice message="Your sign-in has expired or was ended. Sign in again to continue." />}
       <InviteNotice />
       <TextField
         label="E-mail"
         placeholder="name@example.com"
         value={typed}
         onChangeText={setTyped}
-        onSubmitEditing={send}
+        onSubmitEditing={() => goOn(false)}
         error={error && messageOf(error)}
         inputMode="email"
         enterKeyHint="send"
@@ -46,7 +51,8 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<"Welcome">): Rea
         autoCapitalize="none"
         autoCorrect={false}
       />
-      <Button label="Send code" busy={isPending} onPress={send} />
+      <Button label="Send code" busy={isPending} onPress={() => goOn(false)} />
+      {typed !== "" && <Button label="I have a code" kind="quiet" onPress={() => goOn(true)} />}
       <DemoHint />
       <AppText variant="secondary" centered>
         or

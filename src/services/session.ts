@@ -10,7 +10,9 @@ export type SessionStore = {
   begin(session: Session): Promise<void>;
   renew(tokens: Tokens): Promise<void>;
   /** Signs out on this device and erases what the account left on it. */
-  end(): Promise<void>;
+  end(why?: { expired: boolean }): Promise<void>;
+  /** Whether it was the server that ended the last session. */
+  hasExpired(): boolean;
   /** Calls `listener` after each sign-in and sign-out. */
   subscribe(listener: () => void): () => void;
 };
@@ -21,10 +23,12 @@ export function createSessionStore(store: LocalStore, cache: DataCache): Session
   const renew = ({ accessToken, refreshToken }: Tokens): Promise<void> =>
     store.write(entries.tokens, { accessToken, refreshToken });
   let lifetime = new AbortController();
+  let hasExpired = false;
 
   return {
     tokens: () => store.read(entries.tokens),
     ended: () => lifetime.signal,
+    hasExpired: () => hasExpired,
     renew,
     async begin(session) {
       // A sign-out that was cut short may have left some of the last account behind.
@@ -33,7 +37,8 @@ export function createSessionStore(store: LocalStore, cache: DataCache): Session
       await renew(session);
       announce();
     },
-    async end() {
+    async end(why) {
+      hasExpired = why?.expired ?? false;
       lifetime.abort();
       lifetime = new AbortController();
       const erased = cache.erase();

@@ -6,6 +6,7 @@ import { messageOf } from "../../services/errors";
 import { space } from "../../styles/tokens";
 import { Button } from "../common/Button";
 import { ErrorText } from "../common/ErrorText";
+import { AppleHint } from "./AppleHint";
 import { GoogleMark } from "./GoogleMark";
 
 const PROVIDERS: IdentityProvider[] = Platform.OS === "android" ? ["google"] : ["apple", "google"];
@@ -26,6 +27,7 @@ export function ProviderButtons(): ReactNode {
           onPress={() => mutate(provider)}
         />
       ))}
+      <AppleHint />
     </View>
   );
 }

@@ -5,8 +5,8 @@ import type { Call, Http } from "./http";
 export type Api = {
   getCapabilities(): Promise<contract.Capabilities>;
   sendCode(email: string): Promise<unknown>;
-  verifyCode(email: string, code: string): Promise<contract.Session>;
-  signInWith(provider: contract.IdentityProvider, identityToken: string): Promise<contract.Session>;
+  verifyCode(request: contract.EmailVerify): Promise<contract.Session>;
+  signInWith(provider: contract.IdentityProvider, proof: contract.ProviderSignIn): Promise<contract.Session>;
   revokeSession(refreshToken: string): Promise<unknown>;
   getMe(signal?: AbortSignal): Promise<contract.User>;
   updateMe(changes: contract.UserChanges): Promise<contract.User>;
@@ -55,9 +55,8 @@ export function createApi({ bytes, json }: Http): Api {
   return {
     getCapabilities: () => json(contract.capabilitiesSchema, { path: "/capabilities", anonymous: true }),
     sendCode: (email) => bytes(anonymousPost("/auth/email/start", { email })),
-    verifyCode: (email, code) => json(contract.sessionSchema, anonymousPost("/auth/email/verify", { email, code })),
-    signInWith: (provider, identityToken) =>
-      json(contract.sessionSchema, anonymousPost(`/auth/${provider}`, { identityToken })),
+    verifyCode: (request) => json(contract.sessionSchema, anonymousPost("/auth/email/verify", request)),
+    signInWith: (provider, proof) => json(contract.sessionSchema, anonymousPost(`/auth/${provider}`, proof)),
     revokeSession: (refreshToken) => bytes(anonymousPost("/auth/sign-out", { refreshToken })),
     getMe: (signal) => json(contract.userSchema, { path: "/me", signal }),
     updateMe: (body) => json(contract.userSchema, { method: "PATCH", path: "/me", body }),

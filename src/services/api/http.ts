@@ -1,4 +1,4 @@
-import { errorBodySchema, sessionSchema, TIME_ZONE_HEADER } from "@outfit-rating/contract";
+import { errorBodySchema, sessionSchema, TIME_ZONE_HEADER, UTC_OFFSET_HEADER } from "@outfit-rating/contract";
 import type { z } from "zod";
 import { AppError, hasStatus } from "../errors";
 import type { SessionStore } from "../session";
@@ -39,6 +39,7 @@ function toRequestInit({ method = "GET", body }: Call, accessToken: string | und
     body: isJson ? JSON.stringify(body) : body,
     headers: {
       [TIME_ZONE_HEADER]: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      [UTC_OFFSET_HEADER]: String(-new Date().getTimezoneOffset()),
       ...(isJson && { "content-type": "application/json" }),
       ...(accessToken && { authorization: `Bearer ${accessToken}` }),
     },
@@ -71,7 +72,7 @@ export function createHttp({ baseUrl, transport }: Connection, session: SessionS
       await session.renew(await json(sessionSchema, { ...call, anonymous: true }));
     } catch (error) {
       // Only a refusal ends the session: a bad connection or a sick server says nothing about the token.
-      if (hasStatus(error, 400, 401)) await session.end();
+      if (hasStatus(error, 400, 401)) await session.end({ expired: true });
       throw error;
     }
   }

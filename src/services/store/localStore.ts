@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
+import { entries } from "./entries";
 
 const STORE_VERSION = 1;
 const NAMESPACE = "outfit-rating/";
@@ -15,6 +16,7 @@ export type LocalStore = {
   remove(keys: string[]): Promise<void>;
   /** Every key that starts with `prefix`, with the length of its stored text. */
   list(prefix: string): { key: string; length: number }[];
+  /** Leaves only the local purchase, which stands for an app store's record and so outlives a session. */
   clear(): Promise<void>;
 };
 
@@ -72,6 +74,6 @@ export async function openLocalStore(): Promise<LocalStore> {
     remove,
     list: (prefix) =>
       [...slots].filter(([key]) => key.startsWith(prefix)).map(([key, { text }]) => ({ key, length: text.length })),
-    clear: () => remove([...slots.keys()]),
+    clear: () => remove([...slots.keys()].filter((key) => key !== entries.localPurchase.key)),
   };
 }

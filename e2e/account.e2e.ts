@@ -21,9 +21,10 @@ browserSuite("Invites, Premium and the account", {}, (app) => {
   test("acceptance check 8: a redeemed code gives both sides 5 bonus checks, and a second redeem is rejected", async () => {
     const inviter = await app.visit({ permissions: ["clipboard-read", "clipboard-write"] });
     await inviter.tap(/^Invite friends/);
-    await inviter.tap("Share invite");
+    await inviter.tap("Share code");
     await inviter.text("Invite copied").waitFor();
-    const [, code] = /code (\w{8})/.exec(await inviter.page.evaluate(() => navigator.clipboard.readText()));
+    const code = (await inviter.user.me()).referralCode;
+    expect(await inviter.page.evaluate(() => navigator.clipboard.readText())).toContain(code);
 
     const invitee = await app.visit();
     await invitee.tap(/^Invite friends/);

@@ -19,10 +19,12 @@ export async function startMailServer() {
   });
   const listener = smtp.listen(0, "127.0.0.1");
   await once(listener, "listening");
+  const { port } = /** @type {import("node:net").AddressInfo} */ (listener.address());
   const mail = {
-    url: `smtp://127.0.0.1:${listener.address().port}`,
+    url: `smtp://127.0.0.1:${port}`,
     /** Or "failing", which turns each message away for now, or "hanging", which takes it but never says so. */
     mode: "normal",
+    /** @type {{ to: string[], message: string }[]} */
     inbox: [],
     lastCode: () => /Enter (\d{6})/.exec(mail.inbox.at(-1)?.message ?? "")?.[1],
     close: () => smtp.close(),

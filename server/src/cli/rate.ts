@@ -14,7 +14,7 @@ const oneOf =
 
 export const rateCommand = new Command("rate")
   .description("Review outfit photos, with no server, account or quota.")
-  .argument("<photos...>", "JPEG, PNG, WebP or AVIF files")
+  .argument("<photos...>", "JPEG, HEIC, PNG, WebP or AVIF files")
   .option("--occasion <name>", OCCASION_CHOICES.join(", "), oneOf(OCCASION_CHOICES), "everyday")
   .option("--plan <name>", `narrows its occasion: ${PLANS.join(", ")}`, oneOf(PLANS))
   .option("--voice <name>", VOICES.join(", "), oneOf(VOICES), "balanced")

@@ -1,4 +1,6 @@
 import { readFile } from "node:fs/promises";
+import jsQR from "jsqr";
+import sharp from "sharp";
 import type { Visit } from "./visit";
 
 /** On Share, in a browser with no share sheet. */
@@ -7,10 +9,11 @@ export async function downloadCard(visit: Visit): Promise<Buffer> {
   return readFile(await download.path());
 }
 
-export async function choosePicture(
-  visit: Visit,
-  title: "Show the photo" | "Hide my face" | "No photo",
-): Promise<void> {
-  await visit.tap(/Choose what the card shows/);
-  await visit.role("radio", new RegExp(`^${title}`)).click();
+/** What the QR code in a picture says. */
+export async function scan(picture: Buffer): Promise<string | undefined> {
+  const { data, info } = await sharp(picture).ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data;
 }
+
+/** A card as a chat app passes it on. */
+export const halved = (card: Buffer): Promise<Buffer> => sharp(card).resize(540).jpeg({ quality: 60 }).toBuffer();

@@ -13,6 +13,7 @@ import { OccasionScreen } from "../screens/OccasionScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { ResultScreen } from "../screens/ResultScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
+import { ShareComparisonScreen } from "../screens/ShareComparisonScreen";
 import { ShareScreen } from "../screens/ShareScreen";
 import { containerProps } from "./containerProps";
 import type { AppRoutes } from "./routes";
@@ -44,6 +45,7 @@ export function AppStack({ initialState }: Props): ReactNode {
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Comparison" component={ComparisonScreen} />
         <Stack.Screen name="Comparisons" component={ComparisonsScreen} />
+        <Stack.Screen name="ShareComparison" component={ShareComparisonScreen} />
         <Stack.Screen name="ColorSeason" component={ColorSeasonScreen} />
         <Stack.Screen name="Challenge" component={ChallengeScreen} />
         <Stack.Screen name="Invite" component={InviteScreen} />

@@ -43,6 +43,7 @@ export type AppRoutes = {
   Compare: { captured?: { slot: "a" | "b"; photo: LocalPhoto } } | undefined;
   Comparison: { comparisonId: string };
   Comparisons: undefined;
+  ShareComparison: { comparisonId: string };
   ColorSeason: { selfie?: LocalPhoto } | undefined;
   Challenge: undefined;
   Invite: undefined;

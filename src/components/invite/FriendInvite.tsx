@@ -1,8 +1,10 @@
 import { REFERRAL_BONUS_CHECKS, scoreToBeat, type Invite } from "@outfit-rating/contract";
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { useToast } from "../../contexts/ToastContext";
+import { useUser } from "../../contexts/UserContext";
 import { useRedeemCode } from "../../hooks/useAccount";
 import { hasCode, hasStatus, messageOf } from "../../services/errors";
 import { color, space } from "../../styles/tokens";
@@ -19,7 +21,15 @@ export function FriendInvite({ invite }: Props): ReactNode {
   const { invites } = useServices();
   const toast = useToast();
   const redeem = useRedeemCode();
-  const { code } = invite;
+  const navigation = useNavigation();
+  const { referredBy } = useUser();
+
+  // A link can arrive on any screen, and leaving that one could cost the user a photo.
+  useEffect(() => {
+    if (!navigation.isFocused()) toast("Your friend's invite is waiting on Home.");
+  }, [navigation, toast]);
+
+  const code = invite.code === referredBy ? undefined : invite.code;
   const score = scoreToBeat(invite);
   if (!code && !score) return null;
   const refused = hasCode(redeem.error, "invalid_input") || hasStatus(redeem.error, 404, 409);

@@ -1,23 +1,27 @@
-import { REFERRAL_BONUS_CHECKS } from "@outfit-rating/contract";
+import { APP_NAME } from "@outfit-rating/contract";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useToast } from "../../contexts/ToastContext";
+import { useCopyText } from "../../hooks/useCopyText";
+import { useInviteLink } from "../../hooks/useInviteLink";
 import { shareText } from "../../services/shareText";
+import { withLink } from "../../services/sharing/words";
 import { space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
-import { Button } from "../common/Button";
 import { Card } from "../common/Card";
+import { ButtonRow } from "../result/ButtonRow";
 
 type Props = { code: string };
 
 export function InviteCode({ code }: Props): ReactNode {
   const toast = useToast();
-  const invitation = `Rate your outfits with me on Outfit Rating. Redeem my code ${code} and we each get ${REFERRAL_BONUS_CHECKS} bonus checks.`;
+  const copy = useCopyText();
+  const link = useInviteLink(true);
 
   const share = (): Promise<void> =>
-    shareText(invitation).then(
+    shareText(withLink(`Rate your outfits with me on ${APP_NAME}.`, link)).then(
       (outcome) => (outcome === "copied" ? toast("Invite copied. Paste it to a friend.") : undefined),
-      () => toast("Sharing didn't work. Select the code and copy it instead."),
+      () => toast("Sharing didn't work. Use Copy link instead."),
     );
 
   return (
@@ -28,11 +32,18 @@ export function InviteCode({ code }: Props): ReactNode {
       <AppText variant="title" role="none" centered selectable style={styles.code}>
         {code}
       </AppText>
-      <Button label="Share code" icon="share" onPress={share} />
+      <AppText variant="secondary" centered selectable style={styles.link}>
+        {link.url}
+      </AppText>
+      <ButtonRow
+        secondary={{ label: "Copy link", icon: "link", onPress: () => copy(link.url) }}
+        primary={{ label: "Share code", icon: "share", onPress: share }}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  code: { letterSpacing: 3, marginBottom: space.sm },
+  code: { letterSpacing: 3 },
+  link: { marginBottom: space.sm },
 });

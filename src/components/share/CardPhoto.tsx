@@ -1,32 +1,29 @@
-import type { Check } from "@outfit-rating/contract";
 import { useEffect, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { placePhoto, type Size } from "../../services/photos/framing";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import type { CardPhotoState } from "../../hooks/useCardPhoto";
+import type { Size } from "../../services/photos/framing";
+import { bleed } from "../../services/sharing/layout";
 import { Photo } from "../common/Photo";
-import { px } from "./cardUnits";
+import { inPoints } from "./cardUnits";
 import { FaceSticker } from "./FaceSticker";
 
-export type PhotoOnCard = {
-  uri: string | undefined;
-  hideFace: boolean;
-  onDrawn(drawn: boolean): void;
-  onError(): void;
-};
+type Props = { photo: CardPhotoState; frame: Size; style?: StyleProp<ViewStyle> };
 
-type Props = PhotoOnCard & { check: Check; frame: Size };
-
-export function CardPhoto({ check, frame, uri, hideFace, onDrawn, onError }: Props): ReactNode {
-  const photo = placePhoto(check, frame);
+/** A photo and its stickers, filling `frame`. */
+export function CardPhoto({ photo: { look, uri, stickers, onDrawn, onError }, frame, style }: Props): ReactNode {
+  const rect = inPoints(bleed(look, frame));
   useEffect(() => () => onDrawn(false), [onDrawn, uri]);
   return (
-    <View testID="card-photo" style={[styles.frame, frame]}>
-      <Photo uri={uri} onDisplay={() => onDrawn(true)} onError={onError} style={[styles.photo, photo]} />
-      {hideFace && check.headBox && <FaceSticker headBox={check.headBox} photo={photo} />}
+    <View testID="card-photo" style={[styles.frame, inPoints(frame), style]}>
+      <Photo uri={uri} onDisplay={() => onDrawn(true)} onError={onError} style={[styles.photo, rect]} />
+      {stickers?.map((sticker, index) => (
+        <FaceSticker key={index} sticker={sticker} photo={rect} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: "center", borderRadius: px(36), overflow: "hidden" },
+  frame: { overflow: "hidden" },
   photo: { position: "absolute" },
 });

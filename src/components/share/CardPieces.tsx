@@ -6,16 +6,16 @@ import { color } from "../../styles/tokens";
 import { CardText } from "./CardText";
 import { px } from "./cardUnits";
 
-type Props = { pieces: Piece[] };
+type Props = { pieces: Piece[]; size: number };
 
 const MOST_PIECES = 5;
 
-/** The picture of a card that has neither a photo nor measured colors. */
-export function CardPieces({ pieces }: Props): ReactNode {
+/** An outfit in words, in the place of its photo. */
+export function CardPieces({ pieces, size }: Props): ReactNode {
   return (
     <View style={styles.panel}>
       {pieces.slice(0, MOST_PIECES).map(({ id, name }) => (
-        <CardText key={id} size={68} tint={color.onDark}>
+        <CardText key={id} size={size} tint={color.onDark} numberOfLines={3} style={styles.name}>
           {capitalized(name)}
         </CardText>
       ))}
@@ -24,12 +24,6 @@ export function CardPieces({ pieces }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flex: 1,
-    justifyContent: "center",
-    gap: px(24),
-    padding: px(48),
-    borderRadius: px(36),
-    backgroundColor: color.ink,
-  },
+  panel: { flex: 1, justifyContent: "center", gap: px(28), paddingHorizontal: px(100), backgroundColor: color.toggle },
+  name: { textAlign: "center" },
 });

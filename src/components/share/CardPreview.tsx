@@ -1,32 +1,27 @@
 import type { ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Size } from "../../services/photos/framing";
-import { resultAsText, type CardFormat } from "../../services/sharing/card";
+import { CARD_PIXELS, type CardFormat } from "../../services/sharing/card";
 import { color, radius } from "../../styles/tokens";
-import type { CardContent } from "./cardContent";
-import { cardSize } from "./cardUnits";
-import { PostLayout } from "./PostLayout";
-import { StoryLayout } from "./StoryLayout";
+import { inPoints } from "./cardUnits";
 
-type Props = CardContent & { format: CardFormat; room: Size; cardRef: Ref<View> };
-
-const LAYOUTS = { story: StoryLayout, post: PostLayout };
+type Props = { format: CardFormat; room: Size; description: string; cardRef: Ref<View>; children: ReactNode };
 
 /** The card at the file's own size, shrunk to fit `room`. The file is a capture of this very view. */
-export function CardPreview({ format, room, cardRef, ...content }: Props): ReactNode {
-  const Layout = LAYOUTS[format];
-  const card = cardSize(format);
+export function CardPreview({ format, room, description, cardRef, children }: Props): ReactNode {
+  const card = inPoints(CARD_PIXELS[format]);
   const scale = Math.min(room.width / card.width, room.height / card.height);
   return (
     <View
       accessible
       role="img"
-      aria-label={`Preview of the card. ${resultAsText(content.check, content.inviteCode)}`}
+      aria-label={`Preview of the card. ${description}`}
       style={[styles.window, { width: card.width * scale, height: card.height * scale }]}
     >
       <View style={[styles.shrunk, card, { transform: [{ scale }] }]}>
-        <View ref={cardRef} collapsable={false} style={[styles.card, card]}>
-          <Layout {...content} />
+        {/* A phone decodes a photo again for a new size, so the card starts over and waits for it. */}
+        <View key={format} ref={cardRef} collapsable={false} style={[styles.card, card]}>
+          {children}
         </View>
       </View>
     </View>

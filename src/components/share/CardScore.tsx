@@ -5,16 +5,16 @@ import { color } from "../../styles/tokens";
 import { CardText } from "./CardText";
 import { px } from "./cardUnits";
 
-type Props = CategoryScore & { /** The number above its label, not beside it. */ stacked?: boolean };
+type Props = CategoryScore;
 
-export function CardScore({ category, score, stacked }: Props): ReactNode {
+export function CardScore({ category, score }: Props): ReactNode {
   return (
-    <View style={stacked && styles.column}>
-      <View style={stacked ? styles.stacked : styles.inline}>
+    <View>
+      <View style={styles.row}>
         <CardText size={30} weight="semibold" tint={color.inkSoft}>
           {CATEGORY_LABELS[category]}
         </CardText>
-        <CardText size={stacked ? 60 : 38}>{score}</CardText>
+        <CardText size={48}>{score}</CardText>
       </View>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${score}%` }]} />
@@ -24,9 +24,7 @@ export function CardScore({ category, score, stacked }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
-  stacked: { gap: px(2) },
-  inline: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  row: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   track: { height: px(14), marginTop: px(8), borderRadius: px(7), backgroundColor: color.card },
   fill: { height: px(14), borderRadius: px(7), backgroundColor: color.accent },
 });

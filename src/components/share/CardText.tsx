@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Text, type TextProps } from "react-native";
+import { lineHeightOf } from "../../services/sharing/layout";
 import { color, font } from "../../styles/tokens";
 import { px } from "./cardUnits";
 
@@ -16,7 +17,7 @@ export function CardText({ size, weight = "bold", tint = color.ink, style, ...pr
     <Text
       {...props}
       allowFontScaling={false}
-      style={[{ fontFamily: font[weight], fontSize: px(size), lineHeight: px(size * 1.24), color: tint }, style]}
+      style={[{ fontFamily: font[weight], fontSize: px(size), lineHeight: px(lineHeightOf(size)), color: tint }, style]}
     />
   );
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { cannedCheck } from "../../testing/canned";
-import { faceCover, locate, outfitBox, placePhoto, snugFrame } from "./framing";
+import { locate, outfitBox, placePhoto, snugFrame } from "./framing";
 
 const span = fc
   .tuple(fc.integer({ min: 0, max: 95 }), fc.integer({ min: 2, max: 100 }))
@@ -33,19 +33,6 @@ test("a snug frame has no bars", () => {
     const snug = snugFrame(check, room);
     const { left, top, width, height } = placePhoto(check, snug);
     expect(Math.max(left, top, snug.width - left - width, snug.height - top - height)).toBeLessThan(EPSILON);
-  });
-});
-
-test("the cover holds every corner of the head inside its rounded corners", () => {
-  holds(box, frame, (headBox, size) => {
-    const photo = { left: -30, top: 12, ...size };
-    const head = locate(headBox, photo);
-    const cover = faceCover(headBox, photo);
-    const gaps = [head.left - cover.left, head.top - cover.top];
-    expect(cover.left + cover.width / 2).toBeCloseTo(head.left + head.width / 2);
-    expect(cover.top + cover.height / 2).toBeCloseTo(head.top + head.height / 2);
-    expect(Math.min(...gaps)).toBeGreaterThan(0);
-    expect(Math.hypot(...gaps.map((gap) => Math.max(0, cover.borderRadius - gap)))).toBeLessThan(cover.borderRadius);
   });
 });
 

@@ -9,8 +9,6 @@ const MARGIN = 0.03;
 /** A small figure is enlarged until it fills this share of the frame, or until the photo would turn soft. */
 const COMFORTABLE_FILL = 0.88;
 const MAX_ZOOM = 1.5;
-/** Added on each side of the head, as a share of its longer side. */
-const FACE_MARGIN = 0.1;
 
 export const clamp = (value: number, min: number, max: number): number => Math.min(Math.max(value, min), max);
 
@@ -64,18 +62,3 @@ export const locate = ([x, y, width, height]: Box, photo: Rect): Rect => ({
   width: width * photo.width,
   height: height * photo.height,
 });
-
-/** A rounded square over the head. Its corners are as round as they can be with the head's own corners still inside. */
-export function faceCover(headBox: Box, photo: Rect): Rect & { borderRadius: number } {
-  const head = locate(headBox, photo);
-  const longer = Math.max(head.width, head.height);
-  const margin = longer * FACE_MARGIN;
-  const side = longer + 2 * margin;
-  return {
-    left: head.left + (head.width - side) / 2,
-    top: head.top + (head.height - side) / 2,
-    width: side,
-    height: side,
-    borderRadius: 3.3 * margin,
-  };
-}

@@ -1,10 +1,9 @@
-import { CATEGORY_LABELS, OCCASION_LABELS, REFERRAL_BONUS_CHECKS, type Check } from "@outfit-rating/contract";
+import type { Check } from "@outfit-rating/contract";
 import { z } from "zod";
-import type { Size } from "../photos/framing";
-
-export const APP_NAME = "Outfit Rating";
+import type { FramedCheck, Size } from "../photos/framing";
 
 export const shareChoicesSchema = z.object({
+  design: z.enum(["photo", "scores"]).default("photo"),
   format: z.enum(["story", "post"]),
   picture: z.enum(["photo", "hiddenFace", "palette"]),
   inviteCode: z.boolean(),
@@ -13,33 +12,23 @@ export type ShareChoices = z.infer<typeof shareChoicesSchema>;
 export type CardFormat = ShareChoices["format"];
 export type CardPicture = ShareChoices["picture"];
 
-export const DEFAULT_SHARE_CHOICES: ShareChoices = { format: "story", picture: "photo", inviteCode: false };
+export const DEFAULT_SHARE_CHOICES: ShareChoices = {
+  design: "photo",
+  format: "story",
+  picture: "photo",
+  inviteCode: false,
+};
+
+/** An outfit as a card shows it: that of a check, of the check before it, or of one side of a comparison. */
+export type Look = FramedCheck & Pick<Check, "imageUrl" | "thumbnailUrl" | "otherHeads">;
 
 export const CARD_PIXELS: Record<CardFormat, Size> = {
   story: { width: 1080, height: 1920 },
   post: { width: 1080, height: 1350 },
 };
 
-/** What the card can show of the picture that was chosen, and why when that is less. It never shows more. */
-export function pictureToShow(
-  chosen: CardPicture,
-  has: { photo: boolean; face: boolean },
-): { picture: CardPicture; reason?: string } {
-  if (chosen !== "palette" && !has.photo) {
-    return { picture: "palette", reason: "The photo isn't available, so the card leaves it out." };
-  }
-  if (chosen === "hiddenFace" && !has.face) {
-    return { picture: "palette", reason: "We couldn't find a face to hide, so the card leaves the photo out." };
-  }
-  return { picture: chosen };
-}
-
-export function resultAsText(check: Check, inviteCode?: string): string {
-  const lines = [
-    `My outfit scored ${check.totalScore}/100 for ${OCCASION_LABELS[check.occasion]} on ${APP_NAME}.`,
-    `“${check.verdict}”`,
-    check.categories.map(({ category, score }) => `${CATEGORY_LABELS[category]} ${score}`).join(" · "),
-  ];
-  if (inviteCode) lines.push(`Use my invite code ${inviteCode} and we both get ${REFERRAL_BONUS_CHECKS} extra checks.`);
-  return lines.join("\n");
-}
+/** The margins that hold no words. Story apps draw their own over the top 14% and the bottom 20%. */
+export const CARD_MARGINS: Record<CardFormat, { top: number; bottom: number; side: number }> = {
+  story: { top: 270, bottom: 384, side: 64 },
+  post: { top: 56, bottom: 56, side: 64 },
+};

@@ -5,23 +5,21 @@ import type { CardSender } from "./types";
 
 const pointsPerPixel = 1 / PixelRatio.get();
 
-// Kept until `tidyUp`, since an Android app may read the file after the share sheet has closed.
-let sentFile: string | undefined;
-
-function tidyUp(): void {
-  if (sentFile) releaseCapture(sentFile);
-  sentFile = undefined;
-}
+// Kept until `tidyUp`, since an Android app may read a file after the share sheet has closed.
+const drawnFiles: string[] = [];
 
 export const cardSender: CardSender = {
   pointsPerPixel,
   downloads: false,
-  async send(card, { width, height }) {
-    tidyUp();
+  async draw(card, { width, height }) {
     // view-shot takes the size in points on iOS and in pixels on Android.
     const unit = Platform.OS === "ios" ? pointsPerPixel : 1;
-    sentFile = await captureRef(card, { format: "png", width: width * unit, height: height * unit });
-    await shareAsync(sentFile, { mimeType: "image/png", UTI: "public.png", dialogTitle: "Share your result" });
+    const file = await captureRef(card, { format: "png", width: width * unit, height: height * unit });
+    drawnFiles.push(file);
+    return async () => {
+      await shareAsync(file, { mimeType: "image/png", UTI: "public.png", dialogTitle: "Share your result" });
+      return "offered";
+    };
   },
-  tidyUp,
+  tidyUp: () => drawnFiles.splice(0).forEach((file) => releaseCapture(file)),
 };

@@ -1,6 +1,6 @@
 import html2canvas from "html2canvas";
 import type { Size } from "../photos/framing";
-import type { CardSender } from "./types";
+import type { CardSender, Handover } from "./types";
 
 const TYPE = "image/png";
 const downloads = !navigator.canShare?.({ files: [new File([], "card.png", { type: TYPE })] });
@@ -9,7 +9,7 @@ let downloadUrl = "";
 const tidyUp = (): void => URL.revokeObjectURL(downloadUrl);
 
 /** view-shot wraps this library too, but copies the whole page and draws at the screen's density. */
-async function draw(card: HTMLElement, pixels: Size): Promise<Blob> {
+async function toPng(card: HTMLElement, pixels: Size): Promise<Blob> {
   const canvas = await html2canvas(card, {
     ...pixels,
     scale: 1,
@@ -23,23 +23,32 @@ async function draw(card: HTMLElement, pixels: Size): Promise<Blob> {
   );
 }
 
-function download(file: File): void {
+function download(file: File): "downloaded" {
   tidyUp();
   downloadUrl = URL.createObjectURL(file);
   Object.assign(document.createElement("a"), { href: downloadUrl, download: file.name }).click();
+  return "downloaded";
 }
+
+/** A browser refuses to share once the tap is too long ago, or while an earlier sheet is unanswered. */
+const REFUSALS = ["NotAllowedError", "InvalidStateError"];
+
+const offer = (file: File): ReturnType<Handover> =>
+  navigator.share({ files: [file] }).then(
+    () => "offered",
+    (error: DOMException) => {
+      if (REFUSALS.includes(error.name)) return download(file);
+      if (error.name === "AbortError") return "offered";
+      throw error;
+    },
+  );
 
 export const cardSender: CardSender = {
   pointsPerPixel: 1,
   downloads,
-  async send(card, pixels, fileName) {
-    const file = new File([await draw(card as unknown as HTMLElement, pixels)], fileName, { type: TYPE });
-    if (downloads) return download(file);
-    await navigator.share({ files: [file] }).catch((error: DOMException) => {
-      // A browser refuses to share once the tap is too long ago, but still lets the file be saved.
-      if (error.name === "NotAllowedError") download(file);
-      else if (error.name !== "AbortError") throw error;
-    });
+  async draw(card, pixels, fileName) {
+    const file = new File([await toPng(card as unknown as HTMLElement, pixels)], fileName, { type: TYPE });
+    return async () => (downloads ? download(file) : offer(file));
   },
   tidyUp,
 };

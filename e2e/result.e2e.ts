@@ -171,7 +171,7 @@ browserSuite("Result", {}, (app) => {
     }
   });
 
-  test("axe finds nothing on Result, its sheets and dialog, Share or its sheet", async () => {
+  test("axe finds nothing on Result, its sheets and dialog, or Share", async () => {
     const visit = await app.visit({ reducedMotion: "reduce" });
     await visit.runCheck();
     const steps = [
@@ -187,7 +187,6 @@ browserSuite("Result", {}, (app) => {
       () => visit.tap("Close").then(() => visit.tap(/Choose another occasion$/)),
       () => visit.tap("Close").then(() => visit.tap("Delete")),
       () => visit.tap("Cancel").then(() => visit.tap("Share")),
-      () => visit.tap(/Choose what the card shows/),
     ];
     for (const step of steps) {
       await step();

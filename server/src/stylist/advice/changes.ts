@@ -62,9 +62,13 @@ function jokeOn(look: Look, fault: Fault | undefined, voice: Voice): Line[] {
   return words.length > 0 ? [{ words, cast: fault.cast }] : [];
 }
 
-/** Only the first fault gets a joke. */
+/** Only the first fault gets a joke, and no reason is spelled out twice. */
 const wordFaults = (look: Look, steps: Step[], voice: Voice): Said[] =>
-  steps.map(({ fault }, index) => say(look, lineOf(fault), ...(index === 0 ? jokeOn(look, fault, voice) : [])));
+  steps.map(({ fault }, index) => {
+    if (index === 0) return say(look, lineOf(fault), ...jokeOn(look, fault, voice));
+    const isRepeat = steps[index - 1]!.fault.rule === fault.rule;
+    return say(look, isRepeat ? { words: ["The same goes for {a}."], cast: fault.cast } : lineOf(fault));
+  });
 
 export function changesFor(look: Look, voice: Voice, declined: readonly Correction[]): Changes {
   const isDeclined = (change: Correction): boolean => declined.some((other) => sameAsk(look, change, other));

@@ -55,7 +55,7 @@ function occasionInGeneral(look: Look): Line {
 function colorInGeneral({ pieces, upper, lower, scores }: Look): Line {
   const a = pieces.filter((piece) => piece.color && piece.color !== "multi");
   const line = (words: string): Line => ({ words: [words], cast: { a, b: a.slice(0, 2) } });
-  if (a.length === 0) return line("The colors are hard to name in this photo.");
+  if (!a.some(isGarment)) return line("The colors of the clothes are hard to name in this photo.");
   if (scores.color < FAIR) return line("The {b.color} of {b.short} would look better with a color that answers it.");
   const isAllKnown =
     upper && lower && pieces.every((piece) => piece.part === "extra" || (a.includes(piece) && !piece.pattern));

@@ -2,7 +2,7 @@ import { CATEGORIES, type Category } from "@outfit-rating/contract";
 import { isGarment } from "../wardrobe/traits";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import { FAIR, POOR, type Look } from "./look";
+import { POOR, type Look } from "./look";
 import { ACCESSORY_PRAISE } from "./rules/accessoryPraise";
 import { COLOR_PRAISE } from "./rules/colorPraise";
 import { FIT_PRAISE } from "./rules/fitPraise";
@@ -15,19 +15,26 @@ export type Praise = Finding<PraiseRule<Look>>;
 
 const RULES: PraiseRule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE].flatMap(Object.values);
 
-/** What the piece does for any outfit: the last resort for the hero and the bag. */
-function ownVirtue(a: Worn, look: Look): Praise[] {
-  const virtue = virtueOf(a);
-  if (!virtue || (a !== look.hero && (isGarment(a) || a.part === "shoes"))) return [];
-  const words = [a === look.hero ? `{a} [is] the piece that makes this outfit: [it] ${virtue}.` : `{a} ${virtue}.`];
-  const category = isGarment(a) ? "fit" : "accessories";
-  return [{ rule: { category, faint: true, find: () => true, gist: `{a.short} ${virtue}`, words }, cast: { a } }];
+const inOwnRight = (a: Worn, words: string, gist: string): Praise => ({
+  rule: { category: isGarment(a) ? "fit" : "accessories", faint: true, find: () => true, gist, words: [words] },
+  cast: { a },
+});
+
+/** What the hero does for any outfit, for when no rule has a remark on it to spare. */
+function heroPraise({ hero }: Look): Praise | undefined {
+  const virtue = hero && (isGarment(hero) ? virtueOf(hero) : "[is] the detail that the eye goes to first");
+  return virtue ? inOwnRight(hero, `{a} [carries] the look: [it] ${virtue}.`, `{a.short} ${virtue}`) : undefined;
+}
+
+function bagPraise({ bag }: Look): Praise[] {
+  const virtue = bag && virtueOf(bag);
+  return virtue ? [inOwnRight(bag, `{a} ${virtue}.`, `{a.short} ${virtue}`)] : [];
 }
 
 /** No praise argues with a low score, or with a fault that is raised. A fine piece may still be wrong for the occasion. */
 function isEarned({ rule, cast }: Praise, look: Look, raised: Fault[]): boolean {
   const { category } = rule;
-  if (look.scores[category] < (category === "occasion" ? POOR : FAIR)) return false;
+  if (look.scores[category] < POOR) return false;
   const argues = (piece: Worn, other: Category): boolean =>
     other === category || category === "occasion" || !isGarment(piece);
   return castPieces(cast).every((piece) =>
@@ -44,7 +51,7 @@ export function praiseFor(look: Look, raised: Fault[]): Praise[] {
   const earned = (found: Praise[]): Praise[] => found.filter((praise) => isEarned(praise, look, raised));
   return [
     ...RULES.flatMap((rule) => earned(pieces.flatMap((piece) => findingsOn([rule], piece, look))).slice(0, 1)),
-    ...earned(pieces.flatMap((piece) => ownVirtue(piece, look))),
+    ...earned(bagPraise(look)),
   ];
 }
 
@@ -59,29 +66,31 @@ function repeats({ rule, cast }: Praise, earlier: Praise): boolean {
 }
 
 /** The best remark on the hero, but not a category's only one while there is a choice: its comment needs it. */
-function openerOf(look: Look, praise: Praise[]): Praise | undefined {
-  const onHero = praise.filter(({ cast }) => castPieces(cast).includes(look.hero!));
-  const pool = onHero.length > 0 ? onHero : praise;
+function openerOf(look: Look, praise: Praise[], raised: Fault[]): Praise | undefined {
   const canBeSpared = (each: Praise): boolean =>
     praise.some((other) => other !== each && other.rule.category === each.rule.category);
-  return pool.find((each) => each.cast.a === look.hero && canBeSpared(each)) ?? pool.find(canBeSpared) ?? pool[0];
+  const onHero = praise.filter(({ cast }) => cast.a === look.hero);
+  const virtue = heroPraise(look);
+  const ofHero = onHero.find(canBeSpared) ?? (virtue && isEarned(virtue, look, raised) ? virtue : onHero[0]);
+  return ofHero ?? praise.find(canBeSpared) ?? praise.find(({ rule }) => rule.category === "occasion") ?? praise[0];
 }
 
 /** The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the hero. */
 export function sharePraise(
   look: Look,
-  all: Praise[],
+  raised: Fault[],
 ): { best?: Praise; strengths: Praise[]; comments: (Praise | undefined)[] } {
+  const all = praiseFor(look, raised);
   const praise: Praise[] = [];
   for (const each of [...all.filter(({ rule }) => !rule.faint), ...all.filter(({ rule }) => rule.faint)]) {
     if (!praise.some((earlier) => repeats(each, earlier))) praise.push(each);
   }
-  const opener = openerOf(look, praise);
+  const opener = openerOf(look, praise, raised);
   const comments = CATEGORIES.map((name) => praise.find((each) => each !== opener && each.rule.category === name));
   const rest = praise.filter((each) => each !== opener && !comments.includes(each) && !each.rule.faint);
   const varied = rest.filter(
     ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
   );
-  const best = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0];
+  const best = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0] ?? opener;
   return { best, strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }

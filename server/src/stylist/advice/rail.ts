@@ -54,7 +54,7 @@ const FORMS: Partial<Record<PieceType, Form>> = {
 const wearsDressOrHeels = ({ pieces }: Look): boolean =>
   pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || piece.type === "blouse");
 
-/** Gendered pieces are offered only for their like, and nothing covers less than what it replaces. */
+/** Gendered and warm pieces are offered only beside their like, and nothing covers less than what it replaces. */
 function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
   switch (type) {
     case "skirt":
@@ -79,6 +79,9 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
     case "tee":
     case "polo":
       return has(old, "sleeves", "nosleeve", "shortsleeve");
+    case "sweater":
+    case "turtleneck":
+      return !!look.outer || isA(old, "sweater") || old?.sleeves === "fullsleeve";
     case "overcoat":
     case "trench":
       return isA(old, "coat") || old?.type === "puffer";

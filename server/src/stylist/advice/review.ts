@@ -16,7 +16,7 @@ import { commentOn } from "./comments";
 import { insightsFor } from "./insights";
 import { FAIR, POOR, readLook, takenTo, withChanges, type Look } from "./look";
 import { framingNoteOf, paletteOf, piecesOf } from "./pieces";
-import { praiseFor, sharePraise, type Praise } from "./praise";
+import { sharePraise, type Praise } from "./praise";
 import { gistOf, lineOf } from "./rules/rule";
 import { phrase, say } from "./words/say";
 import { VERDICTS, type Standing } from "./words/verdicts";
@@ -31,11 +31,12 @@ export type Brief = {
   declined?: Correction[];
 };
 
-function standingOf(look: Look, { firstChange }: Changes): Standing {
+function standingOf(look: Look, { firstChange, faults }: Changes): Standing {
   const { scores, total } = look;
   if (firstChange === "all") return "startOver";
   if (firstChange) return scores.occasion < POOR ? "far" : "near";
-  return Math.min(total, scores.occasion) < FAIR && !isTraditional(look) ? "passable" : "ready";
+  const isModest = Math.min(total, scores.occasion) < FAIR && !isTraditional(look);
+  return isModest || faults.length > 0 ? "passable" : "ready";
 }
 
 function verdictOn(look: Look, changes: Changes, best: Praise | undefined, voice: Voice): string {
@@ -53,7 +54,7 @@ export function reviewOutfit(observation: Observation, brief: Brief): Review {
   const look = withChanges(readLook(settle(observation), occasion, plan), corrections);
   const { outfit } = look;
   const changes = changesFor(look, voice, declined);
-  const { best, strengths, comments } = sharePraise(look, praiseFor(look, changes.faults));
+  const { best, strengths, comments } = sharePraise(look, changes.faults);
   return {
     occasion,
     plan: look.plan,

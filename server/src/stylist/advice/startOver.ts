@@ -1,6 +1,6 @@
 import type { MainPart, Occasion } from "@outfit-rating/contract";
 import { isAccent } from "../wardrobe/colors";
-import { CASUAL, dressiness, EVENING, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
+import { CASUAL, dressiness, EVENING, has, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
 import { isOffLimits, type Worn } from "./clothes";
 import { faultsOf, WANTED } from "./faults";
 import { isFor, withChanges, type Look } from "./look";
@@ -23,7 +23,8 @@ function canStay(piece: Worn, look: Look): boolean {
   const [least, most] = AT_HOME_BETWEEN[look.occasion];
   const level = dressiness(piece);
   const isTooBusy = isFor(look, "formal") && (!!piece.pattern || (piece.part !== "onePiece" && isAccent(piece)));
-  return !!piece.type && level >= least && level <= most && !isTooBusy && faultsOf(piece, look).length === 0;
+  const isKnown = !!piece.type && !has(piece, "type", "pants", "jacket");
+  return isKnown && level >= least && level <= most && !isTooBusy && faultsOf(piece, look).length === 0;
 }
 
 /** The garments and shoes that have to go. When none is plainly wrong, it is the garments as a set. */

@@ -100,7 +100,7 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
   }
   const upgrade = (["shoes", "bag"] as const)
     .flatMap((part) =>
-      look[part] && look[part] !== look.hero && !isOffLimits(look[part], look)
+      look[part] && look[part] !== look.hero && !look[part].pattern && !isOffLimits(look[part], look)
         ? (standIn(look, part, look[part]) ?? [])
         : [],
     )

@@ -96,7 +96,8 @@ export const ACCESSORY_PRAISE = {
   tightsIntoShoes: {
     category: "accessories",
     faint: true,
-    find: (a, { shoes, lower }) => a.type === "tights" && shoes && isDark(shoes) && lower && { b: shoes, c: lower },
+    find: (a, { shoes, lower }) =>
+      a.type === "tights" && shoes && isDark(shoes) && isA(lower, "dress", "skirt", "shorts") && { b: shoes, c: lower },
     gist: "the tights carry the line into {b.short}",
     words: ["{a} carry the line from {c.short} down into {b}."],
   },

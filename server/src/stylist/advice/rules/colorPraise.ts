@@ -1,4 +1,5 @@
 // Color, pattern and texture that work, in the order that a stylist would notice them.
+import type { Color } from "@outfit-rating/contract";
 import {
   areKin,
   isAccent,
@@ -14,6 +15,23 @@ import { has, isA, isGarment, isShiny, pairsOf } from "../../wardrobe/traits";
 import { othersThan, type Worn } from "../clothes";
 import { GOOD, type Look } from "../look";
 import type { PraiseRule } from "./rule";
+
+/** What each neutral does, where it is the only color that is known. */
+const CHARACTERS: Partial<Record<Color, string>> = {
+  black: "looks sleek and gives the outfit a strong outline",
+  charcoal: "is as sober as black, and softer in daylight",
+  gray: "is a calm middle tone that lets texture show",
+  white: "looks clean and brightens the whole outfit",
+  cream: "is as fresh as white, and warmer",
+  beige: "is soft and understated",
+  camel: "is warm, and makes simple clothes look rich",
+  brown: "adds warmth and depth without being loud",
+  olive: "is earthy, and works as a neutral with more character than gray",
+  navy: "is as smart as black, and less severe",
+  lightblue: "looks fresh and easygoing",
+  gold: "shines enough to need no other color",
+  silver: "shines enough to need no other color",
+};
 
 const isQuiet = (piece: Worn): boolean => isNeutral(piece) && !piece.pattern;
 const isLeather = (piece: Worn): boolean => isGarment(piece) && (piece.fabric === "leather" || piece.type === "biker");
@@ -127,7 +145,7 @@ export const COLOR_PRAISE = {
       return isGarment(a) && isEarthy(a) && b.length > 0 && !pieces.some(isBright) && { b: b.slice(0, 2) };
     },
     gist: "{a.color} with {b.color} is warm and easy",
-    words: ["{a} with {b} is a warm, earthy mix that sits naturally together."],
+    words: ["{a} and {b.bare} make a warm, earthy mix that sits naturally together."],
   },
   boldPair: {
     category: "color",
@@ -140,8 +158,10 @@ export const COLOR_PRAISE = {
   },
   lightAndDark: {
     category: "color",
-    find(a, { garments }) {
-      const b = garments.find((piece) => (isLight(a) && isDark(piece)) || (isDark(a) && isLight(piece)));
+    find(a, { garments, extras }) {
+      const b = [...garments, extras.scarf ?? []]
+        .flat()
+        .find((piece) => (isLight(a) && isDark(piece)) || (isDark(a) && isLight(piece)));
       return isGarment(a) && b && { b };
     },
     gist: "{a.color} against {b.color} is crisp",
@@ -206,7 +226,7 @@ export const COLOR_PRAISE = {
       return a.part === "shoes" && b && bottom?.color && !areKin(a, bottom) && { b, c: bottom };
     },
     gist: "the {a.color} above and below frames {c.short}",
-    words: ["The {a.color} of {b.short} returns in {a.short}, framing {c} from both ends."],
+    words: ["The {b.color} of {b.short} returns in {a.short}, framing {c} from both ends."],
   },
   darkBase: {
     category: "color",
@@ -217,5 +237,12 @@ export const COLOR_PRAISE = {
     },
     gist: "the {a.color} of {a.short} grounds it",
     words: ["The {a.color} of {a.short} is a solid base that holds {b} steady."],
+  },
+  ownCharacter: {
+    category: "color",
+    faint: true,
+    find: (a) => isGarment(a) && !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
+    gist: "the {a.color} of {a.short} is easy to build on",
+    words: ["The {a.color} of {a.short} {character}."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -128,6 +128,7 @@ export const FIT_PRAISE = {
     faint: true,
     find: (a, { shoes }) =>
       has(a, "length", "ankle", "cuffed") &&
+      a.type !== "leggings" &&
       shoes?.type !== "barefoot" &&
       shoes && { b: shoes, how: a.length === "cuffed" ? "are cuffed" : "end" },
     gist: "the hem shows off {b.short}",

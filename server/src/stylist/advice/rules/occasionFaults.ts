@@ -336,7 +336,8 @@ export const OCCASION_FAULTS = {
   tooCasual: {
     category: "occasion",
     remedies: ["swap"],
-    find: (a, look) => a.part !== "extra" && dressiness(a) <= CASUAL && isFor(look, ...DRESSED_UP),
+    find: (a, look) =>
+      a.part !== "extra" && a.type !== "jeans" && dressiness(a) <= CASUAL && isFor(look, ...DRESSED_UP),
     gist: "{a.short} [is] too casual",
     words: [
       "{a} [is] what you would wear on any day off, so [it] [doesn't] look chosen for {event}.",

@@ -84,7 +84,7 @@ export const OCCASION_PRAISE = {
     gist: "{a.short} will go the distance",
     words: [
       "{a} are flat and walkable, which is what counts most on {event}.",
-      "{b} with {a} is an easy pair to spend {event} in.",
+      "{b} and {a} are easy to spend {event} in.",
     ],
   },
   layerToShed: {
@@ -146,6 +146,7 @@ export const OCCASION_PRAISE = {
     find: (a, look) =>
       a === look.top &&
       !!look.bottom &&
+      look.outer?.type !== "blazer" &&
       [a, look.bottom].every((piece) => dressiness(piece) <= NEAT && !isShiny(piece)) &&
       isFor(look, "everyday", "travel") &&
       look.scores.occasion >= FAIR && { b: look.bottom },

@@ -157,6 +157,7 @@ examples("color praise", COLOR_PRAISE, 80, {
   patternCarries: ["floral dress", "floral dress, check blazer"],
   solidSweep: ["green dress", "green dots dress"],
   bookends: ["white sneakers, white tee, blue jeans", "white sneakers, white tee, cream jeans"],
+  ownCharacter: ["navy sweater", "navy loafers"],
   darkBase: ["black jeans, yellow tee", "black jeans, navy tee"],
   strongColor: ["red tee, jeans", "red tee, green chinos"],
 });

@@ -183,7 +183,8 @@ export const TOUCHES = {
   scarfOfColor: {
     effort: "swap",
     find: (a, look) =>
-      a.part === "outer" &&
+      isA(a, "coat") &&
+      a.type !== "furcoat" &&
       isNeutral(a) &&
       !a.pattern &&
       hasBareNeck(look) &&

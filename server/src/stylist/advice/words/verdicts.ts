@@ -1,6 +1,6 @@
 import type { Voice } from "@outfit-rating/contract";
 
-/** `passable` is ready with a modest total, and `far` is one change away with a poor occasion mark. */
+/** `passable` is ready with a modest total or a small fault, and `far` is one change away with a poor occasion mark. */
 export type Standing = "ready" | "passable" | "near" | "far" | "startOver";
 
 /** Each takes the review's main `{point}`, which is a clause. */
@@ -40,19 +40,19 @@ export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
   passable: {
     supportive: [
       "You're ready for {event} in an easygoing way: {point}.",
-      "Simple, and you're ready: {point}.",
-      "{point}, and no one piece needs to change. You're ready.",
+      "This will do nicely, and you're ready: {point}.",
+      "{point}, and any change is up to you. You're ready.",
       "You're ready, with room to play next time: {point}.",
     ],
     balanced: [
-      "You're ready, though it won't stand out: {point}.",
+      "You're ready, with a little room to improve: {point}.",
       "Good enough for {event}: {point}. You're ready.",
-      "{point}. It is no showstopper, but you're ready.",
-      "No one piece needs changing, and {point}. You're ready.",
+      "{point}. It is not perfect, but you're ready.",
+      "This will do for {event}, and {point}. You're ready.",
     ],
     brutal: [
       "You're ready, in the way that toast is dinner. At least {point}.",
-      "Nobody will stare, for good or bad. {point}, and you're ready.",
+      "I have seen worse. {point}, and you're ready.",
       "It passes for {event}, and {point}. You're ready, not memorable.",
       "{point}, which is the highlight. You're ready.",
     ],

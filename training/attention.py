@@ -76,7 +76,8 @@ class FocusedReader(nn.Module):
         self.names, self.counts = list(usual), [len(each) for each in segments]
         self.pools = Pools(sample, columns, [segment for each in segments for segment in each])
         self.weights = nn.ParameterList(
-            torch.zeros(FOLDS, count * 768, len(logits)) for count, logits in zip(self.counts, usual.values(), strict=True)
+            torch.zeros(FOLDS, count * 768, len(logits))
+            for count, logits in zip(self.counts, usual.values(), strict=True)
         )
         self.usual = nn.ParameterList(nn.Parameter(logits, requires_grad=False) for logits in usual.values())
 

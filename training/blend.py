@@ -13,7 +13,9 @@ STEPS = 150
 
 
 def attentive_marks(readings: dict[str, Readings]) -> Tensor:
-    return torch.stack([each["marks"] for name, each in readings.items() if name != "neighbors" and "marks" in each]).mean(0)
+    return torch.stack(
+        [each["marks"] for name, each in readings.items() if name != "neighbors" and "marks" in each]
+    ).mean(0)
 
 
 class Blend(nn.Module):

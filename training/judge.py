@@ -41,7 +41,9 @@ class Judge(nn.Module):
         super().__init__()
         self.readers, self.blend = nn.ModuleDict(readers), blend
 
-    def forward(self, tiles: Tensor, frames: Tensor, patches: Tensor, parts: Tensor, pixels: Tensor) -> tuple[Tensor, Tensor]:
+    def forward(
+        self, tiles: Tensor, frames: Tensor, patches: Tensor, parts: Tensor, pixels: Tensor
+    ) -> tuple[Tensor, Tensor]:
         pooled = Pooled(*(each[None] for each in pool(tiles, frames, patches, parts, pixels)))
         siglip = tiles[:, 1:].flatten(0, 1)[None], pooled.tile_covers
         readers = self.readers

@@ -8,7 +8,16 @@ from PIL import Image, ImageFilter, ImageOps
 
 from common import CACHE, Item, is_held_out, open_photo, read_labels, write_json
 from effects import Bounds, backdrop, blur_region, hold_phone, relight, seat, soften, vary_light
-from parts import FACE_PARTS, OTHER_FACE, PART, masked_items, possible_parts, read_parts, read_silhouette, silhouette_path
+from parts import (
+    FACE_PARTS,
+    OTHER_FACE,
+    PART,
+    masked_items,
+    possible_parts,
+    read_parts,
+    read_silhouette,
+    silhouette_path,
+)
 
 FOLDER = CACHE / "scenes"
 CANVASES = [(540, 720), (540, 720), (420, 746), (800, 600), (880, 496), (640, 640)]
@@ -27,7 +36,7 @@ class Scene:
         return Scene(self.photo.crop(inside), self.mask.crop(inside))
 
     def bounds(self, *parts: str) -> Bounds | None:
-        chosen = np.isin(np.asarray(self.mask), [PART[part] for part in parts]) 
+        chosen = np.isin(np.asarray(self.mask), [PART[part] for part in parts])
         return Image.fromarray(chosen if parts else ~np.isin(np.asarray(self.mask), [0, OTHER_FACE])).getbbox()
 
     def cutout(self) -> Image.Image:

@@ -45,6 +45,10 @@ def to_readings(outputs: Tensor) -> Readings:
     return {"marks": marks} | {each.name: LOGIT_SCALE * shares for each, shares in zip(ASKED, answers, strict=True)}
 
 
+def likeness(squared_gaps: Tensor) -> Tensor:
+    return (-squared_gaps / 2).exp()
+
+
 class NeighborReader(nn.Module):
     def __init__(self, axes: Tensor, points: Tensor) -> None:
         super().__init__()
@@ -53,12 +57,10 @@ class NeighborReader(nn.Module):
         self.answers = nn.Linear(len(points), len(MARKS) + sum(len(question.answers) for question in ASKED))
         self.requires_grad_(False)
 
-    def likeness(self, points: Tensor) -> Tensor:
-        gaps = points.square().sum(1, keepdim=True) + self.known.square().sum(1) - 2 * points @ self.known.T
-        return (-gaps / 2).exp()
-
     def forward(self, pooled: Pooled) -> Readings:
-        return to_readings(self.answers(self.likeness(summarize(pooled) @ self.axes - self.center)))
+        """Of one photo."""
+        gaps = (self.known - (summarize(pooled) @ self.axes - self.center)).square().sum(1)
+        return to_readings(self.answers(likeness(gaps)[None]))
 
 
 def solve(kernel: Tensor, equations: Tensor, goals: Tensor, ridge: float, looks: Looks) -> tuple[Tensor, Tensor]:
@@ -94,7 +96,7 @@ def fit_neighbors(looks: Looks, words: Tensor, others: Tensor) -> tuple[Neighbor
     summary = summarize(looks.pooled)
     axes = principal_axes(summary[looks.rated], words)
     reader = NeighborReader(axes, summary @ axes)
-    kernel = reader.likeness(reader.known)
+    kernel = likeness(torch.cdist(reader.known, reader.known).square())
     mark_weights, unseen_marks = solve(kernel, *mark_equations(looks, others), MARK_RIDGE, looks)
 
     shares, usual = [], [looks.marks[looks.rated].mean(0)]

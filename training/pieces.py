@@ -16,7 +16,9 @@ SUBJECTS = [*MAIN_PARTS, *COLORED_EXTRAS]
 ROWS = [SEGMENTS.index(subject) for subject in SUBJECTS]
 DETAILS = [question for question in QUESTIONS if question.subject in MAIN_PARTS and question.field != "present"]
 WORDS = sorted({(question.field, answer) for question in DETAILS for answer in question.answers})
-COLUMNS = {question.name: [WORDS.index((question.field, answer)) for answer in question.answers] for question in DETAILS}
+COLUMNS = {
+    question.name: [WORDS.index((question.field, answer)) for answer in question.answers] for question in DETAILS
+}
 COLUMNS |= {f"{extra}.color": COLUMNS["top.color"] for extra in COLORED_EXTRAS}
 HIDDEN, BATCH = 192, 128
 COLOR_GAIN, DINO_GAIN = 2.0, 0.6

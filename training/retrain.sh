@@ -18,11 +18,12 @@ parser() { python train_parser.py; }
 looks() { python make_looks.py && on_each_core node --import tsx extract.mts looks; }
 judge() { python train_judge.py; }
 wardrobe() { python train_wardrobe.py; }
+credits() { python write_credits.py; }
 reference() { python write_reference.py && npx prettier --write ../server/src/stylist/perception/fixtures; }
 
 first="${1:-encoders}"
 [ "$first" != encoders ] || rm -rf cache
-for step in encoders silhouettes scenes parser looks judge wardrobe reference; do
+for step in encoders silhouettes scenes parser looks judge wardrobe reference credits; do
   [ "$step" = "$first" ] || [ -n "${started:-}" ] || continue
   started="$SECONDS"
   node --import tsx extract.mts vocabulary

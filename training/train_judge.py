@@ -9,7 +9,7 @@ from torch import Tensor, nn
 from attention import FocusedReader, GeneralReader
 from blend import attentive_marks, fit_blend
 from common import CACHE, MODELS, ROOT, read_json, write_json
-from cross_validation import report_retakes, summary
+from cross_validation import report_readers, report_retakes, summary
 from fit_attention import fit_attention, usual_logits
 from judge import ANSWERS, Judge, conclude
 from looks import FOLDER, Looks, load_looks, read_evidence
@@ -48,7 +48,8 @@ def write_unseen(scores: Tensor, chances: Tensor, looks: Looks) -> None:
     """`observe_unseen.mts` makes Observations of these."""
     rows = zip(looks.index, scores.tolist(), chances.double().round(decimals=4).tolist(), strict=True)
     unseen = [
-        {"name": look["name"], "file": look["file"], "marks": marks, "chances": own} | read_json(FOLDER / f"{look['name']}.json")
+        {"name": look["name"], "file": look["file"], "marks": marks, "chances": own}
+        | read_json(FOLDER / f"{look['name']}.json")
         for look, marks, own in rows
         if "original" not in look
     ]
@@ -61,7 +62,9 @@ def export(judge: Judge) -> None:
     torch.save(judge, CACHE / "judge.pt")
     digest = hashlib.sha256(b"".join((MODELS / f"{network}.onnx").read_bytes() for network in NETWORKS)).hexdigest()
     questions = {name: " ".join(answers) for name, answers in ANSWERS.items()}
-    write_json(MODELS / "outputs.json", {"digest": digest[:16], "segments": SEGMENTS, "marks": MARKS, "questions": questions})
+    write_json(
+        MODELS / "outputs.json", {"digest": digest[:16], "segments": SEGMENTS, "marks": MARKS, "questions": questions}
+    )
 
 
 def main() -> None:
@@ -71,9 +74,9 @@ def main() -> None:
     readers |= {"pieces": fit_pieces(looks), "words": WordReader()}
     unseen |= {"pieces": looks.unseen(readers["pieces"](looks.pooled)), "words": readers["words"](looks.pooled)}
     readers["neighbors"], unseen["neighbors"] = fit_neighbors(looks, style_words(), attentive_marks(unseen))
-    torch.save((readers, unseen), CACHE / "readers.pt")
     blend = fit_blend(unseen, looks)
     print(summary(blend(unseen), looks))
+    report_readers(unseen, looks)
     report_retakes(blend(unseen)["marks"], looks)
     export(Judge(readers, blend))
     write_unseen(*conclude(blend, unseen, readers["words"].doubt(looks.pooled)), looks)

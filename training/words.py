@@ -76,7 +76,9 @@ class WordReader(nn.Module):
     def __init__(self) -> None:
         super().__init__()
         self.codes = nn.ParameterList(wearing(listed(DRESS_CODES[code])) for code in VOCABULARY["dressCodes"])
-        self.types = nn.ParameterList(wearing([NOUNS[each] for each in VOCABULARY["fields"][part]["type"]]) for part in TILE_OF)
+        self.types = nn.ParameterList(
+            wearing([NOUNS[each] for each in VOCABULARY["fields"][part]["type"]]) for part in TILE_OF
+        )
         self.wearers, self.others = nn.Parameter(embed(WEARERS)), nn.Parameter(embed(NOT_WEARERS))
         self.requires_grad_(False)
 
@@ -91,7 +93,10 @@ class WordReader(nn.Module):
         readings = {"outfit.dressCode": codes - codes.mean(1, keepdim=True)}
         for (part, tile), words in zip(TILE_OF.items(), self.types, strict=True):
             readings[f"{part}.type"] = LOGIT_SCALE * pooled.whole[:, tile] @ (words - words.mean(0)).T
-        for name, answers in ("outfit.style", VOCABULARY["styles"]), ("onePiece.type", VOCABULARY["fields"]["onePiece"]["type"]):
+        for name, answers in (
+            ("outfit.style", VOCABULARY["styles"]),
+            ("onePiece.type", VOCABULARY["fields"]["onePiece"]["type"]),
+        ):
             is_traditional = torch.tensor([answer == "traditional" for answer in answers])
             readings[name] = readings.get(name, 0) + traditional * is_traditional
         return readings

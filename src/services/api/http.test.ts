@@ -14,7 +14,7 @@ async function withExpiredToken() {
 
 afterEach(() => jest.useRealTimers());
 
-test("a call carries the token and the device's time zone", async () => {
+test("a call carries the token and the device's time zone and offset", async () => {
   const server = new FakeServer();
   const { api, session } = await startServices(server);
   await api.listChecks({ occasion: "work", favorite: true, cursor: undefined });
@@ -23,6 +23,7 @@ test("a call carries the token and the device's time zone", async () => {
   expect(headers).toEqual({
     authorization: `Bearer ${session.tokens().accessToken}`,
     "x-time-zone": Intl.DateTimeFormat().resolvedOptions().timeZone,
+    "x-utc-offset": String(-new Date().getTimezoneOffset()),
   });
   expect(query.toString()).toBe("occasion=work&favorite=true");
 });

@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from "node:child_process";
-import { mkdirSync } from "node:fs";
+import { mkdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { startTestServer } from "../testing";
@@ -24,21 +24,30 @@ test("a power loss keeps the first start, every acknowledged check and every del
   const isFormatted = spawnSync("mkfs.ext4", ["-q", "-E", "lazy_itable_init=0,lazy_journal_init=0", disk, "300M"]);
   const dataDir = isFormatted.status === 0 && mount(disk);
   skip(!dataDir, "this system cannot mount an ext4 image");
-  const cutPower = (name) => run("cp", "--sparse=always", disk, join(shelf, name));
+  async function cutPower(name) {
+    // Copying takes a while, and a disk that changed meanwhile would be no state that it was ever in.
+    process.kill(server.pid, "SIGSTOP");
+    await expect.poll(() => readFileSync(`/proc/${server.pid}/status`, "utf8")).toContain("(stopped)");
+    run("cp", "--sparse=always", disk, join(shelf, name));
+    process.kill(server.pid, "SIGCONT");
+  }
   async function restart(name) {
     const restarted = await startTestServer({ storage: { env: { DATA_DIR: mount(join(shelf, name)) } } });
     onTestFinished(restarted.close);
+    // Fails on a table that the loss has damaged.
+    await restarted.services.db.execute("vacuum (disable_page_skipping, analyze)");
     return restarted;
   }
 
   const server = await processForTest({ DATA_DIR: dataDir });
   const [user, leaver] = await times(2, () => server.signIn());
-  cutPower("early");
+  // The first scrub is under way.
+  await cutPower("early");
   await user.goPremium();
   const erased = await leaver.check();
   const checks = await times(19, () => user.check());
   await leaver.ok("DELETE /me");
-  cutPower("late");
+  await cutPower("late");
   await server.stop();
 
   user.url = (await restart("early")).url;

@@ -6,10 +6,10 @@ import { GOOD, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
-import { courseFor, firstFixable, type Step } from "./steps";
-import { makeDo, optionalTouch, suggest, suggestOptionally, WORTH_A_SWAP, type Suggestion } from "./suggestions";
+import { courseFor, firstFixable, WORTH_A_SWAP, type Course, type Step } from "./steps";
+import { makeDo, optionalTouch, suggest, suggestOptionally, type Suggestion } from "./suggestions";
 import { jokesAbout } from "./words/jokes";
-import type { Line, Said } from "./words/line";
+import { introducing, type Line, type Said } from "./words/line";
 import { say } from "./words/say";
 
 export type Changes = {
@@ -35,8 +35,9 @@ function sameAsk(look: Look, change: Correction, other: Correction): boolean {
 }
 
 /** One step for each piece that is worth a mention, on the outfit as it stands. */
-function stepsOn(look: Look, course: Step[]): Step[] {
-  const [first, ...later] = course;
+function stepsOn(look: Look, course: Course): Step[] {
+  const [first, ...later] = course === "start over" ? [] : course;
+  const isReady = course.length === 0;
   const named = [...breachesOf(look.plan, look), ...later.map(({ fault }) => fault)].map(({ cast }) => cast.a.id);
   const rank = ({ id }: Worn): number => (named.includes(id) ? named.indexOf(id) : named.length);
   const others = look.pieces
@@ -44,7 +45,10 @@ function stepsOn(look: Look, course: Step[]): Step[] {
     .flatMap((piece) => {
       const faults = faultsOf(piece, look);
       const due = faults.filter(({ rule }) => rule.evident ?? named.includes(piece.id));
-      const arguable = faults.filter((fault) => !due.includes(fault) && look.scores[fault.rule.category] < GOOD);
+      // An outfit that is ready is not nitpicked.
+      const arguable = faults.filter(
+        (fault) => !isReady && !due.includes(fault) && look.scores[fault.rule.category] < GOOD,
+      );
       return firstFixable(due, look, 0) ?? firstFixable(arguable, look, WORTH_A_SWAP) ?? [];
     })
     .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
@@ -65,7 +69,7 @@ function jokeOn(look: Look, fault: Fault | undefined, voice: Voice): Line[] {
 /** Only the first fault gets a joke, and no reason is spelled out twice. */
 const wordFaults = (look: Look, steps: Step[], voice: Voice): Said[] =>
   steps.map(({ fault }, index) => {
-    if (index === 0) return say(look, lineOf(fault), ...jokeOn(look, fault, voice));
+    if (index === 0) return say(look, introducing(lineOf(fault)), ...jokeOn(look, fault, voice));
     const isRepeat = steps[index - 1]!.fault.rule === fault.rule;
     return say(look, isRepeat ? { words: ["The same goes for {a}."], cast: fault.cast } : lineOf(fault));
   });
@@ -73,7 +77,7 @@ const wordFaults = (look: Look, steps: Step[], voice: Voice): Said[] =>
 export function changesFor(look: Look, voice: Voice, declined: readonly Correction[]): Changes {
   const isDeclined = (change: Correction): boolean => declined.some((other) => sameAsk(look, change, other));
   const course = courseFor(look);
-  const all = stepsOn(look, course === "start over" ? [] : course).map(({ fault, fixes }) => ({
+  const all = stepsOn(look, course).map(({ fault, fixes }) => ({
     fault,
     fixes: fixes.filter(({ change }) => !isDeclined(change)),
   }));
@@ -91,7 +95,10 @@ export function changesFor(look: Look, voice: Voice, declined: readonly Correcti
     const steps = [comesOff ?? [], helpsMost ?? []].flat();
     const { faults, weaknesses } = told(steps);
     const stopgaps = steps.map((step) =>
-      suggest(look, step.fault.cast.a, step.fixes[0]!, voice, step === helpsMost ? "Short of that, " : ""),
+      suggest(look, step.fault.cast.a, step.fixes[0]!, voice, {
+        opening: step === helpsMost ? "Short of that, " : "",
+        leaving: look.pieces,
+      }),
     );
     return {
       firstChange: "all",
@@ -119,7 +126,9 @@ export function changesFor(look: Look, voice: Voice, declined: readonly Correcti
     gist: gistOf(steps[0]!.fault),
     ...told(steps),
     suggestions: steps.map(({ fault: { cast }, fixes: [fix] }) =>
-      fix ? suggest(look, cast.a, fix, voice) : makeDo(look, cast.a),
+      fix
+        ? suggest(look, cast.a, fix, voice, { leaving: steps.map(({ fault }) => fault.cast.a) })
+        : makeDo(look, cast.a),
     ),
   };
 }

@@ -1,13 +1,14 @@
-import type { Category } from "@outfit-rating/contract";
+import type { Category, Occasion, Value } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
-import { isAccent } from "../wardrobe/colors";
 import { has, isGarment } from "../wardrobe/traits";
+import type { Changes } from "./changes";
 import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
 import { WANTED, type Fault } from "./faults";
 import { FAIR, GOOD, POOR, type Look } from "./look";
 import type { Praise } from "./praise";
 import { RESERVATIONS } from "./rules/reservations";
 import { findingsOn, gistOf, lineOf, type Finding, type Rule } from "./rules/rule";
+import { listOf } from "./words/grammar";
 import type { Line } from "./words/line";
 import { phrase } from "./words/say";
 
@@ -22,75 +23,115 @@ const READS_AS: Record<DressCode, string> = {
   "cultural-formal": "occasion wear",
 };
 
-const TIGHT_PALETTE = 3;
+/** Where an outfit with a middling mark would do, and where it would not. */
+const LIMITS: Record<Occasion, string> = {
+  everyday: "fine for lunch in town, and a bit much for errands",
+  date: "fine for a low-key date, and short of a smart dinner",
+  work: "fine in a relaxed office, and short of a client meeting",
+  travel: "fine for a short hop, and tiring on a long trip",
+  party: "fine at a friend's place, and short of a dressy party",
+  formal: "fine for a daytime reception, and short of black tie",
+};
+
+const CLOTHES_COULD_PASS = 25;
 
 const byScore = (score: number, good: string, fair: string, poor: string): string =>
   score >= GOOD ? good : score >= POOR ? fair : poor;
 
 const mainOf = (look: Look): Worn[] | string => (look.pieces.length > 0 ? mainPieces(look) : "the outfit");
 
-function occasionInGeneral(look: Look): Line {
+function occasionInGeneral(look: Look, isReady: boolean): Line {
   const { outfit, seen, scores } = look;
   // The dress code is the photo's, so it lapses with a correction.
   const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
-  const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion] };
+  const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion], limits: LIMITS[look.occasion] };
   if (isTraditional(look) && scores.occasion < FAIR)
     return { words: ["{a} [is] dress with its own rules, and [needs] no changing for {event}."], cast };
+  // An outfit that is ready at least passes.
+  const mark = Math.max(scores.occasion, isReady ? POOR : 0);
   const words = code
     ? byScore(
-        scores.occasion,
+        mark,
         "{a} [reads] as {code}, the right level for {event}.",
-        "{a} [reads] as {code}, which passes for {event} without looking chosen for it.",
+        "{a} [reads] as {code}: {limits}.",
         "{a} [reads] as {code}, where {event} calls for something {wanted}.",
       )
     : byScore(
-        scores.occasion,
+        mark,
         "{a} [is] at the right level for {event}.",
-        "{a} will pass for {event} without looking chosen for it.",
+        "{a} [is] {limits}.",
         "{a} will look out of place, since {event} calls for something {wanted}.",
       );
   return { words: [words], cast };
 }
 
-function colorInGeneral({ pieces, upper, lower, scores }: Look): Line {
-  const a = pieces.filter((piece) => piece.color && piece.color !== "multi");
-  const line = (words: string): Line => ({ words: [words], cast: { a, b: a.slice(0, 2) } });
-  if (!a.some(isGarment)) return line("The colors of the clothes are hard to name in this photo.");
-  if (scores.color < FAIR) return line("The {b.color} of {b.short} would look better with a color that answers it.");
-  const isAllKnown =
-    upper && lower && pieces.every((piece) => piece.part === "extra" || (a.includes(piece) && !piece.pattern));
-  const isTight = new Set(a.map(({ color }) => color)).size <= TIGHT_PALETTE && a.filter(isAccent).length <= 1;
-  if (isAllKnown && isTight) return line("The clothes keep to {a.color}, a tight palette that looks polished.");
-  return line("The palette is built on the {b.color} of {b.short}, and nothing clashes with it.");
+function colorInGeneral({ garments, scores }: Look): Line {
+  const [patterned, a] = [garments.find(({ pattern }) => pattern), garments.filter(({ color }) => color).slice(0, 3)];
+  const how = byScore(
+    scores.color,
+    "and it is a strong choice",
+    "which is easy to wear",
+    "and it needs one color to pull it together",
+  );
+  const line = (words: string): Line => ({ words: [words], cast: { a, b: patterned } });
+  if (patterned) return line(`Most of the color comes from {b.colored}, ${how}.`);
+  if (a.length === 0) return line("The colors of the clothes are hard to name in this photo.");
+  return line(`The look rests on the {a.color} of {a}, ${how}.`);
+}
+
+const FEATURES: Partial<Record<Value<"neck" | "sleeves" | "length">, string>> = {
+  crew: "a round neck",
+  vneck: "a V-neck",
+  scoop: "a scoop neck",
+  collarclosed: "a buttoned collar",
+  collaropen: "an open collar",
+  highneck: "a high neck",
+  nosleeve: "no sleeves",
+  shortsleeve: "short sleeves",
+  pushed: "shortened sleeves",
+  fullsleeve: "long sleeves",
+  mini: "a short hem",
+  knee: "a knee-length hem",
+  midi: "a mid-calf hem",
+  maxi: "a full-length hem",
+};
+
+function fitInGeneral(look: Look): Line {
+  const piece = look.onePiece ?? look.outer ?? look.top;
+  const features = [piece?.neck, piece?.sleeves, piece?.length].flatMap((value) => FEATURES[value!] ?? []);
+  const how = byScore(
+    look.scores.fit,
+    "[keeps] a simple, clean line",
+    "[sits] easily, though the line could be sharper",
+    "[lacks] a clear shape",
+  );
+  return features.length > 1
+    ? { words: [`With {features}, {a} ${how}.`], cast: { a: piece, features: listOf(features) } }
+    : { words: [`{a} ${how}.`], cast: { a: mainOf(look) } };
+}
+
+function accessoriesInGeneral(look: Look): Line {
+  const isFinish = (piece: Worn): boolean =>
+    !isGarment(piece) && !isOffLimits(piece, look) && !has(piece, "type", "suit", "barefoot", "socks", "wrist");
+  const a = look.pieces.filter(isFinish).slice(0, 3);
+  const how = byScore(
+    look.scores.accessories,
+    "[is] in scale with {b}",
+    "[is] a safe choice with {b}",
+    "[doesn't] add much to {b}",
+  );
+  const unseen =
+    look.outfit.framing === "full"
+      ? "No accessory shows clearly enough to judge."
+      : "The shoes are out of frame, so this score rests on little.";
+  return { words: [a.length > 0 ? `{a.colored} ${how}.` : unseen], cast: { a, b: mainOf(look) } };
 }
 
 /** What can be said of a category from its score alone, when no rule has anything to add. */
-const IN_GENERAL: Record<Category, (look: Look) => Line> = {
+const IN_GENERAL: Record<Category, (look: Look, isReady: boolean) => Line> = {
   color: colorInGeneral,
-  fit(look) {
-    const how = byScore(
-      look.scores.fit,
-      "[hangs] cleanly",
-      "[fits] well enough, without making a clear shape",
-      "[doesn't] make a clean outline",
-    );
-    return { words: [`{a} ${how}.`], cast: { a: mainOf(look) } };
-  },
-  accessories(look) {
-    const isFinish = (piece: Worn): boolean =>
-      !isGarment(piece) && !isOffLimits(piece, look) && !has(piece, "type", "suit", "barefoot", "socks", "wrist");
-    const a = look.pieces.filter(isFinish).slice(0, 3);
-    const how = byScore(
-      look.scores.accessories,
-      "[finishes] {b.short} without crowding [b:them]",
-      "[does] the job, without lifting {b.short} much",
-      "[doesn't] add much to {b.short}",
-    );
-    const alone = look.shoes
-      ? "Little else shows, so {b} [b:carries] the outfit alone."
-      : "With no shoes or bag in view, {b} [b:carries] the outfit alone.";
-    return { words: [a.length > 0 ? `{a} ${how}.` : alone], cast: { a, b: mainOf(look) } };
-  },
+  fit: fitInGeneral,
+  accessories: accessoriesInGeneral,
   occasion: occasionInGeneral,
 };
 
@@ -110,7 +151,7 @@ export function commentOn(
   look: Look,
   category: Category,
   praise: Praise | undefined,
-  raised: Fault[],
+  { faults: raised, firstChange }: Changes,
   strengths: Praise[],
 ): Line {
   const score = look.scores[category];
@@ -118,7 +159,7 @@ export function commentOn(
   if (praise && score >= (fault ? GOOD : FAIR)) return lineOf(praise);
   // A reservation would argue with a strength of the same category.
   const isPraised = strengths.some(({ rule }) => rule.category === category);
-  if (score >= GOOD || (isPraised && !fault && !praise)) return IN_GENERAL[category](look);
+  if (score >= GOOD || (isPraised && !fault && !praise)) return IN_GENERAL[category](look, firstChange === null);
   const reservation = reservationOn(look, category, raised);
   const against = fault ?? reservation;
   if (praise && against) {
@@ -126,7 +167,8 @@ export function commentOn(
     return { words: ["{good}, but {bad}."], cast: { good, bad } };
   }
   if (praise ?? reservation) return lineOf((praise ?? reservation)!);
-  if (fault && category !== "occasion")
+  // When the shoes or a hat are to blame for the occasion's mark, the clothes are not.
+  if (fault && (category !== "occasion" || (!isGarment(fault.cast.a) && score >= CLOTHES_COULD_PASS)))
     return { words: ["This loses points because {bad}."], cast: { bad: phrase(look, gistOf(fault)).text } };
-  return IN_GENERAL[category](look);
+  return IN_GENERAL[category](look, firstChange === null);
 }

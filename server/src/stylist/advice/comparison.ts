@@ -90,7 +90,7 @@ function edgeOf(side: Side, other: Side): Line | undefined {
 /** What differs, when no rule can say why it matters. */
 function differenceOf(first: Side, second: Side): Line {
   const [a, b] = [ownPieces(first, second).slice(0, 2), ownPieces(second, first).slice(0, 2)];
-  const has = [a.length > 0 && "{x} has {a}", b.length > 0 && "{y} has {b}"].filter(Boolean).join(", where ");
+  const has = [a.length > 0 && "{x} has {a.full}", b.length > 0 && "{y} has {b.full}"].filter(Boolean).join(", where ");
   return { words: [`The difference is that ${has}.`], cast: { x: first.letter, y: second.letter, a, b } };
 }
 

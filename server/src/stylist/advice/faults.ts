@@ -24,14 +24,14 @@ export const WANTED: Record<Occasion, string> = {
   work: "plainer and more tailored",
   travel: "softer and more practical",
   party: "sharper and more festive",
-  formal: "tailored or cut for the evening",
+  formal: "dressier",
 };
 
 const WEAKEST_LINK: FaultRule<Look> = {
   category: "occasion",
   remedies: ["swap", "cover"],
   find: () => false,
-  gist: "{a.short} [holds] it back",
+  gist: "{a} [holds] it back",
   words: ["{a} [is] what holds this back: {event} calls for something {wanted}."],
 };
 

@@ -15,20 +15,12 @@ export type Praise = Finding<PraiseRule<Look>>;
 
 const RULES: PraiseRule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE].flatMap(Object.values);
 
-const inOwnRight = (a: Worn, words: string, gist: string): Praise => ({
-  rule: { category: isGarment(a) ? "fit" : "accessories", faint: true, find: () => true, gist, words: [words] },
-  cast: { a },
-});
-
 /** What the hero does for any outfit, for when no rule has a remark on it to spare. */
-function heroPraise({ hero }: Look): Praise | undefined {
-  const virtue = hero && (isGarment(hero) ? virtueOf(hero) : "[is] the detail that the eye goes to first");
-  return virtue ? inOwnRight(hero, `{a} [carries] the look: [it] ${virtue}.`, `{a.short} ${virtue}`) : undefined;
-}
-
-function bagPraise({ bag }: Look): Praise[] {
-  const virtue = bag && virtueOf(bag);
-  return virtue ? [inOwnRight(bag, `{a} ${virtue}.`, `{a.short} ${virtue}`)] : [];
+function heroPraise({ hero: a }: Look): Praise | undefined {
+  const virtue = a && (isGarment(a) ? virtueOf(a) : "[is] the detail that the eye goes to first");
+  if (!virtue) return undefined;
+  const [gist, words] = [`{a} ${virtue}`, [`{a} [carries] the look: [it] ${virtue}.`]];
+  return { rule: { category: isGarment(a) ? "fit" : "accessories", find: () => true, gist, words }, cast: { a } };
 }
 
 /** No praise argues with a low score, or with a fault that is raised. A fine piece may still be wrong for the occasion. */
@@ -36,7 +28,7 @@ function isEarned({ rule, cast }: Praise, look: Look, raised: Fault[]): boolean 
   const { category } = rule;
   if (look.scores[category] < POOR) return false;
   const argues = (piece: Worn, other: Category): boolean =>
-    other === category || category === "occasion" || !isGarment(piece);
+    other === category || category === "occasion" || category === "accessories" || !isGarment(piece);
   return castPieces(cast).every((piece) =>
     [
       ...raised.filter((fault) => fault.cast.a.id === piece.id),
@@ -49,10 +41,7 @@ function isEarned({ rule, cast }: Praise, look: Look, raised: Fault[]): boolean 
 export function praiseFor(look: Look, raised: Fault[]): Praise[] {
   const pieces = [...new Set([look.hero ?? [], look.pieces].flat())];
   const earned = (found: Praise[]): Praise[] => found.filter((praise) => isEarned(praise, look, raised));
-  return [
-    ...RULES.flatMap((rule) => earned(pieces.flatMap((piece) => findingsOn([rule], piece, look))).slice(0, 1)),
-    ...earned(bagPraise(look)),
-  ];
+  return RULES.flatMap((rule) => earned(pieces.flatMap((piece) => findingsOn([rule], piece, look))).slice(0, 1));
 }
 
 const MOST_STRENGTHS = 3;
@@ -71,7 +60,9 @@ function openerOf(look: Look, praise: Praise[], raised: Fault[]): Praise | undef
     praise.some((other) => other !== each && other.rule.category === each.rule.category);
   const onHero = praise.filter(({ cast }) => cast.a === look.hero);
   const virtue = heroPraise(look);
-  const ofHero = onHero.find(canBeSpared) ?? (virtue && isEarned(virtue, look, raised) ? virtue : onHero[0]);
+  const ofHero =
+    onHero.find(canBeSpared) ??
+    (virtue && !raised.some(({ cast }) => cast.a === look.hero) && isEarned(virtue, look, raised) ? virtue : onHero[0]);
   return ofHero ?? praise.find(canBeSpared) ?? praise.find(({ rule }) => rule.category === "occasion") ?? praise[0];
 }
 

@@ -73,6 +73,10 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
     case "clutch":
     case "shoulder":
       return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch");
+    case "ankleboots":
+      return !isA(old, "boots") || isHeeled(old!);
+    case "loafers":
+      return !(isA(look.lower, "dress", "skirt") && isFor(look, "party", "formal"));
     case "laceups":
     case "briefcase":
       return !isA(look.lower, "dress", "skirt");

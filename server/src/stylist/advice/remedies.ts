@@ -22,8 +22,9 @@ export const effortOf = (remedy: Remedy): "now" | "swap" =>
 /** Changes that differ only in color, of which the first that works is taken. `favor` is in points of the total. */
 type Option = { changes: Correction[]; favor: number };
 
-/** What needs no other clothes is worth this much more, and each e-fold of a rail's share this much. */
+// In points of the total: needing no other clothes, layering a piece rather than losing it, and the log of a rail's share.
 const NO_SHOPPING = 3;
+const KEEPS_THE_PIECE = 4;
 const PER_LOG_SHARE = 1.5;
 const COLORS_TRIED = 3;
 
@@ -74,7 +75,10 @@ function mayComeOff(a: Worn, look: Look): boolean {
 const OPTIONS: Record<Remedy, (a: Worn, look: Look) => Option[]> = {
   swap: (a, look) => (a.part === "extra" ? [] : fromRail(look, a.part, a)),
   remove: (a, look) => (mayComeOff(a, look) ? asWorn(a, null) : []),
-  cover: (a, look) => (a === look.upper && lacks(look, "outer") ? fromRail(look, "outer") : []),
+  cover: (a, look) =>
+    a === look.upper && lacks(look, "outer")
+      ? fromRail(look, "outer").map((option) => ({ ...option, favor: option.favor + KEEPS_THE_PIECE }))
+      : [],
   plain: (a, look) => inAnotherColor(a, look, { pattern: null, ...(a.fabric !== "denim" && { fabric: null }) }),
   recolor: (a, look) => inAnotherColor(a, look, {}),
   lengthen: (a, { occasion }) =>

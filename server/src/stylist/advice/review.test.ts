@@ -33,9 +33,7 @@ describe("the first change", () => {
     });
     const work = review(seen, "work");
     expect(work.firstChange).toBe("all");
-    expect(lines(work, "suggestion")[0].text).toMatch(
-      /^Start again with .*(trousers|chinos).*The black loafers can stay\.$/,
-    );
+    expect(lines(work, "suggestion")[0].text).toMatch(/^Start again with .*(trousers|chinos).*The loafers can stay\.$/);
   });
 
   test("is nothing when the outfit is right, and the hero opens the strengths", () => {

@@ -18,6 +18,7 @@ import { FAIR, POOR, readLook, takenTo, withChanges, type Look } from "./look";
 import { framingNoteOf, paletteOf, piecesOf } from "./pieces";
 import { sharePraise, type Praise } from "./praise";
 import { gistOf, lineOf } from "./rules/rule";
+import { introducing } from "./words/line";
 import { phrase, say } from "./words/say";
 import { VERDICTS, type Standing } from "./words/verdicts";
 
@@ -64,24 +65,20 @@ export function reviewOutfit(observation: Observation, brief: Brief): Review {
     categories: CATEGORIES.map((category, index) => ({
       category,
       score: look.scores[category],
-      comment: say(look, commentOn(look, category, comments[index], changes.faults, strengths)).text,
+      comment: say(look, commentOn(look, category, comments[index], changes, strengths)).text,
     })),
     style: outfit.style,
     firstChange: changes.firstChange,
     feedback: [
       ...ranked(
         "strength",
-        strengths.map((praise) => say(look, lineOf(praise))),
+        strengths.map((praise, index) =>
+          say(look, index === 0 && praise.rule.category !== "color" ? introducing(lineOf(praise)) : lineOf(praise)),
+        ),
       ),
       ...ranked("weakness", changes.weaknesses),
       ...ranked("suggestion", changes.suggestions),
-      ...ranked(
-        "insight",
-        insightsFor(
-          look,
-          changes.suggestions.map(({ change }) => change),
-        ),
-      ),
+      ...ranked("insight", insightsFor(look, changes)),
     ],
     pieces: piecesOf(outfit),
     palette: paletteOf(outfit),

@@ -80,7 +80,7 @@ export function startOver(look: Look): FreshStart {
   const keep = b.length > 0 ? [{ words: ["{b} can stay."], cast }] : [];
   const suggestion = say(look, { words: ["Start again with {outfit}."], cast }, ...keep);
   return {
-    gist: { words: [`{a.short} ${why}`], cast: { a: a.length > 0 ? a.slice(0, 3) : "this" } },
+    gist: { words: [`{a} ${why}`], cast: { a: a.length > 0 ? a.slice(0, 3) : "this" } },
     weakness: { words: [`No single change will do: {a} ${why}, and {event} calls for something {wanted}.`], cast },
     suggestion: { ...suggestion, pieceIds: [...a, ...b].map(({ id }) => id), effort: "swap" },
   };

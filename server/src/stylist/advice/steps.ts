@@ -5,7 +5,7 @@ import { chanceOfAny } from "../outfit/chances";
 import { logOddsOfChange } from "../wardrobe/model";
 import { isTraditional, type Worn } from "./clothes";
 import { faultsOf, weakestLink, type Fault } from "./faults";
-import type { Look } from "./look";
+import { POOR, type Look } from "./look";
 import { fixesFor, type Fix } from "./remedies";
 import { breachesOf, RELAXES_TO } from "./rules/plans";
 
@@ -30,6 +30,9 @@ const LEAST_CHANCE = 0.01;
 /** Below this occasion mark, an outfit that no one change helps is not ready. */
 const HOPELESS = 35;
 const MOST_STEPS = 5;
+/** The least gain for which a piece that is not plainly wrong is worth changing. */
+export const WORTH_A_SWAP = 2;
+const OVERDUE_GAIN = 3;
 
 function logOddsAt(look: Look, occasion: Occasion, target: ChangeTarget): number {
   const chances = look.seen.change[occasion];
@@ -74,19 +77,35 @@ export function firstFixable(faults: Fault[], look: Look, leastGain = 1): Step |
   return undefined;
 }
 
+const evidentFirst = (faults: Fault[]): Fault[] =>
+  faults.sort((x, y) => Number(!x.rule.evident) - Number(!y.rule.evident));
+
+/** What the models would change. A step that is hardly worth taking gives way to the next that is. */
+function learnedStep(look: Look, targets: ChangeTarget[]): Step | "start over" | undefined {
+  let slight: Step | undefined;
+  for (const target of targets) {
+    if (target === "all") return slight ?? "start over";
+    const pieces = piecesAt(look, target);
+    const faults = evidentFirst(pieces.flatMap((piece) => faultsOf(piece, look)));
+    const step = firstFixable([...faults, ...pieces.flatMap((piece) => weakestLink(piece, look))], look);
+    if (step && (step.fault.rule.evident || step.fixes[0]!.gain >= WORTH_A_SWAP)) return step;
+    slight ??= step;
+  }
+  return slight;
+}
+
+/** An outfit is not called ready beside a fault that anyone would notice, or beside any fault while its mark is poor. */
+function overdueStep(look: Look): Step | undefined {
+  const faults = look.pieces.flatMap((piece) => faultsOf(piece, look));
+  const overdue = faults.filter(({ rule }) => rule.evident ?? look.scores.occasion < POOR);
+  return firstFixable(evidentFirst(overdue), look, OVERDUE_GAIN);
+}
+
 function nextStep(look: Look): Step | "start over" | undefined {
   const targets = targetsOf(look);
-  const breach = targets[0] !== "all" && firstFixable(breachesOf(look.plan, look), look);
-  if (breach) return breach;
-  for (const target of targets) {
-    if (target === "all") return "start over";
-    const pieces = piecesAt(look, target);
-    const faults = pieces.flatMap((piece) => faultsOf(piece, look));
-    faults.sort((x, y) => Number(!x.rule.evident) - Number(!y.rule.evident));
-    const step = firstFixable([...faults, ...pieces.flatMap((piece) => weakestLink(piece, look))], look);
-    if (step) return step;
-  }
-  return look.scores.occasion < HOPELESS && !isTraditional(look) ? "start over" : undefined;
+  const breach = targets[0] === "all" ? undefined : firstFixable(breachesOf(look.plan, look), look);
+  const step = breach ?? learnedStep(look, targets) ?? overdueStep(look);
+  return step ?? (look.scores.occasion < HOPELESS && !isTraditional(look) ? "start over" : undefined);
 }
 
 /** Follows its own advice to the end. Each step raises the total, so it cannot loop. */

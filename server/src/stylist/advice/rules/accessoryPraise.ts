@@ -10,60 +10,70 @@ export const ACCESSORY_PRAISE = {
     find: (a, { garments }) =>
       !isGarment(a) &&
       a.type !== "belt" &&
-      (isAccent(a) || !!a.pattern) &&
+      (isAccent(a) || (!!a.pattern && a.pattern !== "colorblock")) &&
       garments.length > 0 &&
       garments.every((piece) => isNeutral(piece) && !piece.pattern) && { b: garments.slice(0, 2) },
-    gist: "{a.short} [wakes] up the neutrals",
-    words: ["{a} [is] the accent that wakes up {b}."],
+    gist: "{a} [wakes] up the neutrals",
+    words: ["{a.colored} [is] the accent that wakes up {b.colored}."],
   },
   bootsToughen: {
     category: "accessories",
     find: (a, { lower }) =>
       has(a, "type", "workboots", "ankleboots", "tallboots") && isA(lower, "dress", "skirt") && { b: lower },
-    gist: "{a.short} ground {b.short}",
+    gist: "{a} ground {b}",
     words: ["{a} add weight under {b} and keep it from looking too sweet."],
   },
   sneakersRelax: {
     category: "accessories",
     find(a, { garments }) {
       const b = garments.find(
-        (piece) => has(piece, "type", "blazer", "trousers", "overcoat", "trench") || isA(piece, "dress", "skirt"),
+        (piece) =>
+          has(piece, "type", "blazer", "trousers", "overcoat", "trench", "shirt") || isA(piece, "dress", "skirt"),
       );
       return isA(a, "sneakers") && b && { b };
     },
-    gist: "{a.short} relax {b.short}",
+    gist: "{a} relax {b}",
     words: ["{a} take the formality out of {b}, which keeps the outfit current."],
   },
   shoesLiftDenim: {
     category: "accessories",
     find: (a, { bottom }) =>
       a.part === "shoes" && (isHeeled(a) || dressiness(a) >= SMART) && bottom && isDenim(bottom) && { b: bottom },
-    gist: "{a.short} dress up the denim",
+    gist: "{a} dress up the denim",
     words: ["{a} dress up {b} and make denim look like a choice."],
   },
   statementNecklace: {
     category: "accessories",
     find: (a, { upper }) => a.type === "bignecklace" && upper && { b: upper },
-    gist: "the necklace lifts {b.short}",
+    gist: "the necklace lifts {b}",
     words: ["{a} gives {b} a focal point at the neckline."],
   },
   tie: {
     category: "accessories",
     find: (a, { top }) => has(a, "type", "tie", "bowtie") && top && { b: top },
-    gist: "{a.short} finishes the collar",
+    gist: "{a} finishes the collar",
     words: ["{a} finishes the collar of {b} and makes the outfit look complete."],
+  },
+  bothEcho: {
+    category: "accessories",
+    find(a, { shoes, garments }) {
+      const c = garments.find((piece) => sameColor(a, piece));
+      return a.part === "bag" && shoes && sameColor(a, shoes) && c && { b: shoes, c };
+    },
+    gist: "{a} and {b} repeat the {c.color} of {c}",
+    words: ["{a} and {b} both repeat the {c.color} of {c}, which ties the outfit together."],
   },
   beltMatchesShoes: {
     category: "accessories",
     find: (a, { shoes }) => a.type === "belt" && shoes && areKin(a, shoes) && { b: shoes },
-    gist: "the belt answers {b.short}",
-    words: ["{a} answers {b}, a small match that makes the outfit look planned."],
+    gist: "the belt matches {b}",
+    words: ["{a.colored} goes with {b.colored}, a small match that makes the outfit look planned."],
   },
   bagMatchesShoes: {
     category: "accessories",
     find: (a, { shoes }) => a.part === "bag" && shoes && sameColor(a, shoes) && { b: shoes },
-    gist: "{a.short} and {b.short} match",
-    words: ["{a} matches {b}, which ties the accessories together."],
+    gist: "{a} and {b} match",
+    words: ["{a.colored} matches {b.colored}, which ties the accessories together."],
   },
   headwrap: {
     category: "accessories",
@@ -71,13 +81,13 @@ export const ACCESSORY_PRAISE = {
       const b = garments.find((piece) => areKin(a, piece));
       return has(a, "type", "headwrap", "scarf") && b && { b };
     },
-    gist: "{a.short} picks up {b.short}",
+    gist: "{a} picks up {b}",
     words: ["{a} picks up the color of {b}, so the outfit reads as one piece of work."],
   },
   hat: {
     category: "accessories",
     find: (a, { outer, upper }) => isA(a, "hat") && (outer ?? upper) && { b: outer ?? upper },
-    gist: "{a.short} gives it character",
+    gist: "{a} gives it character",
     words: ["{a} tops off {b} and gives the outfit some character."],
   },
   scarf: {
@@ -98,8 +108,17 @@ export const ACCESSORY_PRAISE = {
     faint: true,
     find: (a, { shoes, lower }) =>
       a.type === "tights" && shoes && isDark(shoes) && isA(lower, "dress", "skirt", "shorts") && { b: shoes, c: lower },
-    gist: "the tights carry the line into {b.short}",
-    words: ["{a} carry the line from {c.short} down into {b}."],
+    gist: "the tights carry the line into {b}",
+    words: ["{a} carry the line from {c} down into {b}."],
+  },
+  tonesWith: {
+    category: "accessories",
+    find(a, { garments }) {
+      const b = garments.find((piece) => areKin(a, piece) && !sameColor(a, piece));
+      return (a.part === "shoes" || a.part === "bag") && !isDark(a) && b && { b };
+    },
+    gist: "{a} [tones] with {b}",
+    words: ["{a.colored} [tones] with {b.colored}, close enough to look planned."],
   },
   warmLeather: {
     category: "accessories",
@@ -109,15 +128,15 @@ export const ACCESSORY_PRAISE = {
       );
       return (a.part === "shoes" || a.part === "bag") && has(a, "color", "brown", "camel") && b && { b };
     },
-    gist: "{a.short} [warms] up {b.short}",
-    words: ["{a} [adds] warmth to {b}, a classic pairing."],
+    gist: "{a} [warms] up {b}",
+    words: ["{a.colored} [adds] warmth to {b.colored}, a classic pairing."],
   },
   metallic: {
     category: "accessories",
     find: (a, { lower }) =>
       (a.part === "shoes" || a.part === "bag") && has(a, "color", "gold", "silver") && lower && { b: lower },
-    gist: "{a.short} [adds] a flash of metal",
-    words: ["{a} [adds] a flash of metal to {b}, and [does] the work of jewelry."],
+    gist: "{a} [adds] a flash of metal",
+    words: ["{a.colored} [adds] a flash of metal to {b.colored}, and [does] the work of jewelry."],
   },
   echo: {
     category: "accessories",
@@ -126,10 +145,10 @@ export const ACCESSORY_PRAISE = {
       const b = garments.find((piece) => sameColor(a, piece));
       return (a.part === "shoes" || a.part === "bag") && b && { b };
     },
-    gist: "{a.short} [picks] up {b.short}",
+    gist: "{a} [picks] up {b}",
     words: [
-      "{a} [picks] up the {b.color} of {b.short}, so [it] [looks] chosen for this outfit.",
-      "{a} [repeats] the {b.color} of {b.short} and [ties] the outfit together.",
+      "{a} [picks] up the {b.color} of {b}, so [it] [looks] chosen for this outfit.",
+      "{a} [repeats] the {b.color} of {b} and [ties] the outfit together.",
     ],
   },
   beltFinishes: {
@@ -146,18 +165,18 @@ export const ACCESSORY_PRAISE = {
       const c = pieces.filter((piece) => has(piece, "type", "necklace", "bignecklace", "earrings"));
       return c.includes(a) && upper && { b: upper, c };
     },
-    gist: "the jewelry finishes {b.short}",
+    gist: "the jewelry finishes {b}",
     words: ["{c} [c:adds] some shine above {b}, so the outfit looks finished."],
   },
-  quietUnderAStatement: {
+  darkShoesGround: {
     category: "accessories",
     faint: true,
     find(a, { garments }) {
       const b = garments.find((piece) => piece.pattern ?? isAccent(piece));
-      return (a.part === "shoes" || a.part === "bag") && isNeutral(a) && !a.pattern && b && { b };
+      return a.part === "shoes" && isDark(a) && !a.pattern && b && { b };
     },
-    gist: "{a.short} [lets] {b.short} lead",
-    words: ["{a} [stays] quiet and [leaves] the attention on {b}."],
+    gist: "{a} ground {b}",
+    words: ["{a.colored} ground {b.colored} and keep [b:them] from looking too busy."],
   },
   shoesContrast: {
     category: "accessories",
@@ -169,22 +188,15 @@ export const ACCESSORY_PRAISE = {
         b: lower,
         how: isDark(a) ? "anchor" : "lighten",
       },
-    gist: "{a.short} {how} {b.short}",
-    words: ["{a} {how} {b} and give the outfit a definite finish."],
+    gist: "{a} {how} {b}",
+    words: ["{a.colored} {how} {b.colored} and give the outfit a definite finish."],
   },
   heelsSharpen: {
     category: "accessories",
     faint: true,
     find: (a, { lower }) => isHeeled(a) && lower && { b: lower },
-    gist: "{a.short} dress up {b.short}",
+    gist: "{a} dress up {b}",
     words: ["{a} dress up {b} and sharpen the finish."],
-  },
-  sunglasses: {
-    category: "accessories",
-    faint: true,
-    find: (a, { outer, upper }) => a.type === "sunglasses" && (outer ?? upper) && { b: outer ?? upper },
-    gist: "the sunglasses add some attitude",
-    words: ["{a} add some attitude to {b} without adding clutter."],
   },
   sameLevel: {
     category: "accessories",
@@ -197,7 +209,7 @@ export const ACCESSORY_PRAISE = {
         b: garments.slice(0, 2),
         level: dressiness(a) >= NEAT ? "polished" : "relaxed",
       },
-    gist: "{a.short} match the mood of {b.short}",
-    words: ["{a} are as {level} as {b.short}, so the outfit is in one mood from top to toe."],
+    gist: "{a} match the mood of {b}",
+    words: ["{a} are as {level} as {b}, so the outfit is in one mood from top to toe."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -34,6 +34,10 @@ const CHARACTERS: Partial<Record<Color, string>> = {
 };
 
 const isQuiet = (piece: Worn): boolean => isNeutral(piece) && !piece.pattern;
+const isCool = (piece: Worn): boolean => !piece.pattern && has(piece, "color", "gray", "charcoal", "navy", "lightblue");
+const isPastel = (piece: Worn): boolean => !piece.pattern && (isLight(piece) || piece.color === "pink");
+const contrasts = (light: Worn, dark: Worn): boolean =>
+  isLight(light) && (isDark(dark) || (light.color === "white" && dark.color === "blue"));
 const isLeather = (piece: Worn): boolean => isGarment(piece) && (piece.fabric === "leather" || piece.type === "biker");
 
 /** The other garments, or with a one-piece its shoes and bag. */
@@ -58,21 +62,23 @@ export const COLOR_PRAISE = {
     find(a, { garments }) {
       const b = garments.find(
         (piece) =>
-          has(piece, "fabric", "sheer", "lace", "satin", "fur") || isA(piece, "sweater") || piece.pattern === "floral",
+          has(piece, "fabric", "sheer", "lace", "satin", "fur") ||
+          isA(piece, "sweater", "dress") ||
+          piece.pattern === "floral",
       );
       return isLeather(a) && b && b !== a && { b };
     },
-    gist: "hard leather against {b.short} is a good contrast",
-    words: ["{a} against {b} is hard against soft, and the contrast gives the outfit depth."],
+    gist: "hard leather against {b} is a good contrast",
+    words: ["{a.full} against {b.full} is hard against soft, and the contrast gives the outfit depth."],
   },
   printLeads: {
     category: "color",
     find: (a, look) =>
       !!a.pattern && a.part !== "extra" && against(a, look, (piece) => piece.plain && !isBright(piece)),
-    gist: "the pattern on {a.short} has room to lead",
+    gist: "the pattern on {a} has room to lead",
     words: [
-      "{a} [is] the statement, and keeping {b} plain lets [them] lead.",
-      "{a} [gives] the outfit its focal point, while {b} [b:stays] plain and [b:doesn't] compete.",
+      "{a.colored} [is] the statement, and keeping {b.colored} plain lets [them] lead.",
+      "{a.colored} [gives] the outfit its focal point, while {b.colored} [b:stays] plain and [b:doesn't] compete.",
     ],
   },
   patternsMix: {
@@ -87,13 +93,13 @@ export const COLOR_PRAISE = {
       );
     },
     gist: "the patterns look mixed on purpose",
-    words: ["The pattern of {a} {echo} that of {b}, and the pairing looks deliberate."],
+    words: ["The pattern of {a.colored} {echo} that of {b.colored}, and the pairing looks deliberate."],
   },
   shine: {
     category: "color",
     find: (a, look) => isShiny(a) && isGarment(a) && against(a, look, (piece) => !isShiny(piece) && piece.plain),
-    gist: "{a.short} [catches] the light",
-    words: ["{a} [catches] the light, and {b} [b:is] simple enough to let [them]."],
+    gist: "{a} [catches] the light",
+    words: ["{a.full} [catches] the light, and {b.full} [b:is] simple enough to let [them]."],
   },
   colorRepeats: {
     category: "color",
@@ -102,16 +108,16 @@ export const COLOR_PRAISE = {
       return isAccent(a) && b && { b };
     },
     gist: "repeating the {a.color} ties it together",
-    words: ["The {a.color} of {a.short} comes back in {b.short}, so the color looks planned."],
+    words: ["The {a.color} of {a} comes back in {b}, so the color looks planned."],
   },
   onePop: {
     category: "color",
     find: (a, look) =>
       isAccent(a) && a.part !== "extra" && against(a, look, (piece) => isQuiet(piece) && !areKin(a, piece)),
-    gist: "the {a.color} of {a.short} stands out",
+    gist: "the {a.color} of {a} stands out",
     words: [
-      "{a} [brings] the color, and {b} [b:stays] neutral so that it stands out.",
-      "The {a.color} of {a.short} stands out against {b}, and gives the eye one place to land.",
+      "{a.colored} [brings] the color, and {b.colored} [b:stays] neutral so that it stands out.",
+      "The {a.color} of {a} stands out against {b.colored}, and gives the eye one place to land.",
     ],
   },
   textureInOneColor: {
@@ -119,13 +125,19 @@ export const COLOR_PRAISE = {
     find: (a, look) =>
       isGarment(a) && !!a.fabric && against(a, look, (piece) => sameColor(a, piece) && piece.fabric !== a.fabric),
     gist: "texture keeps all {a.color} from going flat",
-    words: ["All {a.color} looks sleek, and the texture of {a} against {b.short} keeps it from going flat."],
+    words: ["All {a.color} looks sleek, and the texture of {a.full} against {b} keeps it from going flat."],
   },
   oneColor: {
     category: "color",
     find: (a, look) => isGarment(a) && !a.pattern && against(a, look, (piece) => sameColor(a, piece) && !piece.pattern),
     gist: "all {a.color} makes one clean line",
-    words: ["Matching {b.short} to {a} makes one clean block of color that looks deliberate."],
+    words: ["Matching {b} to {a.colored} makes one clean block of color that looks deliberate."],
+  },
+  doubleDenim: {
+    category: "color",
+    find: (a, { bottom }) => a !== bottom && isGarment(a) && isDenim(a) && bottom && isDenim(bottom) && { b: bottom },
+    gist: "double denim works as one tonal look",
+    words: ["{a.full} with {b} is double denim, and it works as one tonal look."],
   },
   tonal: {
     category: "color",
@@ -136,16 +148,18 @@ export const COLOR_PRAISE = {
       look.garments.some((piece) => !sameColor(a, piece)) &&
       against(a, look, () => true),
     gist: "{a.color} with {b.color} is a calm, tonal mix",
-    words: ["{a} with {b} keeps to close shades, a tonal mix that looks calm and considered."],
+    words: ["{a.colored} and {b.colored} are close shades, a tonal mix that looks considered."],
   },
   earthTones: {
     category: "color",
     find(a, { pieces }) {
-      const b = othersThan(pieces, a).filter((piece) => isEarthy(piece) && !sameColor(a, piece));
-      return isGarment(a) && isEarthy(a) && b.length > 0 && !pieces.some(isBright) && { b: b.slice(0, 2) };
+      const b = othersThan(pieces, a).filter(
+        (piece) => piece.part !== "extra" && isEarthy(piece) && !sameColor(a, piece),
+      );
+      return isGarment(a) && isEarthy(a) && b.length > 0 && !pieces.some(isBright) && { b: b[0] };
     },
     gist: "{a.color} with {b.color} is warm and easy",
-    words: ["{a} and {b.bare} make a warm, earthy mix that sits naturally together."],
+    words: ["{a.colored} and {b.colored} make a warm, earthy mix that sits naturally together."],
   },
   boldPair: {
     category: "color",
@@ -154,20 +168,32 @@ export const COLOR_PRAISE = {
       return isAccent(a) && isGarment(a) && scores.color >= GOOD && b && { b };
     },
     gist: "{a.color} with {b.color} is bold, and it works",
-    words: ["{a} with {b} is a bold pairing, and big blocks of each color make it look intended."],
+    words: ["{a.colored} with {b.colored} is a bold pairing, and big blocks of each color make it look intended."],
+  },
+  twoColors: {
+    category: "color",
+    find(a, { pieces }) {
+      const main = pieces.filter(({ part }) => part !== "extra");
+      const isKnown = main.length >= 4 && main.every(({ color, pattern }) => color && !pattern);
+      return (
+        a === main[0] && isKnown && new Set(main.map(({ color }) => color)).size === 2 && { b: main, c: main.at(-1) }
+      );
+    },
+    gist: "{b.color} run all the way through",
+    words: ["{b.color} repeat from {a} to {c}, and that two-color scheme makes it cohesive."],
   },
   lightAndDark: {
     category: "color",
     find(a, { garments, extras }) {
       const b = [...garments, extras.scarf ?? []]
         .flat()
-        .find((piece) => (isLight(a) && isDark(piece)) || (isDark(a) && isLight(piece)));
-      return isGarment(a) && b && { b };
+        .find((piece) => !piece.pattern && (contrasts(a, piece) || contrasts(piece, a)));
+      return isGarment(a) && !a.pattern && b && { b };
     },
     gist: "{a.color} against {b.color} is crisp",
     words: [
-      "{a} against {b} is a crisp contrast of light and dark.",
-      "{a} and {b} set each other off, with enough contrast to need no other color.",
+      "{a.colored} against {b.colored} [makes] a crisp contrast of light and dark.",
+      "{a.colored} and {b.colored} set each other off with clean contrast.",
     ],
   },
   withDenim: {
@@ -180,43 +206,45 @@ export const COLOR_PRAISE = {
       return isGarment(a) && !!a.color && !isDenim(a) && b?.part === "bottom" && { b };
     },
     gist: "{a.color} with denim is an easy match",
-    words: ["{b} [b:acts] as a neutral under the {a.color} of {a.short}, so the two sit easily together."],
+    words: ["{b} [b:acts] as a neutral under the {a.color} of {a}, so the two sit easily together."],
   },
-  neutrals: {
+  coolTones: {
     category: "color",
-    faint: true,
     find: (a, look) =>
-      isGarment(a) && isQuiet(a) && against(a, look, (piece) => isQuiet(piece) && !sameColor(a, piece)),
-    gist: "{a.color} with {b.color} is quietly pulled together",
-    words: ["{a} with {b} keeps to neutrals, so the palette is calm and nothing competes."],
+      isGarment(a) &&
+      isCool(a) &&
+      look.garments.length > 1 &&
+      against(a, look, (piece) => isCool(piece) && !sameColor(a, piece)),
+    gist: "{a.color} with {b.color} is cool and calm",
+    words: ["{a.colored} and {b.colored} are cool, muted shades that look calm together."],
   },
   lightOnLight: {
     category: "color",
     faint: true,
-    find: (a, look) => isGarment(a) && isLight(a) && look.garments.length > 1 && against(a, look, isLight),
+    find: (a, look) => isGarment(a) && isPastel(a) && look.garments.length > 1 && against(a, look, isPastel),
     gist: "the light colors look fresh",
-    words: ["{a} with {b} keeps everything light, which looks fresh and soft."],
+    words: ["{a.colored} and {b.colored} are light, soft shades that look fresh together."],
   },
   patternCarries: {
     category: "color",
     faint: true,
     find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ pattern }) => !pattern),
-    gist: "the pattern of {a.short} carries it",
-    words: ["The pattern of {a} is the focal point, and gives the outfit its character."],
+    gist: "the pattern of {a} carries it",
+    words: ["The pattern of {a.colored} is the focal point, and gives the outfit its character."],
   },
   solidSweep: {
     category: "color",
     faint: true,
     find: (a) => a.part === "onePiece" && a.plain && !!a.color && a.color !== "multi",
     gist: "one sweep of {a.color} makes the look",
-    words: ["{a.short} [is] one unbroken sweep of {a.color}, which is simple and strong."],
+    words: ["{a} [is] one unbroken sweep of {a.color}, which is simple and strong."],
   },
   strongColor: {
     category: "color",
     faint: true,
     find: (a, { garments }) => isGarment(a) && isAccent(a) && !othersThan(garments, a).some(isAccent),
-    gist: "the {a.color} of {a.short} gives it life",
-    words: ["The {a.color} of {a.short} is the color that people will remember, and it gives the outfit life."],
+    gist: "the {a.color} of {a} gives it life",
+    words: ["The {a.color} of {a} is the color that people will remember, and it gives the outfit life."],
   },
   bookends: {
     category: "color",
@@ -225,8 +253,8 @@ export const COLOR_PRAISE = {
       const b = [outer, top].find((piece) => piece && sameColor(a, piece));
       return a.part === "shoes" && b && bottom?.color && !areKin(a, bottom) && { b, c: bottom };
     },
-    gist: "the {a.color} above and below frames {c.short}",
-    words: ["The {b.color} of {b.short} returns in {a.short}, framing {c} from both ends."],
+    gist: "the {a.color} above and below frames {c}",
+    words: ["The {b.color} of {b} returns in {a}, framing {c.colored} from both ends."],
   },
   darkBase: {
     category: "color",
@@ -235,14 +263,14 @@ export const COLOR_PRAISE = {
       const b = othersThan(garments, a).find((piece) => piece.pattern ?? (piece.color && !isDark(piece)));
       return a.part === "bottom" && isDark(a) && !a.pattern && b && { b };
     },
-    gist: "the {a.color} of {a.short} grounds it",
-    words: ["The {a.color} of {a.short} is a solid base that holds {b} steady."],
+    gist: "the {a.color} of {a} grounds it",
+    words: ["The {a.color} of {a} is a solid base that holds {b.colored} steady."],
   },
   ownCharacter: {
     category: "color",
     faint: true,
     find: (a) => isGarment(a) && !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
-    gist: "the {a.color} of {a.short} is easy to build on",
-    words: ["The {a.color} of {a.short} {character}."],
+    gist: "the {a.color} of {a} is easy to build on",
+    words: ["The {a.color} of {a} {character}."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

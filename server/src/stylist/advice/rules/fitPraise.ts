@@ -14,7 +14,7 @@ export const FIT_PRAISE = {
   draped: {
     category: "fit",
     find: (a) => a.worn === "draped",
-    gist: "draping {a.short} looks effortless",
+    gist: "draping {a} looks effortless",
     words: ["Wearing {a} over the shoulders adds a layer without hiding what is under it."],
   },
   slimOverWide: {
@@ -26,7 +26,7 @@ export const FIT_PRAISE = {
         b: top,
         how: isSlim(top) ? "close-fitting" : top!.hem,
       },
-    gist: "{a.short} [has] volume in the right place",
+    gist: "{a} [has] volume in the right place",
     words: ["The volume of {a} is balanced by the {how} {b.noun}, which keeps the waistline clear."],
   },
   roomyOverSlim: {
@@ -38,20 +38,20 @@ export const FIT_PRAISE = {
         b: bottom,
         how: isSlim(bottom) ? "slim" : "short",
       },
-    gist: "a roomy {a.noun} over {b.short} is well balanced",
+    gist: "a roomy {a.noun} over {b} is well balanced",
     words: ["{a} [is] roomy and {b} [b:is] {how}, so the volume looks chosen and the outfit keeps its shape."],
   },
   belted: {
     category: "fit",
     find: (a, { extras }) => a.part === "onePiece" && extras.belt && { b: extras.belt },
-    gist: "the belt gives {a.short} its shape",
+    gist: "the belt gives {a} its shape",
     words: ["{b} marks the waist of {a} and gives [them] shape."],
   },
   longLayer: {
     category: "fit",
     find: (a, { lower }) =>
       a.part === "outer" && has(a, "length", "knee", "long") && a.worn === "open" && lower && { b: lower },
-    gist: "{a.short} draws one long line",
+    gist: "{a} draws one long line",
     words: ["Worn open, {a} draws two long lines that frame {b} and pull the layers together."],
   },
   croppedLayer: {
@@ -63,19 +63,19 @@ export const FIT_PRAISE = {
   blazerStructure: {
     category: "fit",
     find: (a, { upper }) => a.type === "blazer" && upper && { b: upper },
-    gist: "{a.short} gives it structure",
-    words: ["{a} puts a sharp shoulder over {b}, and that structure pulls the outfit together."],
+    gist: "{a} gives it structure",
+    words: ["{a} puts a sharp shoulder over {b}, which gives the outfit its structure."],
   },
   swing: {
     category: "fit",
     find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "aline", "pleated", "full", "flared"),
-    gist: "{a.short} has shape and movement",
+    gist: "{a} has shape and movement",
     words: ["{a} swings out toward the hem, which gives the outfit shape and movement."],
   },
   column: {
     category: "fit",
     find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "pencil", "narrow"),
-    gist: "{a.short} holds a sleek line",
+    gist: "{a} holds a sleek line",
     words: ["{a} is cut close and holds one sleek line to the hem."],
   },
   tucked: {
@@ -90,7 +90,7 @@ export const FIT_PRAISE = {
   rolledSleeves: {
     category: "fit",
     find: (a) => a.sleeves === "pushed" && has(a, "type", "shirt", "blazer", "overshirt", "trucker"),
-    gist: "the shortened sleeves keep {a.short} relaxed",
+    gist: "the shortened sleeves keep {a} relaxed",
     words: ["The sleeves of {a} stop short of the wrist, which keeps it from looking stiff."],
   },
   cropped: {
@@ -108,19 +108,19 @@ export const FIT_PRAISE = {
   highNeckUnder: {
     category: "fit",
     find: (a, { outer }) => (a.type === "turtleneck" || a.neck === "highneck") && outer && { b: outer },
-    gist: "the high neck under {b.short} is sleek",
+    gist: "the high neck under {b} is sleek",
     words: ["The high neck of {a} fills the opening of {b}, which is sleek layering."],
   },
   jumpsuit: {
     category: "fit",
     find: (a) => a.type === "jumpsuit" && a.length !== "mini",
     gist: "the jumpsuit makes one long line",
-    words: ["{a} runs in one line from top to hem, with no waistband to break it."],
+    words: ["{a} runs in one long line from shoulder to hem."],
   },
   wideLegs: {
     category: "fit",
     find: (a) => has(a, "shape", "wide", "flare") && a.length !== "pooling",
-    gist: "{a.short} fall in a long, easy line",
+    gist: "{a} fall in a long, easy line",
     words: ["{a} fall in a long, easy line that gives the outfit its shape."],
   },
   ankleHem: {
@@ -131,27 +131,27 @@ export const FIT_PRAISE = {
       a.type !== "leggings" &&
       shoes?.type !== "barefoot" &&
       shoes && { b: shoes, how: a.length === "cuffed" ? "are cuffed" : "end" },
-    gist: "the hem shows off {b.short}",
+    gist: "the hem shows off {b}",
     words: ["{a} {how} at the ankle, with no bunching, which shows off {b}."],
   },
   longSweep: {
     category: "fit",
     faint: true,
     find: (a) => isA(a, "dress", "skirt") && has(a, "length", "maxi", "midi"),
-    gist: "{a.short} falls in one long line",
+    gist: "{a} falls in one long line",
     words: ["{a} falls in one long, fluid line."],
   },
   bareNeckline: {
     category: "fit",
     find: (a, look) => a.neck === "bareshoulder" && lacks(look, "outer"),
-    gist: "the neckline of {a.short} is the feature",
-    words: ["The open-shoulder neckline of {a} is a feature in itself."],
+    gist: "the neckline of {a} is the feature",
+    words: ["The open-shoulder neckline gives {a} a clean, sculpted top edge."],
   },
   openLayer: {
     category: "fit",
     faint: true,
     find: (a, { upper }) => a.worn === "open" && upper && { b: upper },
-    gist: "{a.short} over {b.short} is easy layering",
+    gist: "{a} over {b} is easy layering",
     words: ["Leaving {a} open frames {b} and adds depth without bulk."],
   },
   closeCut: {
@@ -162,7 +162,7 @@ export const FIT_PRAISE = {
       has(a, "shape", "skinny", "straight") &&
       a.length !== "pooling" &&
       top && { b: top, how: a.shape === "skinny" ? "slim" : "straight" },
-    gist: "{a.short} keep a clean line",
+    gist: "{a} keep a clean line",
     words: ["{a} keep a clean, {how} line under {b}."],
   },
   shortAndCovered: {
@@ -173,27 +173,27 @@ export const FIT_PRAISE = {
       return a.length === "mini" && b?.sleeves === "fullsleeve" && b !== a && { b };
     },
     gist: "long sleeves balance the short hem",
-    words: ["The long sleeves of {b.short} balance the short hem of {a}."],
+    words: ["The long sleeves of {b} balance the short hem of {a}."],
   },
   openCollar: {
     category: "fit",
     faint: true,
     find: (a) => a.neck === "collaropen",
-    gist: "the open collar keeps {a.short} relaxed",
+    gist: "the open collar keeps {a} relaxed",
     words: ["The open collar keeps {a} relaxed, while the collar itself still gives some structure."],
   },
   fittedTop: {
     category: "fit",
     faint: true,
     find: (a, { bottom }) => a.cut === "fitted" && bottom && { b: bottom },
-    gist: "the close cut of {a.short} keeps it neat",
+    gist: "the close cut of {a} keeps it neat",
     words: ["{a} is cut close, which keeps the line neat down to {b}."],
   },
   easyTop: {
     category: "fit",
     faint: true,
     find: (a, { lower, scores }) => a.cut === "loose" && scores.fit >= GOOD && lower && { b: lower },
-    gist: "{a.short} has an easy drape",
+    gist: "{a} has an easy drape",
     words: ["{a} is cut generously and drapes over {b} without swamping [b:them]."],
   },
   shortHem: {
@@ -207,29 +207,21 @@ export const FIT_PRAISE = {
     category: "fit",
     faint: true,
     find: (a) => a.part !== "outer" && a.length === "knee",
-    gist: "{a.short} [ends] neatly at the knee",
+    gist: "{a} [ends] neatly at the knee",
     words: ["{a} [ends] around the knee, a neat length that is easy to move in."],
-  },
-  wornOut: {
-    category: "fit",
-    faint: true,
-    find: (a, { bottom, scores }) =>
-      a.hem === "untucked" && a.cut !== "loose" && scores.fit >= GOOD && bottom && { b: bottom },
-    gist: "{a.short} is relaxed without being sloppy",
-    words: ["{a} is worn out over {b}, and is trim enough to look relaxed rather than sloppy."],
   },
   closedLayer: {
     category: "fit",
     faint: true,
     find: (a, { lower }) => a.worn === "closed" && lower && { b: lower },
-    gist: "{a.short} makes one clean shape",
+    gist: "{a} makes one clean shape",
     words: ["Done up, {a} makes one clean shape above {b}."],
   },
   traditionalDrape: {
     category: "fit",
     faint: true,
     find: (a) => a.type === "traditional",
-    gist: "{a.short} drapes well",
+    gist: "{a} drapes well",
     words: ["{a} is carefully arranged, and its drape gives a long, graceful line."],
   },
   sleeveless: {

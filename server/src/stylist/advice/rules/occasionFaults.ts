@@ -36,14 +36,14 @@ export const OCCASION_FAULTS = {
     remedies: ["swap"],
     find: (a) => a.type === "barefoot",
     gist: "it still needs shoes",
-    words: ["With {a.bare}, the outfit isn't finished yet."],
+    words: ["With {a.noun}, the outfit isn't finished yet."],
   },
   hatIndoors: {
     category: "accessories",
     evident: true,
     remedies: ["remove"],
     find: (a, look) => isA(a, "hat") && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] for outdoors",
+    gist: "{a} [is] for outdoors",
     words: [
       "{a} [is] the first thing people will see, and [it] [reads] as off duty at {event}.",
       "{a} [belongs] outdoors. At {event} [it] [looks] like you aren't staying.",
@@ -54,7 +54,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["swap"],
     find: (a, look) => dressiness(a) === SPORTY && a.type !== "slides" && isFor(look, ...DRESSED_UP),
-    gist: "{a.short} [is] gym wear",
+    gist: "{a} [is] gym wear",
     words: [
       "{a} [is] gym wear, so at {event} [it] [looks] like you had no time to change.",
       "{a} [says] workout or couch, not {event}.",
@@ -66,7 +66,7 @@ export const OCCASION_FAULTS = {
     remedies: ["swap"],
     find: (a, look) =>
       isA(a, "sandals") && isFor(look, ...(a.type === "slides" ? DRESSED_UP : ["work" as const, "formal" as const])),
-    gist: "{a.short} [is] too beachy",
+    gist: "{a} [is] too beachy",
     words: ["{a} [is] vacation footwear, too open and too casual for {event}."],
   },
   heelsOnTheMove: {
@@ -74,7 +74,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["swap"],
     find: (a, look) => isHeeled(a) && isFor(look, "travel"),
-    gist: "{a.short} won't last the walking",
+    gist: "{a} won't last the walking",
     words: [
       "{a} will hurt long before the gate: a travel day is mostly walking and standing in line.",
       "{a} [is] not made for terminals, stairs and hauling luggage.",
@@ -93,15 +93,15 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["swap"],
     find: (a, look) => a.type === "gown" && isFor(look, "everyday", "work", "travel", "date"),
-    gist: "a gown is far too grand",
-    words: ["{a} is made for a ballroom, and is far grander than {event} calls for."],
+    gist: "{a} is far too dressy",
+    words: ["{a} is eveningwear, far dressier than {event} calls for."],
   },
   midriff: {
     category: "occasion",
     evident: true,
     remedies: ["swap"],
     find: (a, look) => has(a, "hem", "cropped") && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] cropped",
+    gist: "{a} [is] cropped",
     words: ["{a} [is] cropped above the waistband, which is too casual for {event}."],
   },
   shortHem: {
@@ -109,7 +109,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["lengthen", "swap"],
     find: (a, look) => has(a, "length", "mini") && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] too short for {event}",
+    gist: "{a} [is] too short for {event}",
     words: ["{a} [stops] well above the knee, which reads as a night out rather than {event}."],
   },
   bareShoulders: {
@@ -117,7 +117,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["cover", "swap"],
     find: (a, look) => baresShoulders(a) && lacks(look, "outer") && isFor(look, "work"),
-    gist: "{a.short} [needs] a layer over [them]",
+    gist: "{a} [needs] a layer over [them]",
     words: ["With nothing over [them], {a} [is] barer at the shoulders than most offices expect."],
   },
   graphic: {
@@ -125,39 +125,43 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["swap", "plain"],
     find: (a, look) => isGarment(a) && has(a, "pattern", "graphic", "camo") && isFor(look, "work", "formal"),
-    gist: "the print on {a.short} is too casual",
+    gist: "the print on {a} is too casual",
     words: ["The print on {a} is what people will read first, and it is too casual for {event}."],
   },
   shineByDay: {
     category: "occasion",
-    remedies: ["swap", "plain"],
-    find: (a, look) => isShiny(a) && isFor(look, "work", "everyday", "travel") && { shine: SHINES[a.fabric!] },
-    gist: "{a.short} [is] evening wear",
-    words: ["{shine} for after dark, so {a} [looks] overdressed for {event}."],
+    remedies: ["cover", "swap", "plain"],
+    find: (a, look) =>
+      isShiny(a) &&
+      !(a === look.upper && look.outer) &&
+      isFor(look, "work", "everyday", "travel") && { shine: SHINES[a.fabric!] },
+    gist: "{a} [is] evening wear",
+    words: ["{shine} for after dark, so {a.full} [looks] overdressed for {event}."],
   },
   seeThrough: {
     category: "occasion",
-    remedies: ["swap", "plain"],
-    find: (a, look) => isGarment(a) && has(a, "fabric", "sheer", "lace") && isFor(look, "work", "travel"),
-    gist: "{a.short} [is] too delicate",
-    words: ["{a} [is] a delicate evening fabric, out of place for {event}."],
+    remedies: ["cover", "swap", "plain"],
+    find: (a, look) =>
+      isGarment(a) &&
+      has(a, "fabric", "sheer", "lace") &&
+      !(a === look.upper && look.outer) &&
+      isFor(look, "work", "travel"),
+    gist: "{a} [is] too delicate",
+    words: ["{a.full} [is] a delicate evening fabric, out of place for {event}."],
   },
   fur: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => (a.type === "furcoat" || a.fabric === "fur") && isFor(look, "work", "everyday", "travel"),
-    gist: "{a.short} [is] too showy",
+    gist: "{a} [is] too showy",
     words: ["{a} [is] big and showy, more of an entrance than {event} needs."],
   },
   sneakers: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => isA(a, "sneakers") && isFor(look, ...DRESSED_UP) && { b: smarterThan(a, look) },
-    gist: "{a.short} are too casual",
-    words: [
-      "{a} pull {b.short} down to weekend level.",
-      "{a} keep this at errand level, a step too casual for {event}.",
-    ],
+    gist: "{a} are too casual",
+    words: ["{a} pull {b} down to weekend level.", "{a} keep this at errand level, a step too casual for {event}."],
   },
   denim: {
     category: "occasion",
@@ -171,56 +175,60 @@ export const OCCASION_FAULTS = {
     category: "occasion",
     remedies: ["plain", "swap"],
     find: (a, look) => a.part !== "extra" && isLoud(a) && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] too loud for {event}",
-    words: ["{a} [is] louder than {event} expects: the pattern gets noticed before you do."],
+    gist: "{a} [is] too loud for {event}",
+    words: ["{a.colored} [is] louder than {event} expects: the pattern gets noticed before you do."],
   },
   toughLeather: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => isGarment(a) && (a.type === "biker" || a.fabric === "leather") && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] too tough for {event}",
-    words: ["{a} [has] a night-out edge, where {event} wants cleaner tailoring."],
+    gist: "{a} [is] too tough for {event}",
+    words: ["{a.full} [has] a night-out edge, where {event} wants cleaner tailoring."],
   },
   outdoorLayer: {
     category: "occasion",
     remedies: ["swap", "remove"],
     find: (a, look) => has(a, "type", ...OUTDOOR_LAYERS) && isFor(look, ...DRESSED_UP),
-    gist: "{a.short} [is] too outdoorsy",
+    gist: "{a} [is] too outdoorsy",
     words: ["{a} [is] practical outdoor gear, and [it] [sets] the tone for everything under [them]."],
   },
   collarless: {
     category: "occasion",
     remedies: ["swap", "cover"],
     find: (a, look) => has(a, "type", "tee", "tank", "sweatshirt") && isFor(look, "work", "formal"),
-    gist: "{a.short} [is] too casual",
+    gist: "{a} [is] too casual",
     words: ["{a} [has] no collar and no structure, so [it] [reads] as a day off at {event}."],
   },
   heavyBoots: {
     category: "occasion",
     remedies: ["swap"],
-    find: (a, look) => (a.type === "workboots" ? isFor(look, ...DRESSED_UP) : isA(a, "boots") && isFor(look, "formal")),
-    gist: "{a.short} are too heavy",
+    find: (a, look) =>
+      a.type === "workboots"
+        ? isFor(look, ...DRESSED_UP)
+        : isA(a, "boots") &&
+          (isFor(look, "formal") || (isFor(look, "party") && !isHeeled(a) && isA(look.lower, "dress"))),
+    gist: "{a} are too heavy",
     words: ["{a} are street shoes, heavier than {event} calls for."],
   },
   partyShoes: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => has(a, "type", "heelsandals", "wedges") && isFor(look, "work"),
-    gist: "{a.short} are going-out shoes",
+    gist: "{a} are going-out shoes",
     words: ["{a} are going-out shoes. A plain closed pair looks more like business."],
   },
   heelsByDay: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => isHeeled(a) && isFor(look, "everyday"),
-    gist: "{a.short} are a lot for errands",
+    gist: "{a} are a lot for errands",
     words: ["{a} tip this into evening, and are a lot to walk in all day."],
   },
   awkwardShoes: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => (isA(a, "sandals") || a.type === "tallboots") && isFor(look, "travel"),
-    gist: "{a.short} aren't travel shoes",
+    gist: "{a} aren't travel shoes",
     words: ["{a} are awkward on a travel day, which wants a light, closed shoe with some cushion."],
   },
   hemOnTheMove: {
@@ -228,14 +236,14 @@ export const OCCASION_FAULTS = {
     remedies: ["swap"],
     find: (a, look) =>
       isFor(look, "travel") && (has(a, "length", "mini") || has(a, "shape", "pencil", "narrow") || a.type === "corset"),
-    gist: "{a.short} won't be easy to sit in",
+    gist: "{a} won't be easy to sit in",
     words: ["{a} [is] hard to relax in through hours of sitting, bending and lifting bags."],
   },
   sweepingHem: {
     category: "occasion",
     remedies: ["shorten", "swap"],
     find: (a, look) => has(a, "length", "maxi") && isFor(look, "travel", "work", "everyday"),
-    gist: "{a.short} [is] too long to be practical",
+    gist: "{a} [is] too long to be practical",
     words: ["The long hem of {a} will catch on stairs and wheels, which is a nuisance for {event}."],
   },
   dayBag: {
@@ -245,84 +253,84 @@ export const OCCASION_FAULTS = {
       has(a, "type", "tote", "backpack", "briefcase")
         ? isFor(look, "date", "party", "formal")
         : a.type === "handbag" && isFor(look, "party", "formal"),
-    gist: "{a.short} is a daytime bag",
+    gist: "{a} is a daytime bag",
     words: ["{a} is a daytime bag, and makes it look as though you came straight from somewhere else."],
   },
   clutchOnTheMove: {
     category: "accessories",
     remedies: ["swap"],
-    find: (a, look) => a.type === "clutch" && isFor(look, "travel"),
-    gist: "a clutch takes a hand you will need",
+    find: (a, look) => has(a, "type", "clutch", "handbag") && isFor(look, "travel"),
+    gist: "{a} takes a hand you will need",
     words: ["{a} takes up a hand that you will need for luggage."],
   },
   casualHat: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, look) => isA(a, "hat") && isFor(look, "date", "party"),
-    gist: "{a.short} [keeps] it in daytime",
+    gist: "{a} [keeps] it in daytime",
     words: ["{a} [is] a daytime piece, and [makes] the rest look less dressed up than it is."],
   },
   brimOnTheMove: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, look) => a.type === "brimhat" && isFor(look, "travel", "everyday"),
-    gist: "{a.short} will get in the way",
+    gist: "{a} will get in the way",
     words: ["{a} is one more thing to hold every time you sit down."],
   },
   stiffTie: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, look) => has(a, "type", "tie", "bowtie") && isFor(look, "everyday", "date", "travel", "party"),
-    gist: "{a.short} makes it stiff",
+    gist: "{a} makes it stiff",
     words: ["{a} makes this look like business, which is stiffer than {event} needs."],
   },
   socksShow: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, { shoes }) => a.type === "socks" && isA(shoes, "heels", "sandals") && { b: shoes },
-    gist: "the socks distract from {b.short}",
+    gist: "the socks distract from {b}",
     words: ["{a} show with {b}, which cuts the line at the ankle and dresses them down."],
   },
   outdoorExtras: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, look) => has(a, "type", "gloves", "sunglasses") && isFor(look, ...DRESSED_UP),
-    gist: "{a.short} are for outside",
+    gist: "{a} are for outside",
     words: ["{a} are for the way there. Kept on at {event}, they look standoffish."],
   },
   bigJewelry: {
     category: "accessories",
     remedies: ["remove"],
     find: (a, look) => a.type === "bignecklace" && isFor(look, "work", "travel", "everyday"),
-    gist: "{a.short} is a lot for daytime",
+    gist: "{a} is a lot for daytime",
     words: ["{a} is party jewelry, and more than {event} needs."],
   },
   cozyKnit: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) => (isA(a, "sweater") || a.type === "cardigan") && isFor(look, "party", "formal"),
-    gist: "{a.short} [is] too cozy",
+    gist: "{a} [is] too cozy",
     words: ["{a} [is] cozy daywear, with none of the sharpness or shine that {event} asks for."],
   },
   coatOverIt: {
     category: "occasion",
     remedies: ["remove", "swap"],
     find: (a, look) => isA(a, "coat") && isFor(look, "party", "formal"),
-    gist: "{a.short} hides the outfit",
+    gist: "{a} hides the outfit",
     words: ["{a} is for getting there. Kept on, it is most of what people see."],
   },
   dayLength: {
     category: "occasion",
     remedies: ["lengthen", "swap"],
     find: (a, look) => isA(a, "dress", "skirt") && has(a, "length", "knee") && isFor(look, "formal"),
-    gist: "{a.short} [is] a daytime length",
+    gist: "{a} [is] a daytime length",
     words: ["{a} [ends] at the knee, a daytime length beside the long hems at {event}."],
   },
   sleeveless: {
     category: "occasion",
     remedies: ["cover", "swap"],
     find: (a, look) => a.sleeves === "nosleeve" && lacks(look, "outer") && isFor(look, "work"),
-    gist: "{a.short} [needs] a layer over [them]",
+    gist: "{a} [needs] a layer over [them]",
     words: ["Sleeveless and with nothing over [them], {a} [looks] more like a summer day off than {event}."],
   },
   brightAtWork: {
@@ -331,17 +339,48 @@ export const OCCASION_FAULTS = {
     find: (a, look) =>
       isGarment(a) && ((isBright(a) && a.color !== "blue") || has(a, "color", "gold", "silver")) && isFor(look, "work"),
     gist: "that much {a.color} is loud for {event}",
-    words: ["{a} [is] a lot of strong color for {event}."],
+    words: ["{a.colored} [is] a lot of strong color for {event}."],
   },
   tooCasual: {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) =>
       a.part !== "extra" && a.type !== "jeans" && dressiness(a) <= CASUAL && isFor(look, ...DRESSED_UP),
-    gist: "{a.short} [is] too casual",
+    gist: "{a} [is] too casual",
     words: [
       "{a} [is] what you would wear on any day off, so [it] [doesn't] look chosen for {event}.",
       "{a} [keeps] this in daytime, a step too casual for {event}.",
     ],
+  },
+  daytimePattern: {
+    category: "occasion",
+    remedies: ["plain", "swap"],
+    find: (a, look) => isGarment(a) && !!a.pattern && isFor(look, "formal"),
+    gist: "the pattern on {a} is for daytime",
+    words: ["The pattern makes {a.colored} daywear. Formal clothes are mostly plain."],
+  },
+  untailored: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) => (a.type === "pants" || a.type === "chinos") && isFor(look, "party", "formal"),
+    gist: "{a} aren't tailored",
+    words: ["{a} are a casual cut, without the crease and drape that {event} calls for."],
+  },
+  officeShirt: {
+    category: "occasion",
+    remedies: ["swap", "recolor"],
+    find: (a, look) => a.type === "shirt" && has(a, "color", "lightblue", "blue") && isFor(look, "party"),
+    gist: "{a} looks like daywear",
+    words: ["{a.colored} looks like daywear, as though you came straight from your desk."],
+  },
+  dayDress: {
+    category: "occasion",
+    remedies: ["swap"],
+    find: (a, look) =>
+      isA(a, "dress") &&
+      (has(a, "fabric", "knit", "denim") || has(a, "neck", "collaropen", "collarclosed")) &&
+      isFor(look, "party", "formal"),
+    gist: "{a} is a day dress",
+    words: ["{a} is a day dress, with nothing in its cloth or cut that says evening."],
   },
 } satisfies Record<string, FaultRule<Look>>;

@@ -13,7 +13,7 @@ export const OCCASION_PRAISE = {
       (isTraditional(look) || a.type === "gown") &&
       isFor(look, "formal", "party") &&
       look.scores.occasion >= FAIR,
-    gist: "{a.short} has all the ceremony it needs",
+    gist: "{a} has all the ceremony it needs",
     words: ["{a} has the ceremony that {event} calls for."],
   },
   tailored: {
@@ -24,8 +24,14 @@ export const OCCASION_PRAISE = {
         isGarment(a) && dressiness(a) >= SMART && b.length > 0 && isFor(look, "work", "formal") && { b: b.slice(0, 2) }
       );
     },
-    gist: "{a.short} with {b.short} is properly dressed",
+    gist: "{a} with {b} is properly dressed",
     words: ["{a} with {b} has the polish that people expect at {event}."],
+  },
+  blazerOpenCollar: {
+    category: "occasion",
+    find: (a, look) => a.type === "blazer" && look.top?.neck === "collaropen" && isFor(look, "date", "party"),
+    gist: "a blazer with an open collar is the right level",
+    words: ["{a} over an open collar is smart without being stiff, the right level for {event}."],
   },
   smartWithCasual: {
     category: "occasion",
@@ -33,7 +39,7 @@ export const OCCASION_PRAISE = {
       const b = look.garments.find((piece) => dressiness(piece) === CASUAL);
       return isGarment(a) && dressiness(a) === SMART && isFor(look, "date", "everyday", "work") && b && { b };
     },
-    gist: "{a.short} [smartens] up {b.short}",
+    gist: "{a} [smartens] up {b}",
     words: ["{a} [smartens] up {b}: for {event}, that shows effort without looking formal."],
   },
   festiveFabric: {
@@ -42,14 +48,14 @@ export const OCCASION_PRAISE = {
       isGarment(a) &&
       (isShiny(a) || has(a, "fabric", "lace", "sheer", "fur") || has(a, "color", "gold", "silver")) &&
       isFor(look, "party", "date", "formal"),
-    gist: "{a.short} [is] made for the evening",
-    words: ["{a} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
+    gist: "{a} [is] made for the evening",
+    words: ["{a.full} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
   },
   nightEdge: {
     category: "occasion",
     find: (a, look) => isGarment(a) && (a.type === "biker" || a.fabric === "leather") && isFor(look, "party", "date"),
-    gist: "{a.short} [has] the edge for a night out",
-    words: ["{a} [has] an after-dark edge that suits {event}."],
+    gist: "{a} [has] the edge for a night out",
+    words: ["{a.full} [has] an after-dark edge that suits {event}."],
   },
   dressAndHeels: {
     category: "occasion",
@@ -59,20 +65,20 @@ export const OCCASION_PRAISE = {
       look.shoes &&
       isHeeled(look.shoes) &&
       isFor(look, "party", "date", "formal") && { b: look.shoes },
-    gist: "{a.short} with {b.short} looks dressed up",
+    gist: "{a} with {b} looks dressed up",
     words: ["{a} with {b} is clearly dressed up, as {event} invites."],
   },
   officeHem: {
     category: "occasion",
     find: (a, look) => isA(a, "dress", "skirt") && has(a, "length", "knee", "midi") && isFor(look, "work"),
-    gist: "{a.short} is an office length",
+    gist: "{a} is an office length",
     words: ["{a} reaches the knee, a length that looks at home in a meeting."],
   },
   officePiece: {
     category: "occasion",
     faint: true,
     find: (a, look) => a.part !== "extra" && !isA(a, "coat", "heels") && dressiness(a) === SMART && isFor(look, "work"),
-    gist: "{a.short} [means] business",
+    gist: "{a} [means] business",
     words: ["{a} [sets] a professional tone for {event}."],
   },
   walkable: {
@@ -81,7 +87,7 @@ export const OCCASION_PRAISE = {
     find: (a, look) =>
       (isA(a, "sneakers") || has(a, "type", "loafers", "flats", "ankleboots", "workboots")) &&
       isFor(look, "travel", "everyday") && { b: look.lower },
-    gist: "{a.short} will go the distance",
+    gist: "{a} will go the distance",
     words: [
       "{a} are flat and walkable, which is what counts most on {event}.",
       "{b} and {a} are easy to spend {event} in.",
@@ -91,22 +97,22 @@ export const OCCASION_PRAISE = {
     category: "occasion",
     faint: true,
     find: (a, look) => a.part === "outer" && isFor(look, "travel") && look.upper && { b: look.upper },
-    gist: "{a.short} comes on and off as needed",
-    words: ["{a} over {b.short} covers both a cold cabin and a warm terminal."],
+    gist: "{a} comes on and off as needed",
+    words: ["{a} over {b} covers both a cold cabin and a warm terminal."],
   },
   softToSitIn: {
     category: "occasion",
     faint: true,
     find: (a, look) =>
       isGarment(a) && (dressiness(a) === SPORTY || isA(a, "sweater") || a.shape === "wide") && isFor(look, "travel"),
-    gist: "{a.short} [is] easy to sit in",
+    gist: "{a} [is] easy to sit in",
     words: ["{a} [is] easy to sit in for hours."],
   },
   handsFree: {
     category: "occasion",
     faint: true,
     find: (a, look) => has(a, "type", "backpack", "crossbody") && isFor(look, "travel", "everyday"),
-    gist: "{a.short} leaves your hands free",
+    gist: "{a} leaves your hands free",
     words: ["{a} leaves both hands free, which counts on {event}."],
   },
   afterDark: {
@@ -117,18 +123,17 @@ export const OCCASION_PRAISE = {
       look.garments.every((piece) => isDark(piece) && piece.color !== "olive") &&
       isFor(look, "party", "date") && { b: look.garments.slice(0, 2) },
     gist: "{b.color} moves easily into the evening",
-    words: ["The {b.color} of {b.short} moves easily into the evening, which suits {event}."],
+    words: ["The {b.color} of {b} moves easily into the evening, which suits {event}."],
   },
-  oneStepDress: {
+  shortAndFestive: {
     category: "occasion",
     faint: true,
     find: (a, look) =>
-      a.part === "onePiece" &&
-      a.type !== "overalls" &&
-      isFor(look, "date", "party", "everyday") &&
-      look.scores.occasion >= FAIR,
-    gist: "{a.short} looks dressed with no fuss",
-    words: ["{a} [is] a whole outfit in one piece, and [looks] dressed for {event} with no fuss."],
+      isA(a, "dress", "skirt") &&
+      (a.length === "mini" || a.neck === "bareshoulder") &&
+      isFor(look, "party") && { how: a.length === "mini" ? "short hem" : "open neckline" },
+    gist: "{a} is cut for a party",
+    words: ["The {how} of {a} makes it a going-out piece, right for {event}."],
   },
   softForADate: {
     category: "occasion",
@@ -137,7 +142,7 @@ export const OCCASION_PRAISE = {
       has(a, "type", "sweater", "turtleneck", "cardigan", "blouse", "shirt") &&
       isFor(look, "date") &&
       look.lower && { b: look.lower },
-    gist: "{a.short} is relaxed but considered",
+    gist: "{a} is relaxed but considered",
     words: ["{a} with {b} is relaxed but considered, a good level for {event}."],
   },
   easyBasics: {
@@ -150,7 +155,7 @@ export const OCCASION_PRAISE = {
       [a, look.bottom].every((piece) => dressiness(piece) <= NEAT && !isShiny(piece)) &&
       isFor(look, "everyday", "travel") &&
       look.scores.occasion >= FAIR && { b: look.bottom },
-    gist: "{a.short} with {b.short} is easy all day",
+    gist: "{a} with {b} is easy all day",
     words: ["{a} with {b} is comfortable and needs no looking after, which is what {event} asks."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

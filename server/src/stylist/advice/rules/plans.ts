@@ -21,7 +21,7 @@ export const PLAN_RULES = {
     find: (a) => a.part === "onePiece" && has(a, "color", "white", "cream") && !a.pattern,
     gist: "{a.color} is for the bride",
     joke: "One of you will have to change, and it won't be the one holding the bouquet.",
-    words: ["At a wedding, {a.color} is left to the bride, so {a.short} [is] out for a guest."],
+    words: ["At a wedding, {a.color} is left to the bride, so {a} [is] out for a guest."],
   },
   hatOn: {
     plans: ["interview", "dinner"],
@@ -29,7 +29,7 @@ export const PLAN_RULES = {
     category: "accessories",
     remedies: ["remove"],
     find: (a) => isA(a, "hat"),
-    gist: "{a.short} can't come to {event}",
+    gist: "{a} can't come to {event}",
     words: ["{a} [is] the first thing they will see across the table, and hats come off for {event}."],
   },
   weekendWear: {
@@ -42,7 +42,7 @@ export const PLAN_RULES = {
       a.part !== "bag" &&
       dressiness(a) <= CASUAL &&
       !(a.type === "tee" && !a.pattern && outer?.type === "blazer"),
-    gist: "{a.short} [is] weekend wear",
+    gist: "{a} [is] weekend wear",
     words: ["{a} [is] weekend wear, and at {event} that reads as not having tried."],
   },
   tooBare: {
@@ -52,7 +52,7 @@ export const PLAN_RULES = {
     remedies: ["cover", "lengthen", "swap"],
     find: (a, clothes) =>
       has(a, "length", "mini") || has(a, "hem", "cropped") || (baresShoulders(a) && lacks(clothes, "outer")),
-    gist: "{a.short} [is] cut for the evening",
+    gist: "{a} [is] cut for the evening",
     words: ["Interview clothes cover the shoulders and the waist, and reach the knee. {a} [doesn't]."],
   },
   notFloorLength: {
@@ -61,7 +61,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["swap", "lengthen"],
     find: (a) => isA(a, "dress", "skirt") && has(a, "length", "mini", "knee"),
-    gist: "{a.short} [is] cocktail length",
+    gist: "{a} [is] cocktail length",
     words: ["{a} [is] cocktail length, and black tie asks for a long hem."],
   },
   daySuit: {
@@ -88,7 +88,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["swap", "plain", "remove"],
     find: (a) => has(a, "type", "gown", "tie", "bowtie") || (isGarment(a) && a.fabric === "sequin"),
-    gist: "{a.short} [is] too much for coffee",
+    gist: "{a} [is] too much for coffee",
     words: ["{a} [is] dressed for a bigger event than coffee, and will make the other person feel underdressed."],
   },
   gymOrBeach: {
@@ -97,7 +97,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["swap"],
     find: (a) => dressiness(a) === SPORTY || isA(a, "shorts"),
-    gist: "{a.short} won't do for a restaurant",
+    gist: "{a} won't do for a restaurant",
     words: ["{a} [is] more casual than most restaurants are at dinner."],
   },
   heelsAloft: {
@@ -106,7 +106,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["swap"],
     find: (a) => isHeeled(a) || a.type === "tallboots",
-    gist: "{a.short} won't last a long flight",
+    gist: "{a} won't last a long flight",
     words: ["{a} [is] slow at security and hard to sit in for hours."],
   },
   noGive: {
@@ -115,7 +115,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["swap"],
     find: (a) => has(a, "type", "corset") || (a.part === "bottom" && (a.fabric === "leather" || a.shape === "pencil")),
-    gist: "{a.short} [has] no give",
+    gist: "{a} [has] no give",
     words: ["{a} [has] no give, which you will feel by the third hour in a seat."],
   },
   coldCabin: {
@@ -124,7 +124,7 @@ export const PLAN_RULES = {
     category: "occasion",
     remedies: ["cover"],
     find: (a, clothes) => has(a, "sleeves", "nosleeve", "shortsleeve") && lacks(clothes, "outer"),
-    gist: "there is nothing to put on over {a.short}",
+    gist: "there is nothing to put on over {a}",
     words: ["Cabins run cold, and there is nothing to put on over {a}."],
   },
 } satisfies Record<string, PlanRule>;

@@ -1,6 +1,6 @@
 // Why a score is no higher, where nothing is wrong enough to change. They are said only in a category's comment.
-import { areKin, isAccent, isDark, isNeutral } from "../../wardrobe/colors";
-import { has, isGarment, isRoomy } from "../../wardrobe/traits";
+import { areKin, isAccent, isDark, isLight, isNeutral } from "../../wardrobe/colors";
+import { has, isA, isGarment, isRoomy } from "../../wardrobe/traits";
 import { lacks, mainPieces, othersThan, type Worn } from "../clothes";
 import { FAIR, type Look } from "../look";
 import type { Rule } from "./rule";
@@ -27,25 +27,30 @@ export const RESERVATIONS = {
     find: (a, { garments }) =>
       garments.length > 1 && garments.every((piece) => isDark(piece) && !piece.pattern) && isFirstOf(a, garments),
     gist: "the darks blur together",
-    words: ["{b} are all dark, so they blur together with nothing light to break them up."],
+    words: ["{b.colored} are all dark, so they blur together with nothing light to break them up."],
   },
   unansweredAccent: {
     category: "color",
-    find: (a, { pieces }) => isAccent(a) && othersThan(pieces, a).every((other) => !areKin(a, other) && !other.pattern),
-    gist: "nothing answers the {a.color}",
-    words: ["The {a.color} of {a.short} stands alone, and no other piece picks it up."],
+    find: (a, { pieces }) =>
+      isAccent(a) &&
+      othersThan(pieces, a).every((other) =>
+        other.part === "extra" ? !areKin(a, other) : other.color && other.plain && !areKin(a, other),
+      ),
+    gist: "nothing repeats the {a.color}",
+    words: ["The {a.color} of {a} stands alone, and no other piece picks it up."],
   },
   busyPattern: {
     category: "color",
     find: (a, { scores }) => isGarment(a) && !!a.pattern && scores.color < FAIR,
-    gist: "the pattern on {a.short} is busy",
+    gist: "the pattern on {a} is busy",
     words: ["The pattern on {a} is busy, and it takes the attention from everything else."],
   },
   allNeutral: {
     category: "color",
-    find: (a, { garments, pieces }) => garments.every(isNeutral) && !pieces.some(isAccent) && isFirstOf(a, garments),
+    find: (a, { garments, pieces }) =>
+      garments.every((piece) => piece.plain && isNeutral(piece)) && !pieces.some(isAccent) && isFirstOf(a, garments),
     gist: "there is no accent to lift it",
-    words: ["The {b.color} of {b.short} is safe but flat, with no accent to lift it."],
+    words: ["The {b.color} of {b} is safe but flat, with no accent to lift it."],
   },
 
   rumpled: {
@@ -57,7 +62,7 @@ export const RESERVATIONS = {
   bulky: {
     category: "fit",
     find: (a, { outfit, outer, upper }) => outfit.flaw === "bulky" && a === (outer ?? upper),
-    gist: "{a.short} adds a lot of bulk",
+    gist: "{a} adds a lot of bulk",
     words: ["{a} adds a lot of bulk, and the outline gets lost under [them]."],
   },
   choppy: {
@@ -70,19 +75,19 @@ export const RESERVATIONS = {
     category: "fit",
     find: (a, { outfit }) =>
       outfit.flaw === "tight" && (a.cut === "fitted" || has(a, "shape", "skinny", "narrow", "pencil")),
-    gist: "{a.short} could use more room",
+    gist: "{a} could use more room",
     words: ["{a} would hang better with a little more room in the cut."],
   },
   noWaist: {
     category: "fit",
     find: (a, { bottom }) => a.hem === "untucked" && bottom && { b: bottom },
-    gist: "{a.short} hides the waistband",
+    gist: "{a} hides the waistband",
     words: ["{a} hangs over the waistband of {b}, so the outfit has no clear waist."],
   },
   shapeless: {
     category: "fit",
     find: (a, look) => (isRoomy(a) || (a.part === "onePiece" && a.shape === "straight")) && lacks(look, "belt"),
-    gist: "{a.short} [has] little shape",
+    gist: "{a} [has] little shape",
     words: ["{a} [hangs] loose, with nothing to draw [them] in."],
   },
 
@@ -90,18 +95,29 @@ export const RESERVATIONS = {
     category: "accessories",
     find: (a) => has(a, "type", "tights", "socks") && isAccent(a),
     gist: "{a} pull the eye down",
-    words: ["{a} pull the eye down, away from the clothes."],
+    words: ["{a.colored} pull the eye down, away from the clothes."],
+  },
+  heavyBoots: {
+    category: "accessories",
+    find: (a, { lower }) =>
+      isA(a, "boots") && isDark(a) && isA(lower, "dress", "skirt", "shorts") && isLight(lower!) && { b: lower },
+    gist: "{a} weigh {b} down",
+    words: ["{a.colored} look heavy under {b.colored}. A lighter shoe would suit [b:them] better."],
   },
   onlyShoes: {
     category: "accessories",
-    find: (a, look) => a.part === "shoes" && a.type !== "barefoot" && isSpare(look) && { b: mainPieces(look) },
+    find: (a, look) =>
+      a.part === "shoes" &&
+      a.type !== "barefoot" &&
+      isSpare(look) &&
+      look.garments.every((piece) => piece.plain && isNeutral(piece)) && { b: mainPieces(look) },
     gist: "no bag, belt or necklace adds to it",
-    words: ["Beyond {a}, no bag, belt or necklace shows, which leaves {b.short} a little bare."],
+    words: ["{b} [b:is] plain, and with only {a} to finish [b:them], a belt or a bag would add some interest."],
   },
   unrelated: {
     category: "accessories",
     find: (a, { shoes }) => a.part === "bag" && !!a.color && !!shoes?.color && !areKin(a, shoes) && { b: shoes },
-    gist: "{a.short} and {b.short} don't relate",
-    words: ["{a} and {b} don't share a color, so they look picked separately."],
+    gist: "{a} and {b} don't relate",
+    words: ["{a.colored} and {b.colored} don't share a color, so they look picked separately."],
   },
 } satisfies Record<string, Rule<Look>>;

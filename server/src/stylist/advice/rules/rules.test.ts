@@ -107,6 +107,10 @@ examples("occasion faults", OCCASION_FAULTS, 60, {
   dayLength: ["knee dress", "maxi dress", "formal"],
   sleeveless: ["nosleeve dress", "nosleeve dress, cardigan", "work"],
   brightAtWork: ["orange trousers", "blue jeans", "work"],
+  daytimePattern: ["dots trousers", "trousers", "formal"],
+  untailored: ["chinos", "trousers", "formal"],
+  officeShirt: ["lightblue shirt", "black shirt", "party"],
+  dayDress: ["knit dress", "satin dress", "party"],
   tooCasual: ["tee", "blouse", "party"],
 });
 
@@ -134,7 +138,8 @@ examples("reservations", RESERVATIONS, 50, {
   noWaist: ["untucked tee, jeans", "tucked tee, jeans"],
   shapeless: ["straight dress", "straight dress, belt"],
   loudHosiery: ["red tights", "black tights"],
-  onlyShoes: ["sneakers, tee", "sneakers, tee, belt"],
+  onlyShoes: ["sneakers, gray tee", "sneakers, gray graphic tee"],
+  heavyBoots: ["black ankleboots, white dress", "black ankleboots, black dress"],
   unrelated: ["red tote, brown loafers", "camel tote, brown loafers"],
 });
 
@@ -152,7 +157,12 @@ examples("color praise", COLOR_PRAISE, 80, {
   boldPair: ["pink shirt, green trousers", "pink shirt, gray trousers"],
   lightAndDark: ["white shirt, navy trousers", "white shirt, gray trousers"],
   withDenim: ["gray tee, blue jeans", "gray tee, blue chinos"],
-  neutrals: ["gray tee, beige chinos", "gray tee, red chinos"],
+  coolTones: ["lightblue shirt, gray trousers", "lightblue shirt, beige trousers"],
+  doubleDenim: ["trucker, jeans", "trucker, chinos"],
+  twoColors: [
+    "beige trench, black tee, black jeans, black loafers",
+    "beige trench, white tee, black jeans, black loafers",
+  ],
   lightOnLight: ["lightblue shirt, white chinos", "lightblue shirt, navy chinos"],
   patternCarries: ["floral dress", "floral dress, check blazer"],
   solidSweep: ["green dress", "green dots dress"],
@@ -190,7 +200,6 @@ examples("fit praise", FIT_PRAISE, 80, {
   fittedTop: ["fitted tee, jeans", "regular tee, jeans"],
   easyTop: ["loose shirt, jeans", "regular shirt, jeans"],
   shortHem: ["mini dress, pumps", "mini dress"],
-  wornOut: ["untucked tee, jeans", "loose untucked tee, jeans"],
   closedLayer: ["closed trench, jeans", "open trench, jeans"],
   traditionalDrape: ["traditional", "dress"],
   sleeveless: ["nosleeve dress", "nosleeve dress, blazer"],
@@ -216,11 +225,12 @@ examples("accessory praise", ACCESSORY_PRAISE, 80, {
   echo: ["white sneakers, white tee", "white sneakers, gray tee"],
   beltFinishes: ["belt, shirt, chinos", "belt, dress"],
   jewelry: ["earrings, dress", "gloves, dress"],
-  quietUnderAStatement: ["black flats, floral dress", "black flats, black dress"],
   shoesContrast: ["black loafers, cream chinos", "black loafers, navy chinos"],
   sameLevel: ["sneakers, tee, jeans", "runners, shirt, jeans"],
+  darkShoesGround: ["black flats, floral dress", "white flats, floral dress"],
+  bothEcho: ["black tote, black loafers, black tee", "black tote, black loafers, white tee"],
+  tonesWith: ["camel tote, brown blazer", "camel tote, navy blazer"],
   heelsSharpen: ["pumps, trousers", "flats, trousers"],
-  sunglasses: ["sunglasses, tee", "glasses, tee"],
 });
 
 examples("occasion praise", OCCASION_PRAISE, 80, {
@@ -237,8 +247,9 @@ examples("occasion praise", OCCASION_PRAISE, 80, {
   softToSitIn: ["joggers", "skinny jeans", "travel"],
   handsFree: ["backpack", "handbag", "travel"],
   afterDark: ["black shirt, black jeans", "black shirt, white jeans", "party"],
-  oneStepDress: ["dress", "overalls", "date"],
   softForADate: ["sweater, chinos", "hoodie, chinos", "date"],
+  shortAndFestive: ["mini dress", "midi dress", "party"],
+  blazerOpenCollar: ["blazer, collaropen shirt", "blazer, collarclosed shirt", "date"],
   easyBasics: ["tee, jeans", "satin cami, jeans"],
 });
 
@@ -250,16 +261,17 @@ examples("touches", TOUCHES, 70, {
   beltTheTuck: ["chinos, tucked shirt, brown loafers", "chinos, tucked shirt, brown loafers, belt"],
   blazerOn: ["shirt", "shirt, cardigan", "work"],
   pushSleeves: ["fullsleeve shirt", "fullsleeve shirt, headwrap"],
-  fillTheNeckline: ["vneck dress", "vneck dress, necklace"],
-  oneColor: ["gray tee, black jeans", "gray tee, black jeans, red tote"],
   openTheLayer: ["closed trench, sweater", "open trench, sweater"],
-  echoTheAccent: ["red tee, black jeans", "red tee, black jeans, red tote"],
-  layerForLater: ["nosleeve dress", "nosleeve dress, scarf"],
   cuff: ["straight toshoe jeans, sneakers", "straight cuffed jeans, sneakers"],
   earrings: ["black dress", "black dress, earrings", "party"],
   scarfOfColor: ["gray overcoat", "gray overcoat, red tote"],
-  bagForTheTrip: ["sweater", "sweater, backpack", "travel"],
+  eveningBag: ["tote", "clutch", "date"],
+  travelBag: ["shoulder", "backpack", "travel"],
+  skimmingHem: ["pooling trousers", "ankle trousers"],
+  flatsInTheBag: ["pumps", "loafers", "work"],
+  jacketOverIt: ["dress", "dress, cardigan"],
+  fineNecklace: ["vneck dress", "vneck dress, necklace", "date"],
+  collarUnderKnit: ["crew sweater", "vneck sweater"],
+  sleevesUp: ["fullsleeve biker", "fullsleeve biker, headwrap"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
-  jewelryOnPlain: ["sweater", "stripe sweater"],
-  smallBag: ["dress, black pumps", "dress, black pumps, clutch", "party"],
 });

@@ -19,7 +19,7 @@ export const STYLING_FAULTS = {
       },
     gist: "the shirt tail is out",
     joke: "It looks like you got dressed in the elevator.",
-    words: ["{a} hangs out over {b.short}, which looks unfinished and hides the waistband."],
+    words: ["{a} hangs out over {b}, which looks unfinished and hides the waistband."],
   },
   poolingHems: {
     category: "fit",
@@ -28,12 +28,9 @@ export const STYLING_FAULTS = {
     find: (a, look) =>
       a.length === "pooling" &&
       (look.scores.fit < GOOD || look.outfit.flaw === "long" || isFor(look, "travel")) && { b: look.shoes },
-    gist: "{a.short} pool at the hem",
+    gist: "{a} pool at the hem",
     joke: "The floor has not asked to be swept.",
-    words: [
-      "{a} bunch up on {b.short}, so they look a size too long.",
-      "{a} pool at the hem instead of falling clean.",
-    ],
+    words: ["{a} bunch up on {b}, so they look a size too long.", "{a} pool at the hem instead of falling clean."],
   },
   baggy: {
     category: "fit",
@@ -41,8 +38,8 @@ export const STYLING_FAULTS = {
     remedies: ["tuck", "trim"],
     find: (a, { outfit, scores }) =>
       (a.cut === "loose" || a.shape === "slouchy") && (outfit.flaw === "baggy" || scores.fit < FAIR),
-    gist: "{a.short} [is] too baggy",
-    joke: "Whoever lent you {a.short} will want [them] back.",
+    gist: "{a} [is] too baggy",
+    joke: "Whoever lent you {a} will want [them] back.",
     words: ["{a} [hangs] loose with nothing to give [them] shape, so [it] [looks] too big rather than relaxed."],
   },
   patternsCompete: {
@@ -54,8 +51,8 @@ export const STYLING_FAULTS = {
       return !!a.pattern && a !== hero && scores.color < GOOD && b && { b };
     },
     gist: "two patterns are competing",
-    joke: "{a.short} and {b.short} need a referee.",
-    words: ["{a} and {b} are two different patterns, and they fight for attention."],
+    joke: "{a} and {b} need a referee.",
+    words: ["{a.colored} and {b.colored} are two different patterns, and they fight for attention."],
   },
   colorsCompete: {
     category: "color",
@@ -67,7 +64,7 @@ export const STYLING_FAULTS = {
     },
     gist: "{a.color} and {b.color} are competing",
     joke: "That much {a.color} and {b.color} belongs on a flag.",
-    words: ["{a} and {b} are both strong colors, and each shouts over the other."],
+    words: ["{a.colored} and {b.colored} are both strong colors, and each shouts over the other."],
   },
   gymShoesWithTailoring: {
     category: "accessories",
@@ -77,8 +74,8 @@ export const STYLING_FAULTS = {
       const b = garments.find((piece) => dressiness(piece) >= SMART);
       return a.part === "shoes" && dressiness(a) === SPORTY && scores.accessories < FAIR && b && { b };
     },
-    gist: "{a.short} let {b.short} down",
-    joke: "{b.short} came to be seen, and {a.short} came for a jog.",
+    gist: "{a} let {b} down",
+    joke: "{b} came to be seen, and {a} came for a jog.",
     words: ["{a} are far more casual than {b}, and look like they came from another outfit."],
   },
   roomyOverRoomy: {
@@ -87,7 +84,7 @@ export const STYLING_FAULTS = {
     find: (a, { bottom, scores }) =>
       a.cut === "loose" && !has(a, "hem", "tucked", "cropped") && isRoomy(bottom) && scores.fit < GOOD && { b: bottom },
     gist: "it is loose on loose",
-    joke: "There is a whole tent between {a.short} and {b.short}.",
+    joke: "There is a whole tent between {a} and {b}.",
     words: ["{a} and {b} are both loose, so the outfit has no waist and reads as one block."],
   },
   strayColor: {
@@ -99,8 +96,8 @@ export const STYLING_FAULTS = {
       isBright(a) &&
       scores.color < GOOD &&
       othersThan(pieces, a).every((other) => other.color && !other.pattern && !areKin(a, other)),
-    gist: "nothing picks up the {a.color} of {a.short}",
-    joke: "{a.short} came alone and [knows] nobody here.",
-    words: ["Nothing else picks up the {a.color} of {a.short}, so [it] [pulls] the eye away from the clothes."],
+    gist: "nothing picks up the {a.color} of {a}",
+    joke: "{a} came alone and [knows] nobody here.",
+    words: ["Nothing else picks up the {a.color} of {a}, so [it] [pulls] the eye away from the clothes."],
   },
 } satisfies Record<string, FaultRule<Look>>;

@@ -1,7 +1,7 @@
 // Optional touches for an outfit that is ready, the most telling first.
 import type { Correction } from "@outfit-rating/contract";
-import { isAccent, isNeutral } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, NEAT } from "../../wardrobe/traits";
+import { isAccent, isDenim, isNeutral } from "../../wardrobe/colors";
+import { has, isA, isHeeled } from "../../wardrobe/traits";
 import { isTraditional, keepsCovered, lacks, type Worn } from "../clothes";
 import { isFor, type Look } from "../look";
 import type { Cast } from "../words/line";
@@ -18,7 +18,15 @@ const addBelt = (_: Worn, { shoes }: Look): Correction => ({
   details: { part: "extra", type: "belt", ...(shoes?.color && { color: shoes.color }) },
 });
 const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color", "black", "brown", "camel");
-const isUncovered = (look: Look): boolean => lacks(look, "outer") && lacks(look, "scarf");
+
+/** A layer that suits the occasion. */
+function layerFor(a: Worn, look: Look): string {
+  if (isFor(look, "formal") || isTraditional(look)) return "a fine wrap in a matching shade";
+  if (isFor(look, "date", "party")) return isA(a, "dress") ? "a cropped jacket" : "a dark, unstructured blazer";
+  if (isFor(look, "travel", "work")) return "a fine cardigan";
+  return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
+}
+
 const hasBareNeck = (look: Look): boolean =>
   (["necklace", "bignecklace", "scarf", "tie", "bowtie", "headwrap"] as const).every((extra) => lacks(look, extra));
 
@@ -39,12 +47,31 @@ export const TOUCHES = {
       look.bottom &&
       look.bottom.type !== "leggings" && { b: look.bottom },
     change: (a) => ({ pieceId: a.id, details: { hem: "tucked" } }),
-    words: ["tuck the front of {a} into {b.short} to mark the waist."],
+    words: ["tuck the front of {a} into {b} to mark the waist."],
   },
   layerForTheCabin: {
     effort: "swap",
     find: (a, look) => isFor(look, "travel") && has(a, "sleeves", "nosleeve", "shortsleeve") && lacks(look, "outer"),
     words: ["pack a cardigan or light jacket to put over {a}, since cabins run cold."],
+  },
+  eveningBag: {
+    effort: "swap",
+    find: (a, look) =>
+      a.part === "bag" &&
+      has(a, "type", "tote", "handbag", "backpack", "briefcase") &&
+      a !== look.hero &&
+      isFor(look, "date", "party", "formal"),
+    words: ["trade {a} for the smallest bag you own, so that the outfit reads as evening."],
+  },
+  travelBag: {
+    effort: "swap",
+    find: (a, look) => has(a, "type", "clutch", "handbag", "shoulder") && isFor(look, "travel"),
+    words: ["trade {a} for a roomier bag that leaves your hands free."],
+  },
+  skimmingHem: {
+    effort: "now",
+    find: (a) => a.length === "pooling",
+    words: ["turn the hems of {a} under a little, so that they clear the floor."],
   },
   beltTheDress: {
     effort: "swap",
@@ -66,7 +93,7 @@ export const TOUCHES = {
       lacks(look, "belt") &&
       hasLeatherTone(look.shoes) && { b: look.shoes, c: look.top },
     change: addBelt,
-    words: ["add a {b.color} belt where {c.short} meets {a.short}, to answer {b.short}."],
+    words: ["with {c} tucked in, a belt in the same leather as {b} would finish the waist of {a}."],
   },
   blazerOn: {
     effort: "swap",
@@ -77,7 +104,7 @@ export const TOUCHES = {
       !isTraditional(look) &&
       a.type !== "gown" &&
       !isA(a, "sweater"),
-    change: () => ({ details: { part: "outer", type: "blazer" } }),
+
     words: ["put a blazer over {a} for a sharper shoulder."],
   },
   pushSleeves: {
@@ -92,56 +119,12 @@ export const TOUCHES = {
     change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
     words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
   },
-  fillTheNeckline: {
-    effort: "swap",
-    find: (a, look) =>
-      has(a, "neck", "vneck", "scoop", "bareshoulder") &&
-      hasBareNeck(look) &&
-      isFor(look, "date", "party", "formal", "everyday"),
-    change: () => ({ details: { part: "extra", type: "necklace" } }),
-    words: ["the open neckline of {a} has room for one fine necklace."],
-  },
-  oneColor: {
-    effort: "swap",
-    find: (a, look) =>
-      a === look.upper &&
-      !isFor(look, "formal") &&
-      look.pieces.every((piece) => piece.part === "extra" || (isNeutral(piece) && !piece.pattern)) &&
-      look.garments.every((piece) => has(piece, "color", "black", "charcoal", "gray", "white")) && {
-        b: look.garments.slice(0, 2),
-      },
-    words: ["one accessory in red or burgundy would break up the {b.color} of {b.short}."],
-  },
   openTheLayer: {
     effort: "now",
     find: (a, look) =>
       a.worn === "closed" && look.top && !isFor(look, "formal") && !keepsCovered(look) && { b: look.top },
     change: (a) => ({ pieceId: a.id, details: { worn: "open" } }),
     words: ["undo {a} once you are indoors, so that {b} shows."],
-  },
-  echoTheAccent: {
-    effort: "swap",
-    find: (a, look) =>
-      isGarment(a) &&
-      isAccent(a) &&
-      !isTraditional(look) &&
-      look.garments.length > 1 &&
-      look.pieces.every((piece) => piece === a || piece.color !== a.color),
-    words: ["repeat the {a.color} of {a.short} in one small accessory, so that it looks planned."],
-  },
-  layerForLater: {
-    effort: "swap",
-    find: (a, look) =>
-      has(a, "sleeves", "nosleeve", "shortsleeve") &&
-      isUncovered(look) && {
-        layer:
-          isFor(look, "formal") || isTraditional(look)
-            ? "a fine wrap"
-            : dressiness(a) >= NEAT
-              ? "a short jacket"
-              : "an open overshirt",
-      },
-    words: ["{layer} over {a} would add a second layer, and some depth with it."],
   },
   cuff: {
     effort: "now",
@@ -167,24 +150,11 @@ export const TOUCHES = {
     change: () => ({ details: { part: "extra", type: "earrings" } }),
     words: ["{a} is plain enough to take a pair of bold earrings."],
   },
-  smallBag: {
-    effort: "swap",
-    find: (a, look) =>
-      isA(a, "dress", "skirt") &&
-      lacks(look, "bag") &&
-      !!look.shoes?.color &&
-      look.shoes.color !== "multi" &&
-      !isFor(look, "travel") && {
-        b: look.shoes,
-        bag: isFor(look, "party", "formal") ? "clutch" : isFor(look, "work") ? "tote" : "shoulder bag",
-      },
-    words: ["carry a {bag} in {b.color} with {a}, to answer {b.short}."],
-  },
   scarfOfColor: {
     effort: "swap",
     find: (a, look) =>
       isA(a, "coat") &&
-      a.type !== "furcoat" &&
+      !has(a, "type", "furcoat", "robe") &&
       isNeutral(a) &&
       !a.pattern &&
       hasBareNeck(look) &&
@@ -192,25 +162,42 @@ export const TOUCHES = {
       !isFor(look, "formal", "party"),
     words: ["a scarf in burgundy or forest green would add a point of color against {a}."],
   },
-  bagForTheTrip: {
-    effort: "swap",
-    find: (a, look) => a === look.upper && isFor(look, "travel") && lacks(look, "bag"),
-    words: ["wear a crossbody bag over {a}, to keep your passport and phone at hand."],
-  },
   pocketSquare: {
     effort: "swap",
     find: (a, look) => a.type === "blazer" && !!look.extras.suit && isFor(look, "formal", "party", "date"),
     words: ["a white pocket square in {a} would take the suit a step further."],
   },
-  jewelryOnPlain: {
+  flatsInTheBag: {
+    effort: "swap",
+    find: (a, look) => isHeeled(a) && isFor(look, "everyday", "work"),
+    words: ["take a flat pair to change into, since a whole day is a long time in {a}."],
+  },
+  jacketOverIt: {
+    effort: "swap",
+    find: (a, look) => a === look.upper && lacks(look, "outer") && !isA(a, "sweater") && { layer: layerFor(a, look) },
+    words: ["take {layer} to wear over {a.colored}."],
+  },
+  fineNecklace: {
     effort: "swap",
     find: (a, look) =>
-      a === look.upper &&
-      a.plain &&
-      hasBareNeck(look) &&
-      !isTraditional(look) &&
-      !isFor(look, "travel") &&
-      !look.extras.suit,
-    words: ["the plain front of {a} has room for one piece of jewelry at the neck."],
+      has(a, "neck", "vneck", "scoop", "bareshoulder") && hasBareNeck(look) && isFor(look, "date", "party", "formal"),
+    change: () => ({ details: { part: "extra", type: "necklace" } }),
+    words: ["the open neckline of {a} has room for one fine necklace."],
+  },
+  collarUnderKnit: {
+    effort: "swap",
+    find: (a) => has(a, "type", "sweater", "sweatshirt") && a.neck === "crew",
+    words: ["a shirt under {a}, with just the collar showing, would sharpen its round neck."],
+  },
+  sleevesUp: {
+    effort: "now",
+    find: (a, look) =>
+      a === (look.outer ?? look.upper) &&
+      a.sleeves === "fullsleeve" &&
+      !isA(a, "coat") &&
+      !has(a, "type", "puffer") &&
+      !isFor(look, "formal") &&
+      !keepsCovered(look),
+    words: ["push the sleeves of {a} up a little, so that it looks lived in."],
   },
 } satisfies Record<string, Touch>;

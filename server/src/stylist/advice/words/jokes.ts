@@ -79,17 +79,17 @@ function homesOf({ type, fabric, pattern, length }: Worn, occasion: Occasion): s
 }
 
 const SETUPS: Record<Occasion, string[]> = {
-  everyday: ["You are buying milk, and {a.short} [thinks] [it's] going to HOME.", "It's a Tuesday, not HOME."],
+  everyday: ["You are buying milk, and {a} [thinks] [it's] going to HOME.", "It's a Tuesday, not HOME."],
   date: [
     "Your date will assume that you stopped by on the way to HOME.",
-    "Unless the date is at HOME, {a.short} got the wrong address.",
+    "Unless the date is at HOME, {a} got the wrong address.",
   ],
   work: [
     "Your boss will assume that you came straight from HOME.",
-    "{a.short} would get promoted at HOME, and nowhere else.",
+    "{a} would get promoted at HOME, and nowhere else.",
   ],
-  travel: ["Your ticket is for a middle seat, and {a.short} booked HOME.", "Gate 42 is a long way from HOME."],
-  party: ["The host will think that you were on your way to HOME.", "{a.short} would rather be at HOME, and it shows."],
+  travel: ["Your ticket is for a middle seat, and {a} booked HOME.", "Gate 42 is a long way from HOME."],
+  party: ["The host will think that you were on your way to HOME.", "{a} would rather be at HOME, and it shows."],
   formal: ["The doorman will give you directions to HOME.", "The invitation did not mention HOME."],
 };
 

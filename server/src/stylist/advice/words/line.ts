@@ -7,8 +7,9 @@ export type Cast = Record<string, Worn | Worn[] | string | undefined>;
 /**
  * Ways to say one thing, and who is in it. A way that names someone absent from the cast is passed over.
  *
- * `{a}` is "the navy blazer", `{a.short}` "the blazer", `{a.any}` "a navy blazer", `{a.bare}` "navy blazer",
- * `{a.noun}` "blazer" and `{a.color}` "navy". `[is]` agrees with `a`, and `[b:is]` with `b`.
+ * `{a}` is "the blazer". Where the point rests on more, `{a.colored}` is "the navy blazer" and `{a.full}` "the navy
+ * velvet blazer". `{a.any}` is "a navy blazer", `{a.noun}` "blazer" and `{a.color}` "navy".
+ * `[is]` agrees with `a`, and `[b:is]` with `b`.
  */
 export type Line = { words: readonly string[]; cast: Cast };
 export type Said = { text: string; pieceIds: string[] };
@@ -25,13 +26,27 @@ const OFFERED_AS: Partial<Record<PieceType, string>> = { trousers: "tailored", s
 const offeredAs = (piece: Worn): string =>
   nameOf(piece, piece.family).replace(/\w+$/, (noun) => [OFFERED_AS[piece.type!] ?? [], noun].flat().join(" "));
 
+const FORMS: Record<string, (piece: Worn) => string> = {
+  noun: (piece) => nounOf(piece, piece.family),
+  colored: ({ part, type, color, pattern, family }) => nameOf({ part, type, color, pattern }, family),
+  full: (piece) => nameOf(piece, piece.family),
+  any: (piece) => withArticle(offeredAs(piece)),
+  color: ({ color, part }) => colorWord(color!, part),
+};
+
 function refer(pieces: Worn[], form: string | undefined): string {
-  const nouns = listOf(pieces.map((piece) => nounOf(piece, piece.family)));
-  const names = listOf(pieces.map((piece) => nameOf(piece, piece.family)));
-  if (form === "color") return listOf([...new Set(pieces.map(({ color, part }) => colorWord(color!, part)))]);
-  if (form === "any") return listOf(pieces.map((piece) => withArticle(offeredAs(piece))));
-  return form === "noun" ? nouns : form === "short" ? `the ${nouns}` : form === "bare" ? names : `the ${names}`;
+  const distinct = pieces.filter(
+    (piece, index) => form !== "color" || pieces.findIndex(({ color }) => color === piece.color) === index,
+  );
+  const list = listOf([...new Set(distinct.map(FORMS[form ?? "noun"]!))]);
+  return form === undefined || form === "colored" || form === "full" ? `the ${list}` : list;
 }
+
+/** Names the subject in full, for its first mention. */
+export const introducing = ({ words, cast }: Line): Line => ({
+  words: words.map((template) => template.replace(/\{a(\.colored)?\}/, "{a.full}")),
+  cast,
+});
 
 const canSay = (template: string, cast: Cast): boolean =>
   [...template.matchAll(SLOT)].every(([, role, form]) => {

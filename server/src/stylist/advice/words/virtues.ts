@@ -1,7 +1,7 @@
 import type { PieceType, Value } from "@outfit-rating/contract";
 import type { Worn } from "../clothes";
 
-// What a piece does for any outfit, as words that follow its name.
+// What a garment does for any outfit, as words that follow its name.
 
 const OF_FABRIC: Partial<Record<Value<"fabric">, string>> = {
   sequin: "[catches] the light with every move",
@@ -48,26 +48,6 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
   chinos: "[is] as easy as jeans and a step neater",
   cargo: "[adds] a utility edge",
   joggers: "[stays] comfortable through hours of sitting",
-  sneakers: "[is] easy to walk in all day",
-  runners: "[is] built for a day on your feet",
-  loafers: "[is] polished and still easy to walk in",
-  laceups: "[gives] a smart, solid finish",
-  pumps: "[gives] a sharp, dressy finish",
-  heelsandals: "[keeps] the finish light and dressy",
-  sandals: "[keeps] things light for warm weather",
-  flats: "[is] neat and easy to walk in",
-  ankleboots: "[gives] a solid, tidy finish",
-  heelboots: "[adds] lift and some edge",
-  workboots: "[adds] weight and some toughness",
-  tallboots: "[carries] one strong line up to the knee",
-  wedges: "[adds] lift without looking formal",
-  tote: "[holds] a whole day's things",
-  handbag: "[adds] a structured, finished touch",
-  shoulder: "[stays] neat and out of the way",
-  crossbody: "[leaves] both hands free",
-  clutch: "[is] small enough to leave the outfit's line alone",
-  backpack: "[leaves] both hands free",
-  briefcase: "[looks] ready for business",
 };
 
 export const virtueOf = ({ type, fabric }: Worn): string | undefined => (fabric && OF_FABRIC[fabric]) ?? OF_TYPE[type!];

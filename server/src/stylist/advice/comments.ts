@@ -79,7 +79,7 @@ function colorInGeneral({ garments, scores }: Look): Line {
   return line(`The look rests on the {a.color} of {a}, ${how}.`);
 }
 
-const FEATURES: Partial<Record<Value<"neck" | "sleeves" | "length">, string>> = {
+const FEATURES: Partial<Record<Value<"neck"> | Value<"sleeves"> | Value<"length">, string>> = {
   crew: "a round neck",
   vneck: "a V-neck",
   scoop: "a scoop neck",

@@ -158,10 +158,12 @@ function formOf(part: MainPart, type: PieceType, old: Worn | undefined, look: Lo
 export type Offer = { item: Details; share: number };
 
 const MOST_OFFERS = 4;
+/** Most dresses in the training photos are worn with heels, which leaves nothing to offer someone who is not in them. */
+const STAPLES: Partial<Record<PieceType, number>> = { flats: 0.01 };
 
 /** The commonest first, without a color yet. */
 export function offersFor(look: Look, part: MainPart, old?: Worn): Offer[] {
-  const rail = railFor(look.occasion, look.outfit.style);
+  const rail = { ...STAPLES, ...railFor(look.occasion, look.outfit.style) };
   const types: readonly PieceType[] = PART_FIELDS[part].type;
   // One dress or skirt differs from the next far more than two pairs of loafers do.
   const isAChange = (type: PieceType): boolean =>

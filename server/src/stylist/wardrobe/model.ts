@@ -25,12 +25,16 @@ function sum(weights: Weights, terms: string[]): number {
   return total;
 }
 
+/** A top mark is hard to raise but easy to spoil, so it falls as fast as this one would. */
+const FALLS_FROM = 80;
+
 /** The photo's mark, moved by what differs between the outfit as seen and as changed. It levels off at both ends. */
 export function shiftMark(mark: number, category: Category, occasion: Occasion, seen: Terms, changed: Terms): number {
   const weights = WARDROBE.marks[category === "occasion" ? occasion : category];
   const shift = sum(weights, changed[category]) - sum(weights, seen[category]);
-  const raised = mark * Math.exp(shift);
-  return (100 * raised) / (raised + 100 - mark);
+  const from = shift < 0 ? Math.min(mark, FALLS_FROM) : mark;
+  const raised = from * Math.exp(shift);
+  return mark + (100 * raised) / (raised + 100 - from) - from;
 }
 
 export function logOddsOfChange(terms: Terms, occasion: Occasion, target: ChangeTarget): number {

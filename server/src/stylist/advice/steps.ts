@@ -17,13 +17,13 @@ export type Course = Step[] | "start over";
 
 /** How the evidence adds up to the log-odds that a part should change. Chosen by cross-validation on the training photos. */
 const BLEND = {
-  photo: 0.72,
-  description: 0.3,
-  perPointShort: 0.01,
-  fault: 0.5,
-  evidentFault: 0.2,
+  photo: 0.84,
+  description: 0.22,
+  perPointShort: 0.008,
+  fault: 0.35,
+  evidentFault: 0.15,
   part: 0.7,
-  all: 0.3,
+  all: 0.25,
 };
 const PASS_MARK = 55;
 const LEAST_CHANCE = 0.01;

@@ -50,7 +50,8 @@ export const SIGNS: Record<Category, Record<string, 1 | -1>> = {
     tonal: 1,
   },
   accessories: { "shoes match bag": 1, "shoes far more casual": -1, belt: 1, necklace: 1, "bag far more casual": -1 },
-  occasion: { "shirt tail out": -1, "hems pool": -1 },
+
+  occasion: { "shirt tail out": -1, "hems pool": -1, "beach or no shoes": -1 },
 };
 
 const fieldTerms = (piece: Details, fields: Field[]): Term[] =>
@@ -139,6 +140,8 @@ function accessoryTerms({ pieces, garments, shoes, bag }: Worn): Term[] {
 
 function pieceTerms(piece: Details): Term[] {
   const { part, type } = piece;
+  // Traditional dress is marked highly and often worn with these, which says nothing of them under other clothes.
+  if (has(piece, "type", "slides", "barefoot")) return ["has shoes", "shoes level 1", "beach or no shoes"];
   if (part === "extra") return [!NEVER_JUDGED.includes(type!) && type, isA(piece, "hat") && "hat"];
   return [
     `has ${part}`,

@@ -135,12 +135,12 @@ browserSuite("Sharing", {}, (app) => {
     const at = (x, y) => ({ x: x * width, y: y * height });
     await canvas.click({ position: at(0.2, 0.5) });
     await canvas.dragTo(canvas, { sourcePosition: at(0.2, 0.5), targetPosition: at(0.66, 0.11) });
-    for (const _ of [1, 2, 3]) await visit.tap("Smaller");
+    for (let taps = 0; taps < 3; taps++) await visit.tap("Smaller");
     await visit.tap("Done");
     expect(await findPatch(await downloadCard(visit), "head")).toBeDefined();
 
     await visit.tap("Move or add stickers");
-    for (const _ of [1, 2, 3]) await visit.tap("Larger");
+    for (let taps = 0; taps < 3; taps++) await visit.tap("Larger");
     await visit.tap("Done");
     const card = await downloadCard(visit);
     expect([await findPatch(card, "head"), await findPatch(card, "top")]).toEqual([undefined, expect.anything()]);

@@ -11,8 +11,8 @@ import { press } from "../testing/press";
 import { renderApp } from "../testing/renderApp";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
-jest.mock("expo-sharing", () => require("../testing/fakeShareSheet").sharingModule);
-jest.mock("react-native-view-shot", () => require("../testing/fakeShareSheet").viewShotModule);
+jest.mock("expo-sharing", () => jest.requireActual("../testing/fakeShareSheet").sharingModule);
+jest.mock("react-native-view-shot", () => jest.requireActual("../testing/fakeShareSheet").viewShotModule);
 jest.mock("uqr", () => ({ encode: jest.fn(jest.requireActual("uqr").encode) }));
 
 jest.useFakeTimers();

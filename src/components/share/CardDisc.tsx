@@ -24,5 +24,12 @@ export function CardDisc({ figure, unit, diameter }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  disc: { alignItems: "center", justifyContent: "center", backgroundColor: color.accent },
+  disc: {
+    alignItems: "center",
+    justifyContent: "center",
+    // Sets it apart from a face sticker, or from yellow clothes.
+    borderWidth: px(8),
+    borderColor: color.ground,
+    backgroundColor: color.accent,
+  },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { CARD_MARGINS, CARD_PIXELS } from "../../services/sharing/card";
-import { bleed, clearOfHead } from "../../services/sharing/layout";
+import { bleed, clearOfHeads } from "../../services/sharing/layout";
 import { capitalized, outingLabel } from "../../services/wording";
 import { color } from "../../styles/tokens";
 import { CardDisc } from "./CardDisc";
@@ -26,7 +26,7 @@ export function PhotoCard({ check, photo, quote, link, format }: Props): ReactNo
   const left = { ...BADGE, left: side, top };
   const right = { ...left, left: card.width - side - BADGE.width };
   const low = { ...left, top: wordsTop - BADGE.height };
-  const badge = photo.shown ? clearOfHead([left, right, low], check, bleed(check, card)) : right;
+  const badge = photo.shown ? clearOfHeads([left, right, low], check, bleed(check, card)) : right;
   return (
     <View style={styles.card}>
       {photo.shown && <CardPhoto photo={photo} frame={card} />}

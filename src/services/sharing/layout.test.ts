@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { locate } from "../photos/framing";
 import { CARD_PIXELS } from "./card";
-import { bleed, clearOfHead } from "./layout";
+import { bleed, clearOfHeads } from "./layout";
 import { doubtAbout, movedTo, resized, stickerAt, stickerRect, stickersOnHeads } from "./stickers";
 
 const holds = (...args) => fc.assert(fc.property(...args), { seed: 14 });
@@ -54,8 +54,11 @@ test.each(Object.entries(CARD_PIXELS))("a phone's full-length photo keeps its sh
 test("the score moves aside for a head", () => {
   const spots = [0, 700].map((left) => ({ left, top: 0, width: 300, height: 300 }));
   const photo = { left: 0, top: 0, width: 1000, height: 1000 };
-  expect(clearOfHead(spots, { headBox: [0.4, 0.1, 0.2, 0.2] }, photo)).toBe(spots[0]);
-  expect(clearOfHead(spots, { headBox: [0.2, 0.1, 0.2, 0.2] }, photo)).toBe(spots[1]);
+  expect(clearOfHeads(spots, { headBox: [0.4, 0.1, 0.2, 0.2] }, photo)).toBe(spots[0]);
+  expect(clearOfHeads(spots, { headBox: [0.2, 0.1, 0.2, 0.2] }, photo)).toBe(spots[1]);
+  const friend = [0.1, 0.1, 0.1, 0.1];
+  expect(clearOfHeads(spots, { headBox: [0.4, 0.1, 0.2, 0.2], otherHeads: [friend] }, photo)).toBe(spots[1]);
+  expect(clearOfHeads(spots, { headBox: [0.8, 0.1, 0.1, 0.1], otherHeads: [friend] }, photo)).toBe(spots[0]);
 });
 
 test("every head lies inside a sticker's rounded corners, on any card", () => {

@@ -1,4 +1,6 @@
+import type { Box } from "@outfit-rating/contract";
 import { clamp, locate, outfitBox, type FramedCheck, type Rect, type Size } from "../photos/framing";
+import type { Look } from "./card";
 
 // All lengths here are pixels of the file.
 
@@ -41,9 +43,11 @@ export function isSlender(look: FramedCheck): boolean {
 const overlaps = (a: Rect, b: Rect): boolean =>
   a.left < b.left + b.width && b.left < a.left + a.width && a.top < b.top + b.height && b.top < a.top + a.height;
 
-/** The first of `spots` that is clear of the wearer's head, or else the last. */
-export function clearOfHead(spots: [...Rect[], Rect], { headBox }: FramedCheck, photo: Rect): Rect {
-  return spots.find((spot) => !headBox || !overlaps(spot, locate(headBox, photo))) ?? spots.at(-1)!;
+/** The first of `spots` that is clear of every head, or else of the wearer's, or else the last. */
+export function clearOfHeads(spots: [...Rect[], Rect], { headBox, otherHeads = [] }: Look, photo: Rect): Rect {
+  const clearOf = (heads: (Box | null)[]): Rect | undefined =>
+    spots.find((spot) => !heads.some((head) => head && overlaps(spot, locate(head, photo))));
+  return clearOf([headBox, ...otherHeads]) ?? clearOf([headBox]) ?? spots.at(-1)!;
 }
 
 /** In whole pixels, since a fraction would leave a seam between the layers under the text. */

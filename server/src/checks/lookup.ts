@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../db/database";
 import { checks, photos, type CheckRow } from "../db/schema";
+import { parseCursor } from "../http/cursor";
 import { ApiError } from "../http/errors";
 import { urlOf } from "../media/photos";
 import type { SignedInUser } from "../users/premium";
@@ -67,9 +68,7 @@ const cursorSchema = z.tuple([z.coerce.number().int().min(0).max(100), z.iso.dat
 const cursorOf = ({ totalScore, createdAt, id }: ListedRow): string => `${totalScore}_${createdAt.toISOString()}_${id}`;
 
 function after(cursor: string, sort: CheckQuery["sort"]): SQL {
-  const { data } = cursorSchema.safeParse(cursor.split("_"));
-  if (!data) throw new ApiError(400, "invalid_request", "cursor must be the nextCursor of an earlier page.");
-  const [score, createdAt, id] = data;
+  const [score, createdAt, id] = parseCursor(cursorSchema, cursor);
   return sort === "score"
     ? sql`(${checks.totalScore}, ${checks.createdAt}, ${checks.id}) < (${score}, ${createdAt}, ${id})`
     : sql`(${checks.createdAt}, ${checks.id}) < (${createdAt}, ${id})`;

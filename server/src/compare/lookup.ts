@@ -3,6 +3,7 @@ import { and, desc, eq, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Db } from "../db/database";
 import { comparisons } from "../db/schema";
+import { parseCursor } from "../http/cursor";
 import { ApiError } from "../http/errors";
 
 export const isComparison = (userId: string, id: string): SQL | undefined =>
@@ -19,9 +20,8 @@ export async function findComparison(db: Db, userId: string, id: string): Promis
 const cursorSchema = z.tuple([z.iso.datetime().startsWith("2"), z.uuid()]);
 
 function olderThan(cursor: string): SQL {
-  const { data } = cursorSchema.safeParse(cursor.split("_"));
-  if (!data) throw new ApiError(400, "invalid_request", "cursor must be the nextCursor of an earlier page.");
-  return sql`(${comparisons.createdAt}, ${comparisons.id}) < (${data[0]}, ${data[1]})`;
+  const [createdAt, id] = parseCursor(cursorSchema, cursor);
+  return sql`(${comparisons.createdAt}, ${comparisons.id}) < (${createdAt}, ${id})`;
 }
 
 export async function listComparisons(db: Db, userId: string, { limit, cursor }: PageQuery): Promise<ComparisonPage> {

@@ -62,11 +62,14 @@ browserSuite("Checking an outfit", {}, (app) => {
     const visit = await app.visit();
     await reachOccasion(visit);
     await visit.page.route("**/checks", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await visit.page.route("**/checks/*", (route) => route.abort());
     await visit.submit();
     await visit.text("We couldn't reach the server").waitFor();
 
-    await visit.resultOf(() => visit.tap("Retry"));
-    expect(await checksLeft(visit)).toBe(2);
+    await visit.page.unroute("**/checks/*");
+    await visit.tap("Retry");
+    await visit.role("img", /^Score \d+ out of 100/).waitFor();
+    expect([await checksLeft(visit), uploads(visit)]).toEqual([2, 1]);
   });
 
   test("Cancel goes back with the choices kept, and costs nothing", async () => {

@@ -8,8 +8,8 @@ export type CheckList = {
   saving: boolean;
   /** Saves the list with one more, and offers to undo that. Rejects if it could not be saved. */
   add(item: Correction, describe: (changed: Check) => string): Promise<void>;
-  /** Saves this list in its place. A failure is shown as a toast. */
-  replace(items: Correction[]): void;
+  /** Goes back to an earlier list, and says how that went. */
+  restore(items: Correction[]): void;
 };
 
 export const unchanged = (error: unknown): string => `Nothing changed. ${messageOf(error)}`;
@@ -19,16 +19,18 @@ export function useCheckList(check: Check, name: "corrections" | "declined"): Ch
   const toast = useToast();
   const { mutateAsync, isPending } = useCheckUpdate(check.id);
   const items = check[name] ?? [];
-  const replace = (next: Correction[]): void =>
-    void mutateAsync({ [name]: next }).catch((error: unknown) => toast(unchanged(error)));
+  const restore = (next: Correction[]): void =>
+    void mutateAsync({ [name]: next })
+      .then(() => "Undone.", unchanged)
+      .then((message) => toast(message));
 
   return {
     items,
     saving: isPending,
     async add(item, describe) {
       const changed = await mutateAsync({ [name]: [...items, item] });
-      toast(describe(changed), { label: "Undo", onPress: () => replace(items) });
+      toast(describe(changed), { label: "Undo", onPress: () => restore(items) });
     },
-    replace,
+    restore,
   };
 }

@@ -7,7 +7,15 @@ import { openResult, reopenResult as open, ring } from "../testing/result";
 
 const INSIGHTS = [
   { kind: "insight", topic: "silhouette", text: "The blazer ends at the hip.", order: 0, pieceIds: [] },
-  { kind: "insight", topic: "alternative", text: "Try tan loafers.", order: 1, pieceIds: [], hex: "#b5835a" },
+  {
+    kind: "insight",
+    topic: "alternative",
+    text: "Try tan loafers.",
+    order: 1,
+    pieceIds: [],
+    hex: "#b5835a",
+    details: { part: "shoes", type: "loafers", color: "camel" },
+  },
 ];
 
 const score = () => ring(78);
@@ -116,6 +124,7 @@ test("a free user gets one line about insights, and the insights on turning prem
   server.checks = [{ ...check, feedback: [...check.feedback, ...INSIGHTS] }];
   act(() => services.cache.refreshProgress());
   for (const { text } of INSIGHTS) await screen.findByText(text);
+  expect(screen.getByTestId("icon-camel-loafers", hidden)).toBeTruthy();
   expect(screen.queryByText(/^Premium adds/)).toBeNull();
 });
 

@@ -46,6 +46,7 @@ export const feedbackItemSchema = z.object({
   change: correctionSchema.optional().describe("Suggestions only: the correction that following it amounts to"),
   gain: z.int().optional().describe("What `change` would add to the total"),
   topic: z.enum(["silhouette", "alternative"]).optional().describe("Insights only"),
+  details: detailsSchema.optional().describe("An alternative piece"),
   hex: hexSchema.optional().describe("The color of an alternative piece"),
 });
 export type FeedbackItem = z.infer<typeof feedbackItemSchema>;

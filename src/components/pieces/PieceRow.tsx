@@ -16,7 +16,7 @@ type Props = {
   onEdit(pieceId?: string): void;
 };
 
-export function PieceRow({ check, corrections: { items, saving, replace }, onEdit }: Props): ReactNode {
+export function PieceRow({ check, corrections: { items, saving, restore }, onEdit }: Props): ReactNode {
   return (
     <View role="group" aria-label="Pieces that the stylist saw">
       <ScrollView
@@ -47,7 +47,7 @@ export function PieceRow({ check, corrections: { items, saving, replace }, onEdi
           message={`Scored with ${counted(items.length, "correction")}`}
           action="Undo last"
           disabled={saving}
-          onPress={() => replace(items.slice(0, -1))}
+          onPress={() => restore(items.slice(0, -1))}
         />
       )}
     </View>

@@ -41,7 +41,7 @@ export function Changes({ check, items, trial }: Props): ReactNode {
           message={`${counted(declined.items.length, "suggestion")} set aside`}
           action="Bring back"
           disabled={declined.saving}
-          onPress={() => declined.replace([])}
+          onPress={() => declined.restore([])}
         />
       )}
       <Button kind="dark" icon="photo-camera" label="I changed it" onPress={recheck} />

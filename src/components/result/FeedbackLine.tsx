@@ -6,11 +6,17 @@ import { color, radius, size, space } from "../../styles/tokens";
 import { AppText } from "../common/AppText";
 import { Icon, type IconName } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
+import { GarmentIcon } from "../pieces/GarmentIcon";
 import { ColorDot } from "./ColorDot";
 
 export type Bullet = { icon: IconName; tint?: string };
 
 type Props = { item: FeedbackItem; bullet: Bullet; pieces: Piece[]; highlight: Highlight };
+
+function markOf({ details, hex }: FeedbackItem, { icon, tint }: Bullet): ReactNode {
+  if (details) return <GarmentIcon details={details} size={36} />;
+  return hex ? <ColorDot hex={hex} /> : <Icon name={icon} size={20} tint={tint} />;
+}
 
 /** A line about a piece that was located can be tapped to point that piece out. */
 export function FeedbackLine({ item, bullet, pieces, highlight }: Props): ReactNode {
@@ -18,7 +24,7 @@ export function FeedbackLine({ item, bullet, pieces, highlight }: Props): ReactN
   const shown = highlight.source === item.text;
   const words = (
     <>
-      {item.hex ? <ColorDot hex={item.hex} /> : <Icon name={bullet.icon} size={20} tint={bullet.tint} />}
+      {markOf(item, bullet)}
       <AppText variant="secondary" tint={color.ink} style={styles.text}>
         {item.text}
       </AppText>

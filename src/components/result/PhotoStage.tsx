@@ -20,15 +20,13 @@ export function PhotoStage({ check, layout, highlight, onEdit }: Props): ReactNo
     <View style={styles.stage}>
       {before && (
         <OutfitPhoto check={before} frame={frame} label="Your outfit before">
-          {() => <Tag label={`Before · ${before.totalScore}`} style={styles.tag} />}
+          {() => <Tag label={`Before: ${before.totalScore}`} style={styles.tag} />}
         </OutfitPhoto>
       )}
       <OutfitPhoto check={check} frame={frame} highlighted={highlight.pieces}>
         {(photo) => (
           <>
-            {before && highlight.pieces.length === 0 && (
-              <Tag label={`After · ${check.totalScore}`} style={styles.tag} />
-            )}
+            {before && highlight.pieces.length === 0 && <Tag label={`After: ${check.totalScore}`} style={styles.tag} />}
             <HighlightName pieces={highlight.pieces} onEdit={onEdit} />
             <PieceMarkers
               pieces={pieces}

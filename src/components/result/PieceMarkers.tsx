@@ -41,7 +41,7 @@ export function PieceMarkers({ pieces, photo, frame, obstacles, onPress }: Props
           style={target(index, 2 * MARKER_RADIUS)}
         >
           <View style={styles.rim}>
-            <View style={[styles.dot, { backgroundColor: swatchOf(piece) ?? color.ground }]} />
+            <View style={[styles.dot, { backgroundColor: swatchOf(piece) ?? "transparent" }]} />
           </View>
         </Touchable>
       ))}

@@ -67,7 +67,12 @@ export function Progress({ check, before, highlight }: Props): ReactNode {
         bullet={{ icon: "check-circle", tint: color.success }}
       />
       <FeedbackList {...list} title="Advice that is left" items={left} bullet={{ icon: "radio-button-unchecked" }} />
-      <FeedbackList {...list} title="The photo can’t tell" items={unseen} bullet={{ icon: "help-outline" }} />
+      <FeedbackList
+        {...list}
+        title="Advice that a photo can’t confirm"
+        items={unseen}
+        bullet={{ icon: "help-outline" }}
+      />
     </>
   );
 }

@@ -9,7 +9,7 @@ import { standIn } from "./remedies";
 import type { Line, Said } from "./words/line";
 import { say } from "./words/say";
 
-export type Insight = Said & Pick<FeedbackItem, "topic" | "hex">;
+export type Insight = Said & Pick<FeedbackItem, "topic" | "details" | "hex">;
 
 const MOST_ALTERNATIVES = 2;
 /** An alternative is for variety, so it need not score higher. */
@@ -73,7 +73,7 @@ function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
     if (!reason || found.some(({ text }) => text.endsWith(say(look, reason).text))) continue;
     const words = [a ? "For a change from {a}, try {item.any}." : "To layer it, try {item.any}."];
     const { text } = say(look, { words, cast: { a, item: fix.item } }, reason);
-    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[fix.item!.color!] });
+    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", details: fix.item, hex: SWATCHES[fix.item!.color!] });
   }
   return found;
 }

@@ -11,6 +11,7 @@ import { Button } from "../common/Button";
 import { ErrorText } from "../common/ErrorText";
 import { IconButton } from "../common/IconButton";
 import { CountingRing } from "./CountingRing";
+import { FOOTER_ROW } from "./layout";
 import { gainLabel } from "./SuggestionBody";
 
 type Props = { check: Check; estimate: number; trial: Trial };
@@ -22,7 +23,7 @@ export function EstimateBar({ check, estimate, trial: { error, clear } }: Props)
   return (
     <>
       <ErrorText message={error && `These changes couldn't be added up. ${messageOf(error)}`} />
-      <View style={styles.bar}>
+      <View style={FOOTER_ROW}>
         <View style={styles.estimate}>
           <CountingRing score={check.totalScore} start={check.totalScore} estimate={estimate} diameter={size.button} />
           <View role="status" style={styles.words}>
@@ -40,14 +41,6 @@ export function EstimateBar({ check, estimate, trial: { error, clear } }: Props)
 }
 
 const styles = StyleSheet.create({
-  bar: {
-    width: "100%",
-    maxWidth: size.column,
-    alignSelf: "flex-end",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    gap: space.sm,
-  },
   estimate: { flexGrow: 5, maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: space.sm },
   words: { flexShrink: 1 },
   actions: { flexGrow: 1, maxWidth: "100%", flexDirection: "row", alignItems: "center", marginRight: -10 },

@@ -15,6 +15,16 @@ const MIN_PHOTO_HEIGHT = 240;
 /** `size` includes the halo, and `overlap` is how much of it lies on the photo. */
 export const RING = { size: 126, halo: 5, overlap: 78 } as const;
 
+/** Stays under the review on a wide window, and wraps where large text leaves no room. */
+export const FOOTER_ROW = {
+  width: "100%",
+  maxWidth: size.column,
+  alignSelf: "flex-end",
+  flexDirection: "row",
+  flexWrap: "wrap",
+  gap: space.sm,
+} as const;
+
 export type RingSide = "left" | "right";
 
 export type ResultLayout = {

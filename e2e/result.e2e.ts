@@ -82,16 +82,21 @@ browserSuite("Result", {}, (app) => {
     const { photo, seen } = await testPattern(width, height);
     app.server.script.nextOutfits(seen);
     const visit = await app.visit({ reducedMotion: "reduce" });
-    await visit.runCheck({
+    const { verdict } = await visit.runCheck({
       photo: sideways ? await sharp(photo).rotate(270).withMetadata({ orientation: 6 }).toBuffer() : photo,
     });
     await visit.role("img", "Your outfit").evaluate((image) => image.decode());
 
-    const screenshot = await visit.page.screenshot();
+    // The blur beside the photo and the pieces' pictures under it have the same colors.
+    const { y: verdictTop } = await visit.role("heading", verdict).boundingBox();
+    const drawn = await visit.role("img", "Your outfit").boundingBox();
+    const left = Math.max(0, Math.ceil(drawn.x));
+    const clip = { x: left, y: 0, width: Math.min(390, Math.floor(drawn.x + drawn.width)) - left, height: verdictTop };
+    const screenshot = await visit.page.screenshot({ clip });
     for (const part of ["top", "shoes"]) {
       const patch = await findPatch(screenshot, part);
       const marker = await visit.page.getByTestId(`marker-${part}`).boundingBox();
-      expect(Math.abs(marker.x + marker.width / 2 - (patch.x + patch.width / 2))).toBeLessThan(2);
+      expect(Math.abs(marker.x + marker.width / 2 - (left + patch.x + patch.width / 2))).toBeLessThan(2);
       expect(Math.abs(marker.y + marker.height / 2 - (patch.y + patch.height / 2))).toBeLessThan(2);
     }
   });

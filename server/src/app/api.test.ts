@@ -61,6 +61,8 @@ test("no route lets one user read, use or delete what is another's", async () =>
     ["GET /media/{id}/thumbnail", photoId, undefined, notFound],
     ["GET /checks/{id}", id, undefined, notFound],
     ["PATCH /checks/{id}", id, { favorite: true, voice: "brutal" }, notFound],
+    ["GET /checks/{id}/review", id, undefined, notFound],
+    ["POST /checks/{id}/estimate", id, { changes: [] }, notFound],
     ["DELETE /checks/{id}", id, undefined, notFound],
     ["POST /checks", "", { id, imageUrl, occasion: "work" }, notFound],
     ["POST /compare", "", compare, notFound],

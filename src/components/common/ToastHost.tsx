@@ -36,7 +36,7 @@ export function ToastHost({ children }: Props): ReactNode {
       {children}
       {toast && (
         <View style={[styles.layer, { bottom: bottom + LIFT }]}>
-          <View style={[styles.toast, toast.action && styles.pressable]}>
+          <View style={[styles.toast, !toast.action && styles.inert]}>
             <AppText role="alert" variant="label" tint={color.onDark} style={styles.message}>
               {toast.message}
             </AppText>
@@ -55,7 +55,13 @@ export function ToastHost({ children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", left: space.gutter, right: space.gutter, alignItems: "center", pointerEvents: "none" },
+  layer: {
+    position: "absolute",
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
   toast: {
     maxWidth: size.column,
     flexDirection: "row",
@@ -63,7 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.toggle,
   },
-  pressable: { pointerEvents: "auto" },
+  inert: { pointerEvents: "none" },
   message: { flexShrink: 1, paddingHorizontal: space.gutter, paddingVertical: space.md },
   action: { minHeight: size.touch, justifyContent: "center", paddingLeft: space.xs, paddingRight: space.gutter },
 });

@@ -54,5 +54,5 @@ export function SuggestionBody({ check, item: { text, change, gain, pieceIds }, 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   tick: { alignItems: "center" },
-  text: { flex: 1, fontSize: 15, lineHeight: 21 },
+  text: { flex: 1, minWidth: 0, fontSize: 15, lineHeight: 21 },
 });

@@ -4,7 +4,7 @@ import { has, isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
 import { WANTED, type Fault } from "./faults";
-import { FAIR, GOOD, POOR, type Look } from "./look";
+import { FAIR, GOOD, isFor, POOR, type Look } from "./look";
 import type { Praise } from "./praise";
 import { RESERVATIONS } from "./rules/reservations";
 import { findingsOn, gistOf, lineOf, type Finding, type Rule } from "./rules/rule";
@@ -47,12 +47,15 @@ function occasionInGeneral(look: Look, isReady: boolean): Line {
   const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion], limits: LIMITS[look.occasion] };
   if (isTraditional(look) && scores.occasion < FAIR)
     return { words: ["{a} [is] dress with its own rules, and [needs] no changing for {event}."], cast };
+  const isDressedDown = outfit.dressCode === "casual" && !isFor(look, "everyday", "travel");
   // An outfit that is ready at least passes.
   const mark = Math.max(scores.occasion, isReady ? POOR : 0);
   const words = code
     ? byScore(
         mark,
-        "{a} [reads] as {code}, the right level for {event}.",
+        isDressedDown
+          ? "{a} [is] relaxed for {event}, and [carries] it off."
+          : "{a} [reads] as {code}, the right level for {event}.",
         "{a} [reads] as {code}: {limits}.",
         "{a} [reads] as {code}, where {event} calls for something {wanted}.",
       )

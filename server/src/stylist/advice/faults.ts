@@ -38,6 +38,7 @@ const WEAKEST_LINK: FaultRule<Look> = {
 /** For the piece that the models would change, when no rule says why. Nobody is told this of a piece that they just changed. */
 export function weakestLink(a: Worn, look: Look): Fault[] {
   const isAsSeen = look.seen.pieces.includes(look.outfit.pieces.find(({ id }) => id === a.id)!);
-  const mayBeBlamed = isAsSeen && a.part !== "extra" && !isOffLimits(a, look);
+  const mayBeBlamed =
+    isAsSeen && a.part !== "extra" && !isOffLimits(a, look) && !faultsOf(a, look).some(({ rule }) => rule.evident);
   return mayBeBlamed ? [{ rule: WEAKEST_LINK, cast: { a, wanted: WANTED[look.occasion] } }] : [];
 }

@@ -27,14 +27,12 @@ function outlineOf(look: Look): Line | undefined {
     );
   if (isRoomy(a) && isSlim(lower))
     return note(
-      "{a} is wide and {b} [b:is] narrow, so the outline tapers to the shoes. Keep pairing {a} with slim pieces.",
+      "Keep pairing {a.full} with slim pieces like {b}: over anything wide, the outline would lose its taper.",
     );
   if (has(lower, "shape", "wide", "flare"))
     return note("{b} widen toward the floor, so they work best with a top that is tucked or ends at the waist.");
   if (isA(lower, "dress", "skirt") && has(lower, "shape", "aline", "pleated", "full", "flared"))
-    return note(
-      "{b} flares from the waist. A jacket that ends there keeps the flare, and a hip-length one flattens it.",
-    );
+    return note("Over {b.full}, choose jackets that end at the waist: a hip-length one would flatten the flare.");
   if (isRoomy(a) && isRoomy(lower))
     return note("{a} and {b} both carry volume. Narrowing either one would make the other the feature.");
   return undefined;
@@ -49,8 +47,9 @@ function partsToVary(look: Look): MainPart[] {
   });
 }
 
-/** About as dressed up as the clothes are: no blazer over gym wear. */
-const isInCharacter = (item: Details, { garments }: Look): boolean =>
+/** About as dressed up as the clothes and the day are. */
+const isInCharacter = (item: Details, { garments, occasion }: Look): boolean =>
+  !(item.type === "blazer" && (occasion === "everyday" || occasion === "travel")) &&
   Math.abs(dressiness(item) - garments.reduce((sum, piece) => sum + dressiness(piece), 0) / garments.length) <= 1;
 
 /** Never in black, which needs no suggesting. For parts that the suggestions leave alone, and only where the new piece does something for the ones that stay. */

@@ -46,12 +46,15 @@ export function praiseFor(look: Look, raised: Fault[]): Praise[] {
 
 const MOST_STRENGTHS = 3;
 
-/** Two remarks of one category on one piece are one remark twice, as is a faint one that brings in no new piece. */
+/** Two remarks of one category on one piece are one remark twice, as is one on color, or a faint one, with no new piece. */
 function repeats({ rule, cast }: Praise, earlier: Praise): boolean {
   if (rule.category !== earlier.rule.category) return false;
   if (rule.category === "fit") return rule.faint === true && cast.a === earlier.cast.a;
   const told = castPieces(earlier.cast);
-  return cast.a === earlier.cast.a || (rule.faint === true && castPieces(cast).every((piece) => told.includes(piece)));
+  return (
+    cast.a === earlier.cast.a ||
+    ((rule.faint === true || rule.category === "color") && castPieces(cast).every((piece) => told.includes(piece)))
+  );
 }
 
 /** The best remark on the hero, but not a category's only one while there is a choice: its comment needs it. */

@@ -166,7 +166,7 @@ export const ACCESSORY_PRAISE = {
       return c.includes(a) && upper && { b: upper, c };
     },
     gist: "the jewelry finishes {b}",
-    words: ["{c} [c:adds] some shine above {b}, so the outfit looks finished."],
+    words: ["{c} [c:adds] some shine above {b}, which finishes the look."],
   },
   darkShoesGround: {
     category: "accessories",

@@ -145,8 +145,7 @@ export const COLOR_PRAISE = {
       look.garments.length > 1 &&
       isGarment(a) &&
       pairsOf(look.garments).every(([x, y]) => areKin(x, y)) &&
-      look.garments.some((piece) => !sameColor(a, piece)) &&
-      against(a, look, () => true),
+      look.garments.some((piece) => !sameColor(a, piece)) && { b: look.garments.find((piece) => !sameColor(a, piece)) },
     gist: "{a.color} with {b.color} is a calm, tonal mix",
     words: ["{a.colored} and {b.colored} are close shades, a tonal mix that looks considered."],
   },
@@ -230,7 +229,7 @@ export const COLOR_PRAISE = {
     faint: true,
     find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ pattern }) => !pattern),
     gist: "the pattern of {a} carries it",
-    words: ["The pattern of {a.colored} is the focal point, and gives the outfit its character."],
+    words: ["The pattern of {a.colored} is the focal point, and gives the look its character."],
   },
   solidSweep: {
     category: "color",

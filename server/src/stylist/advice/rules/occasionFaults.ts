@@ -242,7 +242,7 @@ export const OCCASION_FAULTS = {
   sweepingHem: {
     category: "occasion",
     remedies: ["shorten", "swap"],
-    find: (a, look) => has(a, "length", "maxi") && isFor(look, "travel", "work", "everyday"),
+    find: (a, look) => has(a, "length", "maxi") && isA(a, "dress", "skirt") && isFor(look, "travel"),
     gist: "{a} [is] too long to be practical",
     words: ["The long hem of {a} will catch on stairs and wheels, which is a nuisance for {event}."],
   },

@@ -21,7 +21,7 @@ const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color",
 
 /** A layer that suits the occasion. */
 function layerFor(a: Worn, look: Look): string {
-  if (isFor(look, "formal") || isTraditional(look)) return "a fine wrap in a matching shade";
+  if (isFor(look, "formal")) return "a fine wrap in a matching shade";
   if (isFor(look, "date", "party")) return isA(a, "dress") ? "a cropped jacket" : "a dark, unstructured blazer";
   if (isFor(look, "travel", "work")) return "a fine cardigan";
   return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
@@ -174,7 +174,12 @@ export const TOUCHES = {
   },
   jacketOverIt: {
     effort: "swap",
-    find: (a, look) => a === look.upper && lacks(look, "outer") && !isA(a, "sweater") && { layer: layerFor(a, look) },
+    find: (a, look) =>
+      a === look.upper &&
+      lacks(look, "outer") &&
+      !isA(a, "sweater") &&
+      !isTraditional(look) &&
+      (isA(a, "dress") || !isFor(look, "formal")) && { layer: layerFor(a, look) },
     words: ["take {layer} to wear over {a.colored}."],
   },
   fineNecklace: {
@@ -198,6 +203,6 @@ export const TOUCHES = {
       !has(a, "type", "puffer") &&
       !isFor(look, "formal") &&
       !keepsCovered(look),
-    words: ["push the sleeves of {a} up a little, so that it looks lived in."],
+    words: ["push the sleeves of {a} up a little, for a more relaxed line."],
   },
 } satisfies Record<string, Touch>;

@@ -1,6 +1,6 @@
 import type { Voice } from "@outfit-rating/contract";
 
-/** `passable` is ready with a modest total or a small fault, and `far` is one change away with a poor occasion mark. */
+/** `passable` is ready with a modest total or a small fault, and `far` is one change away with a poor occasion mark, or with its one-piece to change. */
 export type Standing = "ready" | "passable" | "near" | "far" | "startOver";
 
 /** Each takes the review's main `{point}`, which is a clause. */

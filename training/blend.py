@@ -53,4 +53,5 @@ def fit_blend(unseen: dict[str, Readings], looks: Looks) -> Blend:
         loss.backward()
         optimizer.step()
         schedule.step()
-    return blend.requires_grad_(False)
+    blend.requires_grad_(False)
+    return blend

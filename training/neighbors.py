@@ -33,7 +33,7 @@ def principal_axes(summary: Tensor, words: Tensor) -> Tensor:
     whole, upper, feet, siglip, dino, colors = torch.eye(summary.shape[1]).split(768, 1)
     tiles, words = whole + upper + feet, functional.normalize(words - words.mean(0)).T
     each_word = torch.cat([tile @ words for tile in (whole, upper, feet)], 1)
-    views = [(whole, 2), (upper, 1), (feet, 1), (tiles, 2), (each_word, 1), (tiles @ words, 1)]
+    views = [(whole, 2.0), (upper, 1.0), (feet, 1.0), (tiles, 2.0), (each_word, 1.0), (tiles @ words, 1.0)]
     views += [(siglip, 2.5), (dino, 1.5), (colors, 0.7)]
     expansion = torch.cat([view * (weight / (summary @ view).var(0).sum()).sqrt() for view, weight in views], 1)
     _, lengths, axes = torch.pca_lowrank(summary @ expansion, AXES, niter=4)

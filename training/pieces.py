@@ -87,4 +87,5 @@ def fit_pieces(looks: Looks, epochs: int = 14, rate: float = 2e-3, decay: float 
         (losses * (looks.fold[rows[batch]] != torch.arange(FOLDS)[:, None])).mean().backward()
         optimizer.step()
         schedule.step()
-    return reader.eval().requires_grad_(False)
+    reader.eval().requires_grad_(False)
+    return reader

@@ -5,6 +5,7 @@ set -euo pipefail
 : "${TRAINING_DIR:?Set TRAINING_DIR to the folder that holds labels.json}"
 TRAINING_DIR="$(cd "$TRAINING_DIR" && pwd)"
 cd "$(dirname "$0")"
+export ORT_DISABLE_TELEMETRY=1
 
 # One single-threaded process a core is faster than one process on all cores.
 on_each_core() {

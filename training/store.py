@@ -4,6 +4,7 @@ from pathlib import Path
 
 import numpy as np
 import onnx
+import onnxruntime
 import torch
 from onnx import TensorProto, helper, numpy_helper
 from torch import Tensor, nn
@@ -13,6 +14,14 @@ LARGE = 4096
 
 def read_features(path: Path, width: int = 768) -> Tensor:
     return torch.from_numpy(np.fromfile(path, np.int16)).view(torch.bfloat16).view(-1, width)
+
+
+def simplify(path: Path) -> None:
+    """Folds the exporter's constants now, which would otherwise take a second at every start."""
+    options = onnxruntime.SessionOptions()
+    options.graph_optimization_level = onnxruntime.GraphOptimizationLevel.ORT_ENABLE_BASIC
+    options.optimized_model_filepath = str(path)
+    onnxruntime.InferenceSession(path.read_bytes(), options)
 
 
 def export_head(
@@ -35,6 +44,7 @@ def export_head(
         dynamo=False,
         opset_version=18,
     )
+    simplify(path)
     exported = onnx.load(path)
     for tensor in exported.graph.initializer:
         if tensor.data_type == TensorProto.FLOAT and np.prod(tensor.dims) > LARGE:

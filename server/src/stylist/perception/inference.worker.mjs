@@ -15,6 +15,8 @@ const sessions = new Map();
 export async function open(network) {
   const session = await InferenceSession.create(await readFile(join(graphsDir, `${network}.onnx`)), {
     intraOpNumThreads: threads,
+    // Training has already simplified the judge, whose many small nodes take half a second to go over again.
+    graphOptimizationLevel: network === "judge" ? "disabled" : "all",
     extra: {
       session: {
         model_external_initializers_file_folder_path: modelsDir,

@@ -43,7 +43,7 @@ WEARERS = [
     f"a photo of a {who} wearing {what}"
     for who in ("person", "woman", "man")
     for what in ("an outfit", "a dress", "a jacket")
-]
+] + [f"a photo of a person {pose}" for pose in ("sitting down", "in a wheelchair", "seen from behind")]
 NOT_WEARERS = [f"a photo of a {thing}" for thing in listed(OTHER_THINGS)]
 
 

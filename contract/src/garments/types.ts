@@ -146,3 +146,9 @@ export const SLOT_OF: Record<Part, Slot> = {
 };
 
 export const familyOf = ({ part, type }: Details): Family => (type ? TYPE_WORDS[type].family : WIDEST_FAMILY[part]);
+
+export function kindOf({ type, fabric }: Details): string | null {
+  if (!type) return null;
+  const { family, kind } = TYPE_WORDS[type];
+  return family === "jacket" && fabric === "leather" && type !== "blazer" ? "leather" : kind;
+}

@@ -1,42 +1,14 @@
-import {
-  colorWord,
-  nameOf,
-  SLOT_OF,
-  SWATCHES,
-  TYPE_WORDS,
-  type Details,
-  type Family,
-  type Piece,
-  type Swatch,
-} from "@outfit-rating/contract";
+import { colorWord, nameOf, SLOT_OF, SWATCHES, type Piece, type Swatch } from "@outfit-rating/contract";
 import type { Framing } from "../observation";
 import type { Outfit } from "../outfit/outfit";
 
 const MOST_SWATCHES = 6;
 
-const FAMILY_KINDS: Family[] = [
-  "sneakers",
-  "heels",
-  "boots",
-  "sandals",
-  "shirt",
-  "coat",
-  "bag",
-  "dress",
-  "skirt",
-  "shorts",
-];
-
-function kindOf({ type, fabric }: Details, family: Family): string | null {
-  if (family === "jacket" && fabric === "leather" && type !== "blazer") return "leather";
-  return type ? TYPE_WORDS[type].kind : FAMILY_KINDS.includes(family) ? family : null;
-}
-
 export const piecesOf = ({ pieces }: Outfit): Piece[] =>
-  pieces.map(({ id, details, family, guesses, place }) => ({
+  pieces.map(({ id, details, family, kind, guesses, place }) => ({
     id,
     slot: SLOT_OF[details.part],
-    kind: kindOf(details, family),
+    kind,
     name: nameOf(details, family),
     details,
     guesses,

@@ -1,13 +1,13 @@
 /** How likely a thing must be before it is said. Chosen by cross-validation on the training photos. */
 export const SURE_OF = {
-  part: 0.55,
+  part: 0.7,
   extra: 0.62,
   /** Each detail's chance counts its look-alikes, and the doubt that the piece is worn at all. */
   type: 0.72,
   color: 0.71,
   surface: 0.71,
   wear: 0.7,
-  family: 0.7,
+  family: 0.72,
   /** That something is not there: no belt, no pattern. */
   absence: 0.8,
   hero: 0.45,

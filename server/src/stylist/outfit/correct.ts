@@ -1,4 +1,12 @@
-import { familyOf, FIELDS, takes, type Correction, type DetailChanges, type Details } from "@outfit-rating/contract";
+import {
+  familyOf,
+  FIELDS,
+  kindOf,
+  takes,
+  type Correction,
+  type DetailChanges,
+  type Details,
+} from "@outfit-rating/contract";
 import type { Outfit, OutfitPiece } from "./outfit";
 
 /** A correction that makes no sense for this outfit, with a message for whoever sent it. */
@@ -27,6 +35,7 @@ function changePiece(piece: OutfitPiece, changes: DetailChanges): OutfitPiece {
     details,
     likely,
     family: isSameThing ? piece.family : familyOf(details),
+    kind: isSameThing && !details.type ? piece.kind : kindOf(details),
     plain: changes.pattern === undefined ? piece.plain : changes.pattern === null,
   };
 }
@@ -35,7 +44,7 @@ function newPiece(changes: DetailChanges | null, pieces: OutfitPiece[]): OutfitP
   if (!changes?.part) throw new BadCorrection("Give the pieceId to change, or the part to add.");
   const details = { part: changes.part };
   const piece = changePiece(
-    { id: "", details, likely: details, family: familyOf(details), plain: true, guesses: {}, place: null },
+    { id: "", details, likely: details, family: familyOf(details), kind: null, plain: true, guesses: {}, place: null },
     changes,
   );
   // A piece keeps its id when it is corrected into something else, so the usual one may be taken.

@@ -8,6 +8,8 @@ export type OutfitPiece = {
   details: Details;
   /** The wider word, which stands in when `details` has no type. */
   family: Family;
+  /** The API's coarser word for the type. Null when that is doubtful too. */
+  kind: string | null;
   /** The best guess at every field, for the wardrobe model. Never put into words. */
   likely: Details;
   /** It surely has no pattern. */

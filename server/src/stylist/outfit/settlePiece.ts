@@ -1,6 +1,7 @@
 import {
   familyOf,
   FIELDS,
+  kindOf,
   takes,
   TYPE_WORDS,
   type Details,
@@ -10,7 +11,7 @@ import {
   type PieceType,
 } from "@outfit-rating/contract";
 import type { Chances, Sighting } from "../observation";
-import { chanceOfAny, ranked } from "./chances";
+import { chanceOfAny, ranked, sureOf } from "./chances";
 import { SURE_OF } from "./confidence";
 import { passesFor } from "./lookAlikes";
 import type { OutfitPiece } from "./outfit";
@@ -43,16 +44,25 @@ function describe(given: Details, { worn, fields }: Sighting): Pick<OutfitPiece,
   return { details, likely };
 }
 
-/** Pants and skirts have no everyday word in common, so there the likelier one has to do. */
-function familyFor(details: Details, types: Chances): Family {
-  const families: Chances<Family> = {};
-  for (const [type, chance] of Object.entries(types)) {
-    const { family } = TYPE_WORDS[type as PieceType];
-    families[family] = (families[family] ?? 0) + chance!;
+/** The chance of each wider word: that the piece is worn, and is of a type that the word covers. */
+function widerChances(key: "family" | "kind", { worn, fields }: Sighting): Chances {
+  const chances: Chances = {};
+  for (const [type, chance] of Object.entries(fields.type ?? {})) {
+    const word = TYPE_WORDS[type as PieceType][key];
+    if (word) chances[word] = (chances[word] ?? 0) + worn * chance;
   }
-  const [family] = ranked(families);
-  const isSure = family && (details.part === "bottom" || families[family]! >= SURE_OF.family);
-  return !details.type && isSure && family !== "layer" ? family : familyOf(details);
+  return chances;
+}
+
+function widerWords(details: Details, sighting: Sighting): Pick<OutfitPiece, "family" | "kind"> {
+  if (details.type) return { family: familyOf(details), kind: kindOf(details) };
+  // Pants and skirts have no everyday word in common, so there the likelier one has to do.
+  const family = sureOf(widerChances("family", sighting), details.part === "bottom" ? 0 : SURE_OF.family) as
+    Family | undefined;
+  return {
+    family: family && family !== "layer" ? family : familyOf(details),
+    kind: sureOf(widerChances("kind", sighting), SURE_OF.family) ?? null,
+  };
 }
 
 export function settlePiece(id: string, given: Details, sighting: Sighting): OutfitPiece {
@@ -61,7 +71,7 @@ export function settlePiece(id: string, given: Details, sighting: Sighting): Out
   return {
     id,
     details,
-    family: familyFor(details, type),
+    ...widerWords(details, sighting),
     likely,
     plain: 1 - chanceOfAny(pattern) >= SURE_OF.absence,
     guesses: { type: ranked(type).slice(0, MOST_GUESSES), color: ranked(color).slice(0, MOST_GUESSES) } as Guesses,

@@ -31,5 +31,8 @@ export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observatio
     close,
     splitFigure(close, (garment) => chanceWorn(judgement, garment)),
   );
-  return recordObservation(judgement, { places, headBox, otherHeads: otherHeads(views, headBox) });
+  const observation = recordObservation(judgement, { places, headBox, otherHeads: otherHeads(views, headBox) });
+  // With neither legs nor a head, it is a sleeve at the edge of some other picture.
+  if (observation.framing === "upper" && !face) throw noOutfit();
+  return observation;
 }

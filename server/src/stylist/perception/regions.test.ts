@@ -19,6 +19,11 @@ test("a jacket that the judge is sure of takes the cells most like one", () => {
   expect(split(CELLS, ["outer", "top", "bottom"])).toMatchObject({ outer: [0], top: [1], bottom: [2], skin: [3] });
 });
 
+test("a top that the judge is sure of gets the sliver of jacket most like it", () => {
+  const cells = [{ outer: 0.99, top: 0.01 }, { outer: 0.8, top: 0.2 }, { bottom: 1 }];
+  expect(split(cells, ["outer", "top", "bottom"])).toMatchObject({ outer: [0], top: [1], bottom: [2] });
+});
+
 test("a dress takes what the parser split into a top and a skirt", () => {
   const cells = [
     { top: 0.7, onePiece: 0.3 },

@@ -10,10 +10,11 @@ type Garment = (typeof GARMENTS)[number];
 
 const OTHER_SEGMENTS = SEGMENTS.filter((segment) => !GARMENTS.some((garment) => garment === segment));
 const UNLIKELY = 0.5;
-const SURE_OF_LAYER = 0.7;
-/** An outer layer that is worn covers at least this share of the garments. */
-const LEAST_OUTER_SHARE = 0.2;
-const OUTER_BOOSTS = [1, 3, 10, 30, 100];
+const SURE = 0.6;
+/** A garment that is worn covers at least this share of them all. Little of a top may show under a coat. */
+const LEAST_SHARES: Record<Garment, number> = { outer: 0.2, top: 0.025, bottom: 0.04, onePiece: 0.05 };
+const BOOST = 3;
+const MOST_BOOSTS = 6;
 
 const likeliest = <Answer>(answers: readonly Answer[], chanceOfAnswer: (answer: Answer) => number): Answer =>
   answers.reduce((best, answer) => (chanceOfAnswer(answer) > chanceOfAnswer(best) ? answer : best));
@@ -39,16 +40,14 @@ export function splitFigure({ map, cells }: Outlined, worn: (garment: Garment) =
   const belief = Object.fromEntries(
     GARMENTS.map((garment) => [garment, worn(garment) < UNLIKELY ? 0 : worn(garment) ** 3]),
   ) as Record<Garment, number>;
-  const garmentAt = (cell: number, outerBoost: number): Garment =>
-    likeliest(
-      GARMENTS,
-      (garment) => chances[garment][cell]! * belief[garment] * (garment === "outer" ? outerBoost : 1),
-    );
-  // The parser often takes a closed jacket for the top, or a coat for a dress.
-  const fitsJudgement = (boost: number): boolean =>
-    worn("outer") < SURE_OF_LAYER ||
-    clothed.filter((cell) => garmentAt(cell, boost) === "outer").length >= LEAST_OUTER_SHARE * clothed.length;
-  const boost = OUTER_BOOSTS.find(fitsJudgement) ?? OUTER_BOOSTS.at(-1)!;
-  for (const cell of clothed) regions[garmentAt(cell, boost)].push(cell);
+  const garmentAt = (cell: number): Garment =>
+    likeliest(GARMENTS, (garment) => chances[garment][cell]! * belief[garment]);
+  // The parser often takes a closed jacket for the top, a coat for a dress, or a sliver of shirt for the jacket.
+  const isShort = (garment: Garment): boolean =>
+    worn(garment) >= SURE &&
+    clothed.filter((cell) => garmentAt(cell) === garment).length < LEAST_SHARES[garment] * clothed.length;
+  for (const garment of GARMENTS)
+    for (let boosts = 0; boosts < MOST_BOOSTS && isShort(garment); boosts++) belief[garment] *= BOOST;
+  for (const cell of clothed) regions[garmentAt(cell)].push(cell);
   return regions;
 }

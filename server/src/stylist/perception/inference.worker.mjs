@@ -12,7 +12,7 @@ const { graphsDir, modelsDir, threads } = workerData;
 const sessions = new Map();
 
 /** @param {string} network */
-export async function open(network) {
+async function openSession(network) {
   const session = await InferenceSession.create(await readFile(join(graphsDir, `${network}.onnx`)), {
     intraOpNumThreads: threads,
     // Training has already simplified the judge, whose many small nodes take half a second to go over again.
@@ -26,6 +26,11 @@ export async function open(network) {
     },
   });
   sessions.set(network, session);
+}
+
+/** @param {readonly string[]} networks */
+export async function open(networks) {
+  for (const network of networks) await openSession(network);
 }
 
 /** @param {{ network: string, inputs: Record<string, { data: Uint8Array | Float32Array, dims: number[] }> }} task */

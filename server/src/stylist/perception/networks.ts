@@ -41,6 +41,6 @@ export async function openNetworks(networks: readonly Network[] = NETWORKS): Pro
     maxThreads: 1,
     execArgv: [],
   });
-  for (const network of networks) await worker.run(network, { name: "open" });
+  await worker.run(networks, { name: "open" });
   return (network, inputs) => worker.run({ network, inputs }, { name: "run" });
 }

@@ -44,7 +44,8 @@ browserSuite("Acting on a Result", {}, (app) => {
     await visit.tap(`I don’t have that: ${text}`);
     await ring(visit, check.totalScore);
     const [next] = suggestionsOf((await checksOf(visit))[0]);
-    expect([next.text === text, await visit.text(next.text).count()]).toEqual([false, 2]);
+    expect(next.text).not.toBe(text);
+    await expect.poll(() => visit.text(next.text).count()).toBe(2);
   });
 
   test("another voice, occasion and plan are free and add no check", async () => {

@@ -39,8 +39,6 @@ export function ResultBody({ saved, choice, trial, layout }: Props): ReactNode {
   const scroll = useRef<ScrollView>(null);
   const [scrolledAway, setScrolledAway] = useState(false);
   const [sheet, setSheet] = useState<Sheet>();
-  // The first screen is drawn without waiting for what lies below it.
-  const withDetails = useDeferredValue(true, false);
   const closeSheet = (): void => setSheet(undefined);
   const edit = (pieceId?: string): void => setSheet({ name: "piece", pieceId });
 
@@ -52,6 +50,19 @@ export function ResultBody({ saved, choice, trial, layout }: Props): ReactNode {
 
   const photo = <PhotoStage check={check} layout={layout} highlight={highlight} onEdit={edit} />;
   const outings = <OutingPicker saved={saved} choice={choice} onChoose={read} />;
+  // The first screen is drawn, and redrawn, without waiting for what lies below it.
+  const details = useDeferredValue<ReactNode>(
+    <>
+      <ReviewDetails check={check} highlight={highlight} trial={trial} />
+      <View style={styles.more}>
+        <VoiceChoice check={saved} />
+        <Section title="Where else it works">{outings}</Section>
+        <PaletteStrip palette={check.palette} />
+        <ScoringNote check={check} />
+      </View>
+    </>,
+    null,
+  );
   return (
     <View style={styles.body}>
       {layout.twoColumns && <View style={styles.beside}>{photo}</View>}
@@ -81,17 +92,7 @@ export function ResultBody({ saved, choice, trial, layout }: Props): ReactNode {
           />
         )}
         <PieceRow check={saved} corrections={corrections} onEdit={edit} />
-        {withDetails && (
-          <>
-            <ReviewDetails check={check} highlight={highlight} trial={trial} />
-            <View style={styles.more}>
-              <VoiceChoice check={saved} />
-              <Section title="Where else it works">{outings}</Section>
-              <PaletteStrip palette={check.palette} />
-              <ScoringNote check={check} />
-            </View>
-          </>
-        )}
+        {details}
       </ScrollView>
       {!layout.twoColumns && scrolledAway && highlight.pieces.length > 0 && (
         <PhotoPeek check={check} highlight={highlight} />

@@ -45,9 +45,12 @@ function stepsOn(look: Look, course: Course): Step[] {
     .flatMap((piece) => {
       const faults = faultsOf(piece, look);
       const due = faults.filter(({ rule }) => rule.evident ?? named.includes(piece.id));
-      // An outfit that is ready is not nitpicked.
+      // The clothes and shoes of an outfit that is ready are not nitpicked.
       const arguable = faults.filter(
-        (fault) => !isReady && !due.includes(fault) && look.scores[fault.rule.category] < GOOD,
+        (fault) =>
+          (!isReady || piece.part === "extra" || piece.part === "bag") &&
+          !due.includes(fault) &&
+          look.scores[fault.rule.category] < GOOD,
       );
       return firstFixable(due, look, 0) ?? firstFixable(arguable, look, WORTH_A_SWAP) ?? [];
     })

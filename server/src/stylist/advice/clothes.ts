@@ -18,7 +18,7 @@ export type Clothes = Partial<Record<MainPart, Worn>> & {
   hero?: Worn;
 };
 
-export const wornOf = ({ id, details, family, plain }: OutfitPiece): Worn => ({ ...details, id, family, plain });
+const wornOf = ({ id, details, family, plain }: OutfitPiece): Worn => ({ ...details, id, family, plain });
 
 export function layOut(outfit: Outfit): Clothes {
   const pieces = outfit.pieces.map(wornOf);

@@ -27,8 +27,8 @@ const READS_AS: Record<DressCode, string> = {
 const LIMITS: Record<Occasion, string> = {
   everyday: "fine for lunch in town, and a bit much for errands",
   date: "fine for a low-key date, and short of a smart dinner",
-  work: "fine in a relaxed office, and short of a client meeting",
-  travel: "fine for a short hop, and tiring on a long trip",
+  work: "fine in a relaxed office, less so in a strict one",
+  travel: "wearable on a trip, without being made for one",
   party: "fine at a friend's place, and short of a dressy party",
   formal: "fine for a daytime reception, and short of black tie",
 };
@@ -46,7 +46,7 @@ function occasionInGeneral(look: Look, isReady: boolean): Line {
   const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
   const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion], limits: LIMITS[look.occasion] };
   if (isTraditional(look) && scores.occasion < FAIR)
-    return { words: ["{a} [is] dress with its own rules, and [needs] no changing for {event}."], cast };
+    return { words: ["{a} will stand out from what most people wear for {event}."], cast };
   const isDressedDown = outfit.dressCode === "casual" && !isFor(look, "everyday", "travel");
   // An outfit that is ready at least passes.
   const mark = Math.max(scores.occasion, isReady ? POOR : 0);
@@ -73,7 +73,7 @@ function colorInGeneral({ garments, scores }: Look): Line {
   const how = byScore(
     scores.color,
     "and it is a strong choice",
-    "which is easy to wear",
+    "and the rest adds little to it",
     "and it needs one color to pull it together",
   );
   const line = (words: string): Line => ({ words: [words], cast: { a, b: patterned } });
@@ -164,7 +164,8 @@ export function commentOn(
   const isPraised = strengths.some(({ rule }) => rule.category === category);
   if (score >= GOOD || (isPraised && !fault && !praise)) return IN_GENERAL[category](look, firstChange === null);
   const reservation = reservationOn(look, category, raised);
-  const against = fault ?? reservation;
+  // One piece is not praised and doubted in one breath.
+  const against = fault ?? (reservation?.cast.a === praise?.cast.a ? undefined : reservation);
   if (praise && against) {
     const [good, bad] = [praise, against].map((finding) => phrase(look, gistOf(finding)).text);
     return { words: ["{good}, but {bad}."], cast: { good, bad } };

@@ -72,7 +72,13 @@ function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
     if (!reason || found.some(({ text }) => text.endsWith(say(look, reason).text))) continue;
     const words = [a ? "For a change from {a}, try {item.any}." : "To layer it, try {item.any}."];
     const { text } = say(look, { words, cast: { a, item: fix.item } }, reason);
-    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", details: fix.item, hex: SWATCHES[fix.item!.color!] });
+    found.push({
+      text,
+      pieceIds: a ? [a.id] : [],
+      topic: "alternative",
+      details: fix.item,
+      hex: SWATCHES[fix.item!.color!],
+    });
   }
   return found;
 }

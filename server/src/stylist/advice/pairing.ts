@@ -39,12 +39,8 @@ const PAIRINGS: Pairing[] = [
     words: "{a.color} lets the {b.color} of {b} stand out.",
   },
   {
-    holds: (a, b) => isGarment(b) && dressiness(a) >= SMART && dressiness(b) >= SMART,
+    holds: (a, b) => dressiness(a) >= SMART && b.type === "blazer",
     words: "[it] would be as sharp as {b}.",
-  },
-  {
-    holds: (a, b) => sameColor(a, b) && (isLeatherGoods(a) || isLeatherGoods(b)),
-    words: "[it] would repeat the {b.color} of {b}.",
   },
 ];
 

@@ -100,6 +100,8 @@ const ECHO = 0.8;
 const KEPT = 0.7;
 const AFTER_DARK = 1.2;
 const WARM_LEATHER = 1;
+/** White sneakers, where black ones would look like gym shoes. */
+const GOES_WITH_ALL = 1.5;
 /** The cost of a garment that would merge with its neighbor. */
 const MERGES = 1;
 const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05 };
@@ -120,6 +122,7 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
     (partners.some((other) => sameColor(piece, other)) ? ECHO : 0) +
     (partners.some((other) => !isGarment(other) && areKin(piece, other)) ? ECHO : 0) +
     (!isGarment(item) && wantsBrown && has(piece, "color", "brown", "camel") ? WARM_LEATHER : 0) +
+    (piece.type === "sneakers" && piece.color === "white" ? GOES_WITH_ALL : 0) +
     (old && isGarment(old) && look.scores.color >= FAIR && sameColor(piece, old) ? KEPT : 0) +
     (isFor(look, "party", "formal") && isDark(piece) && !(item.part === "top" && isFor(look, "formal"))
       ? AFTER_DARK

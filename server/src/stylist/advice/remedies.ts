@@ -80,7 +80,7 @@ const OPTIONS: Record<Remedy, (a: Worn, look: Look) => Option[]> = {
       ? fromRail(look, "outer").map((option) => ({ ...option, favor: option.favor + KEEPS_THE_PIECE }))
       : [],
   plain: (a, look) => inAnotherColor(a, look, { pattern: null, ...(a.fabric !== "denim" && { fabric: null }) }),
-  recolor: (a, look) => inAnotherColor(a, look, {}),
+  recolor: (a, look) => inAnotherColor(a, look, a.pattern ? { pattern: null } : {}),
   lengthen: (a, { occasion }) =>
     isA(a, "dress", "skirt") && a.length ? another(a, { length: occasion === "formal" ? "maxi" : "midi" }) : [],
   shorten: (a, look) => (isA(a, "dress", "skirt") && !keepsCovered(look) ? another(a, { length: "midi" }) : []),

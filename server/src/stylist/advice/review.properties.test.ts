@@ -124,5 +124,10 @@ always("a head wrap, a scarf, glasses and traditional dress are never faulted or
     expect(review.firstChange).not.toBe(id);
     expect(changesIn(review).map(({ change }) => change.pieceId)).not.toContain(id);
   }
-  if (kept.some(({ kind }) => kind === "traditional")) expect(review.firstChange).not.toBe("all");
+  if (kept.some(({ kind }) => kind === "traditional") && review.firstChange === "all")
+    expect(ofKind(review, "suggestion")[0].text).toMatch(/in the same tradition/);
+});
+
+always("no outfit is ready with a low occasion score", (review) => {
+  if (review.firstChange === null) expect(scoresByCategory(review.categories).occasion).toBeGreaterThanOrEqual(40);
 });

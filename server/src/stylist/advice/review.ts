@@ -34,7 +34,7 @@ export type Brief = {
 
 function standingOf(look: Look, { firstChange, faults }: Changes): Standing {
   const { scores, total } = look;
-  if (firstChange === "all") return "startOver";
+  if (firstChange === "all") return isTraditional(look) ? "apart" : "startOver";
   if (firstChange) return scores.occasion < POOR || firstChange === look.onePiece?.id ? "far" : "near";
   const isModest = Math.min(total, scores.occasion) < FAIR && !isTraditional(look);
   return isModest || faults.length > 0 ? "passable" : "ready";

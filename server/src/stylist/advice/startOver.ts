@@ -1,7 +1,7 @@
 import type { MainPart, Occasion } from "@outfit-rating/contract";
 import { isAccent } from "../wardrobe/colors";
 import { CASUAL, dressiness, EVENING, has, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
-import { isOffLimits, type Worn } from "./clothes";
+import { isOffLimits, isTraditional, type Worn } from "./clothes";
 import { faultsOf, WANTED } from "./faults";
 import { isFor, withChanges, type Look } from "./look";
 import { standIn } from "./remedies";
@@ -24,7 +24,13 @@ function canStay(piece: Worn, look: Look): boolean {
   const level = dressiness(piece);
   const isTooBusy = isFor(look, "formal") && (!!piece.pattern || (piece.part !== "onePiece" && isAccent(piece)));
   const isKnown = !!piece.type && !has(piece, "type", "pants", "jacket");
-  return isKnown && level >= least && level <= most && !isTooBusy && faultsOf(piece, look).length === 0;
+  return (
+    isKnown &&
+    level >= least &&
+    level <= most &&
+    !isTooBusy &&
+    faultsOf(piece, look).every(({ rule }) => rule.category === "fit")
+  );
 }
 
 /** The garments and shoes that have to go. When none is plainly wrong, it is the garments as a set. */
@@ -69,13 +75,45 @@ function describe(look: Look, items: Worn[]): string {
 
 export type FreshStart = { gist: Line; weakness: Line; suggestion: Suggestion };
 
+/** Traditional dress is not at fault, and nothing from another wardrobe is offered in its place. */
+function inTheSameTradition(look: Look): FreshStart {
+  const isGrandDay = isFor(look, "formal", "party");
+  const a = look.garments.length > 0 ? look.garments : "this outfit";
+  const cast = {
+    a,
+    how: isGrandDay ? "simpler" : "dressier",
+    other: isGrandDay ? "a more ceremonial" : "a lighter, simpler",
+  };
+  const suggestion = say(look, {
+    words: ["Start again with {other} outfit in the same tradition, or wear this one and enjoy standing out."],
+    cast,
+  });
+  return {
+    gist: { words: ["{a} [is] {how} than most people will wear"], cast },
+    weakness: {
+      words: ["No single change will do: nothing is wrong with {a}, but [it] [is] {how} than is usual for {event}."],
+      cast,
+    },
+    suggestion: { ...suggestion, pieceIds: look.garments.map(({ id }) => id), effort: "swap" },
+  };
+}
+
 /** For an outfit that no one change would save. */
 export function startOver(look: Look): FreshStart {
-  const a = leavingOf(look);
+  if (isTraditional(look)) return inTheSameTradition(look);
+  const wrong = leavingOf(look);
+  const items = redress(look, wrong);
+  // A top or trousers with no stand-in has to stay, or the new outfit would be half of one.
+  const isNeeded = ({ part }: Worn): boolean =>
+    (part === "top" || part === "bottom") &&
+    !look.onePiece &&
+    items.length > 0 &&
+    !items.some((item) => item.part === part);
+  const a = wrong.filter((piece) => !isNeeded(piece));
   const b = look.pieces.filter((piece) => piece.part !== "extra" && piece.part !== "bag" && !a.includes(piece));
   const isUnderdressed = a.every((piece) => dressiness(piece) < AT_HOME_BETWEEN[look.occasion][0]);
   const why = isUnderdressed ? "[is] too casual" : "[is] meant for another kind of day";
-  const outfit = describe(look, redress(look, a)) || `something ${WANTED[look.occasion]}`;
+  const outfit = describe(look, items) || `something ${WANTED[look.occasion]}`;
   const cast = { a: a.length > 0 ? a : "this outfit", b, outfit, wanted: WANTED[look.occasion] };
   const keep = b.length > 0 ? [{ words: ["{b} can stay."], cast }] : [];
   const suggestion = say(look, { words: ["Start again with {outfit}."], cast }, ...keep);

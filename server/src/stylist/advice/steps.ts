@@ -28,7 +28,7 @@ const BLEND = {
 const PASS_MARK = 55;
 const LEAST_CHANCE = 0.01;
 /** Below this occasion mark, an outfit that no one change helps is not ready. */
-const HOPELESS = 35;
+const HOPELESS = 40;
 const MOST_STEPS = 5;
 /** The least gain for which a piece that is not plainly wrong is worth changing. */
 export const WORTH_A_SWAP = 2;
@@ -105,7 +105,7 @@ function nextStep(look: Look): Step | "start over" | undefined {
   const targets = targetsOf(look);
   const breach = targets[0] === "all" ? undefined : firstFixable(breachesOf(look.plan, look), look);
   const step = breach ?? learnedStep(look, targets) ?? overdueStep(look);
-  return step ?? (look.scores.occasion < HOPELESS && !isTraditional(look) ? "start over" : undefined);
+  return step ?? (look.scores.occasion < HOPELESS ? "start over" : undefined);
 }
 
 /** Follows its own advice to the end. Each step raises the total, so it cannot loop. */

@@ -1,6 +1,6 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
-import { areKin, isAccent, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, isHeeled, NEAT, SMART } from "../../wardrobe/traits";
+import { areKin, isAccent, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, isHeeled, isLoud, SMART } from "../../wardrobe/traits";
 import type { Look } from "../look";
 import type { PraiseRule } from "./rule";
 
@@ -172,11 +172,11 @@ export const ACCESSORY_PRAISE = {
     category: "accessories",
     faint: true,
     find(a, { garments }) {
-      const b = garments.find((piece) => piece.pattern ?? isAccent(piece));
+      const b = garments.find((piece) => isLoud(piece) || isBright(piece));
       return a.part === "shoes" && isDark(a) && !a.pattern && b && { b };
     },
     gist: "{a} ground {b}",
-    words: ["{a.colored} ground {b.colored} and keep [b:them] from looking too busy."],
+    words: ["{a.colored} give a dark, steady base to the bolder {b.noun}."],
   },
   shoesContrast: {
     category: "accessories",
@@ -197,19 +197,5 @@ export const ACCESSORY_PRAISE = {
     find: (a, { lower }) => isHeeled(a) && lower && { b: lower },
     gist: "{a} dress up {b}",
     words: ["{a} dress up {b} and sharpen the finish."],
-  },
-  sameLevel: {
-    category: "accessories",
-    faint: true,
-    find: (a, { garments }) =>
-      a.part === "shoes" &&
-      !!a.type &&
-      garments.length > 0 &&
-      garments.every((piece) => Math.abs(dressiness(piece) - dressiness(a)) <= 1) && {
-        b: garments.slice(0, 2),
-        level: dressiness(a) >= NEAT ? "polished" : "relaxed",
-      },
-    gist: "{a} match the mood of {b}",
-    words: ["{a} are as {level} as {b}, so the outfit is in one mood from top to toe."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

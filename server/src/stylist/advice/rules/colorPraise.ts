@@ -33,7 +33,7 @@ const CHARACTERS: Partial<Record<Color, string>> = {
   silver: "shines enough to need no other color",
 };
 
-const isQuiet = (piece: Worn): boolean => isNeutral(piece) && !piece.pattern;
+const isQuiet = (piece: Worn): boolean => isNeutral(piece) && piece.plain;
 const isCool = (piece: Worn): boolean => !piece.pattern && has(piece, "color", "gray", "charcoal", "navy", "lightblue");
 const isPastel = (piece: Worn): boolean => !piece.pattern && (isLight(piece) || piece.color === "pink");
 const contrasts = (light: Worn, dark: Worn): boolean =>
@@ -74,7 +74,13 @@ export const COLOR_PRAISE = {
   printLeads: {
     category: "color",
     find: (a, look) =>
-      !!a.pattern && a.part !== "extra" && against(a, look, (piece) => piece.plain && !isBright(piece)),
+      !!a.pattern &&
+      a.part !== "extra" &&
+      against(
+        a,
+        look,
+        (piece) => piece.plain && !isBright(piece) && !isShiny(piece) && !has(piece, "color", "gold", "silver"),
+      ),
     gist: "the pattern on {a} has room to lead",
     words: [
       "{a.colored} [is] the statement, and keeping {b.colored} plain lets [them] lead.",
@@ -268,7 +274,8 @@ export const COLOR_PRAISE = {
   ownCharacter: {
     category: "color",
     faint: true,
-    find: (a) => isGarment(a) && !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
+    find: (a) =>
+      isGarment(a) && a.plain && a.type !== "furcoat" && !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
     gist: "the {a.color} of {a} is easy to build on",
     words: ["The {a.color} of {a} {character}."],
   },

@@ -1,5 +1,5 @@
 // Shape and styling that work, in the order that a stylist would notice them.
-import { has, isA, isRoomy, isSlim } from "../../wardrobe/traits";
+import { has, isA, isSlim } from "../../wardrobe/traits";
 import { lacks } from "../clothes";
 import { GOOD, type Look } from "../look";
 import type { PraiseRule } from "./rule";
@@ -13,7 +13,7 @@ export const FIT_PRAISE = {
   },
   draped: {
     category: "fit",
-    find: (a) => a.worn === "draped",
+    find: (a) => a.worn === "draped" && a.type !== "cape",
     gist: "draping {a} looks effortless",
     words: ["Wearing {a} over the shoulders adds a layer without hiding what is under it."],
   },
@@ -33,7 +33,7 @@ export const FIT_PRAISE = {
     category: "fit",
     find: (a, { bottom, outer }) =>
       a === (outer ?? a) &&
-      a.cut === "loose" &&
+      (a.cut === "loose" || has(a, "type", "puffer", "furcoat", "cape", "parka")) &&
       (isSlim(bottom) || (isA(bottom, "skirt") && has(bottom, "length", "mini"))) && {
         b: bottom,
         how: isSlim(bottom) ? "slim" : "short",
@@ -101,7 +101,8 @@ export const FIT_PRAISE = {
   },
   relaxedOnPurpose: {
     category: "fit",
-    find: (a, { bottom, scores }) => a.cut === "loose" && isRoomy(bottom) && scores.fit >= GOOD && { b: bottom },
+    find: (a, { bottom, scores }) =>
+      a.cut === "loose" && has(bottom, "shape", "wide", "slouchy") && scores.fit >= GOOD && { b: bottom },
     gist: "the relaxed cut looks deliberate",
     words: ["{a} and {b} are both cut roomy, and they hang well enough to look deliberate."],
   },
@@ -132,7 +133,7 @@ export const FIT_PRAISE = {
       shoes?.type !== "barefoot" &&
       shoes && { b: shoes, how: a.length === "cuffed" ? "are cuffed" : "end" },
     gist: "the hem shows off {b}",
-    words: ["{a} {how} at the ankle, with no bunching, which shows off {b}."],
+    words: ["{a} {how} at the ankle, which shows off {b}."],
   },
   longSweep: {
     category: "fit",
@@ -152,7 +153,7 @@ export const FIT_PRAISE = {
     faint: true,
     find: (a, { upper }) => a.worn === "open" && upper && { b: upper },
     gist: "{a} over {b} is easy layering",
-    words: ["Leaving {a} open frames {b} and adds depth without bulk."],
+    words: ["Left open, {a.colored} frames {b.colored} and shows off the layering."],
   },
   closeCut: {
     category: "fit",

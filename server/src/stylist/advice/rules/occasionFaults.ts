@@ -43,7 +43,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["remove"],
     find: (a, look) => isA(a, "hat") && isFor(look, "work", "formal"),
-    gist: "{a} [is] for outdoors",
+    gist: "{a} [is] too informal",
     words: [
       "{a} [is] the first thing people will see, and [it] [reads] as off duty at {event}.",
       "{a} [belongs] outdoors. At {event} [it] [looks] like you aren't staying.",
@@ -222,7 +222,7 @@ export const OCCASION_FAULTS = {
     remedies: ["swap"],
     find: (a, look) => isHeeled(a) && isFor(look, "everyday"),
     gist: "{a} are a lot for errands",
-    words: ["{a} tip this into evening, and are a lot to walk in all day."],
+    words: ["{a} make this dressier than a day of errands needs, and are a lot to walk in."],
   },
   awkwardShoes: {
     category: "occasion",

@@ -141,6 +141,8 @@ export const OCCASION_PRAISE = {
     find: (a, look) =>
       has(a, "type", "sweater", "turtleneck", "cardigan", "blouse", "shirt") &&
       isFor(look, "date") &&
+      !look.extras.suit &&
+      !look.extras.tie &&
       look.lower && { b: look.lower },
     gist: "{a} is relaxed but considered",
     words: ["{a} with {b} is relaxed but considered, a good level for {event}."],
@@ -152,7 +154,8 @@ export const OCCASION_PRAISE = {
       a === look.top &&
       !!look.bottom &&
       look.outer?.type !== "blazer" &&
-      [a, look.bottom].every((piece) => dressiness(piece) <= NEAT && !isShiny(piece)) &&
+      look.pieces.every((piece) => dressiness(piece) <= NEAT && !isShiny(piece) && !isHeeled(piece)) &&
+      !!a.type &&
       isFor(look, "everyday", "travel") &&
       look.scores.occasion >= FAIR && { b: look.bottom },
     gist: "{a} with {b} is easy all day",

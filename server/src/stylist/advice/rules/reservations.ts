@@ -114,10 +114,4 @@ export const RESERVATIONS = {
     gist: "no bag, belt or necklace adds to it",
     words: ["{b} [b:is] plain, and with only {a} to finish [b:them], a belt or a bag would add some interest."],
   },
-  unrelated: {
-    category: "accessories",
-    find: (a, { shoes }) => a.part === "bag" && !!a.color && !!shoes?.color && !areKin(a, shoes) && { b: shoes },
-    gist: "{a} and {b} don't relate",
-    words: ["{a.colored} and {b.colored} don't share a color, so they look picked separately."],
-  },
 } satisfies Record<string, Rule<Look>>;

@@ -1,6 +1,6 @@
 // What is wrong with a piece wherever it is worn. Where taste could go either way, the photo's mark must agree.
 import { areKin, compete, isBright } from "../../wardrobe/colors";
-import { dressiness, has, isGarment, isRoomy, SMART, SPORTY } from "../../wardrobe/traits";
+import { dressiness, has, isGarment, isLoud, isRoomy, SMART, SPORTY } from "../../wardrobe/traits";
 import { othersThan } from "../clothes";
 import { FAIR, GOOD, isFor, type Look } from "../look";
 import type { FaultRule } from "./rule";
@@ -48,7 +48,7 @@ export const STYLING_FAULTS = {
     remedies: ["plain"],
     find(a, { garments, hero, scores }) {
       const b = othersThan(garments, a).find(({ pattern }) => pattern && pattern !== a.pattern);
-      return !!a.pattern && a !== hero && scores.color < GOOD && b && { b };
+      return !!a.pattern && a !== hero && b && scores.color < (isLoud(a) && isLoud(b) ? GOOD : FAIR) && { b };
     },
     gist: "two patterns are competing",
     joke: "{a} and {b} need a referee.",

@@ -1,8 +1,8 @@
 // Optional touches for an outfit that is ready, the most telling first.
 import type { Correction } from "@outfit-rating/contract";
 import { isAccent, isDenim, isNeutral } from "../../wardrobe/colors";
-import { has, isA, isHeeled } from "../../wardrobe/traits";
-import { isTraditional, keepsCovered, lacks, type Worn } from "../clothes";
+import { has, isA, isGarment, isLoud } from "../../wardrobe/traits";
+import { isTraditional, keepsCovered, lacks, mainPieces, type Worn } from "../clothes";
 import { isFor, type Look } from "../look";
 import type { Cast } from "../words/line";
 
@@ -20,9 +20,9 @@ const addBelt = (_: Worn, { shoes }: Look): Correction => ({
 const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color", "black", "brown", "camel");
 
 /** A layer that suits the occasion. */
-function layerFor(a: Worn, look: Look): string {
-  if (isFor(look, "formal")) return "a fine wrap in a matching shade";
-  if (isFor(look, "date", "party")) return isA(a, "dress") ? "a cropped jacket" : "a dark, unstructured blazer";
+function layerFor(look: Look): string {
+  if (isFor(look, "formal")) return "a fine wrap";
+  if (isFor(look, "date", "party")) return "a cropped jacket";
   if (isFor(look, "travel", "work")) return "a fine cardigan";
   return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
 }
@@ -41,13 +41,19 @@ export const TOUCHES = {
     find: (a, look) =>
       a.hem === "untucked" &&
       a.cut !== "fitted" &&
-      has(a, "type", "tee", "shirt", "blouse", "polo", "sweater") &&
+      has(a, "type", "tee", "shirt", "blouse", "polo") &&
       !keepsCovered(look) &&
       look.outer?.worn !== "closed" &&
       look.bottom &&
       look.bottom.type !== "leggings" && { b: look.bottom },
     change: (a) => ({ pieceId: a.id, details: { hem: "tucked" } }),
     words: ["tuck the front of {a} into {b} to mark the waist."],
+  },
+  loseTheTie: {
+    effort: "now",
+    find: (a, look) => a.type === "tie" && isFor(look, "date", "party", "travel", "everyday"),
+    change: (a) => ({ pieceId: a.id, details: null }),
+    words: ["leave {a} off and open the collar, so that it looks less like business."],
   },
   layerForTheCabin: {
     effort: "swap",
@@ -112,7 +118,7 @@ export const TOUCHES = {
     find: (a, look) =>
       a === (look.outer ?? look.top) &&
       a.sleeves === "fullsleeve" &&
-      has(a, "type", "shirt", "overshirt", "trucker", "blazer") &&
+      has(a, "type", "shirt", "overshirt", "trucker") &&
       isFor(look, "everyday", "date", "party") &&
       !keepsCovered(look) &&
       !look.extras.tie,
@@ -122,7 +128,11 @@ export const TOUCHES = {
   openTheLayer: {
     effort: "now",
     find: (a, look) =>
-      a.worn === "closed" && look.top && !isFor(look, "formal") && !keepsCovered(look) && { b: look.top },
+      a.worn === "closed" &&
+      a.type !== "blazer" &&
+      look.top &&
+      !isFor(look, "formal") &&
+      !keepsCovered(look) && { b: look.top },
     change: (a) => ({ pieceId: a.id, details: { worn: "open" } }),
     words: ["undo {a} once you are indoors, so that {b} shows."],
   },
@@ -167,19 +177,25 @@ export const TOUCHES = {
     find: (a, look) => a.type === "blazer" && !!look.extras.suit && isFor(look, "formal", "party", "date"),
     words: ["a white pocket square in {a} would take the suit a step further."],
   },
-  flatsInTheBag: {
+  colorFromThePrint: {
     effort: "swap",
-    find: (a, look) => isHeeled(a) && isFor(look, "everyday", "work"),
-    words: ["take a flat pair to change into, since a whole day is a long time in {a}."],
+    find: (a, look) =>
+      isGarment(a) &&
+      isLoud(a) &&
+      !isTraditional(look) &&
+      !!look.shoes &&
+      isNeutral(look.shoes) &&
+      !look.pieces.some((piece) => !isGarment(piece) && isAccent(piece)),
+    words: ["pick one color out of {a.colored} and repeat it in a bag or the shoes."],
   },
   jacketOverIt: {
     effort: "swap",
     find: (a, look) =>
       a === look.upper &&
+      has(a, "sleeves", "nosleeve", "shortsleeve") &&
       lacks(look, "outer") &&
-      !isA(a, "sweater") &&
       !isTraditional(look) &&
-      (isA(a, "dress") || !isFor(look, "formal")) && { layer: layerFor(a, look) },
+      (isA(a, "dress") || isFor(look, "everyday")) && { layer: layerFor(look) },
     words: ["take {layer} to wear over {a.colored}."],
   },
   fineNecklace: {
@@ -194,15 +210,14 @@ export const TOUCHES = {
     find: (a) => has(a, "type", "sweater", "sweatshirt") && a.neck === "crew",
     words: ["a shirt under {a}, with just the collar showing, would sharpen its round neck."],
   },
-  sleevesUp: {
-    effort: "now",
+  onePointOfInterest: {
+    effort: "swap",
     find: (a, look) =>
-      a === (look.outer ?? look.upper) &&
-      a.sleeves === "fullsleeve" &&
-      !isA(a, "coat") &&
-      !has(a, "type", "puffer") &&
-      !isFor(look, "formal") &&
-      !keepsCovered(look),
-    words: ["push the sleeves of {a} up a little, for a more relaxed line."],
+      a === look.upper &&
+      !isTraditional(look) &&
+      !look.extras.suit &&
+      hasBareNeck(look) &&
+      look.garments.every((piece) => piece.plain && isNeutral(piece)) && { b: mainPieces(look) },
+    words: ["{b.colored} [b:is] quiet enough to take one bold piece of jewelry or a bright accessory."],
   },
 } satisfies Record<string, Touch>;

@@ -1,7 +1,11 @@
 import type { Voice } from "@outfit-rating/contract";
 
-/** `passable` is ready with a modest total or a small fault, and `far` is one change away with a poor occasion mark, or with its one-piece to change. */
-export type Standing = "ready" | "passable" | "near" | "far" | "startOver";
+/**
+ * `passable` is ready with a modest total or a small fault.
+ * `far` is one change away with a poor occasion mark, or with its one-piece to change.
+ * `apart` is traditional dress with a poor occasion mark.
+ */
+export type Standing = "ready" | "passable" | "near" | "far" | "startOver" | "apart";
 
 /** Each takes the review's main `{point}`, which is a clause. */
 export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
@@ -126,7 +130,7 @@ export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
       "A decent outfit, sabotaged: {point}.",
       "Not so fast. {point}.",
       "I was about to be nice, but {point}.",
-      "One job, and {point}.",
+      "You were doing so well, but {point}.",
       "It was going well until I saw that {point}.",
       "Almost a compliment, except that {point}.",
     ],
@@ -168,6 +172,11 @@ export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
       "Absolutely not, because {point}.",
       "Your friends won't say it, so I will: {point}.",
     ],
+  },
+  apart: {
+    supportive: ["A lovely outfit, though for {event} {point}."],
+    balanced: ["A fine outfit, but for {event} {point}."],
+    brutal: ["No complaints about the outfit, but for {event} {point}."],
   },
   startOver: {
     supportive: [

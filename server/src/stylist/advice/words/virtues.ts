@@ -50,4 +50,7 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
   joggers: "[stays] comfortable through hours of sitting",
 };
 
-export const virtueOf = ({ type, fabric }: Worn): string | undefined => (fabric && OF_FABRIC[fabric]) ?? OF_TYPE[type!];
+export function virtueOf({ type, fabric, pattern }: Worn): string | undefined {
+  if (pattern && type !== "traditional") return "[is] where the eye goes first";
+  return (fabric && OF_FABRIC[fabric]) ?? OF_TYPE[type!];
+}

@@ -1,5 +1,6 @@
 import type { Category, Occasion, Value } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
+import { areKin, isAccent, isDark } from "../wardrobe/colors";
 import { has, isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
@@ -68,18 +69,38 @@ function occasionInGeneral(look: Look, isReady: boolean): Line {
   return { words: [words], cast };
 }
 
-function colorInGeneral({ garments, scores }: Look): Line {
-  const [patterned, a] = [garments.find(({ pattern }) => pattern), garments.filter(({ color }) => color).slice(0, 3)];
-  const how = byScore(
-    scores.color,
-    "and it is a strong choice",
-    "and the rest adds little to it",
-    "and it needs one color to pull it together",
+/** How two colors stand to each other, with no virtue claimed. */
+function relationOf(a: Worn, b: Worn): string {
+  if (areKin(a, b)) return "{a.colored} and {b.colored} are neighboring shades";
+  if (isAccent(a) && isAccent(b)) return "{a.colored} and {b.colored} are both strong colors";
+  if (isAccent(a) !== isAccent(b))
+    return isAccent(a)
+      ? "{a.colored} [is] the strong color, set against {b.colored}"
+      : "{b.colored} [b:is] the strong color, set against {a.colored}";
+  if (isDark(a) !== isDark(b))
+    return isDark(a)
+      ? "{a.colored} [is] the dark note beside {b.colored}"
+      : "{b.colored} [b:is] the dark note beside {a.colored}";
+  return "{a.colored} and {b.colored} are two neutrals of about the same depth";
+}
+
+function colorInGeneral({ garments, pieces, scores }: Look): Line {
+  const solid = [...new Set([...garments, ...pieces])].filter(
+    ({ color, pattern }) => color && color !== "multi" && !pattern,
   );
-  const line = (words: string): Line => ({ words: [words], cast: { a, b: patterned } });
-  if (patterned) return line(`Most of the color comes from {b.colored}, ${how}.`);
-  if (a.length === 0) return line("The colors of the clothes are hard to name in this photo.");
-  return line(`The look rests on the {a.color} of {a}, ${how}.`);
+  const [a, patterned] = [solid[0], garments.find(({ pattern }) => pattern)];
+  const b = solid.find(({ color }) => color !== a?.color);
+  const cost = scores.color < FAIR ? ", and the mix costs points" : "";
+  const line = (words: string): Line => ({ words: [`${words}.`], cast: { a, b, patterned, solid: solid.slice(0, 3) } });
+  if (patterned)
+    return line(
+      a
+        ? `The pattern of {patterned} is set against {a.colored}${cost}`
+        : "The color comes from the pattern of {patterned}",
+    );
+  if (a && b) return line(relationOf(a, b) + cost);
+  if (a && isGarment(a)) return line("The main color is the {a.color} of {solid}");
+  return line("The colors of the clothes did not show clearly, so this score is for the overall effect");
 }
 
 const FEATURES: Partial<Record<Value<"neck"> | Value<"sleeves"> | Value<"length">, string>> = {
@@ -100,37 +121,29 @@ const FEATURES: Partial<Record<Value<"neck"> | Value<"sleeves"> | Value<"length"
 };
 
 function fitInGeneral(look: Look): Line {
-  const piece = look.onePiece ?? look.outer ?? look.top;
-  const features = [piece?.neck, piece?.sleeves, piece?.length].flatMap((value) => FEATURES[value!] ?? []);
-  const how = byScore(
-    look.scores.fit,
-    "[keeps] a simple, clean line",
-    "[sits] easily, though the line could be sharper",
-    "[lacks] a clear shape",
-  );
-  return features.length > 1
-    ? { words: [`With {features}, {a} ${how}.`], cast: { a: piece, features: listOf(features) } }
-    : { words: [`{a} ${how}.`], cast: { a: mainOf(look) } };
+  const a = look.onePiece ?? look.outer ?? look.top;
+  const features = listOf([a?.neck, a?.sleeves, a?.length].flatMap((value) => FEATURES[value!] ?? []));
+  const over = look.bottom ? `, and is worn ${a?.hem === "untucked" ? "out over" : "with"} {b.full}` : "";
+  const cost = look.scores.fit < FAIR ? " The outline could be sharper." : "";
+  const words = features ? `{a} has {features}${over}.${cost}` : `The outline comes from {main.full}.${cost}`;
+  return { words: [words], cast: { a, b: look.bottom, main: mainOf(look), features } };
 }
 
 function accessoriesInGeneral(look: Look): Line {
   const isFinish = (piece: Worn): boolean =>
     !isGarment(piece) && !isOffLimits(piece, look) && !has(piece, "type", "suit", "barefoot", "socks", "wrist");
   const a = look.pieces.filter(isFinish).slice(0, 3);
-  const how = byScore(
-    look.scores.accessories,
-    "[is] in scale with {b}",
-    "[is] a safe choice with {b}",
-    "[doesn't] add much to {b}",
-  );
-  const unseen =
-    look.outfit.framing === "full"
-      ? "No accessory shows clearly enough to judge."
-      : "The shoes are out of frame, so this score rests on little.";
-  return { words: [a.length > 0 ? `{a.colored} ${how}.` : unseen], cast: { a, b: mainOf(look) } };
+  const cast = { a, b: mainOf(look) };
+  if (a.length === 0) {
+    const why = look.outfit.framing === "full" ? "No accessory shows clearly" : "The shoes are out of frame";
+    return { words: [`${why}, so this score rests on little.`], cast };
+  }
+  const words =
+    look.scores.accessories < FAIR ? "{a.colored} [doesn't] add much to {b}." : "{a.colored} [is] what finishes {b}.";
+  return { words: [words], cast };
 }
 
-/** What can be said of a category from its score alone, when no rule has anything to add. */
+/** When no rule has anything to say of a category, its comment describes what is there. */
 const IN_GENERAL: Record<Category, (look: Look, isReady: boolean) => Line> = {
   color: colorInGeneral,
   fit: fitInGeneral,

@@ -1,5 +1,5 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
-import { areKin, isAccent, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
+import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, isHeeled, isLoud, SMART } from "../../wardrobe/traits";
 import type { Look } from "../look";
 import type { PraiseRule } from "./rule";
@@ -10,7 +10,8 @@ export const ACCESSORY_PRAISE = {
     find: (a, { garments }) =>
       !isGarment(a) &&
       a.type !== "belt" &&
-      (isAccent(a) || (!!a.pattern && a.pattern !== "colorblock")) &&
+      !!a.pattern &&
+      a.pattern !== "colorblock" &&
       garments.length > 0 &&
       garments.every((piece) => isNeutral(piece) && !piece.pattern) && { b: garments.slice(0, 2) },
     gist: "{a} [wakes] up the neutrals",
@@ -88,7 +89,7 @@ export const ACCESSORY_PRAISE = {
     category: "accessories",
     find: (a, { outer, upper }) => isA(a, "hat") && (outer ?? upper) && { b: outer ?? upper },
     gist: "{a} gives it character",
-    words: ["{a} tops off {b} and gives the outfit some character."],
+    words: ["{a} tops off {b} and gives the look its character."],
   },
   scarf: {
     category: "accessories",

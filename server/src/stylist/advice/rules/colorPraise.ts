@@ -2,6 +2,7 @@
 import type { Color } from "@outfit-rating/contract";
 import {
   areKin,
+  compete,
   isAccent,
   isBright,
   isDark,
@@ -125,6 +126,27 @@ export const COLOR_PRAISE = {
       "{a.colored} [brings] the color, and {b.colored} [b:stays] neutral so that it stands out.",
       "The {a.color} of {a} stands out against {b.colored}, and gives the eye one place to land.",
     ],
+  },
+  accessoryPop: {
+    category: "color",
+    find(a, { garments }) {
+      const b = garments.find(
+        (piece) =>
+          piece.color && piece.color !== "multi" && !areKin(a, piece) && (isNeutral(piece) || compete(a, piece)),
+      );
+      return !isGarment(a) && isAccent(a) && !has(a, "type", "socks", "tights", "belt") && b && { b };
+    },
+    gist: "the {a.color} of {a} stands out",
+    words: ["{a.colored} [is] a shot of color against {b.colored}."],
+  },
+  colorOnEarth: {
+    category: "color",
+    find(a, { pieces }) {
+      const b = pieces.find((piece) => piece.part !== "extra" && isEarthy(piece) && !piece.pattern);
+      return isGarment(a) && isAccent(a) && b && { b };
+    },
+    gist: "{b.color} softens the {a.color}",
+    words: ["{b.colored} [b:warms] and [b:softens] the {a.color} of {a}."],
   },
   textureInOneColor: {
     category: "color",

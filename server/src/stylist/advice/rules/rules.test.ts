@@ -156,6 +156,8 @@ examples("color praise", COLOR_PRAISE, 80, {
   boldPair: ["pink shirt, green trousers", "pink shirt, gray trousers"],
   lightAndDark: ["white shirt, navy trousers", "white shirt, gray trousers"],
   withDenim: ["gray tee, blue jeans", "gray tee, blue chinos"],
+  accessoryPop: ["red pumps, gray dress", "red pumps, burgundy dress"],
+  colorOnEarth: ["green sweater, camel trousers", "green sweater, gray trousers"],
   coolTones: ["lightblue shirt, gray trousers", "lightblue shirt, beige trousers"],
   doubleDenim: ["trucker, jeans", "trucker, chinos"],
   twoColors: [
@@ -206,7 +208,7 @@ examples("fit praise", FIT_PRAISE, 80, {
 });
 
 examples("accessory praise", ACCESSORY_PRAISE, 80, {
-  accent: ["red clutch, black dress", "red clutch, green dress"],
+  accent: ["animal clutch, black dress", "animal clutch, green dress"],
   bootsToughen: ["workboots, dress", "workboots, jeans"],
   sneakersRelax: ["sneakers, trousers", "sneakers, jeans"],
   shoesLiftDenim: ["loafers, jeans", "sneakers, jeans"],

@@ -34,11 +34,14 @@ const FORMS: Record<string, (piece: Worn) => string> = {
   color: ({ color, part }) => colorWord(color!, part),
 };
 
+/** Hats are easily taken for one another, and no point rests on the kind. */
+const widened = (piece: Worn): Worn => (piece.family === "hat" ? { ...piece, type: undefined } : piece);
+
 function refer(pieces: Worn[], form: string | undefined): string {
   const distinct = pieces.filter(
     (piece, index) => form !== "color" || pieces.findIndex(({ color }) => color === piece.color) === index,
   );
-  const list = listOf([...new Set(distinct.map(FORMS[form ?? "noun"]!))]);
+  const list = listOf([...new Set(distinct.map(widened).map(FORMS[form ?? "noun"]!))]);
   return form === undefined || form === "colored" || form === "full" ? `the ${list}` : list;
 }
 

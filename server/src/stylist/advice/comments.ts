@@ -1,6 +1,6 @@
 import type { Category, Occasion, Value } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
-import { areKin, isAccent, isDark } from "../wardrobe/colors";
+import { areKin, isAccent, isDark, isLight } from "../wardrobe/colors";
 import { has, isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
@@ -39,7 +39,7 @@ const CLOTHES_COULD_PASS = 25;
 const byScore = (score: number, good: string, fair: string, poor: string): string =>
   score >= GOOD ? good : score >= POOR ? fair : poor;
 
-const mainOf = (look: Look): Worn[] | string => (look.pieces.length > 0 ? mainPieces(look) : "the outfit");
+const mainOf = (look: Look): Worn[] | string => (look.garments.length > 0 ? mainPieces(look) : "the outfit");
 
 function occasionInGeneral(look: Look, isReady: boolean): Line {
   const { outfit, seen, scores } = look;
@@ -81,6 +81,10 @@ function relationOf(a: Worn, b: Worn): string {
     return isDark(a)
       ? "{a.colored} [is] the dark note beside {b.colored}"
       : "{b.colored} [b:is] the dark note beside {a.colored}";
+  if (isLight(a) !== isLight(b))
+    return isLight(a)
+      ? "{a.colored} [is] the light note beside {b.colored}"
+      : "{b.colored} [b:is] the light note beside {a.colored}";
   return "{a.colored} and {b.colored} are two neutrals of about the same depth";
 }
 
@@ -122,11 +126,14 @@ const FEATURES: Partial<Record<Value<"neck"> | Value<"sleeves"> | Value<"length"
 
 function fitInGeneral(look: Look): Line {
   const a = look.onePiece ?? look.outer ?? look.top;
-  const features = listOf([a?.neck, a?.sleeves, a?.length].flatMap((value) => FEATURES[value!] ?? []));
+  const features = [a?.neck, a?.sleeves, a?.length].flatMap((value) => FEATURES[value!] ?? []);
   const over = look.bottom ? `, and is worn ${a?.hem === "untucked" ? "out over" : "with"} {b.full}` : "";
   const cost = look.scores.fit < FAIR ? " The outline could be sharper." : "";
-  const words = features ? `{a} has {features}${over}.${cost}` : `The outline comes from {main.full}.${cost}`;
-  return { words: [words], cast: { a, b: look.bottom, main: mainOf(look), features } };
+  const words =
+    features.length > (look.bottom ? 0 : 1)
+      ? `{a} has {features}${over}.${cost}`
+      : `The outline comes from {main.full}.${cost}`;
+  return { words: [words], cast: { a, b: look.bottom, main: mainOf(look), features: listOf(features) } };
 }
 
 function accessoriesInGeneral(look: Look): Line {
@@ -139,7 +146,7 @@ function accessoriesInGeneral(look: Look): Line {
     return { words: [`${why}, so this score rests on little.`], cast };
   }
   const words =
-    look.scores.accessories < FAIR ? "{a.colored} [doesn't] add much to {b}." : "{a.colored} [is] what finishes {b}.";
+    look.scores.accessories < FAIR ? "{a.colored} [doesn't] add much to {b}." : "{a.colored} [finishes] off {b}.";
   return { words: [words], cast };
 }
 

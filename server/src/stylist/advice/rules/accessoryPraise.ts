@@ -197,6 +197,6 @@ export const ACCESSORY_PRAISE = {
     faint: true,
     find: (a, { lower }) => isHeeled(a) && lower && { b: lower },
     gist: "{a} dress up {b}",
-    words: ["{a} dress up {b} and sharpen the finish."],
+    words: ["{a} give {b} a sharper, dressier finish."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -13,7 +13,7 @@ export type Insight = Said & Pick<FeedbackItem, "topic" | "details" | "hex">;
 
 const MOST_ALTERNATIVES = 2;
 /** An alternative is for variety, so it need not score higher. */
-const TOLERABLE_LOSS = 1;
+const TOLERABLE_LOSS = 2;
 
 /** Only an outline that is notable, with what to keep in mind when wearing its pieces again. */
 function outlineOf(look: Look): Line | undefined {
@@ -52,33 +52,28 @@ const isInCharacter = (item: Details, { garments, occasion }: Look): boolean =>
   !(item.type === "blazer" && (occasion === "everyday" || occasion === "travel")) &&
   Math.abs(dressiness(item) - garments.reduce((sum, piece) => sum + dressiness(piece), 0) / garments.length) <= 1;
 
-/** Never in black, which needs no suggesting. For parts that the suggestions leave alone, and only where the new piece does something for the ones that stay. */
+/**
+ * A second choice for a piece that has to go, or a change from one that can stay. Never in black, which needs no
+ * suggesting, and only where the new piece does something for the ones that stay.
+ */
 function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
   const leaving = faults.map(({ cast }) => cast.a.id);
   const found: Insight[] = [];
   for (const part of partsToVary(look)) {
     const a = look[part];
-    const isSuggested = a
-      ? leaving.includes(a.id)
-      : suggestions.some(({ change, effort }) => effort === "swap" && !change?.pieceId);
-    if (isSuggested || found.length === MOST_ALTERNATIVES) continue;
-    const fix = standIn(
-      look,
-      part,
-      a,
-      (item) => isInCharacter(item, look) && ![a?.color, "black"].includes(item.color),
-    );
-    const reason = fix && fix.gain >= -TOLERABLE_LOSS && pairingOf(fix.item!, fix.after, leaving);
+    const isLayerSuggested = !a && suggestions.some(({ change, effort }) => effort === "swap" && !change?.pieceId);
+    if (isLayerSuggested || found.length === MOST_ALTERNATIVES) continue;
+    const isLeaving = !!a && leaving.includes(a.id);
+    const isFresh = (item: Details): boolean =>
+      ![a?.color, "black"].includes(item.color) &&
+      !suggestions.some(({ change }) => change?.details?.type === item.type) &&
+      (isLeaving || isInCharacter(item, look));
+    const fix = standIn(look, part, a, isFresh);
+    const reason = fix && fix.gain >= (isLeaving ? 0 : -TOLERABLE_LOSS) && pairingOf(fix.item!, fix.after, leaving);
     if (!reason || found.some(({ text }) => text.endsWith(say(look, reason).text))) continue;
-    const words = [a ? "For a change from {a}, try {item.any}." : "To layer it, try {item.any}."];
-    const { text } = say(look, { words, cast: { a, item: fix.item } }, reason);
-    found.push({
-      text,
-      pieceIds: a ? [a.id] : [],
-      topic: "alternative",
-      details: fix.item,
-      hex: SWATCHES[fix.item!.color!],
-    });
+    const lead = isLeaving ? "As a second choice for {a}" : a ? "For a change from {a}" : "To layer it";
+    const { text } = say(look, { words: [`${lead}, try {item.any}.`], cast: { a, item: fix.item } }, reason);
+    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[fix.item!.color!] });
   }
   return found;
 }

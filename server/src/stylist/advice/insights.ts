@@ -1,5 +1,5 @@
 // Premium's deeper notes: the outline, and other pieces to try.
-import { SWATCHES, type Details, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
+import { familyOf, SWATCHES, type Details, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
 import { dressiness, has, isA, isRoomy, isSlim } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { isOffLimits, isTraditional, lacks } from "./clothes";
@@ -67,7 +67,8 @@ function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
     const isFresh = (item: Details): boolean =>
       ![a?.color, "black"].includes(item.color) &&
       !suggestions.some(({ change }) => change?.details?.type === item.type) &&
-      (isLeaving || isInCharacter(item, look));
+      (isLeaving || isInCharacter(item, look)) &&
+      !!pairingOf({ ...item, id: a?.id ?? part, family: familyOf(item), plain: true }, look, leaving);
     const fix = standIn(look, part, a, isFresh);
     const reason = fix && fix.gain >= (isLeaving ? 0 : -TOLERABLE_LOSS) && pairingOf(fix.item!, fix.after, leaving);
     if (!reason || found.some(({ text }) => text.endsWith(say(look, reason).text))) continue;

@@ -1,8 +1,8 @@
 // Premium's deeper notes: the outline, and other pieces to try.
-import { familyOf, SWATCHES, type Details, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
+import { familyOf, nounOf, SWATCHES, type Details, type FeedbackItem, type MainPart } from "@outfit-rating/contract";
 import { dressiness, has, isA, isRoomy, isSlim } from "../wardrobe/traits";
 import type { Changes } from "./changes";
-import { isOffLimits, isTraditional, lacks } from "./clothes";
+import { isOffLimits, isTraditional, lacks, type Worn } from "./clothes";
 import { isFor, type Look } from "./look";
 import { pairingOf } from "./pairing";
 import { standIn } from "./remedies";
@@ -52,11 +52,21 @@ const isInCharacter = (item: Details, { garments, occasion }: Look): boolean =>
   !(item.type === "blazer" && (occasion === "everyday" || occasion === "travel")) &&
   Math.abs(dressiness(item) - garments.reduce((sum, piece) => sum + dressiness(piece), 0) / garments.length) <= 1;
 
+function offer(look: Look, item: Worn, a: Worn | undefined, isLeaving: boolean, ...reasons: Line[]): Insight {
+  const lead = isLeaving ? "As a second choice for {a}" : a ? "For a change from {a}" : "To layer it";
+  const { text } = say(look, { words: [`${lead}, try {item.any}.`], cast: { a, item } }, ...reasons);
+  return { text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[item.color!] };
+}
+
+const isSuggested = (item: Details, { suggestions }: Changes): boolean =>
+  suggestions.some(({ change, text }) => change?.details?.type === item.type || text.includes(nounOf(item)));
+
 /**
  * A second choice for a piece that has to go, or a change from one that can stay. Never in black, which needs no
  * suggesting, and only where the new piece does something for the ones that stay.
  */
-function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
+function alternatives(look: Look, changes: Changes): Insight[] {
+  const { faults, suggestions } = changes;
   const leaving = faults.map(({ cast }) => cast.a.id);
   const found: Insight[] = [];
   for (const part of partsToVary(look)) {
@@ -66,21 +76,41 @@ function alternatives(look: Look, { faults, suggestions }: Changes): Insight[] {
     const isLeaving = !!a && leaving.includes(a.id);
     const isFresh = (item: Details): boolean =>
       ![a?.color, "black"].includes(item.color) &&
-      !suggestions.some(({ change }) => change?.details?.type === item.type) &&
+      !isSuggested(item, changes) &&
       (isLeaving || isInCharacter(item, look)) &&
       !!pairingOf({ ...item, id: a?.id ?? part, family: familyOf(item), plain: true }, look, leaving);
     const fix = standIn(look, part, a, isFresh);
     const reason = fix && fix.gain >= (isLeaving ? 0 : -TOLERABLE_LOSS) && pairingOf(fix.item!, fix.after, leaving);
     if (!reason || found.some(({ text }) => text.endsWith(say(look, reason).text))) continue;
-    const lead = isLeaving ? "As a second choice for {a}" : a ? "For a change from {a}" : "To layer it";
-    const { text } = say(look, { words: [`${lead}, try {item.any}.`], cast: { a, item: fix.item } }, reason);
-    found.push({ text, pieceIds: a ? [a.id] : [], topic: "alternative", hex: SWATCHES[fix.item!.color!] });
+    found.push(offer(look, fix.item!, a, isLeaving, reason));
   }
   return found;
 }
 
+/** What well-marked outfits of this style would wear in one place, where nothing more telling was found. */
+function anyAlternative(look: Look, changes: Changes): Insight | undefined {
+  for (const part of ["shoes", "top", "bottom", "outer", "onePiece"] as const) {
+    const a = look[part];
+    if (a ? isOffLimits(a, look) : !partsToVary(look).includes(part)) continue;
+    const fix = standIn(look, part, a, (item) => item.type !== a?.type && !isSuggested(item, changes));
+    if (!fix?.item || fix.gain < -TOLERABLE_LOSS) continue;
+    const isLeaving = !!a && changes.suggestions.some(({ pieceIds }) => pieceIds[0] === a.id);
+    return offer(look, fix.item, a, isLeaving, ...[pairingOf(fix.item, fix.after) ?? []].flat());
+  }
+  return undefined;
+}
+
+const NOTHING_TO_ADD: Line = {
+  words: ["We have no further piece to suggest for {event}."],
+  cast: {},
+};
+
+/** Never empty, since Premium promises them. */
 export function insightsFor(look: Look, changes: Changes): Insight[] {
   const outline = outlineOf(look);
   const notes: Insight[] = outline ? [{ ...say(look, outline), topic: "silhouette" }] : [];
-  return [...notes, ...(changes.firstChange === "all" ? [] : alternatives(look, changes))];
+  const telling = [...notes, ...(changes.firstChange === "all" ? [] : alternatives(look, changes))];
+  return telling.length > 0
+    ? telling
+    : [anyAlternative(look, changes) ?? { ...say(look, NOTHING_TO_ADD), topic: "alternative" }];
 }

@@ -131,3 +131,7 @@ always("a head wrap, a scarf, glasses and traditional dress are never faulted or
 always("no outfit is ready with a low occasion score", (review) => {
   if (review.firstChange === null) expect(scoresByCategory(review.categories).occasion).toBeGreaterThanOrEqual(40);
 });
+
+always("Premium gets at least one insight", (review) => {
+  expect(ofKind(review, "insight")).not.toEqual([]);
+});

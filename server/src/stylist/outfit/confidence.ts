@@ -1,6 +1,8 @@
 /** How likely a thing must be before it is said. Chosen by cross-validation on the training photos. */
 export const SURE_OF = {
   part: 0.7,
+  /** That a half of the wearer is covered by one part or another. */
+  covering: 0.65,
   extra: 0.62,
   /** Each detail's chance counts its look-alikes, and the doubt that the piece is worn at all. */
   type: 0.72,

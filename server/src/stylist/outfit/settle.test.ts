@@ -44,6 +44,12 @@ test("a doubtful piece is neither listed nor taken to be missing", () => {
   expect(seeing("bag", { type: { tote: 1 } }, 0.05).maybeWorn).toEqual([]);
 });
 
+test("torn between a dress and separates, it still lists clothes", () => {
+  const torn = (worn) => ({ worn, fields: {}, place: null });
+  const parts = { ...bare.parts, top: torn(0.55), bottom: torn(0.6), onePiece: torn(0.4) };
+  expect(namesIn(settle({ ...bare, parts }))).toEqual(["top", "pants"]);
+});
+
 test("sleeves that are probably hidden are not guessed at", () => {
   expect(seeing("top", { sleeves: { shortsleeve: 0.3 } }).pieces[0].details).toEqual({ part: "top" });
 });

@@ -1,6 +1,6 @@
-import { EXTRAS, MAIN_PARTS, type Extra } from "@outfit-rating/contract";
-import type { Observation, Sighting } from "../observation";
-import { ranked, sureOf } from "./chances";
+import { EXTRAS, MAIN_PARTS, type Extra, type MainPart } from "@outfit-rating/contract";
+import type { Chances, Observation, Sighting } from "../observation";
+import { chanceOfAny, ranked, sureOf } from "./chances";
 import { SURE_OF } from "./confidence";
 import { passesFor } from "./lookAlikes";
 import type { Outfit } from "./outfit";
@@ -14,22 +14,36 @@ const RIVALS: Extra[][] = [
   ["necklace", "bignecklace"],
 ];
 
+const chancesWorn = <Name extends string>(names: Name[], sightings: Record<Name, Sighting>): Chances<Name> =>
+  Object.fromEntries(names.map((name) => [name, sightings[name].worn])) as Chances<Name>;
+
 function isWorn(type: Extra, extras: Record<Extra, Sighting>): boolean {
-  const rivals = RIVALS.find((group) => group.includes(type)) ?? [type];
-  const chance = rivals.reduce((sum, rival) => sum + (passesFor("type", type, rival) ? extras[rival].worn : 0), 0);
-  return (
-    chance >= SURE_OF.extra &&
-    ranked(Object.fromEntries(rivals.map((rival) => [rival, extras[rival].worn])))[0] === type
-  );
+  const rivals = chancesWorn(RIVALS.find((group) => group.includes(type)) ?? [type], extras);
+  return ranked(rivals)[0] === type && chanceOfAny(rivals, (rival) => passesFor("type", type, rival)) >= SURE_OF.extra;
+}
+
+/** Each group holds the parts that can cover one half of a person. */
+const COVERINGS: MainPart[][] = [
+  ["outer", "top", "onePiece"],
+  ["bottom", "onePiece"],
+];
+
+/** Where a half is surely covered but no one part is sure, the likeliest is listed, under its wider word. */
+function wornParts(parts: Record<MainPart, Sighting>): MainPart[] {
+  const worn = new Set(MAIN_PARTS.filter((part) => parts[part].worn >= SURE_OF.part));
+  for (const group of COVERINGS) {
+    const chances = chancesWorn(group, parts);
+    if (!group.some((part) => worn.has(part)) && chanceOfAny(chances) >= SURE_OF.covering)
+      worn.add(ranked(chances)[0]!);
+  }
+  return MAIN_PARTS.filter((part) => worn.has(part));
 }
 
 /** The one place where doubt is settled. */
 export function settle(observation: Observation): Outfit {
   const { framing, marks, change, headBox, otherHeads, parts, extras } = observation;
   const pieces = [
-    ...MAIN_PARTS.filter((part) => parts[part].worn >= SURE_OF.part).map((part) =>
-      settlePiece(part, { part }, parts[part]),
-    ),
+    ...wornParts(parts).map((part) => settlePiece(part, { part }, parts[part])),
     ...EXTRAS.filter((type) => isWorn(type, extras)).map((type) =>
       settlePiece(type, { part: "extra", type }, extras[type]),
     ),

@@ -45,11 +45,7 @@ export function useTrial(check: Check): Trial {
     error: together.error,
     isTicked,
     toggle: (change) =>
-      setTicks(
-        isTicked(change)
-          ? changes.filter((each) => !isSame(each, change))
-          : [...changes, change],
-      ),
+      setTicks(isTicked(change) ? changes.filter((each) => !isSame(each, change)) : [...changes, change]),
     clear: () => setTicks([]),
   };
 }

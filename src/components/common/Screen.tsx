@@ -1,6 +1,14 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { use, type ReactNode, type Ref } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { color, size, space } from "../../styles/tokens";
 
@@ -31,6 +39,8 @@ export function Screen(props: Props): ReactNode {
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            // Content with nothing to press could not otherwise be scrolled from a keyboard.
+            tabIndex={Platform.OS === "web" ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, contentStyle]}
           >

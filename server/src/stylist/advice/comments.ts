@@ -104,7 +104,7 @@ function colorInGeneral({ garments, pieces, scores }: Look): Line {
     );
   if (a && b) return line(relationOf(a, b) + cost);
   if (a && isGarment(a)) return line("The main color is the {a.color} of {solid}");
-  return line("The colors of the clothes did not show clearly, so this score is for the overall effect");
+  return line("We aren't sure what to call these colors, so this score is for their overall effect");
 }
 
 const FEATURES: Partial<Record<Value<"neck"> | Value<"sleeves"> | Value<"length">, string>> = {

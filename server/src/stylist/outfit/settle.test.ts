@@ -48,6 +48,9 @@ test("torn between a dress and separates, it still lists clothes", () => {
   const torn = (worn) => ({ worn, fields: {}, place: null });
   const parts = { ...bare.parts, top: torn(0.55), bottom: torn(0.6), onePiece: torn(0.4) };
   expect(namesIn(settle({ ...bare, parts }))).toEqual(["top", "pants"]);
+  const onePiece = { ...torn(0.65), fields: { type: { dress: 0.9 } } };
+  expect(namesIn(settle({ ...bare, parts: { ...parts, onePiece } }))).toEqual(["dress"]);
+  expect(namesIn(settle({ ...bare, parts: { ...parts, onePiece, top: torn(0.9) } }))).toEqual(["top", "pants"]);
 });
 
 test("sleeves that are probably hidden are not guessed at", () => {

@@ -33,8 +33,9 @@ function wornParts(parts: Record<MainPart, Sighting>): MainPart[] {
   const worn = new Set(MAIN_PARTS.filter((part) => parts[part].worn >= SURE_OF.part));
   for (const group of COVERINGS) {
     const chances = chancesWorn(group, parts);
-    if (!group.some((part) => worn.has(part)) && chanceOfAny(chances) >= SURE_OF.covering)
-      worn.add(ranked(chances)[0]!);
+    if (group.some((part) => worn.has(part)) || chanceOfAny(chances) < SURE_OF.covering) continue;
+    const wearsSeparates = worn.has("top") || worn.has("bottom");
+    worn.add(ranked(chances).find((part) => part !== "onePiece" || !wearsSeparates)!);
   }
   return MAIN_PARTS.filter((part) => worn.has(part));
 }

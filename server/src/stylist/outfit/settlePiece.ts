@@ -44,12 +44,12 @@ function describe(given: Details, { worn, fields }: Sighting): Pick<OutfitPiece,
   return { details, likely };
 }
 
-/** The chance of each wider word: that the piece is worn, and is of a type that the word covers. */
-function widerChances(key: "family" | "kind", { worn, fields }: Sighting): Chances {
+/** The chance that the piece is of a type that each wider word covers. */
+function widerChances(key: "family" | "kind", { fields }: Sighting): Chances {
   const chances: Chances = {};
   for (const [type, chance] of Object.entries(fields.type ?? {})) {
     const word = TYPE_WORDS[type as PieceType][key];
-    if (word) chances[word] = (chances[word] ?? 0) + worn * chance;
+    if (word) chances[word] = (chances[word] ?? 0) + chance;
   }
   return chances;
 }
@@ -61,7 +61,7 @@ function widerWords(details: Details, sighting: Sighting): Pick<OutfitPiece, "fa
     Family | undefined;
   return {
     family: family && family !== "layer" ? family : familyOf(details),
-    kind: sureOf(widerChances("kind", sighting), SURE_OF.family) ?? null,
+    kind: sureOf(widerChances("kind", sighting), SURE_OF.family / sighting.worn) ?? null,
   };
 }
 

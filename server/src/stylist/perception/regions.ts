@@ -9,7 +9,7 @@ const GARMENTS = ["outer", "top", "bottom", "onePiece"] as const satisfies Segme
 type Garment = (typeof GARMENTS)[number];
 
 const OTHER_SEGMENTS = SEGMENTS.filter((segment) => !GARMENTS.some((garment) => garment === segment));
-const UNLIKELY = 0.35;
+const UNLIKELY = 0.5;
 const SURE = 0.6;
 /** A garment that is worn covers at least this share of them all. Little of a top may show under a coat. */
 const LEAST_SHARES: Record<Garment, number> = { outer: 0.2, top: 0.025, bottom: 0.04, onePiece: 0.05 };

@@ -50,6 +50,6 @@ def report_retakes(marks: Tensor, looks: Looks) -> None:
 
 def report_readers(unseen: dict[str, Readings], looks: Looks) -> None:
     """What each attentive reader earns."""
-    for left_out in "general", "focused", "dino":
+    for left_out in "general", "focused", "dino", "colors":
         others = {name: readings for name, readings in unseen.items() if name != left_out}
         print(f"without {left_out}: {summary(fit_blend(others, looks)(others), looks)}")

@@ -2,13 +2,19 @@
 
 import hashlib
 from pathlib import Path
+from random import Random
 
 import numpy as np
 from huggingface_hub import hf_hub_download
+from numpy.typing import NDArray
 from onnx import TensorProto
+from PIL import Image
 
-from common import MODELS, vocabulary, write_json
+from common import MODELS, open_photo, read_labels, vocabulary, write_json
 from graph import Graph
+from make_scenes import Scene
+from parts import masked_items, read_parts
+from quantize import Probe, Quantized
 
 DINO = {"repository": "facebook/dinov2-small", "revision": "ed25f3a31f01632728cabb09d1542f84ab7b0056"}
 SIGLIP = {"repository": "google/siglip2-base-patch16-224", "revision": "75de2d55ec2d0b4efc50b3e9ad70dba96a7b2fa2"}
@@ -17,6 +23,18 @@ DINO_MIDDLE_LAYER = 9
 TILES = 3
 SIGLIP_REGISTERS = [1, 13, 28, 41, 55, 153, 167, 183]
 """SigLIP uses these patches as scratch space: when blank, they draw 2 to 35 times their share of attention."""
+FLOAT_LAYERS = (
+    "encoder.layer.0.",
+    "encoder.layers.0.",
+    "encoder.layers.5.mlp.fc2",
+    "encoder.layers.9.mlp.fc2",
+    "head.",
+)
+"""Errors in a first block grow through all the rest, and SigLIP's other two take inputs 100 times the usual size."""
+SAMPLE = 24
+TILE_SPANS = (0, 1), (0, 0.56), (0.76, 1)
+
+Pixels = NDArray[np.uint8]
 
 
 def patch_grid(g: Graph, name: str, size: int, mean: list[float], std: list[float]) -> str:
@@ -63,7 +81,6 @@ def build_dino(g: Graph) -> None:
         if index + 1 in (DINO_MIDDLE_LAYER, 12):
             kept.append(g.norm(x, "layernorm"))
     g.op("Concat", *kept, axis=1, output="tokens")
-    g.save(MODELS / "dinov2.onnx", [1, "height", "width", 3], ["tokens"])
 
 
 def siglip_mlp(g: Graph, x: str, norm: str, mlp: str) -> str:
@@ -110,17 +127,41 @@ def build_siglip(g: Graph) -> None:
     pooled = attend(g, probes, whole_tiles(project(x, 1)), whole_tiles(project(x, 2)), 768)
     pooled = siglip_mlp(g, g.linear(pooled, "head.attention.out_proj"), "head.layernorm", "head.mlp")
     g.op("Concat", g.reshape(pooled, -1, 1, 768), whole_tiles(x), axis=1, output="tokens")
-    g.save(MODELS / "siglip2.onnx", [TILES, 224, 224, 3], ["tokens"])
+
+
+def sample_scenes() -> list[Scene]:
+    labels = read_labels()
+    items = Random(0).sample(masked_items(labels), SAMPLE)
+    return [Scene(open_photo(item), Image.fromarray(read_parts(item, labels["mask_values"]))) for item in items]
+
+
+def dino_pixels(scene: Scene) -> Pixels:
+    size = vocabulary()["views"]["close"]
+    return np.stack([scene.photo.resize((size["width"], size["height"]))])
+
+
+def siglip_pixels(scene: Scene) -> Pixels:
+    """Near enough to the server's tiles, which need a trained parser."""
+    photo = scene.against(Image.new("RGB", scene.photo.size, (vocabulary()["backdropGray"],) * 3))
+    cuts = [photo.crop((0, top * photo.height, photo.width, bottom * photo.height)) for top, bottom in TILE_SPANS]
+    return np.stack([cut.resize((224, 224)) for cut in cuts])
 
 
 def main() -> None:
-    downloads = []
-    for source, prefix, build in (DINO, "", build_dino), (SIGLIP, "vision_model.", build_siglip):
+    downloads, scenes = [], sample_scenes()
+    for name, source, prefix, build, pixels_of in (
+        ("dinov2", DINO, "", build_dino, dino_pixels),
+        ("siglip2", SIGLIP, "vision_model.", build_siglip, siglip_pixels),
+    ):
         path = Path(hf_hub_download(source["repository"], "model.safetensors", revision=source["revision"]))
-        g = Graph(path, prefix, f"{source['repository'].split('/')[1]}.weights")
-        build(g)
-        digest = hashlib.sha256(np.memmap(path, mode="r", offset=g.offset_in_file, shape=g.size).data).hexdigest()
-        downloads.append({"file": g.local_name, **source, "offset": g.offset_in_file, "size": g.size, "sha256": digest})
+        file = f"{source['repository'].split('/')[1]}.weights"
+        build(probe := Probe(path, prefix, file))
+        reaches = probe.measure(map(pixels_of, scenes))
+        rounded = {layer: reach for layer, reach in reaches.items() if not layer.startswith(FLOAT_LAYERS)}
+        build(g := Quantized(path, prefix, file, rounded))
+        (MODELS / f"{name}.onnx").write_bytes(g.serialize(["tokens"]))
+        digest = hashlib.sha256(g.data.data).hexdigest()
+        downloads.append({"file": file, **source, "offset": g.offset_in_file, "size": g.data.size, "sha256": digest})
     write_json(MODELS / "weights.json", downloads)
 
 

@@ -9,7 +9,7 @@ import { normalizePhoto } from "../server/src/photos/normalize";
 import { CHANGE_TARGETS, DRESS_CODES, FLAWS, FRAMINGS } from "../server/src/stylist/observation";
 import { encodeView, VIEW_SIZES, type View } from "../server/src/stylist/perception/encode";
 import { gatherEvidence } from "../server/src/stylist/perception/evidence";
-import { sightWearer } from "../server/src/stylist/perception/figure";
+import { sightInGoodLight } from "../server/src/stylist/perception/figure";
 import { openNetworks } from "../server/src/stylist/perception/networks";
 import { decodePicture } from "../server/src/stylist/perception/picture";
 import { EXTRA_SEGMENTS, SEGMENTS } from "../server/src/stylist/perception/segments";
@@ -46,8 +46,8 @@ async function extractLooks(): Promise<void> {
   for (const { name, photo } of await examplesOf<{ name: string; photo: string }>("looks")) {
     const path = join(CACHE, "looks", name);
     if (existsSync(`${path}.json`)) continue;
-    const picture = await decodePicture((await normalizePhoto(await readFile(photo))).jpeg);
-    const { wide, close } = await sightWearer(run, picture);
+    const taken = await decodePicture((await normalizePhoto(await readFile(photo))).jpeg);
+    const { wide, close, photo: picture } = await sightInGoodLight(run, taken);
     const { pixels, frames, ...features } = await gatherEvidence(run, picture, close);
     for (const [input, { data }] of Object.entries(features)) await writeFile(`${path}.${input}`, halve(data));
     await writeFile(`${path}.pixels`, pixels.data);

@@ -7,9 +7,10 @@ from typing import Any
 
 import numpy as np
 import onnx
+from numpy.typing import NDArray
 from onnx import TensorProto, helper, numpy_helper
 
-RUNTIME_OPS = {"MultiHeadAttention", "FastGelu", "Gelu"}
+RUNTIME_OPS = {"MultiHeadAttention", "FastGelu", "Gelu", "DynamicQuantizeMatMul"}
 
 
 class Graph:
@@ -21,11 +22,16 @@ class Graph:
         header.pop("__metadata__", None)
         self.tensors = {name.removeprefix(prefix): t for name, t in header.items() if name.startswith(prefix)}
         self.first = min(t["data_offsets"][0] for t in self.tensors.values())
-        self.size = max(t["data_offsets"][1] for t in self.tensors.values()) - self.first
+        size = max(t["data_offsets"][1] for t in self.tensors.values()) - self.first
         self.offset_in_file = 8 + header_size + self.first
+        self.data = np.memmap(weights, mode="r", offset=self.offset_in_file, shape=size)
         self.local_name = local_name
         self.nodes: list[onnx.NodeProto] = []
         self.initializers: list[TensorProto] = []
+
+    def values(self, name: str) -> NDArray[np.float32]:
+        start, end = (offset - self.first for offset in self.tensors[name]["data_offsets"])
+        return self.data[start:end].view(np.float32).reshape(self.tensors[name]["shape"])
 
     def weight(self, name: str, shape: list[int] | None = None, skip: int = 0) -> str:
         """A published tensor, or the part of it that has `shape` and starts `skip` values in."""
@@ -68,13 +74,13 @@ class Graph:
         weight, bias = (self.weight(f"{name}.{part}") for part in ("weight", "bias"))
         return self.op("LayerNormalization", x, weight, bias, epsilon=1e-6)
 
-    def save(self, path: Path, pixels: list[int | str], outputs: list[str]) -> None:
+    def serialize(self, outputs: list[str]) -> bytes:
         graph = helper.make_graph(
             self.nodes,
-            path.stem,
-            [helper.make_tensor_value_info("pixels", TensorProto.UINT8, pixels)],
+            self.local_name,
+            [helper.make_tensor_value_info("pixels", TensorProto.UINT8, ["pictures", "height", "width", 3])],
             [helper.make_tensor_value_info(name, TensorProto.FLOAT, None) for name in outputs],
             list({tensor.name: tensor for tensor in self.initializers}.values()),
         )
         opsets = [helper.make_opsetid("", 18), helper.make_opsetid("com.microsoft", 1)]
-        path.write_bytes(helper.make_model(graph, opset_imports=opsets, ir_version=9).SerializeToString())
+        return bytes(helper.make_model(graph, opset_imports=opsets, ir_version=9).SerializeToString())

@@ -51,6 +51,7 @@ class Judge(nn.Module):
             "general": mean_of_folds(readers["general"](*siglip)),
             "focused": mean_of_folds(readers["focused"](*siglip)),
             "dino": mean_of_folds(readers["dino"](patches[None, 1:], pooled.patch_covers)),
+            "colors": mean_of_folds(readers["colors"](*siglip, pooled.tile_shades)),
             "pieces": mean_of_folds(readers["pieces"](pooled)),
             "neighbors": readers["neighbors"](pooled),
             "words": readers["words"](pooled),

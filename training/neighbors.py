@@ -11,7 +11,7 @@ from questions import MARKS, QUESTIONS, UNLABELED, Readings
 
 ASKED = [question for question in QUESTIONS if question.subject == "outfit"]
 CLOTHING = slice(SEGMENTS.index("outer"), None)
-AXES, SPREAD = 416, 1.1
+AXES, SPREAD = 336, 1.1
 MARK_RIDGE, ANSWER_RIDGE = 0.2, 0.3
 STEADINESS = 1.5
 """How hard a photo and its retake are pushed toward the same marks."""

@@ -18,7 +18,7 @@ SHADE_WIDTHS = torch.tensor([16, 0.55, 0.55])
 
 
 class Pooled(NamedTuple):
-    """All but `whole` have a row for each segment."""
+    """All but `whole` and `tile_shades` have a row for each segment."""
 
     whole: Tensor
     """Each tile's pooled embedding."""
@@ -27,6 +27,8 @@ class Pooled(NamedTuple):
     siglip: Tensor
     dino: Tensor
     colors: Tensor
+    tile_shades: Tensor
+    """The pixels under each of the tiles' patches."""
 
 
 def overlaps(start: Tensor, length: Tensor, cells: int) -> Tensor:
@@ -60,19 +62,21 @@ def shade_features(pixels: Tensor) -> Tensor:
     return torch.cat([nearness, ((lightness - LIGHTNESS_STEPS) / 2).sigmoid(), point[:, 1:]], 1)
 
 
-def pool_colors(parts: Tensor, pixels: Tensor) -> Tensor:
-    # One pixel for every fourth cell. An average would invent a gray that a striped shirt does not have.
-    pooled = mean_under(parts[:, ::2, ::2].flatten(1), shade_features(pixels[0, 1::7, 1::7].flatten(0, 1)))
-    return torch.cat([2 * (pooled[:, : len(SHADES)] + 1e-4).sqrt(), pooled[:, len(SHADES) :]], 1)
+def even_out(shades: Tensor) -> Tensor:
+    """Square roots of pooled bins, so that a color's rarer shades count too."""
+    return torch.cat([2 * (shades[..., : len(SHADES)] + 1e-4).sqrt(), shades[..., len(SHADES) :]], -1)
 
 
 def pool(tiles: Tensor, frames: Tensor, patches: Tensor, parts: Tensor, pixels: Tensor) -> Pooled:
     tile_covers, patch_covers = cover_tiles(parts, frames), functional.avg_pool2d(parts[None], 4)[0].flatten(1)
+    # One pixel for every fourth cell. An average would invent a gray that a striped shirt does not have.
+    cells, shades = parts[:, ::2, ::2], shade_features(pixels[0, 1::7, 1::7].flatten(0, 1))
     return Pooled(
         whole=functional.normalize(tiles[:, 0]),
         tile_covers=tile_covers,
         patch_covers=patch_covers,
         siglip=mean_under(tile_covers, tiles[:, 1:].flatten(0, 1)),
         dino=mean_under(patch_covers, patches[1:]),
-        colors=pool_colors(parts, pixels),
+        colors=even_out(mean_under(cells.flatten(1), shades)),
+        tile_shades=cover_tiles(shades.T.reshape(-1, *cells.shape[1:]), frames).T,
     )

@@ -8,6 +8,7 @@ from torch import Tensor, nn
 
 from attention import FocusedReader, GeneralReader
 from blend import attentive_marks, fit_blend
+from colors import ColorReader
 from common import CACHE, MODELS, ROOT, read_json, write_json
 from cross_validation import report_readers, report_retakes, summary
 from fit_attention import fit_attention, usual_logits
@@ -16,9 +17,9 @@ from looks import FOLDER, Looks, load_looks, read_evidence
 from neighbors import fit_neighbors
 from pieces import fit_pieces
 from pooling import SEGMENTS, TILE_SIDE
-from questions import MARKS, QUESTIONS, VOCABULARY, Readings
+from questions import MAIN_PARTS, MARKS, QUESTIONS, VOCABULARY, Readings
 from store import export_head
-from words import WordReader, style_words
+from words import WordReader, patch_words, style_words
 
 SAMPLE = 200
 NETWORKS = ["dinov2", "siglip2", "parser", "judge"]
@@ -31,13 +32,18 @@ def fit_on_patches(looks: Looks) -> tuple[Readers, dict[str, Readings]]:
     details = [each.name for each in QUESTIONS if each.subject != "outfit" and each.field != "color"]
     shapes = [name for name in details if not name.endswith(("pattern", "fabric"))]
     columns = VOCABULARY["views"]["close"]["width"] // 14
+    overall = [each.name for each in QUESTIONS if each.field.startswith(("style", "hero", "flaw", "change"))]
+    surfaces = {field: patch_words(field) for field in ("pattern", "fabric")}
+    garments = looks.pooled.colors[looks.rated][:, [SEGMENTS.index(part) for part in MAIN_PARTS]].flatten(0, 1)
     readers = {
         "general": GeneralReader(sample, TILE_SIDE),
-        "focused": FocusedReader(sample, TILE_SIDE, {n: usual[n] for n in ["marks", "outfit.style", *details]}),
-        "dino": FocusedReader(looks.patches[:SAMPLE], columns, {name: usual[name] for name in shapes}),
+        "focused": FocusedReader(sample, TILE_SIDE, {n: usual[n] for n in ["marks", *overall, *details]}, surfaces),
+        "dino": FocusedReader(looks.patches[:SAMPLE], columns, {name: usual[name] for name in shapes}, {}),
+        "colors": ColorReader(sample, garments, patch_words("color")),
     }
     siglip, dino = [looks.tiles, looks.pooled.tile_covers], [looks.patches, looks.pooled.patch_covers]
     return readers, {
+        "colors": fit_attention(readers["colors"], [*siglip, looks.pooled.tile_shades], looks, 5, 2e-3, 2),
         "general": fit_attention(readers["general"], siglip, looks, 13, 1.3e-3, 0.3),
         "focused": fit_attention(readers["focused"], siglip, looks, 6, 1.7e-3, 2),
         "dino": fit_attention(readers["dino"], dino, looks, 4, 2e-3, 2),

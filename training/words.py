@@ -6,11 +6,11 @@ from typing import Any
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
-from transformers import AutoTokenizer, SiglipTextModel
+from transformers import AutoTokenizer, SiglipTextModel, SiglipVisionModel
 
 from export_encoders import SIGLIP
 from pooling import Pooled
-from questions import VOCABULARY, Readings
+from questions import QUESTIONS, VOCABULARY, Readings
 
 NOUNS: dict[str, str] = VOCABULARY["nouns"]
 TILE_OF = {"outer": 1, "top": 1, "onePiece": 0, "bottom": 0, "shoes": 2, "bag": 0}
@@ -33,6 +33,24 @@ a kente robe, an embroidered kaftan, a kilt and jacket, traditional ceremonial d
     "athletic": "gym clothes, a tracksuit",
     "lounge": "pajamas, a bathrobe",
 }
+SPELLED_OUT = {
+    "lightblue": "light blue",
+    "multi": "multicolored",
+    "camel": "tan camel",
+    "navy": "navy blue",
+    "charcoal": "dark gray",
+    "olive": "olive green",
+    "stripe": "striped",
+    "check": "plaid checked",
+    "animal": "leopard print",
+    "dots": "polka dot",
+    "graphic": "graphic logo print",
+    "camo": "camouflage",
+    "print": "patterned print",
+    "none": "plain",
+}
+PATCH_SCALE = 4.5
+SOURCE = {"pretrained_model_name_or_path": SIGLIP["repository"], "revision": SIGLIP["revision"]}
 
 
 def listed(text: str) -> list[str]:
@@ -49,8 +67,7 @@ NOT_WEARERS = [f"a photo of a {thing}" for thing in listed(OTHER_THINGS)]
 
 @cache
 def text_encoder() -> tuple[Any, Any]:
-    source = {"pretrained_model_name_or_path": SIGLIP["repository"], "revision": SIGLIP["revision"]}
-    return AutoTokenizer.from_pretrained(**source), SiglipTextModel.from_pretrained(**source)
+    return AutoTokenizer.from_pretrained(**SOURCE), SiglipTextModel.from_pretrained(**SOURCE)
 
 
 def embed(phrases: list[str]) -> Tensor:
@@ -70,6 +87,17 @@ def style_words() -> Tensor:
     return torch.cat([wearing(list(NOUNS.values())), qualities])
 
 
+def patch_words(field: str) -> Tensor:
+    """Feature, answer: each answer's words, carried back through SigLIP's pooling so that they apply to patches."""
+    answers = next(question.answers for question in QUESTIONS if question.field == field)
+    things = "shirt", "pants", "dress", "shoes"
+    words = embed([f"{SPELLED_OUT.get(answer, answer)} {thing}" for answer in answers for thing in things])
+    words = functional.normalize(words.view(len(answers), len(things), -1).sum(1))
+    head = SiglipVisionModel.from_pretrained(**SOURCE).requires_grad_(False).head.attention
+    directions: Tensor = (words - words.mean(0)) @ head.out_proj.weight @ head.in_proj_weight[2 * 768 :]
+    return PATCH_SCALE * directions.T
+
+
 class WordReader(nn.Module):
     """Asks SigLIP outright, about what training has too few photos of: kimonos, tuxedos, pets and coat hangers."""
 
@@ -79,6 +107,7 @@ class WordReader(nn.Module):
         self.types = nn.ParameterList(
             wearing([NOUNS[each] for each in VOCABULARY["fields"][part]["type"]]) for part in TILE_OF
         )
+        self.styles = nn.Parameter(embed([f"a person in a {style} style outfit" for style in VOCABULARY["styles"]]))
         self.wearers, self.others = nn.Parameter(embed(WEARERS)), nn.Parameter(embed(NOT_WEARERS))
         self.requires_grad_(False)
 
@@ -91,6 +120,7 @@ class WordReader(nn.Module):
         codes = LOGIT_SCALE * torch.stack([(pooled.whole[:, 0] @ words.T).amax(1) for words in self.codes], 1)
         traditional = codes.log_softmax(1)[:, VOCABULARY["dressCodes"].index("cultural-formal"), None]
         readings = {"outfit.dressCode": codes - codes.mean(1, keepdim=True)}
+        readings["outfit.style"] = LOGIT_SCALE * pooled.whole[:, :2].mean(1) @ (self.styles - self.styles.mean(0)).T
         for (part, tile), words in zip(TILE_OF.items(), self.types, strict=True):
             readings[f"{part}.type"] = LOGIT_SCALE * pooled.whole[:, tile] @ (words - words.mean(0)).T
         for name, answers in (
@@ -98,5 +128,5 @@ class WordReader(nn.Module):
             ("onePiece.type", VOCABULARY["fields"]["onePiece"]["type"]),
         ):
             is_traditional = torch.tensor([answer == "traditional" for answer in answers])
-            readings[name] = readings.get(name, 0) + traditional * is_traditional
+            readings[name] = readings[name] + traditional * is_traditional
         return readings

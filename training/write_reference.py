@@ -14,7 +14,7 @@ from parsing import Parser
 
 FIXTURES = ROOT / "server/src/stylist/perception/fixtures"
 TILE_TOPS = (0, 98, 196)
-SAMPLES = 40
+SAMPLES, ENCODER_SAMPLES = 40, 500
 
 
 def share_backdrop(embeddings: Tensor, tiles: Tensor) -> Tensor:
@@ -25,6 +25,19 @@ def share_backdrop(embeddings: Tensor, tiles: Tensor) -> Tensor:
             blank = [patch for patch in half.tolist() if own[patch] <= 2 and patch not in SIGLIP_REGISTERS]
             patches[blank] = patches[blank[:1]]
     return embeddings
+
+
+def wave(like: Tensor) -> Tensor:
+    """An input that the test can make exactly, which the rounded encoders' outputs are not."""
+    return torch.arange(like.numel()).double().sin().float().view(like.shape)
+
+
+def sample(outputs: dict[str, Tensor], count: int) -> dict[str, object]:
+    strides = {name: tensor.numel() // count + 1 for name, tensor in outputs.items()}
+    return {
+        name: {"stride": stride, "values": [round(value, 4) for value in outputs[name].ravel()[::stride].tolist()]}
+        for name, stride in strides.items()
+    }
 
 
 def main() -> None:
@@ -43,16 +56,21 @@ def main() -> None:
 
     parser = Parser().eval()
     parser.load_state_dict(torch.load(CACHE / "parser.pt"))
-    parts, faces = parser(patches, pixels)
+    judge = torch.load(CACHE / "judge.pt", weights_only=False)
     frames = torch.tensor([[0, top / pixels.shape[1], 1, 224 / pixels.shape[1]] for top in TILE_TOPS])
-    marks, chances = torch.load(CACHE / "judge.pt", weights_only=False)(tiles, frames, patches, parts, pixels)
 
-    outputs = {"patches": patches, "tiles": tiles, "parts": parts, "faces": faces, "marks": marks, "chances": chances}
-    reference = {}
-    for name, tensor in outputs.items():
-        stride = tensor.numel() // SAMPLES + 1
-        reference[name] = {"stride": stride, "values": [round(value, 4) for value in tensor.ravel()[::stride].tolist()]}
-    (FIXTURES / "pytorch.json").write_text(json.dumps({"tileTops": TILE_TOPS, "outputs": reference}))
+    def heads(tiles: Tensor, patches: Tensor) -> dict[str, Tensor]:
+        parts, faces = parser(patches, pixels)
+        marks, chances = judge(tiles, frames, patches, parts, pixels)
+        return {"parts": parts, "faces": faces, "marks": marks, "chances": chances}
+
+    reference = {
+        "tileTops": TILE_TOPS,
+        "encoders": sample({"patches": patches, "tiles": tiles}, ENCODER_SAMPLES),
+        "marks": heads(tiles, patches)["marks"][0].round().tolist(),
+        "headsOnWaves": sample(heads(wave(tiles), wave(patches)), SAMPLES),
+    }
+    (FIXTURES / "pytorch.json").write_text(json.dumps(reference))
 
 
 if __name__ == "__main__":

@@ -1,6 +1,7 @@
 import type { Box } from "@outfit-rating/contract";
 import { findFaces, splitPeople } from "./company";
 import { encodeView, type Encoded, type View } from "./encode";
+import { brighten, brightnessOf, DIM } from "./light";
 import type { RunNetwork } from "./networks";
 import { boxOf, chanceOf, erase, islands, toPartMap, widen, type PartMap } from "./partMap";
 import { WHOLE, type Picture } from "./picture";
@@ -54,6 +55,18 @@ async function findFigure(run: RunNetwork, photo: Picture, region: Box, view: Vi
 export async function sightWearer(run: RunNetwork, photo: Picture): Promise<Views> {
   const wide = await findFigure(run, photo, WHOLE, "wide");
   return { wide, close: await findFigure(run, photo, widen(wide.box, 0.16, 0.06), "close") };
+}
+
+/** Brightens a dim photo and looks again, or its white would be gray and its navy black. `brightness` is as taken. */
+export async function sightInGoodLight(
+  run: RunNetwork,
+  taken: Picture,
+): Promise<Views & { photo: Picture; brightness: number }> {
+  const views = await sightWearer(run, taken);
+  const brightness = brightnessOf(views.wide.picture, views.close.picture);
+  if (brightness >= DIM) return { ...views, photo: taken, brightness };
+  const photo = brighten(taken, brightness);
+  return { ...(await sightWearer(run, photo)), photo, brightness };
 }
 
 export const showsPerson = ({ wide, close }: Views): boolean => Math.min(wide.presence, close.presence) >= 0.5;

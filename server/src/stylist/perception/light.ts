@@ -2,8 +2,10 @@ import { mean } from "simple-statistics";
 import { rgbAt, type Picture, type Rgb } from "./picture";
 
 const BRIGHTEST_SHARE = 0.02;
-/** Of 255. Below this, colors and marks no longer follow those of the same photo in good light. */
-const DARKEST_HIGHLIGHT = 40;
+// Highlights, of 255. A dim photo is brightened until it is well lit, and one that is too dark holds little but noise.
+const WELL_LIT = 230;
+export const DIM = 160;
+export const TOO_DARK = 40;
 
 /** The mean color of the photo's brightest pixels. */
 export function highlightOf(photo: Picture): Rgb {
@@ -16,6 +18,10 @@ export function highlightOf(photo: Picture): Rgb {
   return [0, 1, 2].map((channel) => mean(brightest.map((color) => color[channel]!))) as Rgb;
 }
 
-/** Both views must be dark, so that a lit wearer against the night is still judged. */
-export const isTooDark = (...views: Picture[]): boolean =>
-  views.every((view) => Math.max(...highlightOf(view)) < DARKEST_HIGHLIGHT);
+/** The brighter view counts, so that a lit wearer against the night is not taken for a dark photo. */
+export const brightnessOf = (...views: Picture[]): number => Math.max(...views.flatMap(highlightOf));
+
+export function brighten(photo: Picture, brightness: number): Picture {
+  const lifted = Uint8ClampedArray.from({ length: 256 }, (_, value) => (value * WELL_LIT) / Math.max(brightness, 1));
+  return { ...photo, data: photo.data.map((value) => lifted[value]!) };
+}

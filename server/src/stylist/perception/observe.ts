@@ -2,10 +2,10 @@ import { NO_OUTFIT_MESSAGE } from "@outfit-rating/contract";
 import { PhotoRefusal } from "../../photos/refusal";
 import type { Observation } from "../observation";
 import { gatherEvidence } from "./evidence";
-import { showsPerson, sightWearer } from "./figure";
+import { showsPerson, sightInGoodLight } from "./figure";
 import { findFace, headAround, isPortrait, otherHeads } from "./head";
 import { chanceWorn, judge, showsOutfit } from "./judgement";
-import { isTooDark } from "./light";
+import { TOO_DARK } from "./light";
 import type { RunNetwork } from "./networks";
 import { decodePicture } from "./picture";
 import { locate } from "./places";
@@ -15,11 +15,9 @@ import { splitFigure } from "./regions";
 const noOutfit = (message = NO_OUTFIT_MESSAGE): PhotoRefusal => new PhotoRefusal("no_outfit", message);
 
 export async function observe(run: RunNetwork, jpeg: Buffer): Promise<Observation> {
-  const photo = await decodePicture(jpeg);
-  const views = await sightWearer(run, photo);
-  const { wide, close } = views;
-  if (isTooDark(wide.picture, close.picture))
-    throw noOutfit("This photo is too dark to judge. Turn on a light, or face a window.");
+  const views = await sightInGoodLight(run, await decodePicture(jpeg));
+  const { close, photo, brightness } = views;
+  if (brightness < TOO_DARK) throw noOutfit("This photo is too dark to judge. Turn on a light, or face a window.");
   const face = findFace(close);
   if (!showsPerson(views) || (face && isPortrait(close, face))) throw noOutfit();
 

@@ -50,8 +50,8 @@ const MOST_ADJECTIVES = 2;
 export const nounOf = (details: Details, family: Family = familyOf(details)): string =>
   details.type ? TYPE_WORDS[details.type].noun : family;
 
-/** The piece as a person would name it: "black leather biker jacket". */
-export function nameOf(details: Details, family: Family = familyOf(details)): string {
+/** The piece as a person would name it: "black leather biker jacket". `shade` is a truer word for its color. */
+export function nameOf(details: Details, family: Family = familyOf(details), shade?: string): string {
   const { part, color, pattern, fabric, shape, length } = details;
   const noun = nounOf(details, family);
   const adjectives = [
@@ -63,10 +63,10 @@ export function nameOf(details: Details, family: Family = familyOf(details)): st
     .flatMap((word) => (word && !noun.includes(word) && !IMPLIED[noun]?.includes(word) ? word : []))
     .slice(0, MOST_ADJECTIVES);
   // A pattern already says that there are several colors.
-  const shade = color && !(color === "multi" && pattern) ? [colorWord(color, part)] : [];
+  const named = color && !(color === "multi" && pattern) ? [colorWord(color, part)] : [];
   return [
     ...adjectives.filter((word) => LEADING.has(word)),
-    ...shade,
+    ...(shade ? [shade] : named),
     ...adjectives.filter((word) => !LEADING.has(word)),
     noun,
   ].join(" ");

@@ -2,7 +2,7 @@
 import type { Correction, Voice } from "@outfit-rating/contract";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import { GOOD, type Look } from "./look";
+import { FAIR, POOR, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
@@ -38,21 +38,19 @@ function sameAsk(look: Look, change: Correction, other: Correction): boolean {
 function stepsOn(look: Look, course: Course): Step[] {
   const [first, ...later] = course === "start over" ? [] : course;
   const isReady = course.length === 0;
-  const named = [...breachesOf(look.plan, look), ...later.map(({ fault }) => fault)].map(({ cast }) => cast.a.id);
+  const breaking = breachesOf(look.plan, look).map(({ cast }) => cast.a.id);
+  const named = [...breaking, ...later.map(({ fault }) => fault.cast.a.id)];
   const rank = ({ id }: Worn): number => (named.includes(id) ? named.indexOf(id) : named.length);
   const others = look.pieces
     .filter(({ id }) => id !== first?.fault.cast.a.id)
     .flatMap((piece) => {
       const faults = faultsOf(piece, look);
-      const due = faults.filter(({ rule }) => rule.evident ?? named.includes(piece.id));
-      // The clothes and shoes of an outfit that is ready are not nitpicked.
-      const arguable = faults.filter(
-        (fault) =>
-          (!isReady || piece.part === "extra" || piece.part === "bag") &&
-          !due.includes(fault) &&
-          look.scores[fault.rule.category] < GOOD,
-      );
-      return firstFixable(due, look, 0) ?? firstFixable(arguable, look, WORTH_A_SWAP) ?? [];
+      const due = faults.filter(({ rule }) => rule.evident ?? breaking.includes(piece.id));
+      // An outfit that is ready is not nitpicked, nor is the hero of one that is close.
+      const bar = isReady ? 0 : piece === look.hero ? POOR : FAIR;
+      const arguable = faults.filter(({ rule }) => named.includes(piece.id) || look.scores[rule.category] < bar);
+      const leastGain = named.includes(piece.id) && piece.part !== "extra" ? 1 : WORTH_A_SWAP;
+      return firstFixable(due, look, 0) ?? firstFixable(arguable, look, leastGain) ?? [];
     })
     .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
   // Two pieces that clash are one point.

@@ -1,9 +1,10 @@
 import { type Details, type Extra, type Family, type MainPart } from "@outfit-rating/contract";
 import type { Outfit, OutfitPiece } from "../outfit/outfit";
-import { isA, isGarment } from "../wardrobe/traits";
+import { isAccent, sameColor } from "../wardrobe/colors";
+import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
 
 /** A piece as the rules read it: only what may be said. */
-export type Worn = Details & { id: string; family: Family; plain: boolean };
+export type Worn = Details & { id: string; family: Family; plain: boolean; shade?: string };
 
 /** An outfit, laid out by part. */
 export type Clothes = Partial<Record<MainPart, Worn>> & {
@@ -18,7 +19,13 @@ export type Clothes = Partial<Record<MainPart, Worn>> & {
   hero?: Worn;
 };
 
-const wornOf = ({ id, details, family, plain }: OutfitPiece): Worn => ({ ...details, id, family, plain });
+const wornOf = ({ id, details, family, plain, shade }: OutfitPiece): Worn => ({
+  ...details,
+  ...(shade && { color: shade.between[0], shade: shade.word }),
+  id,
+  family,
+  plain,
+});
 
 export function layOut(outfit: Outfit): Clothes {
   const pieces = outfit.pieces.map(wornOf);
@@ -49,6 +56,25 @@ export const isOffLimits = (piece: Worn, clothes: Clothes): boolean =>
 
 /** Nothing is taken off or rolled up for someone who may be covering up on purpose. */
 export const keepsCovered = (clothes: Clothes): boolean => isTraditional(clothes) || !lacks(clothes, "headwrap");
+
+export const wearsDressOrHeels = ({ pieces }: Clothes): boolean =>
+  pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || has(piece, "type", "blouse", "cami"));
+
+export const showsWaist = ({ outer }: Clothes): boolean =>
+  !outer || has(outer, "worn", "open", "draped") || outer.length === "cropped";
+
+/** Half of a suit or of a colorful matching set, which changing it would break up. */
+export function isHalfOfSet({ part }: Worn, { extras, top, bottom }: Clothes): boolean {
+  if (extras.suit) return part === "outer" || part === "bottom";
+  return (
+    (part === "top" || part === "bottom") &&
+    !!top &&
+    !!bottom &&
+    isAccent(top) &&
+    isAccent(bottom) &&
+    sameColor(top, bottom)
+  );
+}
 
 /** The one or two garments that an onlooker would name first. */
 export function mainPieces({ hero, outer, top, onePiece, bottom, pieces }: Clothes): Worn[] {

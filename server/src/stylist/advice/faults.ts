@@ -1,6 +1,6 @@
 import type { Occasion } from "@outfit-rating/contract";
-import { isOffLimits, type Worn } from "./clothes";
-import type { Look } from "./look";
+import { isHalfOfSet, isOffLimits, type Worn } from "./clothes";
+import { FAIR, type Look } from "./look";
 import { OCCASION_FAULTS } from "./rules/occasionFaults";
 import { breachesOf } from "./rules/plans";
 import { findingsOn, type FaultRule, type Finding } from "./rules/rule";
@@ -9,30 +9,49 @@ import { STYLING_FAULTS } from "./rules/stylingFaults";
 export type Fault = Finding<FaultRule<Look>>;
 
 const ALL: FaultRule<Look>[] = [...Object.values(OCCASION_FAULTS), ...Object.values(STYLING_FAULTS)];
-const RULES = [...ALL.filter(({ evident }) => evident), ...ALL.filter(({ evident }) => !evident)];
+const EVIDENT = ALL.filter(({ evident }) => evident);
+const RULES = [...EVIDENT, ...ALL.filter(({ evident }) => !evident)];
 
 /** What is wrong with a piece, the gravest first. */
 export function faultsOf(piece: Worn, look: Look): Fault[] {
   if (isOffLimits(piece, look)) return [];
   const breaches = look.plan ? breachesOf(look.plan, look).filter(({ cast }) => cast.a.id === piece.id) : [];
-  return [...breaches, ...findingsOn(RULES, piece, look)];
+  return [...breaches, ...findingsOn(isHalfOfSet(piece, look) ? EVIDENT : RULES, piece, look)];
 }
 
 export const WANTED: Record<Occasion, string> = {
   everyday: "simpler and easier to wear",
-  date: "softer and more put together",
+  date: "more put together",
   work: "plainer and more tailored",
-  travel: "softer and more practical",
+  travel: "more practical for sitting and walking",
   party: "sharper and more festive",
   formal: "dressier",
+};
+
+const SHORTFALLS: Record<Occasion, string> = {
+  everyday: "more than an ordinary day needs",
+  date: "not polished enough for a date",
+  work: "not businesslike enough",
+  travel: "not practical enough for a travel day",
+  party: "not dressed up enough for a party",
+  formal: "not formal enough",
+};
+
+const SHOES_WANTED: Record<Occasion, string> = {
+  everyday: "you can walk in all day",
+  date: "that is sleeker",
+  work: "that is plain, closed and polished",
+  travel: "that is flat and cushioned",
+  party: "that is sleeker",
+  formal: "that is fine and polished",
 };
 
 const WEAKEST_LINK: FaultRule<Look> = {
   category: "occasion",
   remedies: ["swap", "cover"],
   find: () => false,
-  gist: "{a} [holds] it back",
-  words: ["{a} [is] what holds this back: {event} calls for something {wanted}."],
+  gist: "{a} [is] {shortfall}",
+  words: ["{a} [is] the piece least suited to {event}, which calls for {wanted}."],
 };
 
 /** For the piece that the models would change, when no rule says why. Nobody is told this of a piece that they just changed. */
@@ -40,5 +59,8 @@ export function weakestLink(a: Worn, look: Look): Fault[] {
   const isAsSeen = look.seen.pieces.includes(look.outfit.pieces.find(({ id }) => id === a.id)!);
   const mayBeBlamed =
     isAsSeen && a.part !== "extra" && !isOffLimits(a, look) && !faultsOf(a, look).some(({ rule }) => rule.evident);
-  return mayBeBlamed ? [{ rule: WEAKEST_LINK, cast: { a, wanted: WANTED[look.occasion] } }] : [];
+  const { occasion, scores } = look;
+  const wanted = a.part === "shoes" ? `a pair ${SHOES_WANTED[occasion]}` : `something ${WANTED[occasion]}`;
+  const cast = { a, wanted, shortfall: SHORTFALLS[occasion] };
+  return mayBeBlamed && scores.occasion < FAIR ? [{ rule: WEAKEST_LINK, cast }] : [];
 }

@@ -1,15 +1,16 @@
 import { colorWord, nameOf, SLOT_OF, SWATCHES, type Piece, type Swatch } from "@outfit-rating/contract";
+import { average, formatHex } from "culori";
 import type { Framing } from "../observation";
-import type { Outfit } from "../outfit/outfit";
+import type { Outfit, OutfitPiece } from "../outfit/outfit";
 
 const MOST_SWATCHES = 6;
 
 export const piecesOf = ({ pieces }: Outfit): Piece[] =>
-  pieces.map(({ id, details, family, kind, guesses, place }) => ({
+  pieces.map(({ id, details, family, kind, shade, guesses, place }) => ({
     id,
     slot: SLOT_OF[details.part],
     kind,
-    name: nameOf(details, family),
+    name: nameOf(details, family, shade?.word),
     details,
     guesses,
     hex: place?.hex ?? null,
@@ -17,15 +18,25 @@ export const piecesOf = ({ pieces }: Outfit): Piece[] =>
     anchor: place?.anchor ?? null,
   }));
 
+function swatchOf({ details: { color, part }, shade }: OutfitPiece): Swatch[] {
+  if (shade)
+    return [{ name: shade.word, hex: formatHex(average([SWATCHES[shade.between[0]], SWATCHES[shade.between[1]]])) }];
+  return color && color !== "multi" ? [{ name: colorWord(color, part), hex: SWATCHES[color] }] : [];
+}
+
+const isSame = (a: Swatch, b: Swatch): boolean => a.name === b.name || a.hex === b.hex;
+
 /** Each named color once, the largest area first. */
 export function paletteOf({ pieces }: Outfit): Swatch[] {
-  const colors = [...new Set(pieces.flatMap(({ details: { color } }) => (color && color !== "multi" ? color : [])))];
-  const wearing = (color: string): Outfit["pieces"] => pieces.filter(({ details }) => details.color === color);
-  const areaOf = (color: string): number => wearing(color).reduce((sum, { place }) => sum + (place?.share ?? 0), 0);
-  return colors
+  const areaOf = (swatch: Swatch): number =>
+    pieces
+      .filter((piece) => swatchOf(piece).some((own) => isSame(own, swatch)))
+      .reduce((sum, { place }) => sum + (place?.share ?? 0), 0);
+  return pieces
+    .flatMap(swatchOf)
+    .filter((swatch, index, all) => all.findIndex((other) => isSame(swatch, other)) === index)
     .sort((a, b) => areaOf(b) - areaOf(a))
-    .slice(0, MOST_SWATCHES)
-    .map((color) => ({ name: colorWord(color, wearing(color)[0]!.details.part), hex: SWATCHES[color] }));
+    .slice(0, MOST_SWATCHES);
 }
 
 const OUT_OF_FRAME: Record<Framing, string[]> = {

@@ -3,7 +3,7 @@ import { PART_FIELDS, type Color, type Details, type MainPart, type PieceType } 
 import { areKin, isAccent, isDark, sameColor } from "../wardrobe/colors";
 import { colorsFor, railFor } from "../wardrobe/model";
 import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
-import type { Worn } from "./clothes";
+import { keepsCovered, wearsDressOrHeels, type Worn } from "./clothes";
 import { FAIR, isFor, type Look } from "./look";
 
 type Form = Omit<Details, "part" | "type">;
@@ -40,6 +40,7 @@ const FORMS: Partial<Record<PieceType, Form>> = {
   loafers: {},
   laceups: {},
   flats: {},
+  sandals: {},
   ankleboots: {},
   pumps: {},
   heelsandals: {},
@@ -51,11 +52,9 @@ const FORMS: Partial<Record<PieceType, Form>> = {
   briefcase: {},
 };
 
-const wearsDressOrHeels = ({ pieces }: Look): boolean =>
-  pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || piece.type === "blouse");
-
 /** Gendered and warm pieces are offered only beside their like, and nothing covers less than what it replaces. */
 function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
+  if (keepsCovered(look) && isA(old, "skirt", "dress") && !["skirt", "dress", "gown"].includes(type)) return false;
   switch (type) {
     case "skirt":
       return isA(old, "skirt");
@@ -72,20 +71,33 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
     case "flats":
     case "clutch":
     case "shoulder":
-      return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch");
+      return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch", "flats");
     case "ankleboots":
-      return !isA(old, "boots") || isHeeled(old!);
+      return (
+        old?.type !== "heelsandals" &&
+        !isA(old, "sandals") &&
+        !isFor(look, "formal") &&
+        (!isA(old, "boots") || (has(old, "type", "heelboots", "tallboots") && !isFor(look, "party")))
+      );
+    case "sneakers":
+      return !look.extras.tights && !(isA(old, "boots") && (!isFor(look, "travel") || !isA(look.lower, "pants")));
+    case "sandals":
+      return old?.type === "heelsandals" && isFor(look, "everyday");
     case "loafers":
       return !(isA(look.lower, "dress", "skirt") && isFor(look, "party", "formal"));
     case "laceups":
     case "briefcase":
-      return !isA(look.lower, "dress", "skirt");
+      return (
+        has(look.bottom, "type", "trousers", "chinos", "jeans") &&
+        !has(look.bottom, "shape", "wide", "flare", "skinny") &&
+        !wearsDressOrHeels(look)
+      );
     case "tee":
     case "polo":
-      return has(old, "sleeves", "nosleeve", "shortsleeve");
+      return has(old, "sleeves", "nosleeve", "shortsleeve") && (!!look.outer || !isFor(look, "travel"));
     case "sweater":
     case "turtleneck":
-      return !!look.outer || isA(old, "sweater") || old?.sleeves === "fullsleeve";
+      return !!look.outer || isA(old, "sweater") || old?.sleeves === "fullsleeve" || isFor(look, "travel");
     case "overcoat":
     case "trench":
       return isA(old, "coat") || old?.type === "puffer";
@@ -98,14 +110,17 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
 // an evening look, and if it is brown leather among blues and khakis.
 const ECHO = 0.8;
 const KEPT = 0.7;
-const AFTER_DARK = 1.2;
-const WARM_LEATHER = 1;
+const AFTER_DARK = 2;
+const WARM_LEATHER = 2;
 /** White sneakers, where black ones would look like gym shoes. */
 const GOES_WITH_ALL = 1.5;
 /** The cost of a garment that would merge with its neighbor. */
 const MERGES = 1;
 const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05 };
 const RAREST_COLOR = 0.04;
+/** The colors that most people own shoes and bags in. */
+const LEATHERS: Color[] = ["black", "brown", "camel", "beige", "burgundy", "red"];
+const SNEAKERS: Color[] = ["white", "black"];
 
 /** Best first. A strong color comes only as an echo, or into an outfit that has none. */
 export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
@@ -114,9 +129,7 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
   const shares = { ...ON_ANY_RAIL, ...(item.type && colorsFor(look.occasion, item.type)) };
   // Shoes and bags answer each other, and the clothes.
   const partners = rest.filter((piece) => !isGarment(item) && (piece.part !== "bottom" || isDark(piece)));
-  const wantsBrown =
-    rest.some((piece) => has(piece, "color", "navy", "blue", "beige", "olive")) &&
-    !rest.some((piece) => piece.color === "black");
+  const wantsBrown = rest.some(({ color }) => color) && !rest.some((piece) => has(piece, "color", "black", "charcoal"));
   const worthOf = (piece: Details): number =>
     Math.log(shares[piece.color!]!) +
     (partners.some((other) => sameColor(piece, other)) ? ECHO : 0) +
@@ -137,6 +150,7 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
     .filter(
       (piece) => shares[piece.color!]! >= RAREST_COLOR && !has(piece, "color", "gold", "silver") && !isBridal(piece),
     )
+    .filter((piece) => isGarment(piece) || (piece.type === "sneakers" ? SNEAKERS : LEATHERS).includes(piece.color!))
     .filter(
       (piece) => !isAccent(piece) || (isQuiet && isGarment(piece)) || rest.some((other) => sameColor(piece, other)),
     )
@@ -147,11 +161,12 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
 
 function formOf(part: MainPart, type: PieceType, old: Worn | undefined, look: Look): Details {
   const isDraped = ["dress", "skirt", "blouse"].includes(type);
-  const staysLong = old?.length === "maxi" && isDraped;
+  const staysLong = isDraped && part !== "top" && (old?.length === "maxi" || keepsCovered(look));
   return {
     part,
     type,
     ...FORMS[type],
+    ...(part === "onePiece" && keepsCovered(look) && { sleeves: "fullsleeve" }),
     ...(isDraped && isFor(look, "party", "formal") && { fabric: "satin" }),
     ...((staysLong || (isDraped && part !== "top" && look.plan === "black-tie")) && { length: "maxi" }),
   };
@@ -162,7 +177,7 @@ export type Offer = { item: Details; share: number };
 
 const MOST_OFFERS = 4;
 /** Most dresses in the training photos are worn with heels, which leaves nothing to offer someone who is not in them. */
-const STAPLES: Partial<Record<PieceType, number>> = { flats: 0.01 };
+const STAPLES: Partial<Record<PieceType, number>> = { flats: 0.01, ankleboots: 0.01, sandals: 0.01 };
 
 /** The commonest first, without a color yet. */
 export function offersFor(look: Look, part: MainPart, old?: Worn): Offer[] {

@@ -22,9 +22,11 @@ export const effortOf = (remedy: Remedy): "now" | "swap" =>
 /** Changes that differ only in color, of which the first that works is taken. `favor` is in points of the total. */
 type Option = { changes: Correction[]; favor: number };
 
-// In points of the total: needing no other clothes, layering a piece rather than losing it, and the log of a rail's share.
+// In points of the total: needing no other clothes, layering a piece rather than losing it, staying with its kind,
+// and the log of a rail's share.
 const NO_SHOPPING = 3;
 const KEEPS_THE_PIECE = 4;
+const KEEPS_THE_STYLE = 2;
 const PER_LOG_SHARE = 1.5;
 const COLORS_TRIED = 3;
 
@@ -57,7 +59,7 @@ const asWorn = (a: Worn, details: DetailChanges | null): Option[] => [
 
 /** The same kind of piece, but for these details. */
 function another(a: Worn, details: DetailChanges): Option[] {
-  return [{ changes: [{ pieceId: a.id, details }], favor: 0 }];
+  return [{ changes: [{ pieceId: a.id, details }], favor: KEEPS_THE_STYLE }];
 }
 
 function inAnotherColor(a: Worn, look: Look, cleared: DetailChanges): Option[] {

@@ -36,6 +36,23 @@ describe("the first change", () => {
     expect(lines(work, "suggestion")[0].text).toMatch(/^Start again with .*(trousers|chinos).*The loafers can stay\.$/);
   });
 
+  test("keeps someone in a head wrap as covered as they are", () => {
+    const advice = (pieces, occasion, target) =>
+      lines(
+        review(
+          wearing(`${pieces}, headwrap`, {
+            change: { [occasion]: { [target]: 0.9 } },
+            marks: { suits: { [occasion]: 15 } },
+          }),
+          occasion,
+        ),
+        "suggestion",
+      )[0].text;
+    expect(advice("cream jumpsuit", "travel", "all")).toMatch(/^Start again with something .* the same coverage\.$/);
+    expect(advice("floral midi skirt, white blouse, black flats", "work", "bottom")).toMatch(/for a .*skirt/);
+    expect(advice("floral maxi dress, black pumps", "formal", "onePiece")).toMatch(/long-sleeved|maxi/);
+  });
+
   test("is nothing when the outfit is right, and the hero opens the strengths", () => {
     const formal = review(eveningGown, "formal");
     expect(formal.firstChange).toBeNull();
@@ -98,6 +115,35 @@ describe("corrections", () => {
     expect(() => review(blazerAndJeans, "work", { corrections: [{ pieceId: "bag", details: null }] })).toThrow(
       BadCorrection,
     );
+  });
+});
+
+describe("a color between two names", () => {
+  const seeing = (color) => {
+    const seen = wearing("dress");
+    seen.parts.onePiece.fields.color = color;
+    return seen;
+  };
+  const torn = seeing({ orange: 0.5, pink: 0.45 });
+
+  test("gets the word between them, and a swatch to match", () => {
+    const { pieces, palette, categories } = review(torn, "date");
+    expect(pieces[0].name).toBe("coral dress");
+    expect(pieces[0].details.color).toBeUndefined();
+    expect(palette).toEqual([{ name: "coral", hex: "#e88970" }]);
+    expect(categories[0].comment).toMatch(/coral/);
+  });
+
+  test("is left out when a third is likely too", () => {
+    expect(review(seeing({ orange: 0.35, pink: 0.33, red: 0.3 }), "date").pieces[0].name).toBe("dress");
+  });
+
+  test.each([
+    ["red", "red dress"],
+    [null, "dress"],
+  ])("gives way to a correction to %s", (color, name) => {
+    const corrections = [{ pieceId: "onePiece", details: { color } }];
+    expect(review(torn, "date", { corrections }).pieces[0].name).toBe(name);
   });
 });
 

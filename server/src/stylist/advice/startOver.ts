@@ -1,7 +1,7 @@
 import type { MainPart, Occasion } from "@outfit-rating/contract";
 import { isAccent } from "../wardrobe/colors";
 import { CASUAL, dressiness, EVENING, has, isA, isGarment, NEAT, SMART, SPORTY } from "../wardrobe/traits";
-import { isOffLimits, isTraditional, type Worn } from "./clothes";
+import { isOffLimits, isTraditional, keepsCovered, type Worn } from "./clothes";
 import { faultsOf, WANTED } from "./faults";
 import { isFor, withChanges, type Look } from "./look";
 import { standIn } from "./remedies";
@@ -33,13 +33,15 @@ function canStay(piece: Worn, look: Look): boolean {
   );
 }
 
-/** The garments and shoes that have to go. When none is plainly wrong, it is the garments as a set. */
+/** The garments and shoes that have to go. When one change would put those right, it is the garments as a set. */
 function leavingOf(look: Look): Worn[] {
   const clothes = look.pieces.filter(
     (piece) => (isGarment(piece) || piece.part === "shoes") && !isOffLimits(piece, look),
   );
   const wrong = clothes.filter((piece) => !canStay(piece, look));
-  return wrong.some(isGarment) ? wrong : clothes.filter((piece) => isGarment(piece) || wrong.includes(piece));
+  return wrong.some(isGarment) && wrong.length > 1
+    ? wrong
+    : clothes.filter((piece) => isGarment(piece) || wrong.includes(piece));
 }
 
 /** Dresses the wearer again, a part at a time, so that each color goes with the last. */
@@ -82,10 +84,11 @@ function inTheSameTradition(look: Look): FreshStart {
   const cast = {
     a,
     how: isGrandDay ? "simpler" : "dressier",
+    later: isGrandDay ? "a quieter day" : "a celebration",
     other: isGrandDay ? "a more ceremonial" : "a lighter, simpler",
   };
   const suggestion = say(look, {
-    words: ["Start again with {other} outfit in the same tradition, or wear this one and enjoy standing out."],
+    words: ["Start again with {other} outfit in the same tradition, and keep this one for {later}."],
     cast,
   });
   return {
@@ -102,7 +105,9 @@ function inTheSameTradition(look: Look): FreshStart {
 export function startOver(look: Look): FreshStart {
   if (isTraditional(look)) return inTheSameTradition(look);
   const wrong = leavingOf(look);
-  const items = redress(look, wrong);
+  // The rail has nothing that is sure to cover as much as a robe or a long dress worn with a head wrap.
+  const staysCovered = keepsCovered(look) && !!look.onePiece;
+  const items = staysCovered ? [] : redress(look, wrong);
   // A top or trousers with no stand-in has to stay, or the new outfit would be half of one.
   const isNeeded = ({ part }: Worn): boolean =>
     (part === "top" || part === "bottom") &&
@@ -112,8 +117,9 @@ export function startOver(look: Look): FreshStart {
   const a = wrong.filter((piece) => !isNeeded(piece));
   const b = look.pieces.filter((piece) => piece.part !== "extra" && piece.part !== "bag" && !a.includes(piece));
   const isUnderdressed = a.every((piece) => dressiness(piece) < AT_HOME_BETWEEN[look.occasion][0]);
-  const why = isUnderdressed ? "[is] too casual" : "[is] meant for another kind of day";
-  const outfit = describe(look, items) || `something ${WANTED[look.occasion]}`;
+  const why = isUnderdressed ? "[is] too casual" : "[suits] a different occasion";
+  const outfit =
+    describe(look, items) || `something ${WANTED[look.occasion]}${staysCovered ? ", with the same coverage" : ""}`;
   const cast = { a: a.length > 0 ? a : "this outfit", b, outfit, wanted: WANTED[look.occasion] };
   const keep = b.length > 0 ? [{ words: ["{b} can stay."], cast }] : [];
   const suggestion = say(look, { words: ["Start again with {outfit}."], cast }, ...keep);

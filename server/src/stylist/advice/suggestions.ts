@@ -4,6 +4,7 @@ import { mainPieces, type Worn } from "./clothes";
 import { withChanges, type Look } from "./look";
 import { pairingOf } from "./pairing";
 import { effortOf, type Fix } from "./remedies";
+import { OCCASION_TOUCHES } from "./rules/occasionTouches";
 import type { Remedy } from "./rules/rule";
 import { TOUCHES, type Touch } from "./rules/touches";
 import type { Said } from "./words/line";
@@ -85,7 +86,7 @@ export const makeDo = (look: Look, a: Worn): Suggestion => ({
   effort: "swap",
 });
 
-const ALL_TOUCHES: Touch[] = Object.values(TOUCHES);
+const ALL_TOUCHES: Touch[] = [...Object.values(OCCASION_TOUCHES), ...Object.values(TOUCHES)];
 
 /** One touch that costs no points. */
 export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Correction) => boolean): Suggestion {
@@ -98,9 +99,13 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
       const gain = change ? withChanges(look, [change]).total - look.total : 0;
       if (gain < 0 || (change && isDeclined(change))) continue;
       const said = say(look, opening, { words: touch.words, cast: { ...(found === true ? {} : found), a } });
-      return { ...said, effort: touch.effort, ...valued(change, gain) };
+      const pieceIds = said.pieceIds.filter((id) => look.pieces.some((piece) => piece.id === id));
+      return { ...said, pieceIds, effort: touch.effort, ...valued(change, gain) };
     }
   }
-  const a = look.pieces.length > 0 ? mainPieces(look) : "the outfit";
-  return { ...say(look, { words: ["Add nothing: {a} [is] enough as [it] [is]."], cast: { a } }), effort: "now" };
+  const a = look.pieces.length > 0 ? mainPieces(look).slice(0, 1) : "the outfit";
+  return {
+    ...say(look, { words: ["Add nothing: anything more would take the attention from {a.colored}."], cast: { a } }),
+    effort: "now",
+  };
 }

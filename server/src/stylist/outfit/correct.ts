@@ -36,6 +36,7 @@ function changePiece(piece: OutfitPiece, changes: DetailChanges): OutfitPiece {
     likely,
     family: isSameThing ? piece.family : familyOf(details),
     kind: isSameThing && !details.type ? piece.kind : kindOf(details),
+    shade: changes.color === undefined && likely.color ? piece.shade : null,
     plain: changes.pattern === undefined ? piece.plain : changes.pattern === null,
   };
 }
@@ -44,7 +45,17 @@ function newPiece(changes: DetailChanges | null, pieces: OutfitPiece[]): OutfitP
   if (!changes?.part) throw new BadCorrection("Give the pieceId to change, or the part to add.");
   const details = { part: changes.part };
   const piece = changePiece(
-    { id: "", details, likely: details, family: familyOf(details), kind: null, plain: true, guesses: {}, place: null },
+    {
+      id: "",
+      details,
+      likely: details,
+      family: familyOf(details),
+      kind: null,
+      shade: null,
+      plain: true,
+      guesses: {},
+      place: null,
+    },
     changes,
   );
   // A piece keeps its id when it is corrected into something else, so the usual one may be taken.

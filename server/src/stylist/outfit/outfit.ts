@@ -1,5 +1,6 @@
 import type { Details, Extra, Family, Guesses, MainPart, Style } from "@outfit-rating/contract";
 import type { DressCode, Flaw, Observation, Place } from "../observation";
+import type { Shade } from "./shades";
 
 export type OutfitPiece = {
   /** A main part's name, or the type that an extra was first given. */
@@ -8,6 +9,8 @@ export type OutfitPiece = {
   details: Details;
   /** The wider word, which stands in when `details` has no type. */
   family: Family;
+  /** Stands in when `details` has no color. */
+  shade: Shade | null;
   /** The API's coarser word for the type. Null when that is doubtful too. */
   kind: string | null;
   /** The best guess at every field, for the wardrobe model. Never put into words. */

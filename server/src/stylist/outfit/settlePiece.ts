@@ -15,6 +15,7 @@ import { chanceOfAny, ranked, sureOf } from "./chances";
 import { SURE_OF } from "./confidence";
 import { passesFor } from "./lookAlikes";
 import type { OutfitPiece } from "./outfit";
+import { shadeOf } from "./shades";
 
 const MOST_GUESSES = 4;
 /** A detail that is more likely plain or out of sight than not is never guessed at. */
@@ -72,6 +73,7 @@ export function settlePiece(id: string, given: Details, sighting: Sighting): Out
     id,
     details,
     ...widerWords(details, sighting),
+    shade: likely.color && !details.color && !details.pattern ? shadeOf(color, SURE_OF.color / sighting.worn) : null,
     likely,
     plain: 1 - chanceOfAny(pattern) >= SURE_OF.absence,
     guesses: { type: ranked(type).slice(0, MOST_GUESSES), color: ranked(color).slice(0, MOST_GUESSES) } as Guesses,

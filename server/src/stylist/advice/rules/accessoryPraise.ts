@@ -1,7 +1,7 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
 import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, isHeeled, isLoud, SMART } from "../../wardrobe/traits";
-import type { Look } from "../look";
+import { dressiness, has, isA, isGarment, isHeeled, isLoud, isSlim, SMART } from "../../wardrobe/traits";
+import { isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const ACCESSORY_PRAISE = {
@@ -139,6 +139,18 @@ export const ACCESSORY_PRAISE = {
     gist: "{a} [adds] a flash of metal",
     words: ["{a.colored} [adds] a flash of metal to {b.colored}, and [does] the work of jewelry."],
   },
+  eveningClutch: {
+    category: "accessories",
+    find: (a, look) => a.type === "clutch" && isFor(look, "date", "party", "formal") && look.lower && { b: look.lower },
+    gist: "{a} is the right size for the evening",
+    words: ["{a.colored} is evening-sized, with no strap to cut across {b}."],
+  },
+  workBag: {
+    category: "accessories",
+    find: (a, look) => has(a, "type", "tote", "handbag", "briefcase") && !a.pattern && isFor(look, "work"),
+    gist: "{a} is a proper work bag",
+    words: ["{a.colored} is plain and roomy, a proper work bag."],
+  },
   echo: {
     category: "accessories",
     faint: true,
@@ -191,6 +203,48 @@ export const ACCESSORY_PRAISE = {
       },
     gist: "{a} {how} {b}",
     words: ["{a.colored} {how} {b.colored} and give the outfit a definite finish."],
+  },
+  quietShoes: {
+    category: "accessories",
+    faint: true,
+    find: (a, { lower }) =>
+      a.part === "shoes" &&
+      a.type !== "barefoot" &&
+      !a.pattern &&
+      (isLight(a) || a.color === "camel") &&
+      lower &&
+      (isLoud(lower) || isBright(lower)) && { b: lower },
+    gist: "{a} let {b} lead",
+    words: ["{a.colored} stay in the background, which lets {b.colored} lead."],
+  },
+  whiteSneakers: {
+    category: "accessories",
+    faint: true,
+    find: (a, { lower }) => isA(a, "sneakers") && a.color === "white" && lower && { b: lower },
+    gist: "{a} keep it fresh",
+    words: ["{a.colored} are a fresh, sporty finish under {b.colored}."],
+  },
+  bootsUnderSlim: {
+    category: "accessories",
+    faint: true,
+    find: (a, { bottom }) => isA(a, "boots") && isA(bottom, "pants") && isSlim(bottom) && { b: bottom },
+    gist: "{a} give {b} a solid base",
+    words: ["The slim {b.noun} run straight into {a.colored}, which give the outfit a solid base."],
+  },
+  properShoes: {
+    category: "accessories",
+    faint: true,
+    find: (a, { bottom }) =>
+      has(a, "type", "loafers", "laceups") && has(bottom, "type", "trousers", "chinos", "pants") && { b: bottom },
+    gist: "{a} are as smart as {b}",
+    words: ["{a.colored} give {b} a polished finish, and are still flat enough to walk in."],
+  },
+  summerSandals: {
+    category: "accessories",
+    faint: true,
+    find: (a, { lower }) => isA(a, "sandals") && isA(lower, "dress", "skirt", "shorts") && { b: lower },
+    gist: "{a} keep it summery",
+    words: ["{a.colored} are as light and summery as {b}."],
   },
   heelsSharpen: {
     category: "accessories",

@@ -88,6 +88,15 @@ export const COLOR_PRAISE = {
       "{a.colored} [gives] the outfit its focal point, while {b.colored} [b:stays] plain and [b:doesn't] compete.",
     ],
   },
+  patternWithColor: {
+    category: "color",
+    find(a, { garments, scores }) {
+      const b = garments.find((piece) => isAccent(piece) && !piece.pattern);
+      return !!a.pattern && isGarment(a) && scores.color >= GOOD && b && { b };
+    },
+    gist: "solid {b.color} stands up to the pattern",
+    words: ["The solid {b.color} of {b} is strong enough to stand up to {a.colored}, a confident mix."],
+  },
   patternsMix: {
     category: "color",
     find(a, { garments, scores }) {
@@ -99,7 +108,7 @@ export const COLOR_PRAISE = {
         b && { b, echo: a.pattern === b.pattern ? "repeats" : "plays off" }
       );
     },
-    gist: "the patterns look mixed on purpose",
+    gist: "the patterns work together",
     words: ["The pattern of {a.colored} {echo} that of {b.colored}, and the pairing looks deliberate."],
   },
   shine: {
@@ -124,7 +133,7 @@ export const COLOR_PRAISE = {
     gist: "the {a.color} of {a} stands out",
     words: [
       "{a.colored} [brings] the color, and {b.colored} [b:stays] neutral so that it stands out.",
-      "The {a.color} of {a} stands out against {b.colored}, and gives the eye one place to land.",
+      "The {a.color} of {a} stands out against {b.colored}, which [b:stays] neutral.",
     ],
   },
   accessoryPop: {
@@ -134,15 +143,21 @@ export const COLOR_PRAISE = {
         (piece) =>
           piece.color && piece.color !== "multi" && !areKin(a, piece) && (isNeutral(piece) || compete(a, piece)),
       );
-      return !isGarment(a) && isAccent(a) && !has(a, "type", "socks", "tights", "belt") && b && { b };
+      return (
+        !isGarment(a) &&
+        isAccent(a) &&
+        !has(a, "type", "socks", "tights", "belt") &&
+        !garments.some((piece) => areKin(a, piece)) &&
+        b && { b }
+      );
     },
     gist: "the {a.color} of {a} stands out",
     words: ["{a.colored} [is] a shot of color against {b.colored}."],
   },
   colorOnEarth: {
     category: "color",
-    find(a, { pieces }) {
-      const b = pieces.find((piece) => piece.part !== "extra" && isEarthy(piece) && !piece.pattern);
+    find(a, { garments }) {
+      const b = garments.find((piece) => isEarthy(piece) && !piece.pattern);
       return isGarment(a) && isAccent(a) && b && { b };
     },
     gist: "{b.color} softens the {a.color}",
@@ -223,6 +238,18 @@ export const COLOR_PRAISE = {
       "{a.colored} and {b.colored} set each other off with clean contrast.",
     ],
   },
+  neutralPalette: {
+    category: "color",
+    find(a, { pieces, garments, scores }) {
+      const main = pieces.filter(({ part, color }) => part !== "extra" && color);
+      const b = main.filter((piece) => main.find((other) => sameColor(piece, other)) === piece).slice(0, 3);
+      const isCalm =
+        garments.length > 1 && garments.every(isNeutral) && main.every((piece) => isNeutral(piece) && !piece.pattern);
+      return a === b[0] && isGarment(a) && b.length > 1 && isCalm && scores.color >= GOOD && { b };
+    },
+    gist: "{b.color} make a calm palette",
+    words: ["{b.colored} keep to neutrals, a calm palette in which everything goes together."],
+  },
   withDenim: {
     category: "color",
     faint: true,
@@ -252,12 +279,18 @@ export const COLOR_PRAISE = {
     gist: "the light colors look fresh",
     words: ["{a.colored} and {b.colored} are light, soft shades that look fresh together."],
   },
-  patternCarries: {
+  patternOnItsGround: {
     category: "color",
     faint: true,
-    find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ pattern }) => !pattern),
-    gist: "the pattern of {a} carries it",
-    words: ["The pattern of {a.colored} is the focal point, and gives the look its character."],
+    find: (a, { garments }) =>
+      !!a.pattern &&
+      isGarment(a) &&
+      !!a.color &&
+      othersThan(garments, a).every((piece) => !piece.pattern && !isAccent(piece)) && {
+        effect: isLight(a) ? "light and fresh" : isDark(a) ? "rich rather than busy" : "lively",
+      },
+    gist: "the pattern of {a} is {effect}",
+    words: ["The {a.color} ground of {a} keeps [its] pattern {effect}."],
   },
   solidSweep: {
     category: "color",
@@ -291,13 +324,17 @@ export const COLOR_PRAISE = {
       return a.part === "bottom" && isDark(a) && !a.pattern && b && { b };
     },
     gist: "the {a.color} of {a} grounds it",
-    words: ["The {a.color} of {a} is a solid base that holds {b.colored} steady."],
+    words: ["The {a.color} of {a} is a quiet base that lets {b.colored} stand out."],
   },
   ownCharacter: {
     category: "color",
     faint: true,
     find: (a) =>
-      isGarment(a) && a.plain && a.type !== "furcoat" && !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
+      isGarment(a) &&
+      a.plain &&
+      !a.shade &&
+      a.type !== "furcoat" &&
+      !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
     gist: "the {a.color} of {a} is easy to build on",
     words: ["The {a.color} of {a} {character}."],
   },

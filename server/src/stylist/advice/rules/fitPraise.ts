@@ -1,7 +1,7 @@
 // Shape and styling that work, in the order that a stylist would notice them.
 import { has, isA, isSlim } from "../../wardrobe/traits";
-import { lacks } from "../clothes";
-import { GOOD, type Look } from "../look";
+import { lacks, showsWaist } from "../clothes";
+import { FAIR, GOOD, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const FIT_PRAISE = {
@@ -19,8 +19,9 @@ export const FIT_PRAISE = {
   },
   slimOverWide: {
     category: "fit",
-    find: (a, { top }) =>
+    find: (a, { top, outer }) =>
       a.part === "bottom" &&
+      !outer &&
       has(a, "shape", "wide", "flare", "full") &&
       (isSlim(top) || has(top, "hem", "tucked", "cropped")) && {
         b: top,
@@ -47,6 +48,12 @@ export const FIT_PRAISE = {
     gist: "the belt gives {a} its shape",
     words: ["{b} marks the waist of {a} and gives [them] shape."],
   },
+  beltedCoat: {
+    category: "fit",
+    find: (a, { extras }) => isA(a, "coat") && a.worn === "closed" && !!extras.belt,
+    gist: "belting {a} gives it shape",
+    words: ["Belted, {a.colored} has a waist instead of hanging as one block."],
+  },
   longLayer: {
     category: "fit",
     find: (a, { lower }) =>
@@ -62,9 +69,9 @@ export const FIT_PRAISE = {
   },
   blazerStructure: {
     category: "fit",
-    find: (a, { upper }) => a.type === "blazer" && upper && { b: upper },
+    find: (a, { upper, extras }) => a.type === "blazer" && !extras.suit && upper && { b: upper },
     gist: "{a} gives it structure",
-    words: ["{a} puts a sharp shoulder over {b}, which gives the outfit its structure."],
+    words: ["The tailored shoulders of {a} give some structure to the softer {b.noun} under it."],
   },
   swing: {
     category: "fit",
@@ -80,7 +87,7 @@ export const FIT_PRAISE = {
   },
   tucked: {
     category: "fit",
-    find: (a, { bottom }) => a.hem === "tucked" && bottom && { b: bottom },
+    find: (a, look) => a.hem === "tucked" && showsWaist(look) && look.bottom && { b: look.bottom },
     gist: "the tuck keeps it sharp",
     words: [
       "Tucking {a} into {b} marks the waist and keeps the proportions tidy.",
@@ -131,6 +138,7 @@ export const FIT_PRAISE = {
       has(a, "length", "ankle", "cuffed") &&
       a.type !== "leggings" &&
       shoes?.type !== "barefoot" &&
+      (a.length === "cuffed" || !isA(shoes, "boots")) &&
       shoes && { b: shoes, how: a.length === "cuffed" ? "are cuffed" : "end" },
     gist: "the hem shows off {b}",
     words: ["{a} {how} at the ankle, which shows off {b}."],
@@ -148,6 +156,17 @@ export const FIT_PRAISE = {
     gist: "the neckline of {a} is the feature",
     words: ["The open-shoulder neckline gives {a} a clean, sculpted top edge."],
   },
+  longCoat: {
+    category: "fit",
+    faint: true,
+    find: (a, { bottom }) =>
+      isA(a, "coat") && has(a, "length", "thigh", "knee", "long") && { b: isSlim(bottom) ? bottom : undefined },
+    gist: "{a} gives it a long line",
+    words: [
+      "The length of {a.colored} over the slim {b.noun} makes a long, tapering outline.",
+      "{a.colored} falls well past the hip, which gives the outfit one long outer line.",
+    ],
+  },
   openLayer: {
     category: "fit",
     faint: true,
@@ -163,8 +182,8 @@ export const FIT_PRAISE = {
       has(a, "shape", "skinny", "straight") &&
       a.length !== "pooling" &&
       top && { b: top, how: a.shape === "skinny" ? "slim" : "straight" },
-    gist: "{a} keep a clean line",
-    words: ["{a} keep a clean, {how} line under {b}."],
+    gist: "{a} keep the outline simple",
+    words: ["The {how} leg of {a.colored} keeps the outline simple under {b.colored}."],
   },
   shortAndCovered: {
     category: "fit",
@@ -231,5 +250,20 @@ export const FIT_PRAISE = {
     find: (a, look) => a.sleeves === "nosleeve" && a === look.upper && lacks(look, "outer"),
     gist: "the sleeveless cut keeps it light",
     words: ["The sleeveless cut of {a} keeps the top half light and uncluttered."],
+  },
+  easyUntucked: {
+    category: "fit",
+    faint: true,
+    find: (a, { bottom, outer, scores }) =>
+      a.hem === "untucked" && !outer && scores.fit >= FAIR && bottom && { b: bottom },
+    gist: "{a} sits easily over {b}",
+    words: ["Worn loose over {b.full}, {a} looks relaxed without being baggy."],
+  },
+  shift: {
+    category: "fit",
+    faint: true,
+    find: (a, { scores }) => isA(a, "dress") && a.shape === "straight" && scores.fit >= FAIR,
+    gist: "{a} has an easy, straight cut",
+    words: ["{a.colored} hangs straight from the shoulder, a simple shape with room to move."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -1,6 +1,6 @@
 // Why a piece is wrong for the occasion. Of those that fit a piece, the first is the one that is said.
 import type { Occasion, PieceType } from "@outfit-rating/contract";
-import { isBright } from "../../wardrobe/colors";
+import { isBright, isDark } from "../../wardrobe/colors";
 import {
   baresShoulders,
   CASUAL,
@@ -117,7 +117,7 @@ export const OCCASION_FAULTS = {
     evident: true,
     remedies: ["cover", "swap"],
     find: (a, look) => baresShoulders(a) && lacks(look, "outer") && isFor(look, "work"),
-    gist: "{a} [needs] a layer over [them]",
+    gist: "{a} [is] too bare for {event}",
     words: ["With nothing over [them], {a} [is] barer at the shoulders than most offices expect."],
   },
   graphic: {
@@ -167,14 +167,15 @@ export const OCCASION_FAULTS = {
     category: "occasion",
     remedies: ["swap"],
     find: (a, look) =>
-      (has(a, "type", "jeans", "trucker") || a.fabric === "denim") && isFor(look, "work", "party", "formal"),
+      (has(a, "type", "jeans", "trucker") || a.fabric === "denim") &&
+      (isFor(look, "work", "formal") || (isFor(look, "party") && !isDark(a))),
     gist: "denim is too casual here",
-    words: ["Denim is weekend cloth, so {a} [keeps] this too casual for {event}."],
+    words: ["{a} [is] everyday denim, which keeps the whole outfit a step too casual for {event}."],
   },
   loudPrint: {
     category: "occasion",
     remedies: ["plain", "swap"],
-    find: (a, look) => a.part !== "extra" && isLoud(a) && isFor(look, "work", "formal"),
+    find: (a, look) => (isGarment(a) || a.pattern === "animal") && isLoud(a) && isFor(look, "work", "formal"),
     gist: "{a} [is] too loud for {event}",
     words: ["{a.colored} [is] louder than {event} expects: the pattern gets noticed before you do."],
   },
@@ -191,6 +192,13 @@ export const OCCASION_FAULTS = {
     find: (a, look) => has(a, "type", ...OUTDOOR_LAYERS) && isFor(look, ...DRESSED_UP),
     gist: "{a} [is] too outdoorsy",
     words: ["{a} [is] practical outdoor gear, and [it] [sets] the tone for everything under [them]."],
+  },
+  shirtsleeves: {
+    category: "occasion",
+    remedies: ["cover"],
+    find: (a, look) => isA(a, "shirt") && lacks(look, "outer") && isFor(look, "formal"),
+    gist: "{a} needs a jacket",
+    words: ["With no jacket over it, {a} looks like the office rather than {event}."],
   },
   collarless: {
     category: "occasion",
@@ -231,6 +239,16 @@ export const OCCASION_FAULTS = {
     gist: "{a} aren't travel shoes",
     words: ["{a} are awkward on a travel day, which wants a light, closed shoe with some cushion."],
   },
+  bareOnTheMove: {
+    category: "occasion",
+    remedies: ["cover", "swap"],
+    find: (a, look) =>
+      isFor(look, "travel") &&
+      (isA(a, "shorts") ||
+        ((baresShoulders(a) || a.sleeves === "nosleeve" || a.hem === "cropped") && lacks(look, "outer"))),
+    gist: "{a} will be cold on the plane",
+    words: ["{a} [leaves] a lot uncovered for hours in a cold cabin."],
+  },
   hemOnTheMove: {
     category: "occasion",
     remedies: ["swap"],
@@ -266,7 +284,7 @@ export const OCCASION_FAULTS = {
   casualHat: {
     category: "accessories",
     remedies: ["remove"],
-    find: (a, look) => isA(a, "hat") && isFor(look, "date", "party"),
+    find: (a, look) => isA(a, "hat") && a !== look.hero && isFor(look, "date", "party"),
     gist: "{a} [keeps] it in daytime",
     words: ["{a} [is] a daytime piece, and [makes] the rest look less dressed up than it is."],
   },
@@ -301,9 +319,9 @@ export const OCCASION_FAULTS = {
   bigJewelry: {
     category: "accessories",
     remedies: ["remove"],
-    find: (a, look) => a.type === "bignecklace" && isFor(look, "work", "travel", "everyday"),
-    gist: "{a} is a lot for daytime",
-    words: ["{a} is party jewelry, and more than {event} needs."],
+    find: (a, { upper }) => a.type === "bignecklace" && !!upper?.pattern && { b: upper },
+    gist: "{a} competes with {b}",
+    words: ["{a} sits on {b.colored}, and the two compete for attention."],
   },
   cozyKnit: {
     category: "occasion",
@@ -330,7 +348,7 @@ export const OCCASION_FAULTS = {
     category: "occasion",
     remedies: ["cover", "swap"],
     find: (a, look) => a.sleeves === "nosleeve" && lacks(look, "outer") && isFor(look, "work"),
-    gist: "{a} [needs] a layer over [them]",
+    gist: "{a} [is] too bare for {event}",
     words: ["Sleeveless and with nothing over [them], {a} [looks] more like a summer day off than {event}."],
   },
   brightAtWork: {
@@ -368,10 +386,11 @@ export const OCCASION_FAULTS = {
   },
   officeShirt: {
     category: "occasion",
-    remedies: ["swap", "recolor"],
-    find: (a, look) => a.type === "shirt" && has(a, "color", "lightblue", "blue") && isFor(look, "party"),
+    remedies: ["cover", "swap", "recolor"],
+    find: (a, look) =>
+      a.type === "shirt" && !!a.color && !isDark(a) && !isShiny(a) && !isLoud(a) && isFor(look, "party"),
     gist: "{a} looks like daywear",
-    words: ["{a.colored} looks like daywear, as though you came straight from your desk."],
+    words: ["{a.colored} looks like daywear, with nothing in it that says evening."],
   },
   dayDress: {
     category: "occasion",

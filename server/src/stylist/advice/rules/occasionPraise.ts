@@ -1,6 +1,18 @@
 // Why a piece is right for the occasion.
-import { isDark } from "../../wardrobe/colors";
-import { CASUAL, dressiness, has, isA, isGarment, isHeeled, isShiny, NEAT, SMART, SPORTY } from "../../wardrobe/traits";
+import { isBright, isDark } from "../../wardrobe/colors";
+import {
+  CASUAL,
+  dressiness,
+  has,
+  isA,
+  isGarment,
+  isHeeled,
+  isLoud,
+  isShiny,
+  NEAT,
+  SMART,
+  SPORTY,
+} from "../../wardrobe/traits";
 import { isTraditional, othersThan } from "../clothes";
 import { FAIR, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
@@ -122,7 +134,7 @@ export const OCCASION_PRAISE = {
       a === look.upper &&
       look.garments.every((piece) => isDark(piece) && piece.color !== "olive") &&
       isFor(look, "party", "date") && { b: look.garments.slice(0, 2) },
-    gist: "{b.color} moves easily into the evening",
+    gist: "the dark palette moves easily into the evening",
     words: ["The {b.color} of {b} moves easily into the evening, which suits {event}."],
   },
   shortAndFestive: {
@@ -152,7 +164,7 @@ export const OCCASION_PRAISE = {
     faint: true,
     find: (a, look) =>
       a === look.top &&
-      !!look.bottom &&
+      isA(look.bottom, "pants", "shorts") &&
       look.outer?.type !== "blazer" &&
       look.pieces.every((piece) => dressiness(piece) <= NEAT && !isShiny(piece) && !isHeeled(piece)) &&
       !!a.type &&
@@ -160,5 +172,72 @@ export const OCCASION_PRAISE = {
       look.scores.occasion >= FAIR && { b: look.bottom },
     gist: "{a} with {b} is easy all day",
     words: ["{a} with {b} is comfortable and needs no looking after, which is what {event} asks."],
+  },
+  festiveColor: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      isGarment(a) && (isBright(a) || isLoud(a)) && isFor(look, "party") && look.scores.occasion >= FAIR,
+    gist: "{a} [is] festive",
+    words: ["{a.colored} [is] bold enough to hold [its] own in a crowded room."],
+  },
+  heelsForTheEvening: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) => isHeeled(a) && isFor(look, "date", "party") && look.bottom && { b: look.bottom },
+    gist: "{a} take it into the evening",
+    words: ["{a.colored} take {b} from daytime to {event}."],
+  },
+  dateDress: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) => isA(a, "dress", "skirt") && a.type !== "gown" && isFor(look, "date"),
+    gist: "{a} shows some effort",
+    words: ["{a.full} shows that you made an effort, and is still relaxed enough for {event}."],
+  },
+  businessCasual: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      has(a, "type", "sweater", "turtleneck", "cardigan", "polo") &&
+      has(look.bottom, "type", "trousers", "chinos", "pants") &&
+      isFor(look, "work") && { b: look.bottom },
+    gist: "{a} with {b} is business casual",
+    words: ["{a.colored} with {b} is neat enough for a meeting and easy at a desk."],
+  },
+  downToEarth: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      a.type === "jeans" && isFor(look, "everyday") && (look.outer ?? look.top) && { b: look.outer ?? look.top },
+    gist: "{a} keep it down to earth",
+    words: ["{a.colored} keep {b.colored} down to earth for {event}."],
+  },
+  throwOn: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      has(a, "type", "dress", "jumpsuit", "overalls") && isFor(look, "everyday") && look.scores.occasion >= FAIR,
+    gist: "{a} [is] an easy one-piece",
+    words: ["{a.full} [is] a whole outfit in one piece, easy enough for errands and nice enough for lunch."],
+  },
+  warmDay: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      isA(a, "shorts", "skirt") &&
+      !look.outer &&
+      has(look.top, "sleeves", "nosleeve", "shortsleeve") &&
+      isFor(look, "everyday") && { b: look.top },
+    gist: "{a} and {b} suit a warm day",
+    words: ["{a.colored} and {b} are cool and easy on a warm day."],
+  },
+  coldDay: {
+    category: "occasion",
+    faint: true,
+    find: (a, look) =>
+      has(a, "type", "overcoat", "trench", "parka", "puffer", "sweater", "cardigan") && isFor(look, "everyday"),
+    gist: "{a} suits a cool day",
+    words: ["{a.colored} is warm and practical for a cool day out."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -80,7 +80,7 @@ export const RESERVATIONS = {
   },
   noWaist: {
     category: "fit",
-    find: (a, { bottom }) => a.hem === "untucked" && bottom && { b: bottom },
+    find: (a, { bottom, scores }) => a.hem === "untucked" && scores.fit < FAIR && bottom && { b: bottom },
     gist: "{a} hides the waistband",
     words: ["{a} hangs over the waistband of {b}, so the outfit has no clear waist."],
   },
@@ -109,9 +109,10 @@ export const RESERVATIONS = {
     find: (a, look) =>
       a.part === "shoes" &&
       a.type !== "barefoot" &&
+      isNeutral(a) &&
       isSpare(look) &&
       look.garments.every((piece) => piece.plain && isNeutral(piece)) && { b: mainPieces(look) },
     gist: "no bag, belt or necklace adds to it",
-    words: ["{b} [b:is] plain, and with only {a} to finish [b:them], a belt or a bag would add some interest."],
+    words: ["{b} [b:is] plain, and with only {a} to finish [b:them], nothing adds a point of interest."],
   },
 } satisfies Record<string, Rule<Look>>;

@@ -9,6 +9,7 @@ import { COLOR_PRAISE } from "./colorPraise";
 import { FIT_PRAISE } from "./fitPraise";
 import { OCCASION_FAULTS } from "./occasionFaults";
 import { OCCASION_PRAISE } from "./occasionPraise";
+import { OCCASION_TOUCHES } from "./occasionTouches";
 import { PLAN_RULES } from "./plans";
 import { RESERVATIONS } from "./reservations";
 import { STYLING_FAULTS } from "./stylingFaults";
@@ -101,7 +102,7 @@ examples("occasion faults", OCCASION_FAULTS, 60, {
   stiffTie: ["tie", "scarf", "date"],
   socksShow: ["socks, sandals", "socks, laceups"],
   outdoorExtras: ["sunglasses", "glasses", "date"],
-  bigJewelry: ["bignecklace", "necklace", "work"],
+  bigJewelry: ["bignecklace, floral blouse", "bignecklace, blouse"],
   cozyKnit: ["sweater", "shirt", "party"],
   coatOverIt: ["overcoat", "blazer", "party"],
   dayLength: ["knee dress", "maxi dress", "formal"],
@@ -111,6 +112,8 @@ examples("occasion faults", OCCASION_FAULTS, 60, {
   untailored: ["chinos", "trousers", "formal"],
   officeShirt: ["lightblue shirt", "black shirt", "party"],
   dayDress: ["knit dress", "satin dress", "party"],
+  bareOnTheMove: ["tank", "tank, cardigan", "travel"],
+  shirtsleeves: ["shirt", "shirt, blazer", "formal"],
   tooCasual: ["tee", "blouse", "party"],
 });
 
@@ -138,7 +141,7 @@ examples("reservations", RESERVATIONS, 50, {
   noWaist: ["untucked tee, jeans", "tucked tee, jeans"],
   shapeless: ["straight dress", "straight dress, belt"],
   loudHosiery: ["red tights", "black tights"],
-  onlyShoes: ["sneakers, gray tee", "sneakers, gray graphic tee"],
+  onlyShoes: ["black sneakers, gray tee", "orange sneakers, gray tee"],
   heavyBoots: ["black ankleboots, white dress", "black ankleboots, black dress"],
 });
 
@@ -165,7 +168,9 @@ examples("color praise", COLOR_PRAISE, 80, {
     "beige trench, white tee, black jeans, black loafers",
   ],
   lightOnLight: ["lightblue shirt, white chinos", "lightblue shirt, navy chinos"],
-  patternCarries: ["floral dress", "floral dress, check blazer"],
+  patternOnItsGround: ["navy floral dress", "navy floral dress, check blazer"],
+  patternWithColor: ["stripe tee, red skirt", "stripe tee, black skirt"],
+  neutralPalette: ["gray tee, beige chinos", "gray tee, beige chinos, red sneakers"],
   solidSweep: ["green dress", "green dots dress"],
   bookends: ["white sneakers, white tee, blue jeans", "white sneakers, white tee, cream jeans"],
   ownCharacter: ["navy sweater", "navy loafers"],
@@ -204,6 +209,10 @@ examples("fit praise", FIT_PRAISE, 80, {
   closedLayer: ["closed trench, jeans", "open trench, jeans"],
   traditionalDrape: ["traditional", "dress"],
   sleeveless: ["nosleeve dress", "nosleeve dress, blazer"],
+  beltedCoat: ["closed trench, belt", "open trench, belt"],
+  longCoat: ["knee overcoat, skinny jeans", "hip overcoat, skinny jeans"],
+  easyUntucked: ["untucked tee, jeans", "tucked tee, jeans"],
+  shift: ["straight dress", "flared dress"],
   kneeHem: ["knee skirt", "knee trench"],
 });
 
@@ -230,6 +239,13 @@ examples("accessory praise", ACCESSORY_PRAISE, 80, {
   darkShoesGround: ["black flats, floral dress", "white flats, floral dress"],
   bothEcho: ["black tote, black loafers, black tee", "black tote, black loafers, white tee"],
   tonesWith: ["camel tote, brown blazer", "camel tote, navy blazer"],
+  eveningClutch: ["clutch, dress", "tote, dress", "party"],
+  workBag: ["tote", "floral tote", "work"],
+  quietShoes: ["beige pumps, floral dress", "beige pumps, gray dress"],
+  whiteSneakers: ["white sneakers, jeans", "black sneakers, jeans"],
+  bootsUnderSlim: ["ankleboots, skinny jeans", "ankleboots, wide jeans"],
+  properShoes: ["loafers, chinos", "loafers, joggers"],
+  summerSandals: ["sandals, shorts", "sandals, jeans"],
   heelsSharpen: ["pumps, trousers", "flats, trousers"],
 });
 
@@ -250,29 +266,48 @@ examples("occasion praise", OCCASION_PRAISE, 80, {
   softForADate: ["sweater, chinos", "hoodie, chinos", "date"],
   shortAndFestive: ["mini dress", "midi dress", "party"],
   blazerOpenCollar: ["blazer, collaropen shirt", "blazer, collarclosed shirt", "date"],
+  festiveColor: ["red dress", "gray dress", "party", { marks: { suits: { party: 80 } } }],
+  heelsForTheEvening: ["pumps, jeans", "flats, jeans", "date"],
+  dateDress: ["dress", "gown", "date"],
+  businessCasual: ["sweater, chinos", "sweater, shorts", "work"],
+  downToEarth: ["jeans, blouse", "trousers, blouse"],
+  throwOn: ["dress", "gown"],
+  warmDay: ["shorts, shortsleeve tee", "shorts, fullsleeve sweater"],
+  coldDay: ["parka", "furcoat"],
   easyBasics: ["tee, jeans", "satin cami, jeans"],
 });
 
-examples("touches", TOUCHES, 70, {
+examples("occasion touches", OCCASION_TOUCHES, 60, {
   press: ["shirt", "shirt", "work", flawed("rumpled")],
-  tuck: ["untucked tee, jeans", "untucked tee, jeans, headwrap"],
   layerForTheCabin: ["shortsleeve tee", "shortsleeve tee, cardigan", "travel"],
+  flatsForWalking: ["pumps, jeans", "loafers, jeans"],
+  loseTheTie: ["tie", "scarf", "date"],
+  sleekerShoes: ["sneakers, chinos", "loafers, chinos", "date"],
+  eveningBag: ["tote", "clutch", "date"],
+  darkerDenim: ["lightblue jeans", "navy jeans", "party"],
+  travelBag: ["handbag", "backpack", "travel"],
+  softerPants: ["skinny jeans", "joggers", "travel"],
+  blazerOn: ["shirt", "shirt, cardigan", "work"],
+  carryOn: ["hoodie", "hoodie, backpack", "travel"],
+  hatOff: ["brimhat, sunglasses", "brimhat, glasses", "date"],
+  someShine: ["black dress", "black sequin dress", "party"],
+});
+
+examples("touches", TOUCHES, 70, {
+  tuck: ["loose untucked tee, jeans", "loose untucked tee, jeans, headwrap"],
   beltTheDress: ["straight dress", "straight dress, belt"],
   beltTheTuck: ["chinos, tucked shirt, brown loafers", "chinos, tucked shirt, brown loafers, belt"],
-  blazerOn: ["shirt", "shirt, cardigan", "work"],
   pushSleeves: ["fullsleeve shirt", "fullsleeve shirt, headwrap"],
-  openTheLayer: ["closed trench, sweater", "open trench, sweater"],
   cuff: ["straight toshoe jeans, sneakers", "straight cuffed jeans, sneakers"],
   earrings: ["black dress", "black dress, earrings", "party"],
   scarfOfColor: ["gray overcoat", "gray overcoat, red tote"],
-  eveningBag: ["tote", "clutch", "date"],
-  travelBag: ["shoulder", "backpack", "travel"],
   skimmingHem: ["pooling trousers", "ankle trousers"],
   jacketOverIt: ["nosleeve dress", "nosleeve dress, cardigan"],
-  loseTheTie: ["tie", "scarf", "date"],
-  colorFromThePrint: ["floral dress, black flats", "floral dress, red flats"],
-  onePointOfInterest: ["gray sweater, black jeans", "red sweater, black jeans"],
   fineNecklace: ["vneck dress", "vneck dress, necklace", "date"],
-  collarUnderKnit: ["crew sweater", "vneck sweater"],
+  collarUnderKnit: ["crew sweater", "vneck sweater", "work"],
+  eveningClutch: ["dress", "dress, shoulder", "party"],
+  echoTheAccent: ["red pumps, gray dress", "red pumps, red dress"],
+  dayBag: ["brown loafers", "brown loafers, tote"],
+  onePointOfColor: ["gray sweater, black jeans", "red sweater, black jeans"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
 });

@@ -1,9 +1,9 @@
-// Optional touches for an outfit that is ready, the most telling first.
+// Optional touches in how a ready outfit is styled, the most telling first.
 import type { Correction } from "@outfit-rating/contract";
-import { isAccent, isDenim, isNeutral } from "../../wardrobe/colors";
-import { has, isA, isGarment, isLoud } from "../../wardrobe/traits";
-import { isTraditional, keepsCovered, lacks, mainPieces, type Worn } from "../clothes";
-import { isFor, type Look } from "../look";
+import { isAccent, isDenim, isEarthy, isNeutral } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, SPORTY } from "../../wardrobe/traits";
+import { isTraditional, keepsCovered, lacks, mainPieces, showsWaist, wearsDressOrHeels, type Worn } from "../clothes";
+import { GOOD, isFor, type Look } from "../look";
 import type { Cast } from "../words/line";
 
 export type Touch = {
@@ -23,56 +23,33 @@ const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color",
 function layerFor(look: Look): string {
   if (isFor(look, "formal")) return "a fine wrap";
   if (isFor(look, "date", "party")) return "a cropped jacket";
-  if (isFor(look, "travel", "work")) return "a fine cardigan";
   return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
 }
+
+/** Gold suits warm colors and black, and silver the cool ones. */
+const metalFor = (piece: Worn): string =>
+  isEarthy(piece) || has(piece, "color", "black", "red", "burgundy", "orange", "yellow", "green", "gold", "white")
+    ? "gold"
+    : "silver";
 
 const hasBareNeck = (look: Look): boolean =>
   (["necklace", "bignecklace", "scarf", "tie", "bowtie", "headwrap"] as const).every((extra) => lacks(look, extra));
 
 export const TOUCHES = {
-  press: {
-    effort: "now",
-    find: (a, look) => look.outfit.flaw === "rumpled" && a === (look.outer ?? look.upper),
-    words: ["run a steamer over {a}, since the outfit looks creased."],
-  },
   tuck: {
     effort: "now",
     find: (a, look) =>
       a.hem === "untucked" &&
       a.cut !== "fitted" &&
+      a.neck !== "bareshoulder" &&
       has(a, "type", "tee", "shirt", "blouse", "polo") &&
       !keepsCovered(look) &&
-      look.outer?.worn !== "closed" &&
+      showsWaist(look) &&
+      (a.cut === "loose" || look.scores.fit < GOOD) &&
       look.bottom &&
-      look.bottom.type !== "leggings" && { b: look.bottom },
+      dressiness(look.bottom) > SPORTY && { b: look.bottom },
     change: (a) => ({ pieceId: a.id, details: { hem: "tucked" } }),
     words: ["tuck the front of {a} into {b} to mark the waist."],
-  },
-  loseTheTie: {
-    effort: "now",
-    find: (a, look) => a.type === "tie" && isFor(look, "date", "party", "travel", "everyday"),
-    change: (a) => ({ pieceId: a.id, details: null }),
-    words: ["leave {a} off and open the collar, so that it looks less like business."],
-  },
-  layerForTheCabin: {
-    effort: "swap",
-    find: (a, look) => isFor(look, "travel") && has(a, "sleeves", "nosleeve", "shortsleeve") && lacks(look, "outer"),
-    words: ["pack a cardigan or light jacket to put over {a}, since cabins run cold."],
-  },
-  eveningBag: {
-    effort: "swap",
-    find: (a, look) =>
-      a.part === "bag" &&
-      has(a, "type", "tote", "handbag", "backpack", "briefcase") &&
-      a !== look.hero &&
-      isFor(look, "date", "party", "formal"),
-    words: ["trade {a} for the smallest bag you own, so that the outfit reads as evening."],
-  },
-  travelBag: {
-    effort: "swap",
-    find: (a, look) => has(a, "type", "clutch", "handbag", "shoulder") && isFor(look, "travel"),
-    words: ["trade {a} for a roomier bag that leaves your hands free."],
   },
   skimmingHem: {
     effort: "now",
@@ -95,46 +72,23 @@ export const TOUCHES = {
     find: (a, look) =>
       has(a, "type", "jeans", "trousers", "chinos") &&
       look.top?.hem === "tucked" &&
-      look.outer?.worn !== "closed" &&
+      lacks(look, "outer") &&
       lacks(look, "belt") &&
       hasLeatherTone(look.shoes) && { b: look.shoes, c: look.top },
     change: addBelt,
     words: ["with {c} tucked in, a belt in the same leather as {b} would finish the waist of {a}."],
-  },
-  blazerOn: {
-    effort: "swap",
-    find: (a, look) =>
-      a === look.upper &&
-      isFor(look, "work", "formal") &&
-      lacks(look, "outer") &&
-      !isTraditional(look) &&
-      a.type !== "gown" &&
-      !isA(a, "sweater"),
-
-    words: ["put a blazer over {a} for a sharper shoulder."],
   },
   pushSleeves: {
     effort: "now",
     find: (a, look) =>
       a === (look.outer ?? look.top) &&
       a.sleeves === "fullsleeve" &&
-      has(a, "type", "shirt", "overshirt", "trucker") &&
-      isFor(look, "everyday", "date", "party") &&
+      a.type === "shirt" &&
+      isFor(look, "everyday", "date") &&
       !keepsCovered(look) &&
       !look.extras.tie,
     change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
     words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
-  },
-  openTheLayer: {
-    effort: "now",
-    find: (a, look) =>
-      a.worn === "closed" &&
-      a.type !== "blazer" &&
-      look.top &&
-      !isFor(look, "formal") &&
-      !keepsCovered(look) && { b: look.top },
-    change: (a) => ({ pieceId: a.id, details: { worn: "open" } }),
-    words: ["undo {a} once you are indoors, so that {b} shows."],
   },
   cuff: {
     effort: "now",
@@ -151,14 +105,15 @@ export const TOUCHES = {
   earrings: {
     effort: "swap",
     find: (a, look) =>
-      a.part === "onePiece" &&
-      a.plain &&
-      isA(a, "dress") &&
+      a === look.upper &&
+      !a.pattern &&
+      wearsDressOrHeels(look) &&
       isFor(look, "date", "party", "formal") &&
       lacks(look, "earrings") &&
-      hasBareNeck(look),
+      !look.extras.bignecklace &&
+      !keepsCovered(look) && { metal: metalFor(a) },
     change: () => ({ details: { part: "extra", type: "earrings" } }),
-    words: ["{a} is plain enough to take a pair of bold earrings."],
+    words: ["bold {metal} earrings would lift {a.colored} for {event}."],
   },
   scarfOfColor: {
     effort: "swap",
@@ -174,19 +129,9 @@ export const TOUCHES = {
   },
   pocketSquare: {
     effort: "swap",
-    find: (a, look) => a.type === "blazer" && !!look.extras.suit && isFor(look, "formal", "party", "date"),
-    words: ["a white pocket square in {a} would take the suit a step further."],
-  },
-  colorFromThePrint: {
-    effort: "swap",
     find: (a, look) =>
-      isGarment(a) &&
-      isLoud(a) &&
-      !isTraditional(look) &&
-      !!look.shoes &&
-      isNeutral(look.shoes) &&
-      !look.pieces.some((piece) => !isGarment(piece) && isAccent(piece)),
-    words: ["pick one color out of {a.colored} and repeat it in a bag or the shoes."],
+      a.type === "blazer" && !!look.extras.suit && !wearsDressOrHeels(look) && isFor(look, "formal", "party", "date"),
+    words: ["a white pocket square in {a} would take the suit a step further."],
   },
   jacketOverIt: {
     effort: "swap",
@@ -195,29 +140,69 @@ export const TOUCHES = {
       has(a, "sleeves", "nosleeve", "shortsleeve") &&
       lacks(look, "outer") &&
       !isTraditional(look) &&
-      (isA(a, "dress") || isFor(look, "everyday")) && { layer: layerFor(look) },
+      look.garments.every((piece) => dressiness(piece) > SPORTY) &&
+      look.outfit.dressCode !== "athletic" &&
+      (isA(a, "dress") || isFor(look, "everyday", "date")) && { layer: layerFor(look) },
     words: ["take {layer} to wear over {a.colored}."],
   },
   fineNecklace: {
     effort: "swap",
     find: (a, look) =>
-      has(a, "neck", "vneck", "scoop", "bareshoulder") && hasBareNeck(look) && isFor(look, "date", "party", "formal"),
+      has(a, "neck", "vneck", "scoop", "bareshoulder") &&
+      hasBareNeck(look) &&
+      isFor(look, "date", "party", "formal") && { metal: metalFor(a) },
     change: () => ({ details: { part: "extra", type: "necklace" } }),
-    words: ["the open neckline of {a} has room for one fine necklace."],
+    words: ["the open neckline of {a} has room for one fine {metal} necklace."],
   },
   collarUnderKnit: {
     effort: "swap",
-    find: (a) => has(a, "type", "sweater", "sweatshirt") && a.neck === "crew",
+    find: (a, look) => has(a, "type", "sweater", "sweatshirt") && a.neck === "crew" && isFor(look, "work"),
     words: ["a shirt under {a}, with just the collar showing, would sharpen its round neck."],
   },
-  onePointOfInterest: {
+  eveningClutch: {
     effort: "swap",
     find: (a, look) =>
-      a === look.upper &&
+      a === look.lower &&
+      wearsDressOrHeels(look) &&
+      lacks(look, "bag") &&
+      isFor(look, "date", "party", "formal") && { kind: a.pattern ? "plain" : metalFor(a) },
+    words: ["carry a small {kind} clutch, which would finish {a.colored} without competing with [them]."],
+  },
+  echoTheAccent: {
+    effort: "swap",
+    find: (a, look) =>
+      !isGarment(a) &&
+      isAccent(a) &&
+      a.part !== "extra" &&
+      look.pieces.filter(isAccent).length === 1 &&
+      hasBareNeck(look),
+    words: ["repeat the {a.color} of {a} once more, in a scarf or another small piece, so that it looks planned."],
+  },
+  dayBag: {
+    effort: "swap",
+    find: (a, look) =>
+      a.part === "shoes" &&
+      hasLeatherTone(a) &&
+      !isA(a, "sneakers") &&
+      lacks(look, "bag") &&
+      !isTraditional(look) &&
+      isFor(look, "everyday", "work") && { kind: isFor(look, "work") ? "structured" : "crossbody" },
+    words: ["a {kind} bag in {a.color} leather would pick up {a} and make the outfit look finished."],
+  },
+  onePointOfColor: {
+    effort: "swap",
+    find: (a, look) =>
+      a === (look.top ?? look.outer) &&
+      isFor(look, "everyday", "date", "work") &&
       !isTraditional(look) &&
       !look.extras.suit &&
-      hasBareNeck(look) &&
-      look.garments.every((piece) => piece.plain && isNeutral(piece)) && { b: mainPieces(look) },
-    words: ["{b.colored} [b:is] quiet enough to take one bold piece of jewelry or a bright accessory."],
+      !look.extras.scarf &&
+      !look.pieces.some((piece) => isAccent(piece) || piece.pattern) &&
+      look.garments.every(isNeutral) && {
+        b: mainPieces(look),
+        color: look.garments.some(isEarthy) ? "forest green" : "burgundy",
+        thing: look.bag ? "bag" : look.outer || isA(a, "sweater") ? "scarf" : "belt or bag",
+      },
+    words: ["a {color} {thing} would give {b.colored} one point of color."],
   },
 } satisfies Record<string, Touch>;

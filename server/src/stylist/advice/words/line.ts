@@ -21,17 +21,31 @@ const piecesIn = (role: Cast[string]): Worn[] => (typeof role === "object" ? [ro
 export const castPieces = (cast: Cast): Worn[] => Object.values(cast).flatMap(piecesIn);
 
 /** Beside the "pants", "top" or "fur coat" that they replace, these need a word more. */
-const OFFERED_AS: Partial<Record<PieceType, string>> = { trousers: "tailored", shirt: "button-up", overcoat: "wool" };
+const OFFERED_AS: Partial<Record<PieceType, string>> = {
+  trousers: "tailored",
+  shirt: "button-up",
+  overcoat: "wool",
+  loafers: "leather",
+  flats: "pointed",
+};
+
+const leadFor = ({ type, sleeves }: Worn): string =>
+  type === "ankleboots" || type === "sandals"
+    ? "flat "
+    : type === "gown" && sleeves === "fullsleeve"
+      ? "long-sleeved "
+      : "";
 
 const offeredAs = (piece: Worn): string =>
+  leadFor(piece) +
   nameOf(piece, piece.family).replace(/\w+$/, (noun) => [OFFERED_AS[piece.type!] ?? [], noun].flat().join(" "));
 
 const FORMS: Record<string, (piece: Worn) => string> = {
   noun: (piece) => nounOf(piece, piece.family),
-  colored: ({ part, type, color, pattern, family }) => nameOf({ part, type, color, pattern }, family),
-  full: (piece) => nameOf(piece, piece.family),
+  colored: ({ part, type, color, pattern, family, shade }) => nameOf({ part, type, color, pattern }, family, shade),
+  full: (piece) => nameOf(piece, piece.family, piece.shade),
   any: (piece) => withArticle(offeredAs(piece)),
-  color: ({ color, part }) => colorWord(color!, part),
+  color: ({ color, part, shade }) => shade ?? colorWord(color!, part),
 };
 
 /** Hats are easily taken for one another, and no point rests on the kind. */

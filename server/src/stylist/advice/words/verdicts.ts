@@ -44,7 +44,7 @@ export const VERDICTS: Record<Standing, Record<Voice, string[]>> = {
       "You're ready to go: {point}.",
       "A good fit for {event}: {point}. You're ready.",
       "{point}, so you're ready.",
-      "You're ready. What makes it is that {point}.",
+      "You're ready. Above all, {point}.",
       "No changes needed for {event}: {point}. You're ready.",
       "It holds together, and {point}. You're ready.",
       "You're ready, and it helps that {point}.",

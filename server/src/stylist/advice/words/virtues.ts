@@ -16,6 +16,18 @@ const OF_FABRIC: Partial<Record<Value<"fabric">, string>> = {
   quilted: "[adds] texture without a print",
 };
 
+const OF_PATTERN: Record<Value<"pattern">, string> = {
+  stripe: "[adds] a crisp, graphic rhythm",
+  check: "[adds] depth with a classic pattern",
+  floral: "[brings] softness and a mix of color",
+  animal: "[adds] a bold streak that still works as a neutral",
+  dots: "[is] playful without being loud",
+  graphic: "[gives] the outfit its personality",
+  camo: "[adds] a rugged, streetwise note",
+  print: "[brings] all the pattern that the outfit needs",
+  colorblock: "[sets] bold blocks of color against each other",
+};
+
 const OF_TYPE: Partial<Record<PieceType, string>> = {
   blazer: "[adds] a sharp shoulder and some structure",
   overcoat: "[gives] one long, clean outer line",
@@ -43,7 +55,7 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
   gown: "[falls] in one long, formal line",
   jumpsuit: "[makes] one unbroken line from top to hem",
   overalls: "[gives] the outfit a playful workwear shape",
-  traditional: "[has] a drape and presence that need nothing added",
+  traditional: "[has] real presence",
   trousers: "[holds] a clean line and [looks] dressed",
   chinos: "[is] as easy as jeans and a step neater",
   cargo: "[adds] a utility edge",
@@ -51,6 +63,6 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
 };
 
 export function virtueOf({ type, fabric, pattern }: Worn): string | undefined {
-  if (pattern && type !== "traditional") return "[is] where the eye goes first";
+  if (pattern && type !== "traditional") return OF_PATTERN[pattern];
   return (fabric && OF_FABRIC[fabric]) ?? OF_TYPE[type!];
 }

@@ -137,14 +137,14 @@ def sample_scenes() -> list[Scene]:
 
 def dino_pixels(scene: Scene) -> Pixels:
     size = vocabulary()["views"]["close"]
-    return np.stack([scene.photo.resize((size["width"], size["height"]))])
+    return np.array([scene.photo.resize((size["width"], size["height"]))])
 
 
 def siglip_pixels(scene: Scene) -> Pixels:
     """Near enough to the server's tiles, which need a trained parser."""
     photo = scene.against(Image.new("RGB", scene.photo.size, (vocabulary()["backdropGray"],) * 3))
     cuts = [photo.crop((0, top * photo.height, photo.width, bottom * photo.height)) for top, bottom in TILE_SPANS]
-    return np.stack([cut.resize((224, 224)) for cut in cuts])
+    return np.array([cut.resize((224, 224)) for cut in cuts])
 
 
 def main() -> None:

@@ -50,7 +50,7 @@ class Quantized(Graph):
     def linear(self, x: str, name: str) -> str:
         if (reach := self.reaches.get(name)) is None:
             return super().linear(x, name)
-        smoothing, factors = self.halved(np.maximum(reach, np.quantile(reach, ORDINARY_SHARE)) ** SMOOTHING)
+        smoothing, factors = self.halved(reach.clip(min=float(np.quantile(reach, ORDINARY_SHARE))) ** SMOOTHING)
         smoothed = self.values(f"{name}.weight") * factors
         # AVX2 adds neighboring products in 16 bits. Bounding each pair of weights keeps that sum from saturating.
         largest = np.abs(np.hstack([smoothed, smoothed[:, ::2] + smoothed[:, 1::2]])).max(1)

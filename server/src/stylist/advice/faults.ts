@@ -29,7 +29,7 @@ export const WANTED: Record<Occasion, string> = {
 };
 
 const SHORTFALLS: Record<Occasion, string> = {
-  everyday: "more than an ordinary day needs",
+  everyday: "not right for an ordinary day",
   date: "not polished enough for a date",
   work: "not businesslike enough",
   travel: "not practical enough for a travel day",

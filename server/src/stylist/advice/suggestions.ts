@@ -37,6 +37,12 @@ const OPTIONAL: Record<Voice, string> = {
   brutal: "Optional, since you asked:",
 };
 
+const NOTHING: Record<Voice, string> = {
+  supportive: "No need to add anything: let {a.colored} have the attention.",
+  balanced: "Add nothing: anything more would take the attention from {a.colored}.",
+  brutal: "Step away from the accessories. You would only upstage {a.colored}.",
+};
+
 /** A gain is never invented: what the wardrobe model cannot value is words alone. */
 const valued = (change: Correction | undefined, gain: number): Pick<Suggestion, "change" | "gain"> =>
   gain > 0 ? { change, gain } : {};
@@ -105,7 +111,7 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
   }
   const a = look.pieces.length > 0 ? mainPieces(look).slice(0, 1) : "the outfit";
   return {
-    ...say(look, { words: ["Add nothing: anything more would take the attention from {a.colored}."], cast: { a } }),
+    ...say(look, { words: [NOTHING[voice]], cast: { a } }),
     effort: "now",
   };
 }

@@ -1,10 +1,11 @@
-import { EXTRAS, MAIN_PARTS, type Extra, type MainPart } from "@outfit-rating/contract";
+import { EXTRAS, MAIN_PARTS, type Extra } from "@outfit-rating/contract";
 import type { Chances, Observation, Sighting } from "../observation";
 import { chanceOfAny, ranked, sureOf } from "./chances";
 import { SURE_OF } from "./confidence";
 import { passesFor } from "./lookAlikes";
 import type { Outfit } from "./outfit";
 import { settlePiece } from "./settlePiece";
+import { wornParts } from "./wornParts";
 
 /** At most one of each group is worn, so their chances add up. */
 const RIVALS: Extra[][] = [
@@ -22,29 +23,11 @@ function isWorn(type: Extra, extras: Record<Extra, Sighting>): boolean {
   return ranked(rivals)[0] === type && chanceOfAny(rivals, (rival) => passesFor("type", type, rival)) >= SURE_OF.extra;
 }
 
-/** Each group holds the parts that can cover one half of a person. */
-const COVERINGS: MainPart[][] = [
-  ["outer", "top", "onePiece"],
-  ["bottom", "onePiece"],
-];
-
-/** Where a half is surely covered but no one part is sure, the likeliest is listed, under its wider word. */
-function wornParts(parts: Record<MainPart, Sighting>): MainPart[] {
-  const worn = new Set(MAIN_PARTS.filter((part) => parts[part].worn >= SURE_OF.part));
-  for (const group of COVERINGS) {
-    const chances = chancesWorn(group, parts);
-    if (group.some((part) => worn.has(part)) || chanceOfAny(chances) < SURE_OF.covering) continue;
-    const wearsSeparates = worn.has("top") || worn.has("bottom");
-    worn.add(ranked(chances).find((part) => part !== "onePiece" || !wearsSeparates)!);
-  }
-  return MAIN_PARTS.filter((part) => worn.has(part));
-}
-
 /** The one place where doubt is settled. */
 export function settle(observation: Observation): Outfit {
   const { framing, marks, change, headBox, otherHeads, parts, extras } = observation;
   const pieces = [
-    ...wornParts(parts).map((part) => settlePiece(part, { part }, parts[part])),
+    ...wornParts((part) => parts[part].worn).map((part) => settlePiece(part, { part }, parts[part])),
     ...EXTRAS.filter((type) => isWorn(type, extras)).map((type) =>
       settlePiece(type, { part: "extra", type }, extras[type]),
     ),

@@ -6,7 +6,9 @@ import { SEGMENTS } from "./segments";
 function split(cells, worn) {
   const data = Float32Array.from(SEGMENTS.flatMap((segment) => cells.map((cell) => cell[segment] ?? 0)));
   const map = { rows: 1, columns: cells.length, probabilities: { data } };
-  return splitFigure({ map, cells: [...cells.keys()] }, (garment) => Number(worn.includes(garment)));
+  return splitFigure({ map, cells: [...cells.keys()] }, (part) =>
+    Array.isArray(worn) ? Number(worn.includes(part)) : (worn[part] ?? 0),
+  );
 }
 
 const CELLS = [{ top: 0.85, outer: 0.15 }, { top: 0.999, outer: 0.001 }, { bottom: 1 }, { skin: 0.6, top: 0.4 }];
@@ -30,4 +32,8 @@ test("a dress takes what the parser split into a top and a skirt", () => {
     { bottom: 0.8, onePiece: 0.2 },
   ];
   expect(split(cells, ["onePiece"]).onePiece).toEqual([0, 1]);
+});
+
+test("a garment that is listed only as the likeliest of several still gets its cells", () => {
+  expect(split([{ top: 0.6, onePiece: 0.4 }], { top: 0.3, onePiece: 0.4 }).onePiece).toEqual([0]);
 });

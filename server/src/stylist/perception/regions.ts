@@ -1,3 +1,5 @@
+import type { MainPart } from "@outfit-rating/contract";
+import { wornParts } from "../outfit/wornParts";
 import type { Outlined } from "./figure";
 import { chanceOf } from "./partMap";
 import { SEGMENTS, type Segment } from "./segments";
@@ -23,7 +25,7 @@ const likeliest = <Answer>(answers: readonly Answer[], chanceOfAnswer: (answer: 
  * Gives each cell its likeliest segment. The parser is better at "is this a garment?" than at "which?", so the second
  * question is weighed with the judge's chance that each is worn.
  */
-export function splitFigure({ map, cells }: Outlined, worn: (garment: Garment) => number): Regions {
+export function splitFigure({ map, cells }: Outlined, worn: (part: MainPart) => number): Regions {
   const chances = Object.fromEntries(SEGMENTS.map((segment) => [segment, chanceOf(map, [segment])])) as Record<
     Segment,
     Float32Array
@@ -36,9 +38,13 @@ export function splitFigure({ map, cells }: Outlined, worn: (garment: Garment) =
     (anyGarment[cell]! >= chances[other][cell]! ? clothed : regions[other]).push(cell);
   }
 
-  // An unlikely garment is never listed, so its cells would be lost to the review.
+  // The cells of an unlikely garment that is not listed would be lost to the review.
+  const listed = wornParts(worn);
   const belief = Object.fromEntries(
-    GARMENTS.map((garment) => [garment, worn(garment) < UNLIKELY ? 0 : worn(garment) ** 3]),
+    GARMENTS.map((garment) => [
+      garment,
+      worn(garment) < UNLIKELY && !listed.includes(garment) ? 0 : worn(garment) ** 3,
+    ]),
   ) as Record<Garment, number>;
   const garmentAt = (cell: number): Garment =>
     likeliest(GARMENTS, (garment) => chances[garment][cell]! * belief[garment]);

@@ -53,7 +53,7 @@ export const ACCESSORY_PRAISE = {
     category: "accessories",
     find: (a, { top }) => has(a, "type", "tie", "bowtie") && top && { b: top },
     gist: "{a} finishes the collar",
-    words: ["{a} finishes the collar of {b} and makes the outfit look complete."],
+    words: ["{a} finishes the collar of {b} and gives it a sharp center line."],
   },
   bothEcho: {
     category: "accessories",

@@ -91,7 +91,7 @@ export const FIT_PRAISE = {
     gist: "the tuck keeps it sharp",
     words: [
       "Tucking {a} into {b} marks the waist and keeps the proportions tidy.",
-      "{a} is tucked in, so {b} [b:starts] at a clear waistline and the outfit looks finished.",
+      "{a} is tucked in, so {b} [b:starts] at a clear waistline.",
     ],
   },
   rolledSleeves: {
@@ -219,7 +219,8 @@ export const FIT_PRAISE = {
   shortHem: {
     category: "fit",
     faint: true,
-    find: (a, { shoes }) => a.length === "mini" && shoes?.type !== "barefoot" && shoes && { b: shoes },
+    find: (a, { shoes, scores }) =>
+      a.length === "mini" && scores.occasion >= FAIR && shoes?.type !== "barefoot" && shoes && { b: shoes },
     gist: "the short hem keeps it light",
     words: ["The short hem of {a} keeps the outfit light and leaves {b} in full view."],
   },

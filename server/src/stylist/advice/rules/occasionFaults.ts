@@ -110,7 +110,7 @@ export const OCCASION_FAULTS = {
     remedies: ["lengthen", "swap"],
     find: (a, look) => has(a, "length", "mini") && isFor(look, "work", "formal"),
     gist: "{a} [is] too short for {event}",
-    words: ["{a} [stops] well above the knee, which reads as a night out rather than {event}."],
+    words: ["{a} [stops] well above the knee, which is shorter than is usual at {event}."],
   },
   bareShoulders: {
     category: "occasion",

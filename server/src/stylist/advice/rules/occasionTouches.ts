@@ -42,7 +42,9 @@ export const OCCASION_TOUCHES = {
     "shoes",
     (a, look) =>
       (isHeeled(a) && isFor(look, "everyday")) ||
-      (a.part === "shoes" && !isA(a, "sneakers") && isFor(look, "travel") && couldBeSharper(look)),
+      ((isHeeled(a) || isA(a, "sandals") || has(a, "type", "tallboots", "workboots")) &&
+        isFor(look, "travel") &&
+        couldBeSharper(look)),
     "for a day on foot, {item.any} would be easier than {a}.",
   ),
   loseTheTie: {

@@ -1,6 +1,8 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
 module.exports = {
+  // One for each platform. More would each transform the same React Native files.
+  maxWorkers: 2,
   testTimeout: 120_000,
   projects: ["ios", "android"].map((platform) => ({
     displayName: platform,

@@ -69,7 +69,7 @@ browserSuite("Invites, Premium and the account", {}, (app) => {
       await visit.role("radio", "Work").click();
       expect(await adsOrQuota.count()).toBe(0);
       await visit.resultOf(() => visit.tap("Submit"));
-      await visit.role("heading", "Deeper insights").waitFor();
+      await visit.role("heading", "Pieces to try").waitFor();
       await visit.tap("Back");
       await expect.poll(() => visit.role("button", /^Score/).count()).toBe(made);
       expect(await adsOrQuota.count()).toBe(0);

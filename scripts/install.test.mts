@@ -41,7 +41,14 @@ const run = (cwd, program, ...args) =>
   });
 
 async function npm(cwd, ...args) {
-  const { exitCode, stdout, stderr } = await run(cwd, "npm", ...args, "--loglevel=error");
+  const { exitCode, stdout, stderr } = await run(
+    cwd,
+    "npm",
+    ...args,
+    "--loglevel=error",
+    "--prefer-offline",
+    "--no-audit",
+  );
   expect(exitCode, stderr).toBe(0);
   return stdout;
 }

@@ -6,6 +6,8 @@ const SLOW_TESTS = "server/src/**/*.slow.test.ts";
 export default defineConfig({
   root: fileURLToPath(new URL("..", import.meta.url)),
   test: {
+    // Optimizing the embedded database's WebAssembly costs more than it saves in a test.
+    execArgv: ["--liftoff-only"],
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },

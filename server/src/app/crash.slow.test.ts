@@ -6,15 +6,21 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { processForTest, storageForTest, times } from "../testing/suite";
 
-const KILL_AFTER_MS = fc.sample(fc.noBias(fc.integer({ min: 20, max: 600 })), { seed: 1, numRuns: 30 });
+// Each moment is so many requests in, so that a slow machine is not always still at the first upload.
+const MOMENTS = fc.sample(fc.noBias(fc.record({ requests: fc.integer({ min: 1, max: 40 }), ms: fc.nat(60) })), {
+  seed: 1,
+  numRuns: 30,
+});
 
 /** Makes checks until they run out or the server dies, noting what the server acknowledged. */
-async function work(account) {
+async function work(account, onRequest) {
   try {
     for (;;) {
+      onRequest();
       const imageUrl = await account.user.upload();
       account.photos.push(imageUrl);
       account.unanswered = { id: randomUUID(), imageUrl };
+      onRequest();
       const { status, body } = await account.user.tryCheck(account.unanswered);
       account.unanswered = null;
       if (status === 402) return;
@@ -47,9 +53,13 @@ test("kill -9 at 30 moments under load loses nothing acknowledged and charges no
   const { env } = await storageForTest({ embedded: true });
   const everyone = [];
   let server = await processForTest(env);
-  for (const delay of KILL_AFTER_MS) {
+  for (const { requests, ms } of MOMENTS) {
     const accounts = await times(8, async () => ({ user: await server.signIn(), photos: [], checks: [] }));
-    await Promise.all([...accounts.map(work), sleep(delay).then(() => server.stop("SIGKILL"))]);
+    let [sent, working] = [0, []];
+    await new Promise(
+      (resolve) => (working = accounts.map((account) => work(account, () => ++sent === requests && resolve()))),
+    );
+    await Promise.all([...working, sleep(ms).then(() => server.stop("SIGKILL"))]);
     server = await processForTest(env);
     everyone.push(...accounts);
     for (const { user } of everyone) user.url = server.url;

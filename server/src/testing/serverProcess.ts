@@ -16,7 +16,8 @@ export type ServerProcess = {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 };
 
-const NODE = [process.execPath, "--import", "tsx"];
+// Optimizing the embedded database's WebAssembly takes longer than most of these processes live.
+const NODE = [process.execPath, "--liftoff-only", "--import", "tsx"];
 export const SCRIPTED_SERVER = [...NODE, "server/src/testing/scriptedServer.ts"];
 export const CLI = [...NODE, "server/src/cli/main.ts"];
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { OCCASIONS, tallyCheck } from "@outfit-rating/contract";
+import PQueue from "p-queue";
 import { later, localDay } from "../calendar";
 import { checks, photos } from "../db/schema";
 import { fileNameOf, findPhoto, PHOTO_SIZES, photoIdOf, readPhoto } from "../media/photos";
@@ -15,9 +16,11 @@ export async function seedHistory(services: Services, userId: string, imageUrl: 
   const photoIds = Array.from({ length: count }, () => randomUUID());
   // Both sizes get the thumbnail, which keeps thousands of checks small on disk.
   const jpeg = await readPhoto(services, sourceId, "thumbnail");
-  for (const size of PHOTO_SIZES) {
-    for (const id of photoIds) await photoStore.write(fileNameOf(id, size), jpeg);
-  }
+  // Each write waits for the disk, so they go side by side.
+  const writes = photoIds.flatMap((id) =>
+    PHOTO_SIZES.map((size) => () => photoStore.write(fileNameOf(id, size), jpeg)),
+  );
+  await new PQueue({ concurrency: 32 }).addAll(writes);
   await withUserLock(db, userId, async (tx, { tally }) => {
     for (const [index, photoId] of photoIds.entries()) {
       const observation = scoring(30 + ((index * 37) % 66));

@@ -4,23 +4,11 @@ import type { Outlined } from "./figure";
 import { boxOf, centerOf, chanceOf, islands, type PartMap } from "./partMap";
 import { medianLab, pixelsAt, toHex, toLab } from "./pixels";
 import type { Regions } from "./regions";
-import type { Segment } from "./segments";
+import { SEGMENTS, type Segment } from "./segments";
 
 export type Places = Partial<Record<Segment, Place>>;
 
-const WORN: Segment[] = [
-  "outer",
-  "top",
-  "bottom",
-  "onePiece",
-  "legwear",
-  "shoes",
-  "bag",
-  "hat",
-  "eyewear",
-  "scarf",
-  "belt",
-];
+const WORN = SEGMENTS.slice(SEGMENTS.indexOf("outer"), SEGMENTS.indexOf("trinket"));
 const FEWEST_CELLS = 8;
 /** Of the parser's highest probability for a piece. */
 const SURE_ENOUGH_TO_MEASURE = 0.6;

@@ -59,3 +59,4 @@ export const takenTo = (look: Look, occasion: Occasion): Look =>
   lookAt(look.outfit, look.terms, { ...look, occasion, plan: planUnder(occasion, look.plan) });
 
 export const isFor = ({ occasion }: Look, ...occasions: Occasion[]): boolean => occasions.includes(occasion);
+export const isEvening = (look: Look): boolean => isFor(look, "date", "party", "formal");

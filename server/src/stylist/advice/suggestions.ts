@@ -105,8 +105,7 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
       const gain = change ? withChanges(look, [change]).total - look.total : 0;
       if (gain < 0 || (change && isDeclined(change))) continue;
       const said = say(look, opening, { words: touch.words, cast: { ...(found === true ? {} : found), a } });
-      const pieceIds = said.pieceIds.filter((id) => look.pieces.some((piece) => piece.id === id));
-      return { ...said, pieceIds, effort: touch.effort, ...valued(change, gain) };
+      return { ...said, effort: touch.effort, ...valued(change, gain) };
     }
   }
   const a = look.pieces.length > 0 ? mainPieces(look).slice(0, 1) : "the outfit";

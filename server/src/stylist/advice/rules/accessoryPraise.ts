@@ -1,7 +1,7 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
 import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, isHeeled, isLoud, isSlim, SMART } from "../../wardrobe/traits";
-import { isFor, type Look } from "../look";
+import { isEvening, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const ACCESSORY_PRAISE = {
@@ -141,7 +141,7 @@ export const ACCESSORY_PRAISE = {
   },
   eveningClutch: {
     category: "accessories",
-    find: (a, look) => a.type === "clutch" && isFor(look, "date", "party", "formal") && look.lower && { b: look.lower },
+    find: (a, look) => a.type === "clutch" && isEvening(look) && look.lower && { b: look.lower },
     gist: "{a} is the right size for the evening",
     words: ["{a.colored} is evening-sized, with no strap to cut across {b}."],
   },

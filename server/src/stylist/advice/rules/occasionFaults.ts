@@ -15,7 +15,7 @@ import {
   SPORTY,
 } from "../../wardrobe/traits";
 import { lacks, othersThan, type Worn } from "../clothes";
-import { isFor, type Look } from "../look";
+import { isEvening, isFor, type Look } from "../look";
 import type { FaultRule } from "./rule";
 
 const DRESSED_UP: Occasion[] = ["work", "date", "party", "formal"];
@@ -269,7 +269,7 @@ export const OCCASION_FAULTS = {
     remedies: ["swap", "remove"],
     find: (a, look) =>
       has(a, "type", "tote", "backpack", "briefcase")
-        ? isFor(look, "date", "party", "formal")
+        ? isEvening(look)
         : a.type === "handbag" && isFor(look, "party", "formal"),
     gist: "{a} is a daytime bag",
     words: ["{a} is a daytime bag, and makes it look as though you came straight from somewhere else."],

@@ -14,7 +14,7 @@ import {
   SPORTY,
 } from "../../wardrobe/traits";
 import { isTraditional, othersThan } from "../clothes";
-import { FAIR, isFor, type Look } from "../look";
+import { FAIR, isEvening, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const OCCASION_PRAISE = {
@@ -59,7 +59,7 @@ export const OCCASION_PRAISE = {
     find: (a, look) =>
       isGarment(a) &&
       (isShiny(a) || has(a, "fabric", "lace", "sheer", "fur") || has(a, "color", "gold", "silver")) &&
-      isFor(look, "party", "date", "formal"),
+      isEvening(look),
     gist: "{a} [is] made for the evening",
     words: ["{a.full} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
   },
@@ -73,10 +73,7 @@ export const OCCASION_PRAISE = {
     category: "occasion",
     faint: true,
     find: (a, look) =>
-      isA(a, "dress", "skirt") &&
-      look.shoes &&
-      isHeeled(look.shoes) &&
-      isFor(look, "party", "date", "formal") && { b: look.shoes },
+      isA(a, "dress", "skirt") && look.shoes && isHeeled(look.shoes) && isEvening(look) && { b: look.shoes },
     gist: "{a} with {b} looks dressed up",
     words: ["{a} with {b} is clearly dressed up, as {event} invites."],
   },

@@ -3,7 +3,7 @@ import type { Correction, MainPart } from "@outfit-rating/contract";
 import { isAccent, isDark, isNeutral } from "../../wardrobe/colors";
 import { dressiness, has, isA, isHeeled, isShiny, SPORTY } from "../../wardrobe/traits";
 import { isTraditional, lacks, mainPieces, wearsDressOrHeels, type Worn } from "../clothes";
-import { FAIR, GOOD, isFor, type Look } from "../look";
+import { FAIR, GOOD, isEvening, isFor, type Look } from "../look";
 import { standIn } from "../remedies";
 import type { Touch } from "./touches";
 
@@ -18,7 +18,6 @@ const bringing = (part: MainPart, when: (a: Worn, look: Look) => boolean, words:
   words: [words],
 });
 
-const isEvening = (look: Look): boolean => isFor(look, "date", "party", "formal");
 const couldBeSharper = ({ scores }: Look): boolean => scores.occasion < GOOD;
 
 export const OCCASION_TOUCHES = {

@@ -3,7 +3,7 @@ import type { Correction } from "@outfit-rating/contract";
 import { isAccent, isDenim, isEarthy, isNeutral } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, SPORTY } from "../../wardrobe/traits";
 import { isTraditional, keepsCovered, lacks, mainPieces, showsWaist, wearsDressOrHeels, type Worn } from "../clothes";
-import { GOOD, isFor, type Look } from "../look";
+import { GOOD, isEvening, isFor, type Look } from "../look";
 import type { Cast } from "../words/line";
 
 export type Touch = {
@@ -108,7 +108,7 @@ export const TOUCHES = {
       a === look.upper &&
       !a.pattern &&
       wearsDressOrHeels(look) &&
-      isFor(look, "date", "party", "formal") &&
+      isEvening(look) &&
       lacks(look, "earrings") &&
       !look.extras.bignecklace &&
       !keepsCovered(look) && { metal: metalFor(a) },
@@ -129,8 +129,7 @@ export const TOUCHES = {
   },
   pocketSquare: {
     effort: "swap",
-    find: (a, look) =>
-      a.type === "blazer" && !!look.extras.suit && !wearsDressOrHeels(look) && isFor(look, "formal", "party", "date"),
+    find: (a, look) => a.type === "blazer" && !!look.extras.suit && !wearsDressOrHeels(look) && isEvening(look),
     words: ["a white pocket square in {a} would take the suit a step further."],
   },
   jacketOverIt: {
@@ -150,7 +149,7 @@ export const TOUCHES = {
     find: (a, look) =>
       has(a, "neck", "vneck", "scoop", "bareshoulder") &&
       hasBareNeck(look) &&
-      isFor(look, "date", "party", "formal") && { metal: metalFor(a) },
+      isEvening(look) && { metal: metalFor(a) },
     change: () => ({ details: { part: "extra", type: "necklace" } }),
     words: ["the open neckline of {a} has room for one fine {metal} necklace."],
   },
@@ -165,7 +164,7 @@ export const TOUCHES = {
       a === look.lower &&
       wearsDressOrHeels(look) &&
       lacks(look, "bag") &&
-      isFor(look, "date", "party", "formal") && { kind: a.pattern ? "plain" : metalFor(a) },
+      isEvening(look) && { kind: a.pattern ? "plain" : metalFor(a) },
     words: ["carry a small {kind} clutch, which would finish {a.colored} without competing with [them]."],
   },
   echoTheAccent: {

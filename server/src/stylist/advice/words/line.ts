@@ -29,12 +29,10 @@ const OFFERED_AS: Partial<Record<PieceType, string>> = {
   flats: "pointed",
 };
 
-const leadFor = ({ type, sleeves }: Worn): string =>
-  type === "ankleboots" || type === "sandals"
-    ? "flat "
-    : type === "gown" && sleeves === "fullsleeve"
-      ? "long-sleeved "
-      : "";
+function leadFor({ type, sleeves }: Worn): string {
+  if (type === "ankleboots" || type === "sandals") return "flat ";
+  return type === "gown" && sleeves === "fullsleeve" ? "long-sleeved " : "";
+}
 
 const offeredAs = (piece: Worn): string =>
   leadFor(piece) +

@@ -33,4 +33,8 @@ export const phrase = (look: Look, { words, cast }: Line): Said =>
     ways > 1 ? seedOf(look, [words[0], castPieces(cast)[0]?.id]) % ways : 0,
   );
 
-export const say = (look: Look, ...lines: Line[]): Said => sentences(...lines.map((line) => phrase(look, line)));
+/** Whole sentences. A piece that they only offer is not among their `pieceIds`. */
+export function say(look: Look, ...lines: Line[]): Said {
+  const { text, pieceIds } = sentences(...lines.map((line) => phrase(look, line)));
+  return { text, pieceIds: pieceIds.filter((id) => look.pieces.some((piece) => piece.id === id)) };
+}

@@ -4,13 +4,13 @@ import { CARD_MARGINS, CARD_PIXELS } from "../../services/sharing/card";
 import { fittingSize } from "../../services/sharing/layout";
 import type { InviteLink } from "../../services/sharing/words";
 import { BRAND_HEIGHT, CardBrand } from "./CardBrand";
-import { CardQr, qrSide } from "./CardQr";
+import { CardQr, LARGEST_QR, qrSide } from "./CardQr";
 import { CardText } from "./CardText";
 import { px } from "./cardUnits";
 
 type Props = { headline: string; detail?: string; link: InviteLink; tint: string };
 
-export const FOOTER_HEIGHT = 270;
+export const FOOTER_HEIGHT = LARGEST_QR;
 const WIDTH = CARD_PIXELS.post.width - 2 * CARD_MARGINS.post.side;
 const GAP = { beforeQr: 32, aboveBrand: 20 };
 const DETAIL_HEIGHT = 56;

@@ -3,11 +3,17 @@
 
 STEP_COUNT=0
 STEPS_DIR="$(mktemp -d)"
-touch "$STEPS_DIR/results"
+touch "$STEPS_DIR"/{results,failures}
+
+# Each failed test's name and first line of error, as Vitest and Jest print them.
+failed_tests() {
+  sed 's/\x1b\[[0-9;]*m//g; /^$/d' "$1" | grep -A1 --no-group-separator -E '^ FAIL |^  ● ' | cut -c1-200 || true
+}
 
 run_step() {
   local title="$1" start="$SECONDS" log="$STEPS_DIR/$BASHPID" outcome=ok
   ("${@:2}") >"$log" 2>&1 </dev/null || outcome=FAILED
+  [ "$outcome" = ok ] || failed_tests "$log" >>"$STEPS_DIR/failures"
   printf '%-6s %4d s  %s\n' "$outcome" "$((SECONDS - start))" "$title" | tee -a "$STEPS_DIR/results" |
     flock "$STEPS_DIR" cat <(printf '\n==== ') - "$log"
 }
@@ -30,5 +36,6 @@ await_steps() {
 
 report_steps() {
   printf '\n%s\n%11d s  in all, on %d cores\n' "$(<"$STEPS_DIR/results")" "$SECONDS" "$(nproc)"
+  cat "$STEPS_DIR/failures"
   rm -rf "$STEPS_DIR"
 }

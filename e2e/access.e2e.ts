@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 import { heldStep, newEmail, noOutfit } from "../server/src/testing";
-import { accessViolations } from "./harness/axe";
+import { expectAccessible } from "./harness/axe";
 import { browserSuite } from "./harness/suite";
 
 browserSuite("Access", {}, (app) => {
@@ -8,7 +8,7 @@ browserSuite("Access", {}, (app) => {
     const visit = await app.visit({ user: null, viewport: { width: 320, height: 568 }, reducedMotion: "reduce" });
     async function inspect(text: string): Promise<void> {
       await visit.text(text).first().waitFor();
-      expect.soft(await accessViolations(visit.page), text).toEqual([]);
+      await expectAccessible(visit.page, text);
       const edges = await visit.page
         .locator("[role]:visible")
         .evaluateAll((all) => all.map((one) => one.getBoundingClientRect().right));

@@ -1,18 +1,14 @@
 import { expect, test } from "vitest";
 import { scoring } from "../server/src/testing";
-import { accessViolations } from "./harness/axe";
+import { expectAccessible } from "./harness/axe";
 import { smallTargets } from "./harness/layout";
 import { browserSuite } from "./harness/suite";
 import type { Visit } from "./harness/visit";
 
-/** Long enough for a pressed control to fade back in, which would otherwise read as low contrast. */
-const FADE_MS = 300;
-
 async function inspect(visit: Visit, landmark: string | RegExp): Promise<void> {
   const { page } = visit;
   await visit.text(landmark).first().waitFor();
-  await page.waitForTimeout(FADE_MS);
-  expect.soft(await accessViolations(page), `${landmark}`).toEqual([]);
+  await expectAccessible(page, `${landmark}`);
   expect.soft(await smallTargets(page), `${landmark}`).toEqual([]);
   expect.soft(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth), `${landmark}`).toBe(0);
 }

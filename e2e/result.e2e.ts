@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { expect, test } from "vitest";
 import { buildObservation } from "../server/src/stylist/testing/build";
 import { scoring } from "../server/src/testing";
-import { accessViolations } from "./harness/axe";
+import { expectAccessible } from "./harness/axe";
 import { doubleText, smallTargets, spilledTexts } from "./harness/layout";
 import { lengthenNextCheck } from "./harness/longest";
 import { browserSuite } from "./harness/suite";
@@ -195,7 +195,7 @@ browserSuite("Result", {}, (app) => {
     ];
     for (const step of steps) {
       await step();
-      await expect.poll(() => accessViolations(visit.page)).toEqual([]);
+      await expectAccessible(visit.page);
     }
   });
 });

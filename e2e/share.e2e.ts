@@ -1,7 +1,7 @@
 import sharp from "sharp";
 import { expect, test } from "vitest";
 import { scoring } from "../server/src/testing";
-import { accessViolations } from "./harness/axe";
+import { expectAccessible } from "./harness/axe";
 import { doubleText, spilledTexts } from "./harness/layout";
 import { lengthenNextCheck } from "./harness/longest";
 import { downloadCard, halved, scan } from "./harness/sharing";
@@ -204,7 +204,7 @@ browserSuite("Sharing", {}, (app) => {
     ];
     for (const step of steps) {
       await step();
-      await expect.poll(() => accessViolations(visit.page)).toEqual([]);
+      await expectAccessible(visit.page);
     }
     await doubleText(visit.page);
     expect(await spilledTexts(visit.page)).toEqual([]);
@@ -226,7 +226,7 @@ browserSuite("Sharing", {}, (app) => {
     const friend = await app.visit({ user: null });
     await friend.page.goto(link);
     await friend.role("heading", "Beat my 84").waitFor();
-    expect(await accessViolations(friend.page)).toEqual([]);
+    await expectAccessible(friend.page);
     await friend.role("link", "Rate my outfit").click();
     await friend.text(/Your friend scored 84 for Date/).waitFor();
     await friend.page.reload();

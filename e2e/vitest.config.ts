@@ -5,7 +5,8 @@ export default defineConfig({
   test: {
     include: ["e2e/**/*.e2e.ts"],
     // Each file runs a database, a browser and perhaps the models.
-    maxWorkers: Math.min(4, Math.max(1, availableParallelism() - 1)),
+    maxWorkers: Math.min(4, availableParallelism()),
+    isolate: false,
     // Optimizing the embedded database's WebAssembly costs more than it saves in a test.
     execArgv: ["--liftoff-only"],
     testTimeout: 240_000,

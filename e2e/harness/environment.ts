@@ -5,7 +5,8 @@ import sharp from "sharp";
 import { PACKAGE_ROOT } from "../../server/src/paths";
 
 const { CHROMIUM_PATH, PATH = "", TEST_PHOTOS_DIR, WEB_DIR } = process.env;
-const BROWSER_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The shell draws no browser window around each page, which halves its work.
+const BROWSER_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 export const chromiumPath: string | undefined =
   CHROMIUM_PATH ||

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdtemp, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { chromium, type BrowserContextOptions } from "playwright-core";
+import { chromium, type Browser, type BrowserContextOptions } from "playwright-core";
 import sharp from "sharp";
 import { startTestServer, type TestClient, type TestServer, type TestServerOptions } from "../../server/src/testing";
 import { chromiumPath, drawnPhoto, webDir } from "./environment";
@@ -50,17 +50,19 @@ export async function startStage(options: TestServerOptions = {}): Promise<Stage
   // Chromium plays a JPEG as a camera only under this extension. It reads the file each time the camera starts.
   const cameraFile = join(scratch, "camera.mjpeg");
   await writeFile(cameraFile, await drawnPhoto());
-  const [server, browser] = await Promise.all([
-    startTestServer({ webDir, ...options }),
+  // The headless shell gives every page one answer about the camera, so a refusal takes a browser of its own.
+  const launch = (answer: "allow" | "deny"): Promise<Browser> =>
     chromium.launch({
       executablePath: chromiumPath,
-      args: [...FLAGS, `--use-file-for-fake-video-capture=${cameraFile}`],
-    }),
-  ]);
+      args: [...FLAGS, `--use-file-for-fake-video-capture=${cameraFile}`, `--use-fake-ui-for-media-stream=${answer}`],
+    });
+  const [server, allowing] = await Promise.all([startTestServer({ webDir, ...options }), launch("allow")]);
+  let denying: Promise<Browser> | undefined;
 
   async function visit({ user, camera, fakeClock, ...contextOptions }: VisitOptions = {}): Promise<Visit> {
     const client = user === undefined ? await server.signIn() : user;
     await writeFile(cameraFile, await toCameraFrame(camera || (await drawnPhoto())));
+    const browser = camera === false ? await (denying ??= launch("deny")) : allowing;
     const context = await browser.newContext({
       viewport: { width: 390, height: 844 },
       timezoneId: "UTC",
@@ -82,7 +84,7 @@ export async function startStage(options: TestServerOptions = {}): Promise<Stage
     server,
     visit,
     async close() {
-      await browser.close();
+      await Promise.all([allowing.close(), (await denying)?.close()]);
       await server.close();
       await rm(scratch, { recursive: true });
     },

@@ -16,7 +16,10 @@ export default defineConfig({
         extends: true,
         test: { name: "quick", include: ["{contract,server}/src/**/*.test.ts"], exclude: [SLOW_TESTS] },
       },
-      { extends: true, test: { name: "slow", include: [SLOW_TESTS], testTimeout: 900_000 } },
+      {
+        extends: true,
+        test: { name: "slow", include: [SLOW_TESTS], globalSetup: "scripts/setUpSlowTests.mjs", testTimeout: 900_000 },
+      },
     ],
   },
 });

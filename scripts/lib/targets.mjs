@@ -37,17 +37,18 @@ export async function buildWeb() {
 }
 
 /**
- * Bundles the `outfit-rating` command to dist/cli, which is two folders down, as server/src/paths.ts needs.
+ * @param {string} main
+ * @param {string} output Two folders down, as server/src/paths.ts needs.
  * @returns {Promise<void>}
  */
-export async function buildCli() {
-  await buildIfStale({ output: "dist/cli", sources: [...COMMON_SOURCES, ...CLI_SOURCES] }, async (folder) => {
+async function bundleServer(main, output) {
+  await buildIfStale({ output, sources: [...COMMON_SOURCES, ...CLI_SOURCES] }, async (folder) => {
     const { build, stop } = await import("esbuild");
     const libraries = [...Object.keys(readJson("package.json").dependencies), ...RUNTIME];
     await build({
       absWorkingDir: ROOT,
       entryPoints: {
-        main: "scripts/command.mjs",
+        main,
         "inference.worker": "server/src/stylist/perception/inference.worker.mjs",
         "shrink.process": "server/src/photos/shrink.process.mjs",
       },
@@ -66,6 +67,12 @@ export async function buildCli() {
     await stop();
   });
 }
+
+/** @type {() => Promise<void>} */
+export const buildCli = () => bundleServer("scripts/command.mjs", "dist/cli");
+
+/** @type {() => Promise<void>} */
+export const buildScriptedServer = () => bundleServer("server/src/testing/scriptedServer.ts", "dist/scripted");
 
 /**
  * Builds all that a tarball holds. That includes ONNX Runtime: as a dependency it would download CUDA libraries on

@@ -17,9 +17,10 @@ export type ServerProcess = {
 };
 
 // Optimizing the embedded database's WebAssembly takes longer than most of these processes live.
-const NODE = [process.execPath, "--liftoff-only", "--import", "tsx"];
-export const SCRIPTED_SERVER = [...NODE, "server/src/testing/scriptedServer.ts"];
-export const CLI = [...NODE, "server/src/cli/main.ts"];
+const NODE = [process.execPath, "--liftoff-only"];
+/** Built before the slow tests. */
+export const SCRIPTED_SERVER = [...NODE, "dist/scripted/main.mjs"];
+export const CLI = [...NODE, "--import", "tsx", "server/src/cli/main.ts"];
 
 /** A server in a process of its own. It gets only the settings given, so it cannot pick up a real deployment's. */
 export async function spawnServer(env: object, command = [...SCRIPTED_SERVER, "--demo"]): Promise<ServerProcess> {

@@ -30,7 +30,8 @@ const settingsSchema = z.object({
 
 export async function openNetworks(networks: readonly Network[] = NETWORKS): Promise<RunNetwork> {
   const { MODELS_DIR: modelsDir, STYLIST_THREADS: threads, HF_ENDPOINT } = readVariables(settingsSchema, process.env);
-  for (const weights of WEIGHTS) await ensureWeights(weights, modelsDir, HF_ENDPOINT);
+  const needed = WEIGHTS.filter(({ file }) => networks.some((network) => file.startsWith(network)));
+  for (const weights of needed) await ensureWeights(weights, modelsDir, HF_ENDPOINT);
 
   // Native code reads the process's environment, not the worker's copy.
   process.env.ORT_DISABLE_TELEMETRY = "1";

@@ -4,6 +4,7 @@ import {
   MAIN_PARTS,
   OCCASIONS,
   scoresByCategory,
+  takes,
   weightedSum,
   type Category,
   type Field,
@@ -68,13 +69,16 @@ function scoreFigures(rated: Rated[]): Figures {
 
 type Fact = { group: string; field: Field; labeled?: string; stated?: string };
 
+/** A piece may be labeled with several trims, so they are counted apart. */
+const SCORED_FIELDS = FIELDS.filter((field) => field !== "trim");
+
 const groupOf = (field: Field): string =>
   ({ type: "types", color: "colors", pattern: "surfaces", fabric: "surfaces" })[field as string] ?? "wear";
 
 function factsOf({ description: { pieces, extras }, reviews }: Described): Fact[] {
   const ours = reviews.everyday.pieces.map(({ details }) => details!);
   const main = MAIN_PARTS.flatMap((part) =>
-    FIELDS.map((field) => ({
+    SCORED_FIELDS.map((field) => ({
       group: groupOf(field),
       field,
       labeled: pieces[part]?.[field],
@@ -83,12 +87,21 @@ function factsOf({ description: { pieces, extras }, reviews }: Described): Fact[
       // Where the label could not see how a piece is worn, nothing is right or wrong.
       .filter(({ group, labeled }) => group !== "wear" || labeled || !pieces[part]),
   );
+  const trims = MAIN_PARTS.map((part): Fact => {
+    const stated = ours.find((details) => details.part === part)?.trim;
+    const labeled = pieces[part]?.trims?.filter((trim) => takes({ part }, "trim", trim)) ?? [];
+    return { group: "trims", field: "trim", stated, labeled: labeled.find((trim) => trim === stated) ?? labeled[0] };
+  });
   const ourExtras = ours.flatMap(({ part, type }) => (part === "extra" ? type! : []));
   const match = (extra: string, among: string[]): string | undefined =>
     among.find((other) => passesFor("type", extra, other));
   const worn = extras.map((labeled) => ({ labeled, stated: match(labeled, ourExtras) }));
   const invented = ourExtras.filter((stated) => !match(stated, extras)).map((stated) => ({ stated }));
-  return [...main, ...[...worn, ...invented].map((fact): Fact => ({ group: "extras", field: "type", ...fact }))];
+  return [
+    ...main,
+    ...trims,
+    ...[...worn, ...invented].map((fact): Fact => ({ group: "extras", field: "type", ...fact })),
+  ];
 }
 
 /** "Right" is a share of what is stated, and "seen" of what is labeled. */
@@ -97,7 +110,7 @@ function sightFigures(described: Described[]): Figures {
   const isRight = ({ field, labeled, stated }: Fact): boolean =>
     !!labeled && !!stated && passesFor(field, labeled, stated);
   const figures: Figures = {};
-  for (const group of ["types", "colors", "wear", "surfaces", "extras"]) {
+  for (const group of ["types", "colors", "wear", "surfaces", "trims", "extras"]) {
     const own = facts.filter((fact) => fact.group === group);
     const stated = own.filter((fact) => fact.stated);
     figures[`${group} right`] = average(stated.map(isRight));

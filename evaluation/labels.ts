@@ -14,7 +14,7 @@ export type Ratings = {
 };
 
 export type Description = {
-  pieces: Partial<Record<MainPart, Partial<Record<Field, string>>>>;
+  pieces: Partial<Record<MainPart, Partial<Record<Field, string>> & { trims?: string[] }>>;
   extras: string[];
   style: string;
   change: Record<Occasion, string | null>;

@@ -88,6 +88,7 @@ export const STYLES = [
 ] as const;
 
 const SURFACE = { color: COLORS, pattern: PATTERNS, fabric: FABRICS } as const;
+const CLOTH = { ...SURFACE, trim: ["ripped", "ruffle", "embellished"] } as const;
 const SLEEVES = ["nosleeve", "shortsleeve", "pushed", "fullsleeve"] as const;
 const CUTS = ["fitted", "regular", "loose"] as const;
 const NECKS = ["crew", "vneck", "scoop", "collaropen", "collarclosed", "highneck", "bareshoulder"] as const;
@@ -120,7 +121,7 @@ export const PART_FIELDS = {
       "overshirt",
       "robe",
     ],
-    ...SURFACE,
+    ...CLOTH,
     sleeves: SLEEVES,
     cut: CUTS,
     length: ["cropped", "hip", "thigh", "knee", "long"],
@@ -142,7 +143,7 @@ export const PART_FIELDS = {
       "corset",
       "tunic",
     ],
-    ...SURFACE,
+    ...CLOTH,
     sleeves: SLEEVES,
     cut: CUTS,
     neck: NECKS,
@@ -150,7 +151,7 @@ export const PART_FIELDS = {
   },
   onePiece: {
     type: ["dress", "gown", "jumpsuit", "overalls", "traditional"],
-    ...SURFACE,
+    ...CLOTH,
     sleeves: SLEEVES,
     neck: NECKS,
     length: HEMLINES,
@@ -158,7 +159,7 @@ export const PART_FIELDS = {
   },
   bottom: {
     type: ["jeans", "trousers", "chinos", "cargo", "leggings", "joggers", "pants", "shorts", "skirt"],
-    ...SURFACE,
+    ...CLOTH,
     shape: [...LEGS.shape, ...SKIRT.shape],
     length: [...LEGS.length, ...SKIRT.length],
   },
@@ -194,6 +195,7 @@ export const FIELDS = [
   "color",
   "pattern",
   "fabric",
+  "trim",
   "sleeves",
   "neck",
   "hem",
@@ -224,7 +226,7 @@ export function choicesFor({ part, type }: Pick<Details, "part" | "type">): Choi
   const all: Choices = PART_FIELDS[part];
   if (type === "barefoot") return { type: all.type };
   if (part !== "bottom" || !type) return all;
-  if (type === "shorts") return { type: all.type, ...SURFACE, length: HEMLINES };
+  if (type === "shorts") return { type: all.type, ...CLOTH, length: HEMLINES };
   return { ...all, ...(type === "skirt" ? SKIRT : LEGS) };
 }
 

@@ -13,6 +13,7 @@ const PATTERN_WORDS: Record<Value<"pattern">, string> = {
   print: "printed",
   colorblock: "two-tone",
 };
+const TRIM_WORDS: Record<Value<"trim">, string> = { ripped: "ripped", ruffle: "ruffled", embellished: "embellished" };
 const SHAPE_WORDS: Partial<Record<Value<"shape">, string>> = {
   skinny: "skinny",
   wide: "wide-leg",
@@ -25,6 +26,7 @@ const LENGTH_WORDS: Partial<Record<Value<"length">, string>> = { mini: "mini", m
 
 /** People say these before the color ("pleated cream skirt"), and the rest after it ("tan suede boots"). */
 const LEADING = new Set([
+  ...Object.values(TRIM_WORDS),
   "striped",
   "checked",
   "printed",
@@ -52,9 +54,10 @@ export const nounOf = (details: Details, family: Family = familyOf(details)): st
 
 /** The piece as a person would name it: "black leather biker jacket". `shade` is a truer word for its color. */
 export function nameOf(details: Details, family: Family = familyOf(details), shade?: string): string {
-  const { part, color, pattern, fabric, shape, length } = details;
+  const { part, color, pattern, fabric, trim, shape, length } = details;
   const noun = nounOf(details, family);
   const adjectives = [
+    trim && TRIM_WORDS[trim],
     pattern && PATTERN_WORDS[pattern],
     fabric,
     part === "bottom" && shape && SHAPE_WORDS[shape],

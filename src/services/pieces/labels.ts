@@ -15,6 +15,7 @@ export const FIELD_LABELS: Record<Field, string> = {
   color: "Color",
   pattern: "Pattern",
   fabric: "Fabric",
+  trim: "Trim",
   sleeves: "Sleeves",
   neck: "Neckline",
   hem: "Hem",
@@ -25,7 +26,11 @@ export const FIELD_LABELS: Record<Field, string> = {
 };
 
 /** What it means for a piece to have none. */
-export const PLAIN_LABELS: Partial<Record<Field, string>> = { pattern: "Plain", fabric: "Ordinary cloth" };
+export const PLAIN_LABELS: Partial<Record<Field, string>> = {
+  pattern: "Plain",
+  fabric: "Ordinary cloth",
+  trim: "No trim",
+};
 
 /** For the values that are not words as they stand. */
 export const VALUE_LABELS: Partial<Record<string, string>> = {
@@ -36,6 +41,8 @@ export const VALUE_LABELS: Partial<Record<string, string>> = {
   print: "Other print",
   colorblock: "Two-tone",
   sequin: "Sequins",
+  ruffle: "Ruffles",
+  embellished: "Beads or embroidery",
   nosleeve: "None",
   shortsleeve: "Short",
   pushed: "Rolled",

@@ -17,6 +17,8 @@ export type Changes = {
   /** What is wrong, for the verdict. Absent when the outfit is ready. */
   gist?: Line;
   faults: Fault[];
+  /** What a fresh start leaves behind. */
+  leaving?: Worn[];
   weaknesses: Said[];
   suggestions: Suggestion[];
 };
@@ -89,7 +91,7 @@ export function changesFor(look: Look, voice: Voice, declined: readonly Correcti
   });
 
   if (course === "start over") {
-    const { gist, weakness, suggestion } = startOver(look);
+    const { gist, weakness, suggestion, leaving } = startOver(look);
     // The first weakness has named the clothes, so one comes up again only if changing it alone would help a lot.
     const comesOff = open.find(({ fault, fixes }) => fault.rule.evident && fixes[0]!.remedy === "remove");
     const helpsMost = open.find((step) => step !== comesOff && step.fixes[0]!.gain >= WORTH_A_STOPGAP);
@@ -105,6 +107,7 @@ export function changesFor(look: Look, voice: Voice, declined: readonly Correcti
       firstChange: "all",
       gist,
       faults,
+      leaving,
       weaknesses: [
         say(look, weakness, ...(steps.length > 0 ? [] : jokeOn(look, open[0]?.fault, voice))),
         ...weaknesses,

@@ -57,6 +57,13 @@ export const isOffLimits = (piece: Worn, clothes: Clothes): boolean =>
 /** Nothing is taken off or rolled up for someone who may be covering up on purpose. */
 export const keepsCovered = (clothes: Clothes): boolean => isTraditional(clothes) || !lacks(clothes, "headwrap");
 
+/** The shoes, bag and extras that are worn for the look of them. */
+export const finishesOf = (clothes: Clothes): Worn[] =>
+  clothes.pieces.filter(
+    (piece) =>
+      !isGarment(piece) && !has(piece, "type", "headwrap", "glasses", "suit", "barefoot", "socks", "tights", "wrist"),
+  );
+
 export const wearsDressOrHeels = ({ pieces }: Clothes): boolean =>
   pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || has(piece, "type", "blouse", "cami"));
 

@@ -46,7 +46,7 @@ export function commentOn(
   const fault = changes.faults.find(
     ({ rule, cast }) => rule.category === category || (category === "accessories" && !isGarment(cast.a)),
   );
-  if (praise && score >= (fault ? GOOD : FAIR)) return lineOf(praise);
+  if (praise && score >= (fault?.rule.category === category ? GOOD : FAIR)) return lineOf(praise);
   // A reservation would argue with a strength of the same category.
   const isPraised = strengths.some(({ rule }) => rule.category === category);
   if (score >= GOOD || (isPraised && !fault && !praise)) return IN_GENERAL[category](look, changes);

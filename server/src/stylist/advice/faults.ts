@@ -51,16 +51,21 @@ const WEAKEST_LINK: FaultRule<Look> = {
   remedies: ["swap", "cover"],
   find: () => false,
   gist: "{a} [is] {shortfall}",
-  words: ["{a} [is] the piece least suited to {event}, which calls for {wanted}."],
+  words: ["{a} [is] what holds this back for {event}, which calls for {wanted}."],
 };
 
 /** For the piece that the models would change, when no rule says why. Nobody is told this of a piece that they just changed. */
 export function weakestLink(a: Worn, look: Look): Fault[] {
   const isAsSeen = look.seen.pieces.includes(look.outfit.pieces.find(({ id }) => id === a.id)!);
   const mayBeBlamed =
-    isAsSeen && a.part !== "extra" && !isOffLimits(a, look) && !faultsOf(a, look).some(({ rule }) => rule.evident);
+    isAsSeen &&
+    a.part !== "extra" &&
+    !isOffLimits(a, look) &&
+    !isHalfOfSet(a, look) &&
+    !faultsOf(a, look).some(({ rule }) => rule.evident);
   const { occasion, scores } = look;
   const wanted = a.part === "shoes" ? `a pair ${SHOES_WANTED[occasion]}` : `something ${WANTED[occasion]}`;
-  const cast = { a, wanted, shortfall: SHORTFALLS[occasion] };
+  const isTooMuch = occasion === "everyday" && look.seen.marks.suits.party > scores.occasion;
+  const cast = { a, wanted, shortfall: isTooMuch ? "too dressy for an ordinary day" : SHORTFALLS[occasion] };
   return mayBeBlamed && scores.occasion < FAIR ? [{ rule: WEAKEST_LINK, cast }] : [];
 }

@@ -1,9 +1,9 @@
 // A category's comment when no rule has anything to say of it.
 import type { Category, Occasion } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
-import { dressiness, has, isGarment, NEAT } from "../wardrobe/traits";
+import { dressiness, isGarment, NEAT } from "../wardrobe/traits";
 import type { Changes } from "./changes";
-import { isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
+import { finishesOf, isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
 import { WANTED } from "./faults";
 import { FAIR, GOOD, isFor, POOR, type Look } from "./look";
 import { standIn } from "./remedies";
@@ -33,11 +33,26 @@ const LIMITS: Record<Occasion, string> = {
 export function limitsOf(look: Look): string {
   if (isFor(look, "everyday") && look.garments.every((piece) => dressiness(piece) <= NEAT))
     return "fine for a quick errand, and not quite a full day's outfit";
-  const isGrand = look.outfit.dressCode === "black-tie" || look.outfit.dressCode === "business" || isTraditional(look);
+  const { dressCode } = look.outfit;
+  const isGrand =
+    dressCode === "black-tie" ||
+    dressCode === "business" ||
+    look.onePiece?.type === "gown" ||
+    !!look.extras.suit ||
+    isTraditional(look);
   return isGrand && isFor(look, "date", "party") ? "more formal than most people will be" : LIMITS[look.occasion];
 }
 
 const mainOf = (look: Look): Worn[] | string => (look.garments.length > 0 ? mainPieces(look) : "the outfit");
+
+function passesAs(look: Look): string {
+  const [code, isOffDuty] = [look.outfit.dressCode, isFor(look, "everyday", "travel")];
+  if (code === "casual" && !isOffDuty) return "{a.colored} [is] on the relaxed side for {event}, and [carries] it off.";
+  if ((code === "business" || code === "party") && isOffDuty)
+    return "{a.colored} [is] smarter than {event} needs, without being out of place.";
+  if (code === "party" && isFor(look, "party")) return "{a.full} [is] dressed up for a night out, yet short of formal.";
+  return "{a.colored} [reads] as {code}, which suits {event}.";
+}
 
 function occasionInGeneral(look: Look, { firstChange }: Changes): Line {
   const { outfit, seen, scores } = look;
@@ -45,15 +60,12 @@ function occasionInGeneral(look: Look, { firstChange }: Changes): Line {
   const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
   const cast = { a: mainOf(look), code, wanted: WANTED[look.occasion], limits: limitsOf(look) };
   const line = (coded: string, plain: string): Line => ({ words: [code ? coded : plain], cast });
-  if (isTraditional(look) && scores.occasion < FAIR)
-    return { words: ["{a.colored} will stand out from what most people wear for {event}."], cast };
+  if (isTraditional(look) && scores.occasion < FAIR) {
+    const how = isFor(look, "formal", "party") ? "more understated" : "dressier";
+    return { words: [`{a.colored} [is] ${how} than {event} calls for.`], cast };
+  }
   if (scores.occasion >= FAIR)
-    return line(
-      outfit.dressCode === "casual" && !isFor(look, "everyday", "travel")
-        ? "{a.colored} [is] on the relaxed side for {event}, and [carries] it off."
-        : "{a.colored} [reads] as {code}, which suits {event}.",
-      "{a.colored} [is] neither too dressy nor too casual for {event}.",
-    );
+    return line(passesAs(look), "{a.colored} [is] neither too dressy nor too casual for {event}.");
   // An outfit that is ready at least passes.
   if (scores.occasion >= POOR || firstChange === null)
     return line("{a} [reads] as {code}: {limits}.", "{a} [is] {limits}.");
@@ -86,7 +98,7 @@ function colorInGeneral({ garments, pieces, scores }: Look): Line {
 
 function fitInGeneral(look: Look): Line {
   const words =
-    look.scores.fit >= GOOD
+    look.scores.fit >= FAIR
       ? "{a.full} [hangs] well and [looks] the right size."
       : "{a.full} would look better with a sharper outline.";
   return { words: [words], cast: { a: mainOf(look) } };
@@ -100,8 +112,10 @@ function unseenAccessories(look: Look, firstChange: string | null): Line {
   return { words: [`${why}, so this score rests on little.${advice}`], cast: { item, b: look.lower } };
 }
 
-function accessoriesInGeneral(look: Look, { faults, firstChange }: Changes): Line {
-  const faulted = faults.map(({ cast }) => cast.a).find((piece) => !isGarment(piece) && piece.type !== "barefoot");
+function accessoriesInGeneral(look: Look, { faults, leaving = [], firstChange }: Changes): Line {
+  const faulted = [...faults.map(({ cast }) => cast.a), ...leaving].find(
+    (piece) => !isGarment(piece) && piece.type !== "barefoot",
+  );
   if (faulted)
     return {
       words: [
@@ -111,9 +125,9 @@ function accessoriesInGeneral(look: Look, { faults, firstChange }: Changes): Lin
       ],
       cast: { a: faulted },
     };
-  const isFinish = (piece: Worn): boolean =>
-    !isGarment(piece) && !isOffLimits(piece, look) && !has(piece, "type", "suit", "barefoot", "socks", "wrist");
-  const a = look.pieces.filter(isFinish).slice(0, 3);
+  const a = finishesOf(look)
+    .filter((piece) => !isOffLimits(piece, look))
+    .slice(0, 3);
   if (a.length === 0) return unseenAccessories(look, firstChange);
   const words =
     look.scores.accessories < FAIR

@@ -8,7 +8,7 @@ import {
   type Occasion,
   type Plan,
 } from "@outfit-rating/contract";
-import { correct } from "../outfit/correct";
+import { correct, idFor } from "../outfit/correct";
 import type { Outfit } from "../outfit/outfit";
 import { shiftMark } from "../wardrobe/model";
 import { termsOf, type Terms } from "../wardrobe/terms";
@@ -53,6 +53,15 @@ export function withChanges(look: Look, changes: readonly Correction[]): Look {
   if (changes.length === 0) return look;
   const outfit = correct(look.outfit, changes);
   return lookAt(outfit, termsFor(outfit), look);
+}
+
+/** The look without whatever could have been misread. */
+export function beyondDoubt(look: Look): Look {
+  const { outfit, seen, seenTerms, occasion, plan, terms, scores, total } = look;
+  const pieces = outfit.pieces.flatMap((piece) => (piece.certain ? { ...piece, details: piece.certain } : []));
+  const doubted = outfit.pieces.filter(({ certain }) => !certain).map(({ details }) => idFor(details));
+  const clothes = layOut({ ...outfit, pieces, maybeWorn: [...outfit.maybeWorn, ...doubted] });
+  return Object.assign(clothes, { seen, seenTerms, occasion, plan, terms, scores, total });
 }
 
 export const takenTo = (look: Look, occasion: Occasion): Look =>

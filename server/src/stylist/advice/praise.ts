@@ -1,19 +1,23 @@
 import { CATEGORIES, type Category } from "@outfit-rating/contract";
 import { isGarment } from "../wardrobe/traits";
+import type { Changes } from "./changes";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import { POOR, type Look } from "./look";
+import { beyondDoubt, POOR, type Look } from "./look";
 import { ACCESSORY_PRAISE } from "./rules/accessoryPraise";
 import { COLOR_PRAISE } from "./rules/colorPraise";
 import { FIT_PRAISE } from "./rules/fitPraise";
 import { OCCASION_PRAISE } from "./rules/occasionPraise";
 import { findingsOn, type Finding, type PraiseRule } from "./rules/rule";
+import { STYLE_PRAISE } from "./rules/stylePraise";
 import { castPieces } from "./words/line";
 import { virtueOf } from "./words/virtues";
 
 export type Praise = Finding<PraiseRule<Look>>;
 
-const RULES: PraiseRule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE].flatMap(Object.values);
+const RULES: PraiseRule<Look>[] = [COLOR_PRAISE, FIT_PRAISE, ACCESSORY_PRAISE, OCCASION_PRAISE, STYLE_PRAISE].flatMap(
+  Object.values,
+);
 
 /** What the hero does for any outfit, for when no rule has a remark on it to spare. */
 function heroPraise({ hero: a }: Look): Praise | undefined {
@@ -69,22 +73,34 @@ function openerOf(look: Look, praise: Praise[], raised: Fault[]): Praise | undef
   return ofHero ?? praise.find(canBeSpared) ?? praise.find(({ rule }) => rule.category === "occasion") ?? praise[0];
 }
 
-/** The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the hero. */
+/**
+ * The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the
+ * hero. A remark that holds without the details that could be misread comes before one that needs them.
+ */
 export function sharePraise(
   look: Look,
-  raised: Fault[],
+  { faults: raised, leaving = [] }: Changes,
 ): { best?: Praise; strengths: Praise[]; comments: (Praise | undefined)[] } {
-  const all = praiseFor(look, raised);
+  const isLeftBehind = ({ rule: { category }, cast }: Praise): boolean =>
+    (category === "accessories" || category === "occasion") && leaving.includes(cast.a);
+  const all = praiseFor(look, raised).filter((each) => !isLeftBehind(each));
+  const sure = beyondDoubt(look);
+  const safe = all.filter(({ rule, cast }) => sure.pieces.some((a) => a.id === cast.a.id && rule.find(a, sure)));
+  const rank = (each: Praise): number => (safe.includes(each) ? 0 : 2) + (each.rule.faint ? 1 : 0);
   const praise: Praise[] = [];
-  for (const each of [...all.filter(({ rule }) => !rule.faint), ...all.filter(({ rule }) => rule.faint)]) {
+  for (const each of all.sort((x, y) => rank(x) - rank(y))) {
     if (!praise.some((earlier) => repeats(each, earlier))) praise.push(each);
   }
   const opener = openerOf(look, praise, raised);
-  const comments = CATEGORIES.map((name) => praise.find((each) => each !== opener && each.rule.category === name));
-  const rest = praise.filter((each) => each !== opener && !comments.includes(each) && !each.rule.faint);
+  // A second remark on the same pieces still says more than a general one.
+  const comments = CATEGORIES.map((name) =>
+    [...praise, ...all].find((each) => each !== opener && each.rule.category === name),
+  );
+  const rest = praise.filter((each) => each !== opener && !comments.includes(each) && rank(each) === 0);
   const varied = rest.filter(
     ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
   );
-  const best = praise.find(({ cast }) => cast.a === look.hero) ?? praise[0] ?? opener;
+  const best =
+    praise.find((each) => each.cast.a === look.hero && rank(each) === rank(praise[0]!)) ?? praise[0] ?? opener;
   return { best, strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }

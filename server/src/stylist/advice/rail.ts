@@ -1,6 +1,6 @@
 // What to offer in place of a piece: what well-marked outfits of this style wear, in a color that goes with the rest.
 import { PART_FIELDS, type Color, type Details, type MainPart, type PieceType } from "@outfit-rating/contract";
-import { areKin, isAccent, isDark, sameColor } from "../wardrobe/colors";
+import { areKin, isAccent, isBright, isDark, isLight, sameColor } from "../wardrobe/colors";
 import { colorsFor, railFor } from "../wardrobe/model";
 import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
 import { keepsCovered, wearsDressOrHeels, type Worn } from "./clothes";
@@ -67,24 +67,25 @@ function mayOffer(type: PieceType, old: Worn | undefined, look: Look): boolean {
       return !!old && isHeeled(old);
     case "heelsandals":
       return isA(old, "heels") && !isFor(look, "work");
-    case "blouse":
     case "flats":
+      return !isFor(look, "travel") && (wearsDressOrHeels(look) || old?.type === "flats");
+    case "blouse":
     case "clutch":
     case "shoulder":
-      return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch", "flats");
+      return wearsDressOrHeels(look) || has(old, "type", "handbag", "shoulder", "clutch");
     case "ankleboots":
       return (
         old?.type !== "heelsandals" &&
         !isA(old, "sandals") &&
         !isFor(look, "formal") &&
-        (!isA(old, "boots") || (has(old, "type", "heelboots", "tallboots") && !isFor(look, "party")))
+        (!isA(old, "boots") || (!has(old, "type", "ankleboots", "workboots") && !isFor(look, "party")))
       );
     case "sneakers":
       return !look.extras.tights && !(isA(old, "boots") && (!isFor(look, "travel") || !isA(look.lower, "pants")));
     case "sandals":
       return old?.type === "heelsandals" && isFor(look, "everyday");
     case "loafers":
-      return !(isA(look.lower, "dress", "skirt") && isFor(look, "party", "formal"));
+      return !(wearsDressOrHeels(look) && isFor(look, "party", "formal"));
     case "laceups":
     case "briefcase":
       return (
@@ -114,9 +115,11 @@ const AFTER_DARK = 2;
 const WARM_LEATHER = 2;
 /** White sneakers, where black ones would look like gym shoes. */
 const GOES_WITH_ALL = 1.5;
+/** The cost of a dark dress shoe or clutch with light or bright clothes. */
+const TOO_HEAVY = 5;
 /** The cost of a garment that would merge with its neighbor. */
 const MERGES = 1;
-const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05 };
+const ON_ANY_RAIL: Partial<Record<Color, number>> = { black: 0.3, navy: 0.1, gray: 0.05, brown: 0.05, beige: 0.04 };
 const RAREST_COLOR = 0.04;
 /** The colors that most people own shoes and bags in. */
 const LEATHERS: Color[] = ["black", "brown", "camel", "beige", "burgundy", "red"];
@@ -129,13 +132,20 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
   const shares = { ...ON_ANY_RAIL, ...(item.type && colorsFor(look.occasion, item.type)) };
   // Shoes and bags answer each other, and the clothes.
   const partners = rest.filter((piece) => !isGarment(item) && (piece.part !== "bottom" || isDark(piece)));
-  const wantsBrown = rest.some(({ color }) => color) && !rest.some((piece) => has(piece, "color", "black", "charcoal"));
+  const wantsBrown =
+    !isFor(look, "party", "formal") &&
+    rest.some(({ color }) => color) &&
+    !rest.some((piece) => has(piece, "color", "black", "charcoal"));
+  const isAllDark = look.garments.every((piece) => isDark(piece) && !piece.pattern);
+  const isAiry = look.garments.every((piece) => isLight(piece) || isBright(piece)) && !rest.some(isDark);
+  const isDelicate = isAiry && has(item, "type", "flats", "pumps", "heelsandals", "sandals", "clutch");
   const worthOf = (piece: Details): number =>
     Math.log(shares[piece.color!]!) +
     (partners.some((other) => sameColor(piece, other)) ? ECHO : 0) +
     (partners.some((other) => !isGarment(other) && areKin(piece, other)) ? ECHO : 0) +
     (!isGarment(item) && wantsBrown && has(piece, "color", "brown", "camel") ? WARM_LEATHER : 0) +
-    (piece.type === "sneakers" && piece.color === "white" ? GOES_WITH_ALL : 0) +
+    (piece.type === "sneakers" && piece.color === "white" && !isAllDark ? GOES_WITH_ALL : 0) -
+    (isDelicate && isDark(piece) ? TOO_HEAVY : 0) +
     (old && isGarment(old) && look.scores.color >= FAIR && sameColor(piece, old) ? KEPT : 0) +
     (isFor(look, "party", "formal") && isDark(piece) && !(item.part === "top" && isFor(look, "formal"))
       ? AFTER_DARK
@@ -161,13 +171,15 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
 
 function formOf(part: MainPart, type: PieceType, old: Worn | undefined, look: Look): Details {
   const isDraped = ["dress", "skirt", "blouse"].includes(type);
-  const staysLong = isDraped && part !== "top" && (old?.length === "maxi" || keepsCovered(look));
+  const staysLong =
+    isDraped && part !== "top" && ((old?.length === "maxi" && old.type !== "gown") || keepsCovered(look));
   return {
     part,
     type,
     ...FORMS[type],
     ...(part === "onePiece" && keepsCovered(look) && { sleeves: "fullsleeve" }),
     ...(isDraped && isFor(look, "party", "formal") && { fabric: "satin" }),
+    ...(type === "shirt" && isFor(look, "party") && !look.outer && { fabric: "satin" }),
     ...((staysLong || (isDraped && part !== "top" && look.plan === "black-tie")) && { length: "maxi" }),
   };
 }

@@ -78,7 +78,7 @@ const OPTIONS: Record<Remedy, (a: Worn, look: Look) => Option[]> = {
   swap: (a, look) => (a.part === "extra" ? [] : fromRail(look, a.part, a)),
   remove: (a, look) => (mayComeOff(a, look) ? asWorn(a, null) : []),
   cover: (a, look) =>
-    a === look.upper && lacks(look, "outer")
+    a === look.upper && !has(a, "type", "jumpsuit", "overalls") && lacks(look, "outer")
       ? fromRail(look, "outer").map((option) => ({ ...option, favor: option.favor + KEEPS_THE_PIECE }))
       : [],
   plain: (a, look) => inAnotherColor(a, look, { pattern: null, ...(a.fabric !== "denim" && { fabric: null }) }),
@@ -91,7 +91,8 @@ const OPTIONS: Record<Remedy, (a: Worn, look: Look) => Option[]> = {
       ? asWorn(a, { hem: "tucked" })
       : [],
   hem: (a) => asWorn(a, { length: "toshoe" }),
-  trim: (a) => another(a, a.part === "bottom" ? { shape: "straight" } : { cut: "regular" }),
+  sizeDown: (a) => another(a, a.part === "bottom" ? { shape: "straight" } : { cut: "regular" }),
+  unripped: (a) => another(a, { trim: null }),
   bowtie: (a) => another(a, { type: "bowtie", color: "black" }),
 };
 

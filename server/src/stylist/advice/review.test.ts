@@ -36,6 +36,18 @@ describe("the first change", () => {
     expect(lines(work, "suggestion")[0].text).toMatch(/^Start again with .*(trousers|chinos).*The loafers can stay\.$/);
   });
 
+  test("puts a shirt under the new suit of someone who came with no jacket, and praises no shoes that it sends away", () => {
+    const seen = wearing("gray sweater, black jeans, black heelboots", {
+      change: { formal: { all: 0.9 } },
+      marks: { accessories: 80 },
+    });
+    const formal = review(seen, "formal");
+    expect(lines(formal, "suggestion")[0].text).toMatch(
+      /^Start again with a dark suit, .*(shirt|blouse) and .*pumps\.$/,
+    );
+    expect(formal.categories.at(-1).comment).toMatch(/heeled boots .* not with a formal event/);
+  });
+
   test("keeps someone in a head wrap as covered as they are", () => {
     const advice = (pieces, occasion, target) =>
       lines(
@@ -187,4 +199,16 @@ test("the framing note says what was out of frame, and that only one person was 
   const { framingNote } = review({ ...mirrorSelfie, otherHeads: [[0, 0, 0.1, 0.1]] }, "work");
   expect(framingNote).toMatch(/several people.*out of frame/);
   expect(review({ ...hoodieAndShorts, otherHeads: [[0, 0, 0.03, 0.03]] }, "work").framingNote).toBeNull();
+});
+
+test("praise that rests on a sure detail comes before praise that rests on a likely one", () => {
+  const seen = wearing("white tucked shirt, navy pleated skirt", {
+    marks: { fit: 80, color: 30, suits: { date: 30 } },
+  });
+  const strengthsWhen = (pleated) => {
+    seen.parts.bottom.fields.shape = { pleated, pencil: 1 - pleated };
+    return lines(review(seen, "date"), "strength")[0].text;
+  };
+  expect(strengthsWhen(0.99)).toMatch(/pleats/);
+  expect(strengthsWhen(0.78)).toMatch(/Tucking/);
 });

@@ -55,7 +55,7 @@ export function reviewOutfit(observation: Observation, brief: Brief): Review {
   const look = withChanges(readLook(settle(observation), occasion, plan), corrections);
   const { outfit } = look;
   const changes = changesFor(look, voice, declined);
-  const { best, strengths, comments } = sharePraise(look, changes.faults);
+  const { best, strengths, comments } = sharePraise(look, changes);
   return {
     occasion,
     plan: look.plan,

@@ -48,8 +48,9 @@ function leavingOf(look: Look): Worn[] {
 function redress(look: Look, leaving: Worn[]): Worn[] {
   const goes = (part: MainPart): boolean => !look[part] || leaving.includes(look[part]);
   const keepsItsForm = look.onePiece && (isA(look.onePiece, "dress") || !goes("onePiece"));
-  const parts: MainPart[] = keepsItsForm ? ["onePiece", "shoes"] : ["bottom", "top", "shoes"];
-  if (!keepsItsForm && isFor(look, "work", "formal")) parts.push("outer");
+  // The jacket goes on first, since a shirt with none would be faulted.
+  const jacket: MainPart[] = isFor(look, "work", "formal") ? ["outer"] : [];
+  const parts: MainPart[] = keepsItsForm ? ["onePiece", "shoes"] : ["bottom", ...jacket, "top", "shoes"];
   const dropped = leaving.filter(({ part }) => !parts.includes(part as MainPart));
   let dressed = withChanges(
     look,
@@ -75,7 +76,7 @@ function describe(look: Look, items: Worn[]): string {
   return listOf(named);
 }
 
-export type FreshStart = { gist: Line; weakness: Line; suggestion: Suggestion };
+export type FreshStart = { gist: Line; weakness: Line; suggestion: Suggestion; leaving?: Worn[] };
 
 /** Traditional dress is not at fault, and nothing from another wardrobe is offered in its place. */
 function inTheSameTradition(look: Look): FreshStart {
@@ -127,5 +128,6 @@ export function startOver(look: Look): FreshStart {
     gist: { words: [`{a} ${why}`], cast: { a: a.length > 0 ? a.slice(0, 3) : "this" } },
     weakness: { words: [`No single change will do: {a} ${why}, and {event} calls for something {wanted}.`], cast },
     suggestion: { ...suggestion, pieceIds: [...a, ...b].map(({ id }) => id), effort: "swap" },
+    leaving: a,
   };
 }

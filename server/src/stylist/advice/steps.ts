@@ -1,11 +1,11 @@
 // What to change, and in which order.
-import type { Occasion } from "@outfit-rating/contract";
+import type { Category, Occasion } from "@outfit-rating/contract";
 import { CHANGE_TARGETS, type ChangeTarget } from "../observation";
 import { chanceOfAny } from "../outfit/chances";
 import { logOddsOfChange } from "../wardrobe/model";
 import { isTraditional, type Worn } from "./clothes";
 import { faultsOf, weakestLink, type Fault } from "./faults";
-import { POOR, type Look } from "./look";
+import { isFor, POOR, type Look } from "./look";
 import { fixesFor, type Fix } from "./remedies";
 import { breachesOf, RELAXES_TO } from "./rules/plans";
 
@@ -16,7 +16,7 @@ export type Step = { fault: Fault; fixes: Fix[] };
 export type Course = Step[] | "start over";
 
 /** How the evidence adds up to the log-odds that a part should change. Chosen by cross-validation on the training photos. */
-const BLEND = {
+export const BLEND = {
   photo: 0.84,
   description: 0.22,
   perPointShort: 0.008,
@@ -97,7 +97,10 @@ function learnedStep(look: Look, targets: ChangeTarget[]): Step | "start over" |
 /** An outfit is not called ready beside a fault that anyone would notice, or beside any fault while its mark is poor. */
 function overdueStep(look: Look): Step | undefined {
   const faults = look.pieces.flatMap((piece) => faultsOf(piece, look));
-  const overdue = faults.filter(({ rule }) => rule.evident ?? look.scores.occasion < POOR);
+  // Off duty, a cut or a color is the wearer's own business until it drags its mark down.
+  const canWait = (category: Category): boolean =>
+    (category === "fit" || category === "color") && look.scores[category] >= POOR && !isFor(look, "work", "formal");
+  const overdue = faults.filter(({ rule }) => (rule.evident ? !canWait(rule.category) : look.scores.occasion < POOR));
   return firstFixable(evidentFirst(overdue), look, OVERDUE_GAIN);
 }
 

@@ -1,6 +1,6 @@
 import type { Correction, FeedbackItem, Voice } from "@outfit-rating/contract";
 import { has } from "../wardrobe/traits";
-import { mainPieces, type Worn } from "./clothes";
+import { finishesOf, mainPieces, type Worn } from "./clothes";
 import { withChanges, type Look } from "./look";
 import { pairingOf } from "./pairing";
 import { effortOf, type Fix } from "./remedies";
@@ -27,7 +27,8 @@ const HOW: Record<Exclude<Remedy, "swap">, string[]> = {
   shorten: ["wear a {a.noun} that stops at mid-calf"],
   tuck: ["tuck {a} in"],
   hem: ["turn the hems of {a} under, so that they just meet the shoe"],
-  trim: ["wear {a} in a closer cut, or a size down"],
+  sizeDown: ["wear {a} in a closer cut, or a size down"],
+  unripped: ["swap {a} for {item.any} with no rips"],
   bowtie: ["swap {a} for a black bow tie"],
 };
 
@@ -35,6 +36,13 @@ const OPTIONAL: Record<Voice, string> = {
   supportive: "Just an idea:",
   balanced: "One optional touch:",
   brutal: "Optional, since you asked:",
+};
+
+const MOST_NAMED = 3;
+const FINISHED: Record<Voice, string> = {
+  supportive: "No need to add anything: {b} already finish {a.colored} nicely.",
+  balanced: "Add nothing: {b} already finish {a.colored}.",
+  brutal: "Step away from the accessories. {b} are all that {a.colored} can take.",
 };
 
 const NOTHING: Record<Voice, string> = {
@@ -49,6 +57,7 @@ const valued = (change: Correction | undefined, gain: number): Pick<Suggestion, 
 
 function waysTo(remedy: Remedy, a: Worn, voice: Voice): string[] {
   if (remedy === "swap") return a.type === "barefoot" ? ["put on {item.any}"] : SWAP[voice];
+  if (remedy === "recolor" && a.part === "shoes") return ["swap {a.colored} for a pair in {item.color}"];
   const isForTheWay = a.part === "outer" || has(a, "type", "sunglasses", "gloves");
   return remedy === "remove" && isForTheWay ? ["take {a} off when you arrive"] : HOW[remedy];
 }
@@ -109,8 +118,7 @@ export function optionalTouch(look: Look, voice: Voice, isDeclined: (change: Cor
     }
   }
   const a = look.pieces.length > 0 ? mainPieces(look).slice(0, 1) : "the outfit";
-  return {
-    ...say(look, { words: [NOTHING[voice]], cast: { a } }),
-    effort: "now",
-  };
+  const b = finishesOf(look).slice(0, MOST_NAMED);
+  const words = b.length > 1 && look.garments.length > 0 ? FINISHED[voice] : NOTHING[voice];
+  return { ...say(look, { words: [words], cast: { a, b } }), effort: "now" };
 }

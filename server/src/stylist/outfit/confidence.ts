@@ -2,7 +2,7 @@
 export const SURE_OF = {
   part: 0.7,
   /** That a half of the wearer is covered by one part or another. */
-  covering: 0.65,
+  covering: 0.45,
   extra: 0.62,
   /** Each detail's chance counts its look-alikes, and the doubt that the piece is worn at all. */
   type: 0.72,
@@ -12,6 +12,8 @@ export const SURE_OF = {
   family: 0.72,
   /** That something is not there: no belt, no pattern. */
   absence: 0.8,
+  /** That a piece or a detail can carry a point, ahead of points that rest on less. */
+  premise: 0.85,
   hero: 0.45,
   dressCode: 0.6,
   flaw: 0.4,

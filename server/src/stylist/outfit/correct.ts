@@ -6,13 +6,15 @@ import {
   type Correction,
   type DetailChanges,
   type Details,
+  type Extra,
+  type MainPart,
 } from "@outfit-rating/contract";
 import type { Outfit, OutfitPiece } from "./outfit";
 
 /** A correction that makes no sense for this outfit, with a message for whoever sent it. */
 export class BadCorrection extends Error {}
 
-const idFor = ({ part, type }: Details): string => (part === "extra" ? type! : part);
+export const idFor = ({ part, type }: Details): MainPart | Extra => (part === "extra" ? (type as Extra) : part);
 
 /** Earlier fields stay, but for those that the new type cannot have. */
 function merge(details: Details, changes: DetailChanges): Details {
@@ -34,6 +36,8 @@ function changePiece(piece: OutfitPiece, changes: DetailChanges): OutfitPiece {
     ...piece,
     details,
     likely,
+    // Whoever corrects a piece has read the rest of it.
+    certain: details,
     family: isSameThing ? piece.family : familyOf(details),
     kind: isSameThing && !details.type ? piece.kind : kindOf(details),
     shade: changes.color === undefined && likely.color ? piece.shade : null,
@@ -49,6 +53,7 @@ function newPiece(changes: DetailChanges | null, pieces: OutfitPiece[]): OutfitP
       id: "",
       details,
       likely: details,
+      certain: details,
       family: familyOf(details),
       kind: null,
       shade: null,
@@ -59,7 +64,7 @@ function newPiece(changes: DetailChanges | null, pieces: OutfitPiece[]): OutfitP
     changes,
   );
   // A piece keeps its id when it is corrected into something else, so the usual one may be taken.
-  let id = idFor(piece.details);
+  let id: string = idFor(piece.details);
   while (pieces.some((other) => other.id === id)) id += "+";
   return { ...piece, id };
 }

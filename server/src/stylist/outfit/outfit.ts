@@ -15,6 +15,8 @@ export type OutfitPiece = {
   kind: string | null;
   /** The best guess at every field, for the wardrobe model. Never put into words. */
   likely: Details;
+  /** The details that are all but certain. Null when the piece itself is not. */
+  certain: Details | null;
   /** It surely has no pattern. */
   plain: boolean;
   guesses: Guesses;

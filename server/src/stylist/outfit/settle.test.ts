@@ -20,6 +20,8 @@ test.each([
     "bottom",
     { type: { skirt: 0.98 }, color: { cream: 0.5, white: 0.45 }, shape: { pleated: 0.9 } },
   ],
+  ["ripped blue jeans", "bottom", { type: { jeans: 0.98 }, color: { blue: 0.9 }, trim: { ripped: 0.9 } }],
+  ["blue jeans", "bottom", { type: { jeans: 0.98 }, color: { blue: 0.9 }, trim: { ripped: 0.6 } }],
   [
     "tan suede boots",
     "shoes",
@@ -53,6 +55,15 @@ test("torn between a dress and separates, it still lists clothes", () => {
   expect(namesIn(settle({ ...bare, parts: { ...parts, onePiece, top: torn(0.9) } }))).toEqual(["top", "pants"]);
 });
 
+test("black is said of cloth that is surely there, be it a dress or a skirt", () => {
+  const black = (worn, type) => ({ worn, fields: { type: { [type]: 0.99 }, color: { black: 0.95 } }, place: null });
+  const parts = { ...bare.parts, top: black(0.6, "tank"), bottom: black(0.6, "skirt"), onePiece: black(0.4, "dress") };
+  expect(settle({ ...bare, parts }).pieces.map(({ details }) => details)).toEqual([
+    { part: "top", color: "black" },
+    { part: "bottom", color: "black" },
+  ]);
+});
+
 test("sleeves that are probably hidden are not guessed at", () => {
   expect(seeing("top", { sleeves: { shortsleeve: 0.3 } }).pieces[0].details).toEqual({ part: "top" });
 });
@@ -75,9 +86,10 @@ test("whatever the chances, what is said is possible, and is also the best guess
   });
   fc.assert(
     fc.property(sighting, ([part, fields]) => {
-      const [{ details, likely, family }] = seeing(part, fields).pieces;
+      const [{ details, likely, certain, family }] = seeing(part, fields).pieces;
       for (const field of FIELDS) if (likely[field]) expect(takes(likely, field, likely[field])).toBe(true);
       expect(likely).toMatchObject(details);
+      expect(details).toMatchObject(certain);
       expect(nameOf(details, family)).not.toMatch(/layer|bottoms|undefined/);
     }),
     { seed: 1, numRuns: 500 },

@@ -1,11 +1,11 @@
-import { EXTRAS, MAIN_PARTS, type Extra } from "@outfit-rating/contract";
+import { EXTRAS, MAIN_PARTS, type Extra, type MainPart } from "@outfit-rating/contract";
 import type { Chances, Observation, Sighting } from "../observation";
 import { chanceOfAny, ranked, sureOf } from "./chances";
 import { SURE_OF } from "./confidence";
 import { passesFor } from "./lookAlikes";
 import type { Outfit } from "./outfit";
 import { settlePiece } from "./settlePiece";
-import { wornParts } from "./wornParts";
+import { chanceOfCloth, wornParts } from "./wornParts";
 
 /** At most one of each group is worn, so their chances add up. */
 const RIVALS: Extra[][] = [
@@ -26,8 +26,10 @@ function isWorn(type: Extra, extras: Record<Extra, Sighting>): boolean {
 /** The one place where doubt is settled. */
 export function settle(observation: Observation): Outfit {
   const { framing, marks, change, headBox, otherHeads, parts, extras } = observation;
+  const chanceWorn = (part: MainPart): number => parts[part].worn;
+  const listed = wornParts(chanceWorn);
   const pieces = [
-    ...wornParts((part) => parts[part].worn).map((part) => settlePiece(part, { part }, parts[part])),
+    ...listed.map((part) => settlePiece(part, { part }, parts[part], chanceOfCloth(part, listed, chanceWorn))),
     ...EXTRAS.filter((type) => isWorn(type, extras)).map((type) =>
       settlePiece(type, { part: "extra", type }, extras[type]),
     ),

@@ -21,7 +21,7 @@ const MOST_GUESSES = 4;
 /** A detail that is more likely plain or out of sight than not is never guessed at. */
 const SHOWING = 0.5;
 
-const isSurface = (field: Field): boolean => field === "pattern" || field === "fabric";
+const isSurface = (field: Field): boolean => ["pattern", "fabric", "trim"].includes(field);
 const barFor = (field: Field): number =>
   field === "type" || field === "color" ? SURE_OF[field] : isSurface(field) ? SURE_OF.surface : SURE_OF.wear;
 
@@ -35,14 +35,24 @@ function bestWord(field: Field, piece: Details, chances: Chances): { word: strin
   return word && showing >= SHOWING ? { word, chance: fair(word) / (isSurface(field) ? 1 : showing) } : undefined;
 }
 
-function describe(given: Details, { worn, fields }: Sighting): Pick<OutfitPiece, "details" | "likely"> {
-  const [details, likely] = [{ ...given }, { ...given }];
+/** These hold of the cloth, whichever part it belongs to. */
+const isOfCloth = (field: Field): boolean => field === "color" || isSurface(field);
+
+function describe(
+  given: Details,
+  { worn, fields }: Sighting,
+  cloth: number,
+): Pick<OutfitPiece, "details" | "likely" | "certain"> {
+  const [details, likely, certain] = [{ ...given }, { ...given }, { ...given }];
   for (const field of FIELDS) {
     const best = bestWord(field, likely, fields[field] ?? {});
-    if (best) Object.assign(likely, { [field]: best.word });
-    if (best && worn * best.chance >= barFor(field)) Object.assign(details, { [field]: best.word });
+    if (!best) continue;
+    const [detail, chance] = [{ [field]: best.word }, best.chance * (isOfCloth(field) ? cloth : worn)];
+    Object.assign(likely, detail);
+    if (chance >= barFor(field)) Object.assign(details, detail);
+    if (chance >= SURE_OF.premise) Object.assign(certain, detail);
   }
-  return { details, likely };
+  return { details, likely, certain: cloth >= SURE_OF.premise ? certain : null };
 }
 
 /** The chance that the piece is of a type that each wider word covers. */
@@ -66,15 +76,17 @@ function widerWords(details: Details, sighting: Sighting): Pick<OutfitPiece, "fa
   };
 }
 
-export function settlePiece(id: string, given: Details, sighting: Sighting): OutfitPiece {
+/** `cloth` is the chance that it is there, as this part or as another. */
+export function settlePiece(id: string, given: Details, sighting: Sighting, cloth = sighting.worn): OutfitPiece {
   const { type = {}, color = {}, pattern = {} } = sighting.fields;
-  const { details, likely } = describe(given, sighting);
+  const { details, likely, certain } = describe(given, sighting, cloth);
   return {
     id,
     details,
     ...widerWords(details, sighting),
-    shade: likely.color && !details.color && !details.pattern ? shadeOf(color, SURE_OF.color / sighting.worn) : null,
+    shade: likely.color && !details.color && !details.pattern ? shadeOf(color, SURE_OF.color / cloth) : null,
     likely,
+    certain,
     plain: 1 - chanceOfAny(pattern) >= SURE_OF.absence,
     guesses: { type: ranked(type).slice(0, MOST_GUESSES), color: ranked(color).slice(0, MOST_GUESSES) } as Guesses,
     place: sighting.place,

@@ -20,3 +20,12 @@ export function wornParts(chanceWorn: (part: MainPart) => number): MainPart[] {
   }
   return MAIN_PARTS.filter((part) => worn.has(part));
 }
+
+/** What the same cloth may turn out to be instead. */
+const TAKEN_FOR: Partial<Record<MainPart, MainPart>> = { top: "onePiece", bottom: "onePiece", onePiece: "bottom" };
+
+/** The chance that a listed part's cloth is there at all. Black is black, whether it is a dress or a top and a skirt. */
+export function chanceOfCloth(part: MainPart, listed: MainPart[], chanceWorn: (part: MainPart) => number): number {
+  const rival = TAKEN_FOR[part];
+  return Math.min(1, chanceWorn(part) + (rival && !listed.includes(rival) ? chanceWorn(rival) : 0));
+}

@@ -1,6 +1,7 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
 import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, isHeeled, isLoud, isSlim, SMART } from "../../wardrobe/traits";
+import { isTraditional } from "../clothes";
 import { isEvening, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
@@ -89,13 +90,16 @@ export const ACCESSORY_PRAISE = {
     category: "accessories",
     find: (a, { outer, upper }) => isA(a, "hat") && (outer ?? upper) && { b: outer ?? upper },
     gist: "{a} gives it character",
-    words: ["{a} tops off {b} and gives the look its character."],
+    words: ["{a.colored} tops off {b.colored}, and makes the look more personal."],
   },
   scarf: {
     category: "accessories",
-    find: (a, { outer, upper }) => a.type === "scarf" && (outer ?? upper) && { b: outer ?? upper },
+    find(a, look) {
+      const b = look.outer ?? look.upper;
+      return a.type === "scarf" && !isTraditional(look) && b && !areKin(a, b) && { b };
+    },
     gist: "the scarf adds a soft layer",
-    words: ["{a} adds a soft layer of texture to {b}."],
+    words: ["{a.colored} breaks up {b.colored} with a softer layer."],
   },
   necklaceInNeckline: {
     category: "accessories",
@@ -124,9 +128,7 @@ export const ACCESSORY_PRAISE = {
   warmLeather: {
     category: "accessories",
     find(a, { garments }) {
-      const b = garments.find((piece) =>
-        has(piece, "color", "navy", "blue", "lightblue", "gray", "white", "olive", "green"),
-      );
+      const b = garments.find((piece) => has(piece, "color", "navy", "blue", "lightblue", "gray", "olive", "green"));
       return (a.part === "shoes" || a.part === "bag") && has(a, "color", "brown", "camel") && b && { b };
     },
     gist: "{a} [warms] up {b}",
@@ -252,5 +254,13 @@ export const ACCESSORY_PRAISE = {
     find: (a, { lower }) => isHeeled(a) && lower && { b: lower },
     gist: "{a} dress up {b}",
     words: ["{a} give {b} a sharper, dressier finish."],
+  },
+  sunglasses: {
+    category: "accessories",
+    faint: true,
+    find: (a, look) =>
+      a.type === "sunglasses" && isFor(look, "everyday", "travel") && look.upper && { b: look.outer ?? look.upper },
+    gist: "{a} sharpen {b}",
+    words: ["{a} are practical for {event}, and add a hard, graphic note above {b.colored}."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

@@ -14,7 +14,7 @@ import {
 } from "../../wardrobe/colors";
 import { has, isA, isGarment, isShiny, pairsOf } from "../../wardrobe/traits";
 import { othersThan, type Worn } from "../clothes";
-import { GOOD, type Look } from "../look";
+import { FAIR, GOOD, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 /** What each neutral does, where it is the only color that is known. */
@@ -34,11 +34,15 @@ const CHARACTERS: Partial<Record<Color, string>> = {
   silver: "shines enough to need no other color",
 };
 
-const isQuiet = (piece: Worn): boolean => isNeutral(piece) && piece.plain;
+const isShowy = (piece: Worn): boolean =>
+  isShiny(piece) || has(piece, "color", "gold", "silver") || piece.type === "furcoat" || piece.trim === "embellished";
+const isQuiet = (piece: Worn): boolean => isNeutral(piece) && piece.plain && !isShowy(piece);
+const standsOut = (piece: Worn): boolean => isAccent(piece) && piece.shade !== "blush" && piece.shade !== "caramel";
 const isCool = (piece: Worn): boolean => !piece.pattern && has(piece, "color", "gray", "charcoal", "navy", "lightblue");
 const isPastel = (piece: Worn): boolean => !piece.pattern && (isLight(piece) || piece.color === "pink");
 const contrasts = (light: Worn, dark: Worn): boolean =>
-  isLight(light) && (isDark(dark) || (light.color === "white" && dark.color === "blue"));
+  isLight(light) &&
+  ((isDark(dark) && !(isEarthy(light) && isEarthy(dark))) || (light.color === "white" && dark.color === "blue"));
 const isLeather = (piece: Worn): boolean => isGarment(piece) && (piece.fabric === "leather" || piece.type === "biker");
 
 /** The other garments, or with a one-piece its shoes and bag. */
@@ -77,11 +81,7 @@ export const COLOR_PRAISE = {
     find: (a, look) =>
       !!a.pattern &&
       a.part !== "extra" &&
-      against(
-        a,
-        look,
-        (piece) => piece.plain && !isBright(piece) && !isShiny(piece) && !has(piece, "color", "gold", "silver"),
-      ),
+      against(a, look, (piece) => piece.plain && !isBright(piece) && !isShowy(piece)),
     gist: "the pattern on {a} has room to lead",
     words: [
       "{a.colored} [is] the statement, and keeping {b.colored} plain lets [them] lead.",
@@ -92,7 +92,7 @@ export const COLOR_PRAISE = {
     category: "color",
     find(a, { garments, scores }) {
       const b = garments.find((piece) => isAccent(piece) && !piece.pattern);
-      return !!a.pattern && isGarment(a) && scores.color >= GOOD && b && { b };
+      return !!a.pattern && isGarment(a) && scores.color >= FAIR && b && { b };
     },
     gist: "solid {b.color} stands up to the pattern",
     words: ["The solid {b.color} of {b} is strong enough to stand up to {a.colored}, a confident mix."],
@@ -129,7 +129,7 @@ export const COLOR_PRAISE = {
   onePop: {
     category: "color",
     find: (a, look) =>
-      isAccent(a) && a.part !== "extra" && against(a, look, (piece) => isQuiet(piece) && !areKin(a, piece)),
+      standsOut(a) && a.part !== "extra" && against(a, look, (piece) => isQuiet(piece) && !areKin(a, piece)),
     gist: "the {a.color} of {a} stands out",
     words: [
       "{a.colored} [brings] the color, and {b.colored} [b:stays] neutral so that it stands out.",
@@ -145,7 +145,7 @@ export const COLOR_PRAISE = {
       );
       return (
         !isGarment(a) &&
-        isAccent(a) &&
+        standsOut(a) &&
         !has(a, "type", "socks", "tights", "belt") &&
         !garments.some((piece) => areKin(a, piece)) &&
         b && { b }
@@ -166,19 +166,23 @@ export const COLOR_PRAISE = {
   textureInOneColor: {
     category: "color",
     find: (a, look) =>
-      isGarment(a) && !!a.fabric && against(a, look, (piece) => sameColor(a, piece) && piece.fabric !== a.fabric),
-    gist: "texture keeps all {a.color} from going flat",
-    words: ["All {a.color} looks sleek, and the texture of {a.full} against {b} keeps it from going flat."],
+      isGarment(a) &&
+      !!a.fabric &&
+      a.plain &&
+      against(a, look, (piece) => sameColor(a, piece) && piece.plain && piece.fabric !== a.fabric),
+    gist: "texture keeps {a.color} on {a.color} from going flat",
+    words: ["{a.color} on {a.color} looks sleek, and the texture of {a.full} against {b} keeps it from going flat."],
   },
   oneColor: {
     category: "color",
-    find: (a, look) => isGarment(a) && !a.pattern && against(a, look, (piece) => sameColor(a, piece) && !piece.pattern),
-    gist: "all {a.color} makes one clean line",
+    find: (a, look) => isGarment(a) && a.plain && against(a, look, (piece) => sameColor(a, piece) && piece.plain),
+    gist: "{a.color} on {a.color} makes one clean line",
     words: ["Matching {b} to {a.colored} makes one clean block of color that looks deliberate."],
   },
   doubleDenim: {
     category: "color",
-    find: (a, { bottom }) => a !== bottom && isGarment(a) && isDenim(a) && bottom && isDenim(bottom) && { b: bottom },
+    find: (a, { bottom }) =>
+      a !== bottom && isGarment(a) && isDenim(a) && bottom && isDenim(bottom) && areKin(a, bottom) && { b: bottom },
     gist: "double denim works as one tonal look",
     words: ["{a.full} with {b} is double denim, and it works as one tonal look."],
   },
@@ -244,11 +248,20 @@ export const COLOR_PRAISE = {
       const main = pieces.filter(({ part, color }) => part !== "extra" && color);
       const b = main.filter((piece) => main.find((other) => sameColor(piece, other)) === piece).slice(0, 3);
       const isCalm =
-        garments.length > 1 && garments.every(isNeutral) && main.every((piece) => isNeutral(piece) && !piece.pattern);
+        garments.length > 1 && garments.every(isQuiet) && main.every((piece) => isNeutral(piece) && !piece.pattern);
       return a === b[0] && isGarment(a) && b.length > 1 && isCalm && scores.color >= GOOD && { b };
     },
     gist: "{b.color} make a calm palette",
     words: ["{b.colored} keep to neutrals, a calm palette in which everything goes together."],
+  },
+  neutralAnchors: {
+    category: "color",
+    find(a, { pieces }) {
+      const b = pieces.find((piece) => piece.part !== "extra" && isQuiet(piece));
+      return isGarment(a) && (!!a.pattern || a.color === "multi") && b && { b };
+    },
+    gist: "plain {b.color} calms the pattern of {a}",
+    words: ["The plain {b.color} of {b} gives the eye a rest from {a.colored}."],
   },
   withDenim: {
     category: "color",
@@ -279,25 +292,23 @@ export const COLOR_PRAISE = {
     gist: "the light colors look fresh",
     words: ["{a.colored} and {b.colored} are light, soft shades that look fresh together."],
   },
-  patternOnItsGround: {
-    category: "color",
-    faint: true,
-    find: (a, { garments }) =>
-      !!a.pattern &&
-      isGarment(a) &&
-      !!a.color &&
-      othersThan(garments, a).every((piece) => !piece.pattern && !isAccent(piece)) && {
-        effect: isLight(a) ? "light and fresh" : isDark(a) ? "rich rather than busy" : "lively",
-      },
-    gist: "the pattern of {a} is {effect}",
-    words: ["The {a.color} ground of {a} keeps [its] pattern {effect}."],
-  },
   solidSweep: {
     category: "color",
     faint: true,
-    find: (a) => a.part === "onePiece" && a.plain && !!a.color && a.color !== "multi",
+    find: (a, { pieces }) =>
+      a.part === "onePiece" && a.plain && isAccent(a) && pieces.filter(isAccent).every((piece) => areKin(a, piece)),
     gist: "one sweep of {a.color} makes the look",
-    words: ["{a} [is] one unbroken sweep of {a.color}, which is simple and strong."],
+    words: ["One big sweep of {a.color} makes {a} the statement, with no need for a second color."],
+  },
+  neutralFrames: {
+    category: "color",
+    faint: true,
+    find(a, { pieces }) {
+      const b = pieces.find((piece) => piece.part !== "extra" && isQuiet(piece) && !areKin(a, piece));
+      return isGarment(a) && standsOut(a) && b && { b };
+    },
+    gist: "{b.color} sets off the {a.color} of {a}",
+    words: ["The {b.color} of {b} sets off the {a.color} of {a} without competing with it."],
   },
   strongColor: {
     category: "color",
@@ -337,5 +348,32 @@ export const COLOR_PRAISE = {
       !!CHARACTERS[a.color!] && { character: CHARACTERS[a.color!] },
     gist: "the {a.color} of {a} is easy to build on",
     words: ["The {a.color} of {a} {character}."],
+  },
+  blackSharpens: {
+    category: "color",
+    faint: true,
+    find(a, { pieces }) {
+      const b = pieces.find((piece) => piece.part !== "extra" && piece.color === "black" && !piece.pattern);
+      return isGarment(a) && (!!a.pattern || (!!a.color && !isDark(a))) && b && { b };
+    },
+    gist: "black gives {a} a firm edge",
+    words: ["The {b.color} of {b} puts a firm, dark edge on {a.colored}."],
+  },
+  breaksUpBlack: {
+    category: "color",
+    faint: true,
+    find(a, { pieces, garments }) {
+      const b = pieces.find((piece) => !isGarment(piece) && isNeutral(piece) && !isDark(piece));
+      return a === garments[0] && garments.every((piece) => piece.color === "black" && !piece.pattern) && b && { b };
+    },
+    gist: "a little {b.color} breaks up the black",
+    words: ["{b.colored} [b:breaks] up the black of {a} without bringing in a loud color."],
+  },
+  onlyPattern: {
+    category: "color",
+    faint: true,
+    find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ plain }) => plain),
+    gist: "the pattern of {a} is the focal point",
+    words: ["The pattern of {a.colored} is the focal point, and no other garment competes with it."],
   },
 } satisfies Record<string, PraiseRule<Look>>;

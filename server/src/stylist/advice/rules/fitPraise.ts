@@ -1,7 +1,7 @@
 // Shape and styling that work, in the order that a stylist would notice them.
 import { has, isA, isSlim } from "../../wardrobe/traits";
 import { lacks, showsWaist } from "../clothes";
-import { FAIR, GOOD, type Look } from "../look";
+import { FAIR, GOOD, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const FIT_PRAISE = {
@@ -73,9 +73,21 @@ export const FIT_PRAISE = {
     gist: "{a} gives it structure",
     words: ["The tailored shoulders of {a} give some structure to the softer {b.noun} under it."],
   },
+  ruffles: {
+    category: "fit",
+    find: (a) => a.trim === "ruffle",
+    gist: "the ruffles give {a} movement",
+    words: ["The ruffles give {a} volume and movement without a heavy cut."],
+  },
+  pleats: {
+    category: "fit",
+    find: (a) => a.shape === "pleated",
+    gist: "the pleats give {a} movement",
+    words: ["The pleats of {a} hang straight and open as you walk, which adds movement without bulk."],
+  },
   swing: {
     category: "fit",
-    find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "aline", "pleated", "full", "flared"),
+    find: (a) => isA(a, "dress", "skirt") && has(a, "shape", "aline", "full", "flared"),
     gist: "{a} has shape and movement",
     words: ["{a} swings out toward the hem, which gives the outfit shape and movement."],
   },
@@ -89,10 +101,7 @@ export const FIT_PRAISE = {
     category: "fit",
     find: (a, look) => a.hem === "tucked" && showsWaist(look) && look.bottom && { b: look.bottom },
     gist: "the tuck keeps it sharp",
-    words: [
-      "Tucking {a} into {b} marks the waist and keeps the proportions tidy.",
-      "{a} is tucked in, so {b} [b:starts] at a clear waistline.",
-    ],
+    words: ["Tucking {a} into {b} marks the waist and keeps the proportions tidy."],
   },
   rolledSleeves: {
     category: "fit",
@@ -103,8 +112,8 @@ export const FIT_PRAISE = {
   cropped: {
     category: "fit",
     find: (a, { bottom }) => a.hem === "cropped" && bottom && { b: bottom },
-    gist: "the cropped {a.noun} sets a high waistline",
-    words: ["{a} is cropped, which sets a high waistline and gives {b} [b:its] full length."],
+    gist: "the cropped {a.noun} keeps the waistline clear",
+    words: ["{a} is cropped, which keeps the waistband of {b} in view with no tucking."],
   },
   relaxedOnPurpose: {
     category: "fit",
@@ -121,7 +130,7 @@ export const FIT_PRAISE = {
   },
   jumpsuit: {
     category: "fit",
-    find: (a) => a.type === "jumpsuit" && a.length !== "mini",
+    find: (a, { scores }) => a.type === "jumpsuit" && a.length !== "mini" && scores.fit >= FAIR,
     gist: "the jumpsuit makes one long line",
     words: ["{a} runs in one long line from shoulder to hem."],
   },
@@ -241,9 +250,9 @@ export const FIT_PRAISE = {
   traditionalDrape: {
     category: "fit",
     faint: true,
-    find: (a) => a.type === "traditional",
+    find: (a) => a.type === "traditional" && a.length === "maxi",
     gist: "{a} drapes well",
-    words: ["{a} is carefully arranged, and its drape gives a long, graceful line."],
+    words: ["{a} falls full length, and its drape gives a long, graceful line."],
   },
   sleeveless: {
     category: "fit",
@@ -255,10 +264,15 @@ export const FIT_PRAISE = {
   easyUntucked: {
     category: "fit",
     faint: true,
-    find: (a, { bottom, outer, scores }) =>
-      a.hem === "untucked" && !outer && scores.fit >= FAIR && bottom && { b: bottom },
+    find: (a, look) =>
+      a.hem === "untucked" &&
+      !look.outer &&
+      lacks(look, "belt") &&
+      look.scores.fit >= FAIR &&
+      !isFor(look, "work", "formal") &&
+      look.bottom && { b: look.bottom },
     gist: "{a} sits easily over {b}",
-    words: ["Worn loose over {b.full}, {a} looks relaxed without being baggy."],
+    words: ["Left untucked over {b.full}, {a} keeps the line relaxed."],
   },
   shift: {
     category: "fit",

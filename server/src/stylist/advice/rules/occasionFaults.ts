@@ -29,6 +29,9 @@ const smarterThan = (a: Worn, { garments }: Look): Worn | undefined =>
     .filter((piece) => piece.type && dressiness(piece) > Math.max(dressiness(a), NEAT))
     .at(0);
 
+/** At the office, a plain layer tones down whatever is under it. */
+const isTonedDown = (a: Worn, look: Look): boolean => isFor(look, "work") && a === look.upper && !!look.outer?.plain;
+
 export const OCCASION_FAULTS = {
   noShoes: {
     category: "accessories",
@@ -128,6 +131,14 @@ export const OCCASION_FAULTS = {
     gist: "the print on {a} is too casual",
     words: ["The print on {a} is what people will read first, and it is too casual for {event}."],
   },
+  ripped: {
+    category: "occasion",
+    evident: true,
+    remedies: ["unripped", "swap"],
+    find: (a, look) => a.trim === "ripped" && isFor(look, "work", "formal"),
+    gist: "the rips in {a} are too casual",
+    words: ["The rips in {a} read as a day off, however neat the rest is."],
+  },
   shineByDay: {
     category: "occasion",
     remedies: ["cover", "swap", "plain"],
@@ -174,8 +185,9 @@ export const OCCASION_FAULTS = {
   },
   loudPrint: {
     category: "occasion",
-    remedies: ["plain", "swap"],
-    find: (a, look) => (isGarment(a) || a.pattern === "animal") && isLoud(a) && isFor(look, "work", "formal"),
+    remedies: ["cover", "plain", "swap"],
+    find: (a, look) =>
+      (isGarment(a) || a.pattern === "animal") && isLoud(a) && isFor(look, "work", "formal") && !isTonedDown(a, look),
     gist: "{a} [is] too loud for {event}",
     words: ["{a.colored} [is] louder than {event} expects: the pattern gets noticed before you do."],
   },
@@ -353,9 +365,12 @@ export const OCCASION_FAULTS = {
   },
   brightAtWork: {
     category: "occasion",
-    remedies: ["recolor", "swap"],
+    remedies: ["cover", "recolor", "swap"],
     find: (a, look) =>
-      isGarment(a) && ((isBright(a) && a.color !== "blue") || has(a, "color", "gold", "silver")) && isFor(look, "work"),
+      isGarment(a) &&
+      ((isBright(a) && a.color !== "blue") || has(a, "color", "gold", "silver")) &&
+      isFor(look, "work") &&
+      !isTonedDown(a, look),
     gist: "that much {a.color} is loud for {event}",
     words: ["{a.colored} [is] a lot of strong color for {event}."],
   },

@@ -31,7 +31,9 @@ export const OCCASION_PRAISE = {
   tailored: {
     category: "occasion",
     find(a, look) {
-      const b = othersThan(look.garments, a).filter((piece) => dressiness(piece) >= SMART);
+      const b = othersThan(look.garments, a).filter(
+        (piece) => dressiness(piece) >= SMART && !isLoud(piece) && !has(piece, "color", "gold", "silver"),
+      );
       return (
         isGarment(a) && dressiness(a) >= SMART && b.length > 0 && isFor(look, "work", "formal") && { b: b.slice(0, 2) }
       );
@@ -62,6 +64,12 @@ export const OCCASION_PRAISE = {
       isEvening(look),
     gist: "{a} [is] made for the evening",
     words: ["{a.full} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
+  },
+  ornament: {
+    category: "occasion",
+    find: (a, look) => a.trim === "embellished" && isEvening(look),
+    gist: "the ornament on {a} is festive",
+    words: ["The decorative work on {a} lifts [them] above daywear, as {event} invites."],
   },
   nightEdge: {
     category: "occasion",
@@ -233,7 +241,9 @@ export const OCCASION_PRAISE = {
     category: "occasion",
     faint: true,
     find: (a, look) =>
-      has(a, "type", "overcoat", "trench", "parka", "puffer", "sweater", "cardigan") && isFor(look, "everyday"),
+      has(a, "type", "overcoat", "trench", "parka", "puffer", "sweater", "cardigan") &&
+      isFor(look, "everyday") &&
+      (isA(look.bottom, "pants") || has(look.lower, "length", "midi", "maxi") || !!look.extras.tights),
     gist: "{a} suits a cool day",
     words: ["{a.colored} is warm and practical for a cool day out."],
   },

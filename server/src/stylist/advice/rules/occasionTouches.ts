@@ -2,7 +2,7 @@
 import type { Correction, MainPart } from "@outfit-rating/contract";
 import { isAccent, isDark, isNeutral } from "../../wardrobe/colors";
 import { dressiness, has, isA, isHeeled, isShiny, SPORTY } from "../../wardrobe/traits";
-import { isTraditional, lacks, mainPieces, wearsDressOrHeels, type Worn } from "../clothes";
+import { isTraditional, keepsCovered, lacks, mainPieces, wearsDressOrHeels, type Worn } from "../clothes";
 import { FAIR, GOOD, isEvening, isFor, type Look } from "../look";
 import { standIn } from "../remedies";
 import type { Touch } from "./touches";
@@ -26,13 +26,28 @@ export const OCCASION_TOUCHES = {
     find: (a, look) => look.outfit.flaw === "rumpled" && a === (look.outer ?? look.upper),
     words: ["run a steamer over {a}, since the outfit looks creased."],
   },
+  bridal: {
+    effort: "swap",
+    find: (a, look) => a.type === "gown" && a.plain && has(a, "color", "white", "cream") && isFor(look, "formal"),
+    words: ["keep {a.colored} for a gala, and wear another color as a wedding guest, where it would look bridal."],
+  },
+  relaxTheSuit: {
+    effort: "swap",
+    find: (a, look) =>
+      a === look.outer &&
+      !!look.extras.suit &&
+      !look.extras.tie &&
+      !isA(look.shoes, "sneakers") &&
+      isFor(look, "everyday", "travel"),
+    words: ["clean white sneakers would take {a.colored} out of the office and into {event}."],
+  },
   layerForTheCabin: {
     effort: "swap",
     find: (a, look) =>
       isFor(look, "travel") &&
       a === look.upper &&
       !isA(a, "sweater") &&
-      lacks(look, "outer") && {
+      !look.outer && {
         layer: look.garments.some((piece) => dressiness(piece) === SPORTY) ? "zip hoodie" : "cardigan or light jacket",
       },
     words: ["pack a {layer} to put over {a.colored}, since cabins run cold."],
@@ -121,5 +136,31 @@ export const OCCASION_TOUCHES = {
       !look.garments.some(isShiny) &&
       look.garments.every((piece) => isDark(piece) && !isAccent(piece)) && { b: mainPieces(look) },
     words: ["a small metallic clutch would give {b.colored} some shine under evening light."],
+  },
+  neaterTop: bringing(
+    "top",
+    (a, look) =>
+      has(a, "type", "tee", "tank", "sweatshirt") &&
+      a !== look.hero &&
+      !isFor(look, "everyday", "travel") &&
+      couldBeSharper(look),
+    "{item.any} in place of {a} would show more effort for {event}.",
+  ),
+  tailoredLegs: bringing(
+    "bottom",
+    (a, look) => a.type === "jeans" && isFor(look, "work"),
+    "on a day with meetings, {item.any} would be a step sharper than {a}.",
+  ),
+  openTheCoat: {
+    effort: "now",
+    find: (a, look) =>
+      a.worn === "closed" && isA(a, "coat") && isFor(look, "date", "party", "work") && !keepsCovered(look),
+    words: ["open {a.colored} when you arrive, since done up it looks as though you aren't staying."],
+  },
+  wrapForTheCabin: {
+    effort: "swap",
+    find: (a, look) =>
+      a === (look.outer ?? look.upper) && !isA(a, "coat") && isFor(look, "travel") && lacks(look, "scarf"),
+    words: ["pack a large, soft scarf to go over {a.colored}. It doubles as a blanket on the plane."],
   },
 } satisfies Record<string, Touch>;

@@ -4,7 +4,18 @@ import type { Cast, Line } from "../words/line";
 
 /** Ways to put a fault right. `remedies.ts` turns each into changes. */
 export type Remedy =
-  "swap" | "remove" | "cover" | "plain" | "recolor" | "lengthen" | "shorten" | "tuck" | "hem" | "trim" | "bowtie";
+  | "swap"
+  | "remove"
+  | "cover"
+  | "plain"
+  | "recolor"
+  | "lengthen"
+  | "shorten"
+  | "tuck"
+  | "hem"
+  | "sizeDown"
+  | "unripped"
+  | "bowtie";
 
 /** Something that can be said of one piece, `a`. `find` checks all that the words claim, and casts anyone else in them. */
 export type Rule<Scene> = {

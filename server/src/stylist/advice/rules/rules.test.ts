@@ -12,6 +12,7 @@ import { OCCASION_PRAISE } from "./occasionPraise";
 import { OCCASION_TOUCHES } from "./occasionTouches";
 import { PLAN_RULES } from "./plans";
 import { RESERVATIONS } from "./reservations";
+import { STYLE_PRAISE } from "./stylePraise";
 import { STYLING_FAULTS } from "./stylingFaults";
 import { TOUCHES } from "./touches";
 
@@ -23,6 +24,7 @@ const marked = (mark) => ({
     suits: { everyday: mark, date: mark, travel: mark, formal: mark },
   },
 });
+const styled = (style) => ({ style: { [style]: 0.9 } });
 const flawed = (flaw) => ({ flaw: { [flaw]: 0.9 } });
 
 /** Each example is an outfit whose first piece the rule speaks of, a near miss that it must not, and the occasion or plan. */
@@ -80,6 +82,7 @@ examples("occasion faults", OCCASION_FAULTS, 60, {
   shortHem: ["mini skirt", "knee skirt", "work"],
   bareShoulders: ["tank", "tank, blazer", "work"],
   graphic: ["graphic tee", "stripe tee", "work"],
+  ripped: ["ripped jeans", "jeans", "work"],
   shineByDay: ["sequin skirt", "tweed skirt", "work"],
   seeThrough: ["sheer blouse", "blouse", "work"],
   fur: ["furcoat", "overcoat", "work"],
@@ -162,18 +165,22 @@ examples("color praise", COLOR_PRAISE, 80, {
   accessoryPop: ["red pumps, gray dress", "red pumps, burgundy dress"],
   colorOnEarth: ["green sweater, camel trousers", "green sweater, gray trousers"],
   coolTones: ["lightblue shirt, gray trousers", "lightblue shirt, beige trousers"],
-  doubleDenim: ["trucker, jeans", "trucker, chinos"],
+  doubleDenim: ["blue trucker, blue jeans", "blue trucker, pink jeans"],
   twoColors: [
     "beige trench, black tee, black jeans, black loafers",
     "beige trench, white tee, black jeans, black loafers",
   ],
   lightOnLight: ["lightblue shirt, white chinos", "lightblue shirt, navy chinos"],
-  patternOnItsGround: ["navy floral dress", "navy floral dress, check blazer"],
+  onlyPattern: ["navy floral dress", "navy floral dress, check blazer"],
+  neutralAnchors: ["floral pants, floral shirt, black overcoat", "floral pants, red overcoat"],
+  neutralFrames: ["red dress, black pumps", "red dress, green pumps"],
   patternWithColor: ["stripe tee, red skirt", "stripe tee, black skirt"],
   neutralPalette: ["gray tee, beige chinos", "gray tee, beige chinos, red sneakers"],
   solidSweep: ["green dress", "green dots dress"],
   bookends: ["white sneakers, white tee, blue jeans", "white sneakers, white tee, cream jeans"],
   ownCharacter: ["navy sweater", "navy loafers"],
+  blackSharpens: ["lightblue dress, black heelboots", "navy dress, black heelboots"],
+  breaksUpBlack: ["black dress, gray pumps", "black dress, red pumps"],
   darkBase: ["black jeans, yellow tee", "black jeans, navy tee"],
   strongColor: ["red tee, jeans", "red tee, green chinos"],
 });
@@ -187,7 +194,9 @@ examples("fit praise", FIT_PRAISE, 80, {
   longLayer: ["long open trench, jeans", "long closed trench, jeans"],
   croppedLayer: ["cropped biker, dress", "hip biker, dress"],
   blazerStructure: ["blazer, tee", "cardigan, tee"],
-  swing: ["pleated skirt", "pencil skirt"],
+  ruffles: ["ruffle blouse", "blouse"],
+  pleats: ["pleated skirt", "aline skirt"],
+  swing: ["aline skirt", "pencil skirt"],
   column: ["narrow dress", "full dress"],
   tucked: ["tucked tee, jeans", "tee, jeans"],
   rolledSleeves: ["pushed shirt", "fullsleeve shirt"],
@@ -207,7 +216,7 @@ examples("fit praise", FIT_PRAISE, 80, {
   easyTop: ["loose shirt, jeans", "regular shirt, jeans"],
   shortHem: ["mini dress, pumps", "mini dress"],
   closedLayer: ["closed trench, jeans", "open trench, jeans"],
-  traditionalDrape: ["traditional", "dress"],
+  traditionalDrape: ["maxi traditional", "knee traditional"],
   sleeveless: ["nosleeve dress", "nosleeve dress, blazer"],
   beltedCoat: ["closed trench, belt", "open trench, belt"],
   longCoat: ["knee overcoat, skinny jeans", "hip overcoat, skinny jeans"],
@@ -246,6 +255,7 @@ examples("accessory praise", ACCESSORY_PRAISE, 80, {
   bootsUnderSlim: ["ankleboots, skinny jeans", "ankleboots, wide jeans"],
   properShoes: ["loafers, chinos", "loafers, joggers"],
   summerSandals: ["sandals, shorts", "sandals, jeans"],
+  sunglasses: ["sunglasses, tee", "glasses, tee"],
   heelsSharpen: ["pumps, trousers", "flats, trousers"],
 });
 
@@ -254,6 +264,7 @@ examples("occasion praise", OCCASION_PRAISE, 80, {
   tailored: ["shirt, trousers", "shirt, jeans", "work"],
   smartWithCasual: ["blazer, jeans", "blazer, trousers", "date"],
   festiveFabric: ["velvet blazer", "tweed blazer", "party"],
+  ornament: ["embellished dress", "ruffle dress", "party"],
   nightEdge: ["biker", "trucker", "party"],
   dressAndHeels: ["dress, pumps", "dress, sneakers", "date"],
   officeHem: ["knee skirt", "mini skirt", "work"],
@@ -273,8 +284,18 @@ examples("occasion praise", OCCASION_PRAISE, 80, {
   downToEarth: ["jeans, blouse", "trousers, blouse"],
   throwOn: ["dress", "gown"],
   warmDay: ["shorts, shortsleeve tee", "shorts, fullsleeve sweater"],
-  coldDay: ["parka", "furcoat"],
+  coldDay: ["parka, jeans", "parka, shorts"],
   easyBasics: ["tee, jeans", "satin cami, jeans"],
+});
+
+examples("style praise", STYLE_PRAISE, 80, {
+  workwear: ["workboots, trucker", "pumps, trucker", "everyday", styled("rugged")],
+  preppy: ["loafers, polo", "loafers, hoodie", "everyday", styled("preppy")],
+  tailored: ["laceups, blazer", "sneakers, blazer", "everyday", styled("classic")],
+  tough: ["ankleboots, biker", "ankleboots, cardigan", "everyday", styled("edgy")],
+  street: ["sneakers, hoodie", "loafers, hoodie", "everyday", styled("street")],
+  athletic: ["runners, leggings", "runners, trousers", "everyday", styled("sporty")],
+  weekend: ["sneakers, jeans", "sneakers, gown", "everyday", styled("basic")],
 });
 
 examples("occasion touches", OCCASION_TOUCHES, 60, {
@@ -290,6 +311,12 @@ examples("occasion touches", OCCASION_TOUCHES, 60, {
   blazerOn: ["shirt", "shirt, cardigan", "work"],
   carryOn: ["hoodie", "hoodie, backpack", "travel"],
   hatOff: ["brimhat, sunglasses", "brimhat, glasses", "date"],
+  bridal: ["white gown", "red gown", "formal"],
+  relaxTheSuit: ["blazer, suit, laceups", "blazer, suit, sneakers"],
+  neaterTop: ["tee, chinos", "shirt, chinos", "date"],
+  tailoredLegs: ["jeans, shirt", "trousers, shirt", "work"],
+  openTheCoat: ["closed overcoat", "closed overcoat, headwrap", "date"],
+  wrapForTheCabin: ["bomber", "bomber, scarf", "travel"],
   someShine: ["black dress", "black sequin dress", "party"],
 });
 
@@ -309,5 +336,9 @@ examples("touches", TOUCHES, 70, {
   echoTheAccent: ["red pumps, gray dress", "red pumps, red dress"],
   dayBag: ["brown loafers", "brown loafers, tote"],
   onePointOfColor: ["gray sweater, black jeans", "red sweater, black jeans"],
+  matchTheLeathers: ["brown belt, black loafers", "brown belt, camel loafers"],
+  oneFewer: ["brimhat, necklace, belt, tote", "brimhat, scarf, belt, tote"],
+  frameThePrint: ["floral shirt", "floral shirt, blazer"],
+  scarfForTheCoat: ["green overcoat", "green overcoat, scarf"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
 });

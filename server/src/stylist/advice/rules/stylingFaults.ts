@@ -1,8 +1,8 @@
 // What is wrong with a piece wherever it is worn. Where taste could go either way, the photo's mark must agree.
 import { areKin, compete, isBright } from "../../wardrobe/colors";
-import { dressiness, has, isGarment, isLoud, isRoomy, SMART, SPORTY } from "../../wardrobe/traits";
+import { dressiness, has, isGarment, isLoud, isRoomy, isSlim, SMART, SPORTY } from "../../wardrobe/traits";
 import { othersThan } from "../clothes";
-import { FAIR, GOOD, isFor, type Look } from "../look";
+import { FAIR, GOOD, isFor, POOR, type Look } from "../look";
 import type { FaultRule } from "./rule";
 
 export const STYLING_FAULTS = {
@@ -35,9 +35,14 @@ export const STYLING_FAULTS = {
   baggy: {
     category: "fit",
     evident: true,
-    remedies: ["tuck", "trim"],
-    find: (a, { outfit, scores }) =>
-      (a.cut === "loose" || a.shape === "slouchy") && (outfit.flaw === "baggy" || scores.fit < FAIR),
+    remedies: ["tuck", "sizeDown"],
+    find(a, { outfit, scores, bottom }) {
+      const looksChosen = a.part === "outer" || isSlim(bottom);
+      const looksTooBig = outfit.flaw === "baggy" || scores.fit < (looksChosen ? POOR : FAIR);
+      return (
+        (a.cut === "loose" || a.shape === "slouchy") && !has(a, "type", "furcoat", "cape", "puffer") && looksTooBig
+      );
+    },
     gist: "{a} [is] too baggy",
     joke: "Whoever lent you {a} will want [them] back.",
     words: ["{a} [hangs] loose with nothing to give [them] shape, so [it] [looks] too big rather than relaxed."],
@@ -80,7 +85,7 @@ export const STYLING_FAULTS = {
   },
   roomyOverRoomy: {
     category: "fit",
-    remedies: ["tuck", "trim"],
+    remedies: ["tuck", "sizeDown"],
     find: (a, { bottom, scores }) =>
       a.cut === "loose" && !has(a, "hem", "tucked", "cropped") && isRoomy(bottom) && scores.fit < GOOD && { b: bottom },
     gist: "it is loose on loose",

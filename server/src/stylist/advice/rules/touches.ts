@@ -1,8 +1,18 @@
 // Optional touches in how a ready outfit is styled, the most telling first.
 import type { Correction } from "@outfit-rating/contract";
-import { isAccent, isDenim, isEarthy, isNeutral } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, SPORTY } from "../../wardrobe/traits";
-import { isTraditional, keepsCovered, lacks, mainPieces, showsWaist, wearsDressOrHeels, type Worn } from "../clothes";
+import { areKin, isAccent, isDenim, isEarthy, isLight, isNeutral } from "../../wardrobe/colors";
+import { dressiness, has, isA, isGarment, isLoud, SPORTY } from "../../wardrobe/traits";
+import {
+  finishesOf,
+  isOffLimits,
+  isTraditional,
+  keepsCovered,
+  lacks,
+  mainPieces,
+  showsWaist,
+  wearsDressOrHeels,
+  type Worn,
+} from "../clothes";
 import { GOOD, isEvening, isFor, type Look } from "../look";
 import type { Cast } from "../words/line";
 
@@ -14,6 +24,8 @@ export type Touch = {
   words: string[];
 };
 
+const MANY_ACCESSORIES = 4;
+
 const addBelt = (_: Worn, { shoes }: Look): Correction => ({
   details: { part: "extra", type: "belt", ...(shoes?.color && { color: shoes.color }) },
 });
@@ -21,8 +33,13 @@ const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color",
 
 /** A layer that suits the occasion. */
 function layerFor(look: Look): string {
-  if (isFor(look, "formal")) return "a fine wrap";
-  if (isFor(look, "date", "party")) return "a cropped jacket";
+  const color = look.pieces.some((piece) => piece.color === "black")
+    ? "black"
+    : look.garments.some(isLight)
+      ? "tan"
+      : "cream";
+  if (isFor(look, "formal")) return `a fine ${color} wrap`;
+  if (isFor(look, "date", "party")) return `a cropped ${color} jacket`;
   return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
 }
 
@@ -78,17 +95,29 @@ export const TOUCHES = {
     change: addBelt,
     words: ["with {c} tucked in, a belt in the same leather as {b} would finish the waist of {a}."],
   },
-  pushSleeves: {
+  matchTheLeathers: {
+    effort: "swap",
+    find: (a, { shoes, outer }) =>
+      a.type === "belt" &&
+      !isA(outer, "coat") &&
+      hasLeatherTone(a) &&
+      hasLeatherTone(shoes) &&
+      !isA(shoes, "sneakers") &&
+      !areKin(a, shoes!) && { b: shoes },
+    words: ["a belt in the {b.color} of {b} would look more planned than the {a.color} one."],
+  },
+  oneFewer: {
     effort: "now",
-    find: (a, look) =>
-      a === (look.outer ?? look.top) &&
-      a.sleeves === "fullsleeve" &&
-      a.type === "shirt" &&
-      isFor(look, "everyday", "date") &&
-      !keepsCovered(look) &&
-      !look.extras.tie,
-    change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
-    words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
+    find(a, look) {
+      const b = finishesOf(look).filter((piece) => piece.part !== "shoes" && !isOffLimits(piece, look));
+      return (
+        (isA(a, "hat") || a.type === "bignecklace") &&
+        a !== look.hero &&
+        b.length >= MANY_ACCESSORIES &&
+        b.includes(a) && { b }
+      );
+    },
+    words: ["{b} are a lot at once, and leaving off {a} would let the clothes lead."],
   },
   cuff: {
     effort: "now",
@@ -106,7 +135,8 @@ export const TOUCHES = {
     effort: "swap",
     find: (a, look) =>
       a === look.upper &&
-      !a.pattern &&
+      a.plain &&
+      a.trim !== "embellished" &&
       wearsDressOrHeels(look) &&
       isEvening(look) &&
       lacks(look, "earrings") &&
@@ -142,7 +172,7 @@ export const TOUCHES = {
       look.garments.every((piece) => dressiness(piece) > SPORTY) &&
       look.outfit.dressCode !== "athletic" &&
       (isA(a, "dress") || isFor(look, "everyday", "date")) && { layer: layerFor(look) },
-    words: ["take {layer} to wear over {a.colored}."],
+    words: ["take {layer} to wear over {a.colored} when it cools down."],
   },
   fineNecklace: {
     effort: "swap",
@@ -203,5 +233,33 @@ export const TOUCHES = {
         thing: look.bag ? "bag" : look.outer || isA(a, "sweater") ? "scarf" : "belt or bag",
       },
     words: ["a {color} {thing} would give {b.colored} one point of color."],
+  },
+  pushSleeves: {
+    effort: "now",
+    find: (a, look) =>
+      a === (look.outer ?? look.top) &&
+      a.sleeves === "fullsleeve" &&
+      a.type === "shirt" &&
+      isFor(look, "everyday", "date") &&
+      !keepsCovered(look) &&
+      !look.extras.tie,
+    change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
+    words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
+  },
+  frameThePrint: {
+    effort: "swap",
+    find: (a, look) =>
+      isGarment(a) &&
+      isLoud(a) &&
+      !isA(look.top, "sweater") &&
+      lacks(look, "outer") &&
+      !isTraditional(look) &&
+      !isFor(look, "formal"),
+    words: ["a plain layer in one of the colors of {a.colored} would frame the pattern."],
+  },
+  scarfForTheCoat: {
+    effort: "swap",
+    find: (a, look) => isA(a, "coat") && isAccent(a) && hasBareNeck(look) && !isFor(look, "formal", "party"),
+    words: ["a cream or gray scarf would break up the {a.color} of {a} without competing with it."],
   },
 } satisfies Record<string, Touch>;

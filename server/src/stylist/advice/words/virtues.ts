@@ -28,9 +28,15 @@ const OF_PATTERN: Record<Value<"pattern">, string> = {
   colorblock: "[sets] bold blocks of color against each other",
 };
 
+const OF_TRIM: Record<Value<"trim">, string> = {
+  ripped: "[adds] a worn-in edge",
+  ruffle: "[adds] softness and movement",
+  embellished: "[has] enough ornament to do the work of jewelry",
+};
+
 const OF_TYPE: Partial<Record<PieceType, string>> = {
   blazer: "[adds] a sharp shoulder and some structure",
-  overcoat: "[gives] one long, clean outer line",
+  overcoat: "[makes] whatever is under it look more polished",
   trench: "[adds] polish without weight",
   parka: "[adds] an easy, practical bulk",
   puffer: "[adds] warmth and a bold, rounded shape",
@@ -52,17 +58,15 @@ const OF_TYPE: Partial<Record<PieceType, string>> = {
   polo: "[has] the ease of a tee with a collar",
   hoodie: "[keeps] things soft and relaxed",
   corset: "[gives] the outfit a sculpted center",
-  gown: "[falls] in one long, formal line",
-  jumpsuit: "[makes] one unbroken line from top to hem",
   overalls: "[gives] the outfit a playful workwear shape",
-  traditional: "[has] real presence",
   trousers: "[holds] a clean line and [looks] dressed",
   chinos: "[is] as easy as jeans and a step neater",
   cargo: "[adds] a utility edge",
   joggers: "[stays] comfortable through hours of sitting",
 };
 
-export function virtueOf({ type, fabric, pattern }: Worn): string | undefined {
+export function virtueOf({ type, fabric, pattern, trim }: Worn): string | undefined {
+  if (trim) return OF_TRIM[trim];
   if (pattern && type !== "traditional") return OF_PATTERN[pattern];
   return (fabric && OF_FABRIC[fabric]) ?? OF_TYPE[type!];
 }

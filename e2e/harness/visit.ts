@@ -19,6 +19,8 @@ export class Visit {
     private readonly client: TestClient | null,
   ) {
     page.on("pageerror", (error) => this.problems.push(`Page error: ${error.message}`));
+    // Playwright intercepts file choosers only while someone listens, and a tap can beat a listener that was just added.
+    page.on("filechooser", () => {});
     page.context().on("request", (request) => {
       const { protocol, origin, pathname } = new URL(request.url());
       if (!protocol.startsWith("http")) return;

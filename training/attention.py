@@ -13,7 +13,7 @@ DROPOUT = 0.35
 WHOLE_OUTFIT = [None, None, "outer", "top", "bottom", "shoes"]
 BROAD = {"marks": 0.1, "outfit.style": 0.35}
 """These read several pools, so their weights are scaled down."""
-GENTLE = dict.fromkeys(["pattern", "fabric", "hero", "flaw", "change"], 0.4)
+GENTLE = dict.fromkeys(["pattern", "fabric", "trim", "hero", "flaw", "change"], 0.4)
 """These fields are easily overfitted, so theirs are too."""
 
 

@@ -7,7 +7,7 @@ from torch.nn import functional
 from looks import Looks
 from questions import MARKS, QUESTIONS, VOCABULARY, Readings
 
-NEIGHBOR_SHARE = 0.5
+NEIGHBOR_SHARE = 0.65
 """Of the marks. It is fixed, so that the neighbors can be fitted to cancel the other readers' bias."""
 STEPS = 150
 

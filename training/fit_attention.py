@@ -36,8 +36,13 @@ def fit_attention(
         optimizer.step()
         schedule.step()
     reader.eval().requires_grad_(False)
-    batches = [reader(*(each[rows] for each in inputs)) for rows in torch.arange(count).chunk(count // BATCH)]
-    return looks.unseen({name: torch.cat([batch[name] for batch in batches], 1) for name in batches[0]})
+    first = reader(*(each[:1] for each in inputs))
+    # Filled in place: small results kept between the batches' large buffers would fragment the heap by gigabytes.
+    readings = {name: torch.empty(FOLDS, count, each.shape[2]) for name, each in first.items()}
+    for rows in torch.arange(count).chunk(count // BATCH):
+        for name, own in reader(*(each[rows] for each in inputs)).items():
+            readings[name][:, rows] = own
+    return looks.unseen(readings)
 
 
 def usual_logits(looks: Looks) -> Readings:

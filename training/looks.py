@@ -63,18 +63,21 @@ def marks_of(labels: Item) -> list[float]:
 def load_looks() -> Looks:
     index = [look for look in read_json(FOLDER / "index.json") if (FOLDER / f"{look['name']}.json").exists()]
     row = {look["name"]: position for position, look in enumerate(index)}
-    first, pooled = read_evidence(index[0]["name"]), []
+    first = read_evidence(index[0]["name"])
+    # Filled in place, since stacking them would take twice the memory.
+    pooled = Pooled(*(torch.empty(len(index), *each.shape) for each in pool(**first)))
     tiles = torch.empty(len(index), *first["tiles"][:, 1:].flatten(0, 1).shape, dtype=torch.bfloat16)
     patches = torch.empty(len(index), *first["patches"][1:].shape, dtype=torch.bfloat16)
     for position, look in enumerate(index):
         evidence = read_evidence(look["name"])
         tiles[position], patches[position] = evidence["tiles"][:, 1:].flatten(0, 1), evidence["patches"][1:]
-        pooled.append(pool(**evidence))
+        for rows, own in zip(pooled, pool(**evidence), strict=True):
+            rows[position] = own
     return Looks(
         index=index,
         tiles=tiles,
         patches=patches,
-        pooled=Pooled(*map(torch.stack, zip(*pooled, strict=True))),
+        pooled=pooled,
         marks=torch.tensor([marks_of(look["labels"]) for look in index]),
         answers=torch.tensor([[question.label(look) for question in QUESTIONS] for look in index]),
         rated=torch.tensor(["suits" in look["labels"] for look in index]),

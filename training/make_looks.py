@@ -1,6 +1,7 @@
-"""Lists the judge's examples: every photo as it is, then some again with a change that should not move their marks."""
+"""Lists the judge's examples: every photo as it is, then each again with a change that should not move their marks."""
 
 from collections.abc import Callable
+from functools import partial
 from random import Random
 
 from PIL import Image, ImageOps
@@ -32,6 +33,11 @@ def at_home(item: Item, random: Random) -> Retake:
     if random.random() < 0.25:
         photo = soften(photo, random.uniform(0.4, 0.8))
     return ImageOps.mirror(vary_light(photo, random)), random.randint(55, FINE), framing
+
+
+def passed_on(item: Item, random: Random) -> Retake:
+    """As a front camera and a chat app leave it."""
+    return ImageOps.mirror(open_photo(item)), random.randint(50, 85), None
 
 
 def retakes(labels: Item, random: Random) -> list[tuple[str, Item, Callable[[Item], Retake]]]:
@@ -83,7 +89,10 @@ def main() -> None:
         for index, item in enumerate(items)
     }
     looks, planned = list(originals.values()), retakes(labels, random)
-    for kind, item, take in random.sample(planned, len(planned)):
+    random_order = random.sample(planned, len(planned))
+    mirrored = {item["file"] for kind, item, _ in planned if kind in ("home", "width")}
+    others = [item for item in items if "suits" in item["stylist"] and item["file"] not in mirrored]
+    for kind, item, take in [*random_order, *(("copy", item, partial(passed_on, random=random)) for item in others)]:
         original = originals[item["file"]]
         name, (photo, quality, framing) = f"{original['name']}-{kind}", take(item)
         photo.save(FOLDER / f"{name}.jpg", quality=quality)

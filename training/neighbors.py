@@ -11,13 +11,13 @@ from questions import MARKS, QUESTIONS, UNLABELED, Readings
 
 ASKED = [question for question in QUESTIONS if question.subject == "outfit"]
 CLOTHING = slice(SEGMENTS.index("outer"), None)
-AXES, SPREAD = 336, 1.1
-MARK_RIDGE, ANSWER_RIDGE = 0.2, 0.3
-STEADINESS = 1.5
+AXES, SPREAD = 272, 1.1
+MARK_RIDGE, ANSWER_RIDGE = 0.25, 0.3
+STEADINESS = 2.5
 """How hard a photo and its retake are pushed toward the same marks."""
 FAIRNESS = 30
 """How hard the mean move over each kind of retake is pushed to nothing."""
-RETAKES = ["skin", "room", "width", "home"]
+RETAKES = ["skin", "room", "width", "home", "copy"]
 LOGIT_SCALE = 6
 
 

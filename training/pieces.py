@@ -58,7 +58,7 @@ class PieceReader(nn.Module):
         return {name: logits[:, :, SUBJECTS.index(name.split(".")[0])][..., words] for name, words in COLUMNS.items()}
 
 
-def fit_pieces(looks: Looks, epochs: int = 14, rate: float = 2e-3, decay: float = 0.5) -> PieceReader:
+def fit_pieces(looks: Looks, epochs: int = 10, rate: float = 2e-3, decay: float = 0.5) -> PieceReader:
     answers = {question.name: column for question, column in zip(QUESTIONS, looks.answers.T, strict=True)}
     fields = sorted({field for field, _ in WORDS})
     # Look, part, field: the right word. Part, field, word: 0 where it is one of that question's answers.

@@ -56,7 +56,10 @@ def detail(part: str, field: str, answers: list[str]) -> Question:
     absent = None if field in ("type", "color") else NONE
 
     def read(labels: Item) -> str | None:
-        return labels["pieces"][part].get(field, absent) if part in labels["pieces"] else None
+        if (piece := labels["pieces"].get(part)) is None:
+            return None
+        given = piece.get("trims", []) if field == "trim" else [piece.get(field)]
+        return next((answer for answer in answers if answer in given), absent)
 
     return Question(part, field, [*answers, NONE] if absent else answers, read)
 

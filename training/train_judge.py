@@ -22,6 +22,7 @@ from store import export_head
 from words import WordReader, patch_words, style_words
 
 SAMPLE = 200
+SURFACES = ("pattern", "fabric", "trim")
 NETWORKS = ["dinov2", "siglip2", "parser", "judge"]
 
 Readers = dict[str, nn.Module]
@@ -30,10 +31,10 @@ Readers = dict[str, nn.Module]
 def fit_on_patches(looks: Looks) -> tuple[Readers, dict[str, Readings]]:
     usual, sample = usual_logits(looks), looks.tiles[:SAMPLE]
     details = [each.name for each in QUESTIONS if each.subject != "outfit" and each.field != "color"]
-    shapes = [name for name in details if not name.endswith(("pattern", "fabric"))]
+    shapes = [name for name in details if not name.endswith(SURFACES)]
     columns = VOCABULARY["views"]["close"]["width"] // 14
     overall = [each.name for each in QUESTIONS if each.field.startswith(("style", "hero", "flaw", "change"))]
-    surfaces = {field: patch_words(field) for field in ("pattern", "fabric")}
+    surfaces = {field: patch_words(field) for field in SURFACES}
     garments = looks.pooled.colors[looks.rated][:, [SEGMENTS.index(part) for part in MAIN_PARTS]].flatten(0, 1)
     readers = {
         "general": GeneralReader(sample, TILE_SIDE),
@@ -43,10 +44,10 @@ def fit_on_patches(looks: Looks) -> tuple[Readers, dict[str, Readings]]:
     }
     siglip, dino = [looks.tiles, looks.pooled.tile_covers], [looks.patches, looks.pooled.patch_covers]
     return readers, {
-        "colors": fit_attention(readers["colors"], [*siglip, looks.pooled.tile_shades], looks, 5, 2e-3, 2),
-        "general": fit_attention(readers["general"], siglip, looks, 13, 1.3e-3, 0.3),
-        "focused": fit_attention(readers["focused"], siglip, looks, 6, 1.7e-3, 2),
-        "dino": fit_attention(readers["dino"], dino, looks, 4, 2e-3, 2),
+        "colors": fit_attention(readers["colors"], [*siglip, looks.pooled.tile_shades], looks, 4, 2e-3, 2),
+        "general": fit_attention(readers["general"], siglip, looks, 10, 1.3e-3, 0.3),
+        "focused": fit_attention(readers["focused"], siglip, looks, 5, 1.7e-3, 2),
+        "dino": fit_attention(readers["dino"], dino, looks, 3, 2e-3, 2),
     }
 
 

@@ -47,6 +47,9 @@ SPELLED_OUT = {
     "graphic": "graphic logo print",
     "camo": "camouflage",
     "print": "patterned print",
+    "ripped": "ripped distressed",
+    "ruffle": "ruffled",
+    "embellished": "embroidered beaded",
     "none": "plain",
 }
 PATCH_SCALE = 4.5

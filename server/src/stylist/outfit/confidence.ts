@@ -1,14 +1,15 @@
 /** How likely a thing must be before it is said. Chosen by cross-validation on the training photos. */
 export const SURE_OF = {
-  part: 0.7,
+  part: 0.75,
   /** That a half of the wearer is covered by one part or another. */
   covering: 0.45,
   extra: 0.62,
   /** Each detail's chance counts its look-alikes, and the doubt that the piece is worn at all. */
-  type: 0.72,
-  color: 0.71,
-  surface: 0.71,
-  wear: 0.7,
+  type: 0.73,
+  color: 0.72,
+  surface: 0.75,
+  trim: 0.85,
+  wear: 0.71,
   family: 0.72,
   /** That something is not there: no belt, no pattern. */
   absence: 0.8,

@@ -23,7 +23,11 @@ const SHOWING = 0.5;
 
 const isSurface = (field: Field): boolean => ["pattern", "fabric", "trim"].includes(field);
 const barFor = (field: Field): number =>
-  field === "type" || field === "color" ? SURE_OF[field] : isSurface(field) ? SURE_OF.surface : SURE_OF.wear;
+  field === "type" || field === "color" || field === "trim"
+    ? SURE_OF[field]
+    : isSurface(field)
+      ? SURE_OF.surface
+      : SURE_OF.wear;
 
 /** The word that is least likely to be wrong, and the chance that it is fair. An exact match counts for most. */
 function bestWord(field: Field, piece: Details, chances: Chances): { word: string; chance: number } | undefined {

@@ -6,7 +6,7 @@ import { FAIR, POOR, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
-import { courseFor, firstFixable, WORTH_A_SWAP, type Course, type Step } from "./steps";
+import { courseFor, firstFixable, type Course, type Step } from "./steps";
 import { makeDo, optionalTouch, suggest, suggestOptionally, type Suggestion } from "./suggestions";
 import { jokesAbout } from "./words/jokes";
 import { introducing, type Line, type Said } from "./words/line";
@@ -24,6 +24,8 @@ export type Changes = {
 };
 
 const MOST_POINTS = 3;
+/** The least gain for which a piece that is not plainly wrong is worth changing. */
+const WORTH_A_SWAP = 2;
 /** When the whole outfit has to change, a single swap is worth offering from this gain. */
 const WORTH_A_STOPGAP = 4;
 

@@ -1,6 +1,6 @@
 import { type Details, type Extra, type Family, type MainPart } from "@outfit-rating/contract";
 import type { Outfit, OutfitPiece } from "../outfit/outfit";
-import { isAccent, sameColor } from "../wardrobe/colors";
+import { isAccent, isDark, isLight, sameColor } from "../wardrobe/colors";
 import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
 
 /** A piece as the rules read it: only what may be said. */
@@ -66,6 +66,14 @@ export const finishesOf = (clothes: Clothes): Worn[] =>
 
 export const wearsDressOrHeels = ({ pieces }: Clothes): boolean =>
   pieces.some((piece) => isA(piece, "dress", "skirt") || isHeeled(piece) || has(piece, "type", "blouse", "cami"));
+
+/** Dark boots under a summery dress or skirt, with no jacket to answer them. */
+export const weighsDown = (shoes: Worn, { lower, outer }: Clothes): boolean =>
+  isA(shoes, "boots") &&
+  isDark(shoes) &&
+  !outer &&
+  isA(lower, "dress", "skirt", "shorts") &&
+  (isLight(lower!) || has(lower, "pattern", "floral", "dots"));
 
 export const showsWaist = ({ outer }: Clothes): boolean =>
   !outer || has(outer, "worn", "open", "draped") || outer.length === "cropped";

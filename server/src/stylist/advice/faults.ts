@@ -1,6 +1,7 @@
 import type { Occasion } from "@outfit-rating/contract";
+import { isGarment } from "../wardrobe/traits";
 import { isHalfOfSet, isOffLimits, type Worn } from "./clothes";
-import { FAIR, type Look } from "./look";
+import { FAIR, GOOD, type Look } from "./look";
 import { OCCASION_FAULTS } from "./rules/occasionFaults";
 import { breachesOf } from "./rules/plans";
 import { findingsOn, type FaultRule, type Finding } from "./rules/rule";
@@ -22,7 +23,7 @@ export function faultsOf(piece: Worn, look: Look): Fault[] {
 export const WANTED: Record<Occasion, string> = {
   everyday: "simpler and easier to wear",
   date: "more put together",
-  work: "plainer and more tailored",
+  work: "more businesslike",
   travel: "more practical for sitting and walking",
   party: "sharper and more festive",
   formal: "dressier",
@@ -67,5 +68,6 @@ export function weakestLink(a: Worn, look: Look): Fault[] {
   const wanted = a.part === "shoes" ? `a pair ${SHOES_WANTED[occasion]}` : `something ${WANTED[occasion]}`;
   const isTooMuch = occasion === "everyday" && look.seen.marks.suits.party > scores.occasion;
   const cast = { a, wanted, shortfall: isTooMuch ? "too dressy for an ordinary day" : SHORTFALLS[occasion] };
-  return mayBeBlamed && scores.occasion < FAIR ? [{ rule: WEAKEST_LINK, cast }] : [];
+  // The wrong shoes or bag cost less of the mark than the wrong clothes.
+  return mayBeBlamed && scores.occasion < (isGarment(a) ? FAIR : GOOD) ? [{ rule: WEAKEST_LINK, cast }] : [];
 }

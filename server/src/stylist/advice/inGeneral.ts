@@ -1,7 +1,7 @@
 // A category's comment when no rule has anything to say of it.
 import type { Category, Occasion } from "@outfit-rating/contract";
 import type { DressCode } from "../observation";
-import { dressiness, isGarment, NEAT } from "../wardrobe/traits";
+import { isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { finishesOf, isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
 import { WANTED } from "./faults";
@@ -31,7 +31,9 @@ const LIMITS: Record<Occasion, string> = {
 };
 
 export function limitsOf(look: Look): string {
-  if (isFor(look, "everyday") && look.garments.every((piece) => dressiness(piece) <= NEAT))
+  const { everyday, work, date, party, formal } = look.seen.marks.suits;
+  const suitsSmarterPlaces = Math.max(work, date, party, formal) > everyday;
+  if (isFor(look, "everyday") && !suitsSmarterPlaces)
     return "fine for a quick errand, and not quite a full day's outfit";
   const { dressCode } = look.outfit;
   const isGrand =
@@ -105,8 +107,8 @@ function fitInGeneral(look: Look): Line {
 }
 
 function unseenAccessories(look: Look, firstChange: string | null): Line {
-  const item =
-    isTraditional(look) || firstChange === "all" || !look.lower ? undefined : standIn(look, "shoes", look.shoes)?.item;
+  const lowerStays = look.lower && firstChange !== "all" && firstChange !== look.lower.id;
+  const item = lowerStays && !isTraditional(look) ? standIn(look, "shoes", look.shoes)?.item : undefined;
   const why = look.outfit.framing === "full" ? "We can't make out any shoes" : "The shoes are out of frame";
   const advice = item ? " {item.any} would suit {b.colored}." : "";
   return { words: [`${why}, so this score rests on little.${advice}`], cast: { item, b: look.lower } };

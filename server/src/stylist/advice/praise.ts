@@ -62,11 +62,11 @@ function repeats({ rule, cast }: Praise, earlier: Praise): boolean {
 }
 
 /** The best remark on the hero, but not a category's only one while there is a choice: its comment needs it. */
-function openerOf(look: Look, praise: Praise[], raised: Fault[]): Praise | undefined {
+function openerOf(look: Look, praise: Praise[], raised: Fault[], leaving: Worn[]): Praise | undefined {
   const canBeSpared = (each: Praise): boolean =>
     praise.some((other) => other !== each && other.rule.category === each.rule.category);
   const onHero = praise.filter(({ cast }) => cast.a === look.hero);
-  const virtue = heroPraise(look);
+  const virtue = leaving.includes(look.hero!) ? undefined : heroPraise(look);
   const ofHero =
     onHero.find(canBeSpared) ??
     (virtue && !raised.some(({ cast }) => cast.a === look.hero) && isEarned(virtue, look, raised) ? virtue : onHero[0]);
@@ -91,7 +91,7 @@ export function sharePraise(
   for (const each of all.sort((x, y) => rank(x) - rank(y))) {
     if (!praise.some((earlier) => repeats(each, earlier))) praise.push(each);
   }
-  const opener = openerOf(look, praise, raised);
+  const opener = openerOf(look, praise, raised, leaving);
   // A second remark on the same pieces still says more than a general one.
   const comments = CATEGORIES.map((name) =>
     [...praise, ...all].find((each) => each !== opener && each.rule.category === name),

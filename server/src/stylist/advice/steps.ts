@@ -16,22 +16,20 @@ export type Step = { fault: Fault; fixes: Fix[] };
 export type Course = Step[] | "start over";
 
 /** How the evidence adds up to the log-odds that a part should change. Chosen by cross-validation on the training photos. */
-export const BLEND = {
-  photo: 0.84,
-  description: 0.22,
+const BLEND = {
+  photo: 0.6,
+  description: 0.5,
   perPointShort: 0.008,
-  fault: 0.35,
+  fault: 0.25,
   evidentFault: 0.15,
-  part: 0.7,
-  all: 0.25,
+  part: 0.9,
+  all: 0.45,
 };
 const PASS_MARK = 55;
 const LEAST_CHANCE = 0.01;
 /** Below this occasion mark, an outfit that no one change helps is not ready. */
 const HOPELESS = 40;
 const MOST_STEPS = 5;
-/** The least gain for which a piece that is not plainly wrong is worth changing. */
-export const WORTH_A_SWAP = 2;
 const OVERDUE_GAIN = 3;
 
 function logOddsAt(look: Look, occasion: Occasion, target: ChangeTarget): number {
@@ -80,18 +78,16 @@ export function firstFixable(faults: Fault[], look: Look, leastGain = 1): Step |
 const evidentFirst = (faults: Fault[]): Fault[] =>
   faults.sort((x, y) => Number(!x.rule.evident) - Number(!y.rule.evident));
 
-/** What the models would change. A step that is hardly worth taking gives way to the next that is. */
+/** What the models would change. */
 function learnedStep(look: Look, targets: ChangeTarget[]): Step | "start over" | undefined {
-  let slight: Step | undefined;
   for (const target of targets) {
-    if (target === "all") return slight ?? "start over";
+    if (target === "all") return "start over";
     const pieces = piecesAt(look, target);
     const faults = evidentFirst(pieces.flatMap((piece) => faultsOf(piece, look)));
     const step = firstFixable([...faults, ...pieces.flatMap((piece) => weakestLink(piece, look))], look);
-    if (step && (step.fault.rule.evident || step.fixes[0]!.gain >= WORTH_A_SWAP)) return step;
-    slight ??= step;
+    if (step) return step;
   }
-  return slight;
+  return undefined;
 }
 
 /** An outfit is not called ready beside a fault that anyone would notice, or beside any fault while its mark is poor. */

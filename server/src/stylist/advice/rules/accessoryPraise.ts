@@ -1,7 +1,7 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
 import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, isHeeled, isLoud, isSlim, SMART } from "../../wardrobe/traits";
-import { isTraditional } from "../clothes";
+import { isTraditional, weighsDown } from "../clothes";
 import { isEvening, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
@@ -186,9 +186,9 @@ export const ACCESSORY_PRAISE = {
   darkShoesGround: {
     category: "accessories",
     faint: true,
-    find(a, { garments }) {
-      const b = garments.find((piece) => isLoud(piece) || isBright(piece));
-      return a.part === "shoes" && isDark(a) && !a.pattern && b && { b };
+    find(a, look) {
+      const b = look.garments.find((piece) => isLoud(piece) || isBright(piece));
+      return a.part === "shoes" && isDark(a) && !weighsDown(a, look) && !a.pattern && b && { b };
     },
     gist: "{a} ground {b}",
     words: ["{a.colored} give a dark, steady base to the bolder {b.noun}."],
@@ -199,7 +199,7 @@ export const ACCESSORY_PRAISE = {
     find: (a, { lower }) =>
       a.part === "shoes" &&
       lower &&
-      ((isDark(a) && isLight(lower)) || (isLight(a) && isDark(lower))) && {
+      ((isDark(a) && isLight(lower) && !isA(a, "boots")) || (isLight(a) && isDark(lower))) && {
         b: lower,
         how: isDark(a) ? "anchor" : "lighten",
       },

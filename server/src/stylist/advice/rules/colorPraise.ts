@@ -21,7 +21,7 @@ import type { PraiseRule } from "./rule";
 const CHARACTERS: Partial<Record<Color, string>> = {
   black: "looks sleek and gives the outfit a strong outline",
   charcoal: "is as sober as black, and softer in daylight",
-  gray: "is a calm middle tone that lets texture show",
+  gray: "is a calm middle tone, softer than black or white",
   white: "looks clean and brightens the whole outfit",
   cream: "is as fresh as white, and warmer",
   beige: "is soft and understated",
@@ -82,7 +82,7 @@ export const COLOR_PRAISE = {
       !!a.pattern &&
       a.part !== "extra" &&
       against(a, look, (piece) => piece.plain && !isBright(piece) && !isShowy(piece)),
-    gist: "the pattern on {a} has room to lead",
+    gist: "{a.colored} [has] room to lead",
     words: [
       "{a.colored} [is] the statement, and keeping {b.colored} plain lets [them] lead.",
       "{a.colored} [gives] the outfit its focal point, while {b.colored} [b:stays] plain and [b:doesn't] compete.",
@@ -372,7 +372,8 @@ export const COLOR_PRAISE = {
   onlyPattern: {
     category: "color",
     faint: true,
-    find: (a, { garments }) => !!a.pattern && isGarment(a) && othersThan(garments, a).every(({ plain }) => plain),
+    find: (a, { garments }) =>
+      !!a.pattern && a.pattern !== "colorblock" && isGarment(a) && othersThan(garments, a).every(({ plain }) => plain),
     gist: "the pattern of {a} is the focal point",
     words: ["The pattern of {a.colored} is the focal point, and no other garment competes with it."],
   },

@@ -186,7 +186,7 @@ export const FIT_PRAISE = {
   closeCut: {
     category: "fit",
     faint: true,
-    find: (a, { top }) =>
+    find: (a, { outer, top = outer }) =>
       a.part === "bottom" &&
       has(a, "shape", "skinny", "straight") &&
       a.length !== "pooling" &&
@@ -199,7 +199,7 @@ export const FIT_PRAISE = {
     faint: true,
     find(a, { outer, upper }) {
       const b = outer ?? upper;
-      return a.length === "mini" && b?.sleeves === "fullsleeve" && b !== a && { b };
+      return a.length === "mini" && b?.sleeves === "fullsleeve" && b.worn !== "draped" && b !== a && { b };
     },
     gist: "long sleeves balance the short hem",
     words: ["The long sleeves of {b} balance the short hem of {a}."],

@@ -210,7 +210,7 @@ export const OCCASION_FAULTS = {
     remedies: ["cover"],
     find: (a, look) => isA(a, "shirt") && lacks(look, "outer") && isFor(look, "formal"),
     gist: "{a} needs a jacket",
-    words: ["With no jacket over it, {a} looks like the office rather than {event}."],
+    words: ["With no jacket over it, {a} looks like daywear, unfinished for {event}."],
   },
   collarless: {
     category: "occasion",
@@ -345,7 +345,7 @@ export const OCCASION_FAULTS = {
   coatOverIt: {
     category: "occasion",
     remedies: ["remove", "swap"],
-    find: (a, look) => isA(a, "coat") && isFor(look, "party", "formal"),
+    find: (a, look) => isA(a, "coat") && a.type !== "furcoat" && isFor(look, "party", "formal"),
     gist: "{a} hides the outfit",
     words: ["{a} is for getting there. Kept on, it is most of what people see."],
   },

@@ -14,7 +14,7 @@ import {
   SPORTY,
 } from "../../wardrobe/traits";
 import { isTraditional, othersThan } from "../clothes";
-import { FAIR, isEvening, isFor, type Look } from "../look";
+import { FAIR, GOOD, isEvening, isFor, type Look } from "../look";
 import type { PraiseRule } from "./rule";
 
 export const OCCASION_PRAISE = {
@@ -81,7 +81,11 @@ export const OCCASION_PRAISE = {
     category: "occasion",
     faint: true,
     find: (a, look) =>
-      isA(a, "dress", "skirt") && look.shoes && isHeeled(look.shoes) && isEvening(look) && { b: look.shoes },
+      isA(a, "dress", "skirt") &&
+      look.shoes &&
+      isHeeled(look.shoes) &&
+      isEvening(look) &&
+      look.scores.occasion >= GOOD && { b: look.shoes },
     gist: "{a} with {b} looks dressed up",
     words: ["{a} with {b} is clearly dressed up, as {event} invites."],
   },

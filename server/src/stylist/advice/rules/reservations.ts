@@ -1,7 +1,7 @@
 // Why a score is no higher, where nothing is wrong enough to change. They are said only in a category's comment.
-import { areKin, isAccent, isDark, isLight, isNeutral } from "../../wardrobe/colors";
-import { has, isA, isGarment, isRoomy } from "../../wardrobe/traits";
-import { lacks, mainPieces, othersThan, type Worn } from "../clothes";
+import { areKin, isAccent, isDark, isNeutral } from "../../wardrobe/colors";
+import { has, isGarment, isRoomy } from "../../wardrobe/traits";
+import { lacks, mainPieces, othersThan, weighsDown, type Worn } from "../clothes";
 import { FAIR, type Look } from "../look";
 import type { Rule } from "./rule";
 
@@ -99,8 +99,7 @@ export const RESERVATIONS = {
   },
   heavyBoots: {
     category: "accessories",
-    find: (a, { lower }) =>
-      isA(a, "boots") && isDark(a) && isA(lower, "dress", "skirt", "shorts") && isLight(lower!) && { b: lower },
+    find: (a, look) => weighsDown(a, look) && { b: look.lower },
     gist: "{a} weigh {b} down",
     words: ["{a.colored} look heavy under {b.colored}. A lighter shoe would suit [b:them] better."],
   },

@@ -338,7 +338,7 @@ examples("touches", TOUCHES, 70, {
   onePointOfColor: ["gray sweater, black jeans", "red sweater, black jeans"],
   matchTheLeathers: ["brown belt, black loafers", "brown belt, camel loafers"],
   oneFewer: ["brimhat, necklace, belt, tote", "brimhat, scarf, belt, tote"],
-  frameThePrint: ["floral shirt", "floral shirt, blazer"],
+  lighterShoes: ["black heelboots, white dress", "black heelboots, white dress, biker", "date"],
   scarfForTheCoat: ["green overcoat", "green overcoat, scarf"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],
 });

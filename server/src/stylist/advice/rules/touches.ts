@@ -1,7 +1,7 @@
 // Optional touches in how a ready outfit is styled, the most telling first.
 import type { Correction } from "@outfit-rating/contract";
 import { areKin, isAccent, isDenim, isEarthy, isLight, isNeutral } from "../../wardrobe/colors";
-import { dressiness, has, isA, isGarment, isLoud, SPORTY } from "../../wardrobe/traits";
+import { dressiness, has, isA, isGarment, SPORTY } from "../../wardrobe/traits";
 import {
   finishesOf,
   isOffLimits,
@@ -11,6 +11,7 @@ import {
   mainPieces,
   showsWaist,
   wearsDressOrHeels,
+  weighsDown,
   type Worn,
 } from "../clothes";
 import { GOOD, isEvening, isFor, type Look } from "../look";
@@ -118,6 +119,11 @@ export const TOUCHES = {
       );
     },
     words: ["{b} are a lot at once, and leaving off {a} would let the clothes lead."],
+  },
+  lighterShoes: {
+    effort: "swap",
+    find: (a, look) => weighsDown(a, look) && isEvening(look) && { b: look.lower },
+    words: ["a finer, lighter shoe than {a.colored} would suit {b.colored} better."],
   },
   cuff: {
     effort: "now",
@@ -245,17 +251,6 @@ export const TOUCHES = {
       !look.extras.tie,
     change: (a) => ({ pieceId: a.id, details: { sleeves: "pushed" } }),
     words: ["push the sleeves of {a} up to the forearm, so that it looks more relaxed."],
-  },
-  frameThePrint: {
-    effort: "swap",
-    find: (a, look) =>
-      isGarment(a) &&
-      isLoud(a) &&
-      !isA(look.top, "sweater") &&
-      lacks(look, "outer") &&
-      !isTraditional(look) &&
-      !isFor(look, "formal"),
-    words: ["a plain layer in one of the colors of {a.colored} would frame the pattern."],
   },
   scarfForTheCoat: {
     effort: "swap",

@@ -31,7 +31,7 @@ const OF_PATTERN: Record<Value<"pattern">, string> = {
 const OF_TRIM: Record<Value<"trim">, string> = {
   ripped: "[adds] a worn-in edge",
   ruffle: "[adds] softness and movement",
-  embellished: "[has] enough ornament to do the work of jewelry",
+  embellished: "[has] decorative work that rewards a closer look",
 };
 
 const OF_TYPE: Partial<Record<PieceType, string>> = {

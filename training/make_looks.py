@@ -89,10 +89,11 @@ def main() -> None:
         for index, item in enumerate(items)
     }
     looks, planned = list(originals.values()), retakes(labels, random)
-    random_order = random.sample(planned, len(planned))
+    planned = random.sample(planned, len(planned))
     mirrored = {item["file"] for kind, item, _ in planned if kind in ("home", "width")}
     others = [item for item in items if "suits" in item["stylist"] and item["file"] not in mirrored]
-    for kind, item, take in [*random_order, *(("copy", item, partial(passed_on, random=random)) for item in others)]:
+    planned += [("copy", item, partial(passed_on, random=random)) for item in others]
+    for kind, item, take in planned:
         original = originals[item["file"]]
         name, (photo, quality, framing) = f"{original['name']}-{kind}", take(item)
         photo.save(FOLDER / f"{name}.jpg", quality=quality)

@@ -43,6 +43,24 @@ browserSuite("Phones and browsers as people use them", {}, (app) => {
     expect(y + height).toBeLessThanOrEqual(568);
   });
 
+  test("a tap while the camera still shows its first, black frame waits for the picture", async () => {
+    const visit = await app.visit();
+    await visit.page.evaluate(() => {
+      const canvas = Object.assign(document.createElement("canvas"), { width: 480, height: 640 });
+      window.paint = (fillStyle) => Object.assign(canvas.getContext("2d"), { fillStyle }).fillRect(0, 0, 480, 640);
+      navigator.mediaDevices.getUserMedia = async () => canvas.captureStream();
+    });
+    await visit.tap("Check outfit");
+    await visit.page.waitForFunction(() => document.querySelector("video")?.srcObject);
+    await visit.page.evaluate(() => window.paint("black"));
+    await visit.page.waitForFunction(() => document.querySelector("video").readyState === 4);
+    await visit.tap("Take photo");
+    await visit.page.evaluate(() => setInterval(() => window.paint("white"), 100));
+    const { imageUrl } = await visit.resultOf(() => visit.submit());
+    const { channels } = await sharp(await visit.user.ok(`GET ${imageUrl}`)).stats();
+    expect(channels[0].mean).toBeGreaterThan(200);
+  });
+
   test("over plain HTTP the camera's absence is explained, and the gallery completes a check", async () => {
     const visit = await app.visit({ camera: false });
     await visit.page.addInitScript(() => Object.defineProperty(window, "isSecureContext", { value: false }));

@@ -5,7 +5,7 @@ import { isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import { finishesOf, isOffLimits, isTraditional, mainPieces, type Worn } from "./clothes";
 import { WANTED } from "./faults";
-import { FAIR, GOOD, isFor, POOR, type Look } from "./look";
+import { FAIR, isFor, POOR, type Look } from "./look";
 import { standIn } from "./remedies";
 import type { Line } from "./words/line";
 
@@ -56,7 +56,7 @@ function passesAs(look: Look): string {
   return "{a.colored} [reads] as {code}, which suits {event}.";
 }
 
-function occasionInGeneral(look: Look, { firstChange }: Changes): Line {
+function occasionInGeneral(look: Look, { firstChange, faults }: Changes): Line {
   const { outfit, seen, scores } = look;
   // The dress code is the photo's, so it lapses with a correction.
   const code = outfit === seen && outfit.dressCode ? READS_AS[outfit.dressCode] : undefined;
@@ -66,7 +66,7 @@ function occasionInGeneral(look: Look, { firstChange }: Changes): Line {
     const how = isFor(look, "formal", "party") ? "more understated" : "dressier";
     return { words: [`{a.colored} [is] ${how} than {event} calls for.`], cast };
   }
-  if (scores.occasion >= FAIR)
+  if (scores.occasion >= FAIR && faults.every(({ rule }) => rule.category !== "occasion"))
     return line(passesAs(look), "{a.colored} [is] neither too dressy nor too casual for {event}.");
   // An outfit that is ready at least passes.
   if (scores.occasion >= POOR || firstChange === null)

@@ -3,7 +3,7 @@ import { isGarment } from "../wardrobe/traits";
 import type { Changes } from "./changes";
 import type { Worn } from "./clothes";
 import { faultsOf, type Fault } from "./faults";
-import { beyondDoubt, POOR, type Look } from "./look";
+import { beyondDoubt, isFor, POOR, type Look } from "./look";
 import { ACCESSORY_PRAISE } from "./rules/accessoryPraise";
 import { COLOR_PRAISE } from "./rules/colorPraise";
 import { FIT_PRAISE } from "./rules/fitPraise";
@@ -73,6 +73,14 @@ function openerOf(look: Look, praise: Praise[], raised: Fault[], leaving: Worn[]
   return ofHero ?? praise.find(canBeSpared) ?? praise.find(({ rule }) => rule.category === "occasion") ?? praise[0];
 }
 
+/** For the verdict. Where there is a dress code to meet, meeting it matters most. */
+function reasonToGo(look: Look, equals: Praise[]): Praise | undefined {
+  const meetsCode = isFor(look, "party", "formal")
+    ? equals.find(({ rule }) => rule.category === "occasion")
+    : undefined;
+  return meetsCode ?? equals.find(({ cast }) => cast.a === look.hero) ?? equals[0];
+}
+
 /**
  * The hero opens the strengths. Each comment takes the best that is left, and what is still worth saying follows the
  * hero. A remark that holds without the details that could be misread comes before one that needs them.
@@ -100,7 +108,13 @@ export function sharePraise(
   const varied = rest.filter(
     ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
   );
-  const best =
-    praise.find((each) => each.cast.a === look.hero && rank(each) === rank(praise[0]!)) ?? praise[0] ?? opener;
-  return { best, strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
+  return {
+    best:
+      reasonToGo(
+        look,
+        praise.filter((each) => rank(each) === rank(praise[0]!)),
+      ) ?? opener,
+    strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS),
+    comments,
+  };
 }

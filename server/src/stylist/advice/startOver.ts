@@ -22,13 +22,15 @@ const AT_HOME_BETWEEN: Record<Occasion, [number, number]> = {
 function canStay(piece: Worn, look: Look): boolean {
   const [least, most] = AT_HOME_BETWEEN[look.occasion];
   const level = dressiness(piece);
-  const isTooBusy = isFor(look, "formal") && (!!piece.pattern || (piece.part !== "onePiece" && isAccent(piece)));
+  const looksInformal =
+    isFor(look, "formal") &&
+    (!piece.plain || piece.shape === "slouchy" || (piece.part !== "onePiece" && isAccent(piece)));
   const isKnown = !!piece.type && !has(piece, "type", "pants", "jacket");
   return (
     isKnown &&
     level >= least &&
     level <= most &&
-    !isTooBusy &&
+    !looksInformal &&
     faultsOf(piece, look).every(({ rule }) => rule.category === "fit")
   );
 }

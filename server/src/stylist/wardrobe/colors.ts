@@ -10,7 +10,7 @@ const HUES: Partial<Record<Color, number>> = {
   blue: 220,
   purple: 280,
   lilac: 280,
-  pink: 335,
+  pink: 320,
   burgundy: 350,
 };
 const DARK: Color[] = ["black", "charcoal", "navy", "brown", "burgundy", "olive"];

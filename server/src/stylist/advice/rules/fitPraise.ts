@@ -186,11 +186,11 @@ export const FIT_PRAISE = {
   closeCut: {
     category: "fit",
     faint: true,
-    find: (a, { outer, top = outer }) =>
+    find: (a, { outer, top }) =>
       a.part === "bottom" &&
       has(a, "shape", "skinny", "straight") &&
       a.length !== "pooling" &&
-      top && { b: top, how: a.shape === "skinny" ? "slim" : "straight" },
+      (outer ?? top) && { b: outer ?? top, how: a.shape === "skinny" ? "slim" : "straight" },
     gist: "{a} keep the outline simple",
     words: ["The {how} leg of {a.colored} keeps the outline simple under {b.colored}."],
   },

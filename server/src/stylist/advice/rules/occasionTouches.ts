@@ -37,6 +37,8 @@ export const OCCASION_TOUCHES = {
       a === look.outer &&
       !!look.extras.suit &&
       !look.extras.tie &&
+      !isAccent(a) &&
+      !!look.shoes &&
       !isA(look.shoes, "sneakers") &&
       isFor(look, "everyday", "travel"),
     words: ["clean white sneakers would take {a.colored} out of the office and into {event}."],

@@ -338,6 +338,7 @@ examples("touches", TOUCHES, 70, {
   onePointOfColor: ["gray sweater, black jeans", "red sweater, black jeans"],
   matchTheLeathers: ["brown belt, black loafers", "brown belt, camel loafers"],
   oneFewer: ["brimhat, necklace, belt, tote", "brimhat, scarf, belt, tote"],
+  pickUpThePrint: ["floral dress", "floral dress, tote"],
   lighterShoes: ["black heelboots, white dress", "black heelboots, white dress, biker", "date"],
   scarfForTheCoat: ["green overcoat", "green overcoat, scarf"],
   pocketSquare: ["blazer, trousers, suit", "blazer, jeans", "formal"],

@@ -35,7 +35,7 @@ export const STYLING_FAULTS = {
   baggy: {
     category: "fit",
     evident: true,
-    remedies: ["tuck", "sizeDown"],
+    remedies: ["tuck", "sizeDown", "swap"],
     find(a, { outfit, scores, bottom }) {
       const looksChosen = a.part === "outer" || isSlim(bottom);
       const looksTooBig = outfit.flaw === "baggy" || scores.fit < (looksChosen ? POOR : FAIR);

@@ -79,6 +79,7 @@ export const TOUCHES = {
     find: (a, look) =>
       a.type === "dress" &&
       a.shape === "straight" &&
+      a.length !== "maxi" &&
       lacks(look, "belt") &&
       lacks(look, "outer") &&
       !keepsCovered(look),
@@ -168,17 +169,11 @@ export const TOUCHES = {
     find: (a, look) => a.type === "blazer" && !!look.extras.suit && !wearsDressOrHeels(look) && isEvening(look),
     words: ["a white pocket square in {a} would take the suit a step further."],
   },
-  jacketOverIt: {
+  pickUpThePrint: {
     effort: "swap",
     find: (a, look) =>
-      a === look.upper &&
-      has(a, "sleeves", "nosleeve", "shortsleeve") &&
-      lacks(look, "outer") &&
-      !isTraditional(look) &&
-      look.garments.every((piece) => dressiness(piece) > SPORTY) &&
-      look.outfit.dressCode !== "athletic" &&
-      (isA(a, "dress") || isFor(look, "everyday", "date")) && { layer: layerFor(look) },
-    words: ["take {layer} to wear over {a.colored} when it cools down."],
+      a === look.lower && has(a, "pattern", "floral", "print") && lacks(look, "bag") && !isTraditional(look),
+    words: ["a small bag in one of the colors of {a.colored} would pick out the print."],
   },
   fineNecklace: {
     effort: "swap",
@@ -256,5 +251,17 @@ export const TOUCHES = {
     effort: "swap",
     find: (a, look) => isA(a, "coat") && isAccent(a) && hasBareNeck(look) && !isFor(look, "formal", "party"),
     words: ["a cream or gray scarf would break up the {a.color} of {a} without competing with it."],
+  },
+  jacketOverIt: {
+    effort: "swap",
+    find: (a, look) =>
+      a === look.upper &&
+      has(a, "sleeves", "nosleeve", "shortsleeve") &&
+      lacks(look, "outer") &&
+      !isTraditional(look) &&
+      look.garments.every((piece) => dressiness(piece) > SPORTY) &&
+      look.outfit.dressCode !== "athletic" &&
+      (isA(a, "dress") || isFor(look, "everyday", "date")) && { layer: layerFor(look) },
+    words: ["take {layer} to wear over {a.colored} when it cools down."],
   },
 } satisfies Record<string, Touch>;

@@ -49,7 +49,8 @@ const mainOf = (look: Look): Worn[] | string => (look.garments.length > 0 ? main
 
 function passesAs(look: Look): string {
   const [code, isOffDuty] = [look.outfit.dressCode, isFor(look, "everyday", "travel")];
-  if (code === "casual" && !isOffDuty) return "{a.colored} [is] on the relaxed side for {event}, and [carries] it off.";
+  const isUnderCode = code === "casual" || (isFor(look, "formal") && (code === "party" || code === "smart-casual"));
+  if (isUnderCode && !isOffDuty) return "{a.colored} [is] on the relaxed side for {event}, and [carries] it off.";
   if ((code === "business" || code === "party") && isOffDuty)
     return "{a.colored} [is] smarter than {event} needs, without being out of place.";
   if (code === "party" && isFor(look, "party")) return "{a.full} [is] dressed up for a night out, yet short of formal.";

@@ -44,8 +44,11 @@ function isEarned({ rule, cast }: Praise, look: Look, raised: Fault[]): boolean 
 /** Each rule once, of the hero where it can be, in the order that a stylist would notice. */
 export function praiseFor(look: Look, raised: Fault[]): Praise[] {
   const pieces = [...new Set([look.hero ?? [], look.pieces].flat())];
-  const earned = (found: Praise[]): Praise[] => found.filter((praise) => isEarned(praise, look, raised));
-  return RULES.flatMap((rule) => earned(pieces.flatMap((piece) => findingsOn([rule], piece, look))).slice(0, 1));
+  return pieces
+    .flatMap((piece) => findingsOn(RULES, piece, look))
+    .filter((praise) => isEarned(praise, look, raised))
+    .filter((praise, _, earned) => earned.find(({ rule }) => rule === praise.rule) === praise)
+    .sort((x, y) => RULES.indexOf(x.rule) - RULES.indexOf(y.rule));
 }
 
 const MOST_STRENGTHS = 3;

@@ -193,14 +193,15 @@ const STAPLES: Partial<Record<PieceType, number>> = { flats: 0.01, ankleboots: 0
 
 /** The commonest first, without a color yet. */
 export function offersFor(look: Look, part: MainPart, old?: Worn): Offer[] {
-  const rail = { ...STAPLES, ...railFor(look.occasion, look.outfit.style) };
+  const rail = railFor(look.occasion, look.outfit.style);
+  const shareOf = (type: PieceType): number => rail[type] ?? STAPLES[type] ?? 0;
   const types: readonly PieceType[] = PART_FIELDS[part].type;
   // One dress or skirt differs from the next far more than two pairs of loafers do.
   const isAChange = (type: PieceType): boolean =>
     type !== old?.type || !!old.pattern || ["dress", "skirt", "jumpsuit"].includes(type);
   return types
-    .filter((type) => FORMS[type] && rail[type] && isAChange(type) && mayOffer(type, old, look))
-    .map((type) => ({ item: formOf(part, type, old, look), share: rail[type]! }))
+    .filter((type) => FORMS[type] && shareOf(type) > 0 && isAChange(type) && mayOffer(type, old, look))
+    .map((type) => ({ item: formOf(part, type, old, look), share: shareOf(type) }))
     .sort((x, y) => y.share - x.share)
     .slice(0, MOST_OFFERS);
 }

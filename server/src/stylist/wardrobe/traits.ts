@@ -1,7 +1,7 @@
 import { familyOf, type Details, type Family, type Field, type PieceType, type Value } from "@outfit-rating/contract";
 
 export const has = <F extends Field>(piece: Details | undefined, field: F, ...values: Value<F>[]): boolean =>
-  values.some((value: string) => value === piece?.[field]);
+  (values as unknown[]).includes(piece?.[field]);
 
 /** The family stands in where the type is not known. */
 export type Described = Details & { family?: Family };

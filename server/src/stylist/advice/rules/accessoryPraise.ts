@@ -143,7 +143,7 @@ export const ACCESSORY_PRAISE = {
   },
   eveningClutch: {
     category: "accessories",
-    find: (a, look) => a.type === "clutch" && isEvening(look) && look.lower && { b: look.lower },
+    find: (a, look) => a.type === "clutch" && isEvening(look) && look.upper && { b: look.outer ?? look.upper },
     gist: "{a} is the right size for the evening",
     words: ["{a.colored} is evening-sized, with no strap to cut across {b}."],
   },

@@ -155,7 +155,7 @@ export const FIT_PRAISE = {
   longSweep: {
     category: "fit",
     faint: true,
-    find: (a) => isA(a, "dress", "skirt") && has(a, "length", "maxi", "midi"),
+    find: (a) => isA(a, "dress", "skirt") && has(a, "length", "maxi", "midi") && !has(a, "shape", "pencil", "narrow"),
     gist: "{a} falls in one long line",
     words: ["{a} falls in one long, fluid line."],
   },
@@ -238,12 +238,13 @@ export const FIT_PRAISE = {
     faint: true,
     find: (a) => a.part !== "outer" && a.length === "knee",
     gist: "{a} [ends] neatly at the knee",
-    words: ["{a} [ends] around the knee, a neat length that is easy to move in."],
+    words: ["{a} [ends] around the knee, a neat, balanced length."],
   },
   closedLayer: {
     category: "fit",
     faint: true,
-    find: (a, { lower }) => a.worn === "closed" && lower && { b: lower },
+    find: (a, look) =>
+      a.worn === "closed" && (!isA(a, "coat") || isFor(look, "everyday", "travel")) && look.lower && { b: look.lower },
     gist: "{a} makes one clean shape",
     words: ["Done up, {a} makes one clean shape above {b}."],
   },

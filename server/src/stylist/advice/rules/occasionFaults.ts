@@ -181,7 +181,7 @@ export const OCCASION_FAULTS = {
       (has(a, "type", "jeans", "trucker") || a.fabric === "denim") &&
       (isFor(look, "work", "formal") || (isFor(look, "party") && !isDark(a))),
     gist: "denim is too casual here",
-    words: ["{a} [is] everyday denim, which keeps the whole outfit a step too casual for {event}."],
+    words: ["{a} [is] everyday denim, which keeps the whole outfit too casual for {event}."],
   },
   loudPrint: {
     category: "occasion",
@@ -312,7 +312,7 @@ export const OCCASION_FAULTS = {
     remedies: ["remove"],
     find: (a, look) => has(a, "type", "tie", "bowtie") && isFor(look, "everyday", "date", "travel", "party"),
     gist: "{a} makes it stiff",
-    words: ["{a} makes this look like business, which is stiffer than {event} needs."],
+    words: ["{a} makes this more buttoned-up than {event} needs."],
   },
   socksShow: {
     category: "accessories",

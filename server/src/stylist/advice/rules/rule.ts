@@ -42,10 +42,12 @@ export type FaultRule<Scene> = Rule<Scene> & {
 export type Finding<Found> = { rule: Found; cast: Cast & { a: Worn } };
 
 export function findingsOn<Scene, Found extends Rule<Scene>>(rules: Found[], a: Worn, scene: Scene): Finding<Found>[] {
-  return rules.flatMap((rule) => {
+  const findings: Finding<Found>[] = [];
+  for (const rule of rules) {
     const found = rule.find(a, scene);
-    return found ? { rule, cast: { ...(found === true ? {} : found), a } } : [];
-  });
+    if (found) findings.push({ rule, cast: found === true ? { a } : { ...found, a } });
+  }
+  return findings;
 }
 
 export const lineOf = ({ rule, cast }: Finding<Pick<Rule<never>, "words">>): Line => ({ words: rule.words, cast });

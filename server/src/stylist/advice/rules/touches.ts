@@ -231,7 +231,7 @@ export const TOUCHES = {
       look.garments.every(isNeutral) && {
         b: mainPieces(look),
         color: look.garments.some(isEarthy) ? "forest green" : "burgundy",
-        thing: look.bag ? "bag" : look.outer || isA(a, "sweater") ? "scarf" : "belt or bag",
+        thing: look.outer || isA(a, "sweater") ? "scarf" : look.bag ? "belt" : "belt or bag",
       },
     words: ["a {color} {thing} would give {b.colored} one point of color."],
   },

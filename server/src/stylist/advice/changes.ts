@@ -6,7 +6,7 @@ import { FAIR, POOR, type Look } from "./look";
 import { gistOf, lineOf } from "./rules/rule";
 import { breachesOf } from "./rules/plans";
 import { startOver } from "./startOver";
-import { courseFor, firstFixable, type Course, type Step } from "./steps";
+import { courseFor, firstFixable, TOO_GOOD_TO_MISS, WORTH_A_SWAP, type Course, type Step } from "./steps";
 import { makeDo, optionalTouch, suggest, suggestOptionally, type Suggestion } from "./suggestions";
 import { jokesAbout } from "./words/jokes";
 import { introducing, type Line, type Said } from "./words/line";
@@ -24,8 +24,6 @@ export type Changes = {
 };
 
 const MOST_POINTS = 3;
-/** The least gain for which a piece that is not plainly wrong is worth changing. */
-const WORTH_A_SWAP = 2;
 /** When the whole outfit has to change, a single swap is worth offering from this gain. */
 const WORTH_A_STOPGAP = 4;
 
@@ -54,7 +52,13 @@ function stepsOn(look: Look, course: Course): Step[] {
       const bar = isReady ? 0 : piece === look.hero ? POOR : FAIR;
       const arguable = faults.filter(({ rule }) => named.includes(piece.id) || look.scores[rule.category] < bar);
       const leastGain = named.includes(piece.id) && piece.part !== "extra" ? 1 : WORTH_A_SWAP;
-      return firstFixable(due, look, 0) ?? firstFixable(arguable, look, leastGain) ?? [];
+      const minor = isReady || piece === look.hero ? [] : faults.filter((fault) => !arguable.includes(fault));
+      return (
+        firstFixable(due, look, 0) ??
+        firstFixable(arguable, look, leastGain) ??
+        firstFixable(minor, look, TOO_GOOD_TO_MISS) ??
+        []
+      );
     })
     .sort((x, y) => rank(x.fault.cast.a) - rank(y.fault.cast.a) || y.fixes[0]!.gain - x.fixes[0]!.gain);
   // Two pieces that clash are one point.

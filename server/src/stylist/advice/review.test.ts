@@ -26,6 +26,18 @@ describe("the first change", () => {
     });
   });
 
+  test("is not a slight one where a likely change gains far more, and an unlikely one that does is still offered", () => {
+    const suggested = (change) => {
+      const seen = wearing("navy blazer, white tee, blue denim jeans, white sneakers", {
+        change: { work: change },
+        marks: { suits: { work: 60 } },
+      });
+      return lines(review(seen, "work"), "suggestion");
+    };
+    expect(suggested({ shoes: 0.5, bottom: 0.4 })[0].gain).toBeGreaterThan(1);
+    expect(suggested({ shoes: 0.6 }).map(({ pieceIds }) => pieceIds[0])).toContain("bottom");
+  });
+
   test("is a whole outfit when no one change will do, which keeps what can stay", () => {
     const seen = wearing("gray hoodie, red shorts, black loafers", {
       change: { work: { all: 0.9 } },

@@ -30,7 +30,10 @@ const LEAST_CHANCE = 0.01;
 /** Below this occasion mark, an outfit that no one change helps is not ready. */
 const HOPELESS = 40;
 const MOST_STEPS = 5;
+/** The least gain for which a piece that is not plainly wrong is worth changing. */
+export const WORTH_A_SWAP = 2;
 const OVERDUE_GAIN = 3;
+export const TOO_GOOD_TO_MISS = 5;
 
 function logOddsAt(look: Look, occasion: Occasion, target: ChangeTarget): number {
   const chances = look.seen.change[occasion];
@@ -78,16 +81,19 @@ export function firstFixable(faults: Fault[], look: Look, leastGain = 1): Step |
 const evidentFirst = (faults: Fault[]): Fault[] =>
   faults.sort((x, y) => Number(!x.rule.evident) - Number(!y.rule.evident));
 
-/** What the models would change. */
+/** What the models would change. A step that is hardly worth taking gives way to a far better one. */
 function learnedStep(look: Look, targets: ChangeTarget[]): Step | "start over" | undefined {
+  let slight: Step | undefined;
   for (const target of targets) {
-    if (target === "all") return "start over";
+    if (target === "all") return slight ?? "start over";
     const pieces = piecesAt(look, target);
     const faults = evidentFirst(pieces.flatMap((piece) => faultsOf(piece, look)));
     const step = firstFixable([...faults, ...pieces.flatMap((piece) => weakestLink(piece, look))], look);
-    if (step) return step;
+    if (step && (step.fault.rule.evident || step.fixes[0]!.gain >= (slight ? TOO_GOOD_TO_MISS : WORTH_A_SWAP)))
+      return step;
+    slight ??= step;
   }
-  return undefined;
+  return slight;
 }
 
 /** An outfit is not called ready beside a fault that anyone would notice, or beside any fault while its mark is poor. */

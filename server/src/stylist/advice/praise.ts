@@ -111,13 +111,7 @@ export function sharePraise(
   const varied = rest.filter(
     ({ rule }, index) => ![opener!, ...rest.slice(0, index)].some((earlier) => earlier.rule.category === rule.category),
   );
-  return {
-    best:
-      reasonToGo(
-        look,
-        praise.filter((each) => rank(each) === rank(praise[0]!)),
-      ) ?? opener,
-    strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS),
-    comments,
-  };
+  const surest = praise.filter((each) => rank(each) === rank(praise[0]!));
+  const best = reasonToGo(look, surest) ?? opener;
+  return { best, strengths: [opener ?? [], varied].flat().slice(0, MOST_STRENGTHS), comments };
 }

@@ -26,12 +26,13 @@ const optionsFor = ({ modelsDir, threads }, graphOptimizationLevel) => ({
  */
 async function saveRounded(network, graph, path, settings) {
   const draft = `${path}.${randomUUID()}`;
+  // A read-only folder fails here, before the work.
   await writeFile(draft, "");
   try {
-    await (
-      await InferenceSession.create(graph, { ...optionsFor(settings, "basic"), optimizedModelFilePath: draft })
-    ).release();
-    await writeFile(draft, "", { flag: "a", flush: true });
+    const options = { ...optionsFor(settings, "basic"), optimizedModelFilePath: draft };
+    await (await InferenceSession.create(graph, options)).release();
+    // "r+" fails if another process has cleared the draft away, where "a" would make an empty one.
+    await writeFile(draft, "", { flag: "r+", flush: true });
     await rename(draft, path);
   } finally {
     const others = (await readdir(settings.modelsDir)).filter((name) => name.startsWith(`${network}.rounded.`));

@@ -1,6 +1,6 @@
 // What to offer in place of a piece: what well-marked outfits of this style wear, in a color that goes with the rest.
 import { PART_FIELDS, type Color, type Details, type MainPart, type PieceType } from "@outfit-rating/contract";
-import { areKin, isAccent, isBright, isDark, isLight, sameColor } from "../wardrobe/colors";
+import { areKin, isAccent, isBright, isDark, isLight, isMetallic, sameColor } from "../wardrobe/colors";
 import { colorsFor, railFor } from "../wardrobe/model";
 import { has, isA, isGarment, isHeeled } from "../wardrobe/traits";
 import { keepsCovered, wearsDressOrHeels, type Worn } from "./clothes";
@@ -157,9 +157,7 @@ export function colorsToGoWith(look: Look, item: Details, old?: Worn): Color[] {
     piece.part === "onePiece" && isFor(look, "formal") && has(piece, "color", "white", "cream");
   return (Object.keys(shares) as Color[])
     .map((color): Details => ({ ...item, color }))
-    .filter(
-      (piece) => shares[piece.color!]! >= RAREST_COLOR && !has(piece, "color", "gold", "silver") && !isBridal(piece),
-    )
+    .filter((piece) => shares[piece.color!]! >= RAREST_COLOR && !isMetallic(piece) && !isBridal(piece))
     .filter((piece) => isGarment(piece) || (piece.type === "sneakers" ? SNEAKERS : LEATHERS).includes(piece.color!))
     .filter(
       (piece) => !isAccent(piece) || (isQuiet && isGarment(piece)) || rest.some((other) => sameColor(piece, other)),

@@ -22,12 +22,11 @@ const MOST_GUESSES = 4;
 const SHOWING = 0.5;
 
 const isSurface = (field: Field): boolean => ["pattern", "fabric", "trim"].includes(field);
-const barFor = (field: Field): number =>
-  field === "type" || field === "color" || field === "trim"
-    ? SURE_OF[field]
-    : isSurface(field)
-      ? SURE_OF.surface
-      : SURE_OF.wear;
+
+function barFor(field: Field): number {
+  if (field === "type" || field === "color" || field === "trim") return SURE_OF[field];
+  return isSurface(field) ? SURE_OF.surface : SURE_OF.wear;
+}
 
 /** The word that is least likely to be wrong, and the chance that it is fair. An exact match counts for most. */
 function bestWord(field: Field, piece: Details, chances: Chances): { word: string; chance: number } | undefined {

@@ -34,6 +34,7 @@ const NEIGHBORING_HUES = 40;
 export const isDark = ({ color }: Details): boolean => DARK.includes(color!);
 export const isLight = ({ color }: Details): boolean => LIGHT.includes(color!);
 export const isEarthy = ({ color }: Details): boolean => EARTH.includes(color!);
+export const isMetallic = ({ color }: Details): boolean => color === "gold" || color === "silver";
 
 export const isDenim = ({ type, fabric }: Details): boolean =>
   type === "jeans" || type === "trucker" || fabric === "denim";

@@ -1,5 +1,5 @@
 // Shoes, bags and extras that work, in the order that a stylist would notice them.
-import { areKin, isBright, isDark, isDenim, isLight, isNeutral, sameColor } from "../../wardrobe/colors";
+import { areKin, isBright, isDark, isDenim, isLight, isMetallic, isNeutral, sameColor } from "../../wardrobe/colors";
 import { dressiness, has, isA, isGarment, isHeeled, isLoud, isSlim, SMART } from "../../wardrobe/traits";
 import { isTraditional, weighsDown } from "../clothes";
 import { isEvening, isFor, type Look } from "../look";
@@ -136,8 +136,7 @@ export const ACCESSORY_PRAISE = {
   },
   metallic: {
     category: "accessories",
-    find: (a, { lower }) =>
-      (a.part === "shoes" || a.part === "bag") && has(a, "color", "gold", "silver") && lower && { b: lower },
+    find: (a, { lower }) => (a.part === "shoes" || a.part === "bag") && isMetallic(a) && lower && { b: lower },
     gist: "{a} [adds] a flash of metal",
     words: ["{a.colored} [adds] a flash of metal to {b.colored}, and [does] the work of jewelry."],
   },

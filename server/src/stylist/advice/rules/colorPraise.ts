@@ -9,6 +9,7 @@ import {
   isDenim,
   isEarthy,
   isLight,
+  isMetallic,
   isNeutral,
   sameColor,
 } from "../../wardrobe/colors";
@@ -35,7 +36,7 @@ const CHARACTERS: Partial<Record<Color, string>> = {
 };
 
 const isShowy = (piece: Worn): boolean =>
-  isShiny(piece) || has(piece, "color", "gold", "silver") || piece.type === "furcoat" || piece.trim === "embellished";
+  isShiny(piece) || isMetallic(piece) || piece.type === "furcoat" || piece.trim === "embellished";
 const isQuiet = (piece: Worn): boolean => isNeutral(piece) && piece.plain && !isShowy(piece);
 const standsOut = (piece: Worn): boolean => isAccent(piece) && piece.shade !== "blush" && piece.shade !== "caramel";
 const isCool = (piece: Worn): boolean => !piece.pattern && has(piece, "color", "gray", "charcoal", "navy", "lightblue");

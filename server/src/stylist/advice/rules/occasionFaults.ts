@@ -1,6 +1,6 @@
 // Why a piece is wrong for the occasion. Of those that fit a piece, the first is the one that is said.
 import type { Occasion, PieceType } from "@outfit-rating/contract";
-import { isBright, isDark } from "../../wardrobe/colors";
+import { isBright, isDark, isMetallic } from "../../wardrobe/colors";
 import {
   baresShoulders,
   CASUAL,
@@ -368,7 +368,7 @@ export const OCCASION_FAULTS = {
     remedies: ["cover", "recolor", "swap"],
     find: (a, look) =>
       isGarment(a) &&
-      ((isBright(a) && a.color !== "blue") || has(a, "color", "gold", "silver")) &&
+      ((isBright(a) && a.color !== "blue") || isMetallic(a)) &&
       isFor(look, "work") &&
       !isTonedDown(a, look),
     gist: "that much {a.color} is loud for {event}",

@@ -1,5 +1,5 @@
 // Why a piece is right for the occasion.
-import { isBright, isDark } from "../../wardrobe/colors";
+import { isBright, isDark, isMetallic } from "../../wardrobe/colors";
 import {
   CASUAL,
   dressiness,
@@ -32,7 +32,7 @@ export const OCCASION_PRAISE = {
     category: "occasion",
     find(a, look) {
       const b = othersThan(look.garments, a).filter(
-        (piece) => dressiness(piece) >= SMART && !isLoud(piece) && !has(piece, "color", "gold", "silver"),
+        (piece) => dressiness(piece) >= SMART && !isLoud(piece) && !isMetallic(piece),
       );
       return (
         isGarment(a) && dressiness(a) >= SMART && b.length > 0 && isFor(look, "work", "formal") && { b: b.slice(0, 2) }
@@ -59,9 +59,7 @@ export const OCCASION_PRAISE = {
   festiveFabric: {
     category: "occasion",
     find: (a, look) =>
-      isGarment(a) &&
-      (isShiny(a) || has(a, "fabric", "lace", "sheer", "fur") || has(a, "color", "gold", "silver")) &&
-      isEvening(look),
+      isGarment(a) && (isShiny(a) || has(a, "fabric", "lace", "sheer", "fur") || isMetallic(a)) && isEvening(look),
     gist: "{a} [is] made for the evening",
     words: ["{a.full} [is] in an evening fabric, so [it] [looks] chosen for {event}."],
   },

@@ -32,15 +32,15 @@ const addBelt = (_: Worn, { shoes }: Look): Correction => ({
 });
 const hasLeatherTone = (shoes: Worn | undefined): boolean => has(shoes, "color", "black", "brown", "camel");
 
+function layerColorFor({ pieces, garments }: Look): string {
+  if (pieces.some(({ color }) => color === "black")) return "black";
+  return garments.some(isLight) ? "tan" : "cream";
+}
+
 /** A layer that suits the occasion. */
 function layerFor(look: Look): string {
-  const color = look.pieces.some((piece) => piece.color === "black")
-    ? "black"
-    : look.garments.some(isLight)
-      ? "tan"
-      : "cream";
-  if (isFor(look, "formal")) return `a fine ${color} wrap`;
-  if (isFor(look, "date", "party")) return `a cropped ${color} jacket`;
+  if (isFor(look, "formal")) return `a fine ${layerColorFor(look)} wrap`;
+  if (isFor(look, "date", "party")) return `a cropped ${layerColorFor(look)} jacket`;
   return look.garments.some(isDenim) ? "an open overshirt" : "a denim jacket";
 }
 
